@@ -1,0 +1,48 @@
+import type { Day } from './day';
+import type {
+  AnalystRating,
+  Bar,
+  EconomicEvent,
+  Fundamental,
+  Headline,
+  History,
+  Ipo,
+  OptionChain,
+  Quote,
+  SourceInfo,
+  SymbolMatch,
+  Timeframe,
+} from './schemas';
+
+type Call<Query, Reply> = (query: Query, signal?: AbortSignal) => Promise<Reply>;
+
+/** Everything the app can ask of a market. Each call rejects only with a `MarketError`. */
+export interface MarketData {
+  info: Call<Record<string, never>, SourceInfo>;
+  /** Unknown symbols are left out. */
+  quote: Call<{ symbols: string[] }, Quote[]>;
+  bars: Call<{ symbol: string; timeframe: Timeframe; leadIn?: number }, Bar[]>;
+  history: Call<{ symbol: string; from?: Day; to?: Day }, History>;
+  search: Call<{ q: string }, SymbolMatch[]>;
+  news: Call<{ symbol: string }, Headline[]>;
+  fundamentals: Call<{ symbol: string }, Fundamental[]>;
+  analysts: Call<{ symbol: string }, AnalystRating[]>;
+  options: Call<{ symbol: string; expiry?: Day }, OptionChain>;
+  /** `week` is any day of the Monday-to-Sunday week. */
+  ipos: Call<{ week?: Day }, Ipo[]>;
+  economic: Call<{ week?: Day }, EconomicEvent[]>;
+}
+
+export type MarketErrorCode =
+  'badRequest' | 'unknownSymbol' | 'unreadableFile' | 'rateLimited' | 'timeout' | 'unreachable' | 'badReply';
+
+export class MarketError extends Error {
+  constructor(
+    readonly code: MarketErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+    this.name = 'MarketError';
+  }
+}
