@@ -1,0 +1,49 @@
+export const space = { xs: 4, sm: 8, snug: 12, md: 16, lg: 24, xl: 32 } as const;
+
+export const radius = { small: 8, card: 12, hero: 16, sheet: 20, pill: 999 } as const;
+
+export const size = {
+  touch: 44,
+  field: 48,
+  header: 56,
+  tabBar: 60,
+  fab: 56,
+  disc: 32,
+  emptyDisc: 72,
+  stripe: 3,
+  icon: 16,
+  iconSmall: 12,
+  iconLarge: 20,
+  sidebar: 240,
+  sheet: 520,
+  form: 720,
+  content: 1200,
+  wideFrom: 768,
+} as const;
+
+export const MONO_FONT = 'SpaceMono';
+
+export const typeScale = {
+  hero: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  figure: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
+  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  small: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  label: { fontSize: 11, lineHeight: 15, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
+  symbol: { fontSize: 15, lineHeight: 21, fontFamily: MONO_FONT },
+} as const;
+
+export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
+
+export const duration = {
+  press: 120,
+  transition: 220,
+  entrance: 350,
+  toast: 3000,
+  toastWithAction: 8000,
+} as const;
+
+export const spring = { damping: 18, stiffness: 240, mass: 0.8 } as const;

@@ -1,0 +1,18 @@
+import type { Day } from '@stock-research/market/day';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** The calendar day on which `date` falls in the device's time zone. */
+export function localDay(date: Date): Day {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function shiftMonths(day: Day, months: number): Day {
+  return localDay(addMonths(parseISO(day), months));
+}
+
+export function mondayOf(day: Day): Day {
+  return localDay(startOfISOWeek(parseISO(day)));
+}

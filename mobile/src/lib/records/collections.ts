@@ -1,0 +1,39 @@
+import type { z } from 'zod';
+import { reportSchema, setupSchema } from './analysis';
+import type { Settings } from './settings';
+import { targetSchema } from './target';
+import { trackerEntrySchema } from './trackerEntry';
+import { dismissalSchema, transactionSchema } from './transaction';
+import { watchItemSchema, watchlistSchema } from './watchlist';
+
+export const COLLECTION_SCHEMAS = {
+  watchlists: watchlistSchema,
+  watchItems: watchItemSchema,
+  transactions: transactionSchema,
+  dismissals: dismissalSchema,
+  targets: targetSchema,
+  trackerEntries: trackerEntrySchema,
+  setups: setupSchema,
+  reports: reportSchema,
+};
+
+export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
+
+export type Collections = {
+  [Name in CollectionName]: readonly z.infer<(typeof COLLECTION_SCHEMAS)[Name]>[];
+};
+
+/** Everything that the user has stored, bar the bodies of reports. */
+export interface Records extends Collections {
+  settings: Settings;
+}
+
+/** One user action. It is saved whole or not at all. */
+export interface Change {
+  /** Added, or replacing the record with the same id. */
+  put?: Partial<Collections>;
+  remove?: Partial<Record<CollectionName, readonly string[]>>;
+  settings?: Partial<Settings>;
+  /** The body of each report being put, by the report's id. */
+  reportBodies?: Record<string, string>;
+}

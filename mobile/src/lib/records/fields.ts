@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 2000;
+
+export const idSchema = z.string().min(1).max(64);
+export const instantSchema = z.iso.datetime();
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+
+/** Entry order. It breaks ties within a date, and an edit or an undone delete keeps it. */
+export const seqSchema = z.int().nonnegative();
+
+/** Zero or more, as plain decimal text: up to 12 whole digits and 8 decimals. */
+export const decimalSchema = z.string().regex(/^\d{1,12}(\.\d{1,8})?$/);
+export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);

@@ -1,0 +1,7 @@
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+// Browsers offer randomUUID only over HTTPS, but getRandomValues everywhere.
+export function newId(): string {
+  return v4({ random: getRandomValues(new Uint8Array(16)) });
+}
