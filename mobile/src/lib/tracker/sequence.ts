@@ -1,0 +1,50 @@
+import type { Day } from '@stock-research/market/day';
+import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
+
+export type StateEntry = EntryOf<'pause' | 'resume' | 'reset'>;
+
+/** A place in a log. */
+export interface LogPosition {
+  date: Day;
+  seq: number;
+}
+
+export function byLogOrder(a: LogPosition, b: LogPosition): number {
+  if (a.date === b.date) return a.seq - b.seq;
+  return a.date < b.date ? -1 : 1;
+}
+
+export function isStateEntry(entry: TrackerEntry): entry is StateEntry {
+  return entry.type === 'pause' || entry.type === 'resume' || entry.type === 'reset';
+}
+
+export interface SequenceBreak {
+  code: 'alreadyPaused' | 'notPaused';
+  /** The first pause or resume that does not fit. */
+  entry: StateEntry;
+  /** The pause, resume or reset before it; null where there is none. */
+  previous: StateEntry | null;
+}
+
+/** Takes one strategy's entries, in any order. */
+export function findSequenceBreak(entries: readonly TrackerEntry[]): SequenceBreak | null {
+  let previous = null as StateEntry | null;
+  for (const entry of entries.filter(isStateEntry).sort(byLogOrder)) {
+    const paused = previous?.type === 'pause';
+    if (entry.type === 'pause' && paused) return { code: 'alreadyPaused', entry, previous };
+    if (entry.type === 'resume' && !paused) return { code: 'notPaused', entry, previous };
+    previous = entry;
+  }
+  return null;
+}
+
+/** Each strategy's entries, in the order given. */
+export function groupByTarget(entries: readonly TrackerEntry[]): Map<string, TrackerEntry[]> {
+  const groups = new Map<string, TrackerEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(entry.targetId);
+    if (group) group.push(entry);
+    else groups.set(entry.targetId, [entry]);
+  }
+  return groups;
+}
