@@ -1,0 +1,53 @@
+import type { Day } from '@stock-research/market/day';
+import type { Change } from '../records/collections';
+import { MAX_NAME_LENGTH } from '../records/fields';
+import type { Target } from '../records/target';
+import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
+
+export function putStrategy(target: Target): Change {
+  return { put: { targets: [target] } };
+}
+
+export function removeStrategy(targetId: string, entries: readonly TrackerEntry[]): Change {
+  const trackerEntries = entries.filter((entry) => entry.targetId === targetId).map((entry) => entry.id);
+  return { remove: { targets: [targetId], trackerEntries } };
+}
+
+export function putEntry(entry: TrackerEntry): Change {
+  return { put: { trackerEntries: [entry] } };
+}
+
+export function removeEntry(id: string): Change {
+  return { remove: { trackerEntries: [id] } };
+}
+
+/** The tracker's only write to the ledger. It is one change, so both resets are saved or neither is. */
+export function putResetWithPortfolio(
+  entry: EntryOf<'reset'>,
+  portfolioReset: { id: string; seq: number; date: Day },
+): Change {
+  return {
+    put: {
+      trackerEntries: [{ ...entry, transactionId: portfolioReset.id }],
+      transactions: [{ ...portfolioReset, type: 'reset' }],
+    },
+  };
+}
+
+export function isNameTaken(name: string, targets: readonly Target[]): boolean {
+  return targets.some((target) => target.name.toLowerCase() === name.toLowerCase());
+}
+
+/** A copy of the weights and the band under the next free number, with no history. */
+export function copyStrategy(
+  original: Target,
+  targets: readonly Target[],
+  fresh: Pick<Target, 'id' | 'createdAt' | 'startDate'>,
+): Target {
+  const stem = original.name.replace(/ \(\d+\)$/, '');
+  for (let number = 2; ; number++) {
+    const suffix = ` (${number})`;
+    const name = stem.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+    if (!isNameTaken(name, targets)) return { ...original, ...fresh, name, earlierVersions: [] };
+  }
+}

@@ -1,0 +1,61 @@
+import type { Day } from '@stock-research/market/day';
+import type { Target } from '../records/target';
+import type { TrackerEntry } from '../records/trackerEntry';
+import { byLogOrder } from './sequence';
+import { type Revision, revisionsOf } from './versions';
+
+export type LogEvent = TrackerEntry | Revision;
+
+export interface Period {
+  /** From 1. */
+  number: number;
+  start: Day;
+  /** The day of the reset that ended it; null for the current period. */
+  end: Day | null;
+  /** Oldest first. A reset is the first event of the period that it starts. */
+  events: LogEvent[];
+}
+
+/** One strategy's entries and changes of weights in order, cut at each reset. There is always a period. */
+export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Period[] {
+  const events: LogEvent[] = entries.filter((entry) => entry.targetId === target.id);
+  events.push(...revisionsOf(target));
+  events.sort(byLogOrder);
+
+  const firstDate = events[0]?.date ?? target.startDate;
+  const start = firstDate < target.startDate ? firstDate : target.startDate;
+  let current: Period = { number: 1, start, end: null, events: [] };
+  const periods = [current];
+  for (const event of events) {
+    if (event.type === 'reset') {
+      current.end = event.date;
+      current = { number: current.number + 1, start: event.date, end: null, events: [] };
+      periods.push(current);
+    }
+    current.events.push(event);
+  }
+  return periods;
+}
+
+export interface Pause {
+  from: Day;
+  /** The day of the resume or reset that ended it; null while it lasts. */
+  to: Day | null;
+}
+
+export function pausesOf(period: Period): Pause[] {
+  const pauses: Pause[] = [];
+  for (const event of period.events) {
+    if (event.type === 'pause') pauses.push({ from: event.date, to: period.end });
+    if (event.type === 'resume') pauses.at(-1)!.to = event.date;
+  }
+  return pauses;
+}
+
+export function eventsOfType<Type extends LogEvent['type']>(
+  periods: readonly Period[],
+  type: Type,
+): Extract<LogEvent, { type: Type }>[] {
+  const isWanted = (event: LogEvent): event is Extract<LogEvent, { type: Type }> => event.type === type;
+  return periods.flatMap((period) => period.events.filter(isWanted));
+}

@@ -1,0 +1,39 @@
+import { Decimal } from '../money';
+import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
+import type { Trade, Transaction } from '../records/transaction';
+import { byLogOrder } from './sequence';
+
+const isTrade = (transaction: Transaction): transaction is Trade =>
+  transaction.type === 'buy' || transaction.type === 'sell';
+
+/** The ledger's buys and sells that this strategy has not logged, newest first. */
+export function unloggedTrades(
+  transactions: readonly Transaction[],
+  entries: readonly TrackerEntry[],
+  targetId: string,
+): Trade[] {
+  const logged = new Set<string | undefined>();
+  for (const entry of entries) {
+    if (entry.type === 'trade' && entry.targetId === targetId) logged.add(entry.transactionId);
+  }
+  return transactions
+    .filter(isTrade)
+    .filter((trade) => !logged.has(trade.id))
+    .sort((a, b) => byLogOrder(b, a));
+}
+
+export type TradeSource =
+  { status: 'typed' | 'deleted' } | { status: 'unchanged' | 'changed'; transaction: Trade };
+
+/** How a logged trade compares with the ledger's copy of it now. */
+export function sourceOf(entry: EntryOf<'trade'>, ledger: ReadonlyMap<string, Transaction>): TradeSource {
+  if (entry.transactionId === undefined) return { status: 'typed' };
+  const transaction = ledger.get(entry.transactionId);
+  if (!transaction || !isTrade(transaction)) return { status: 'deleted' };
+  const unchanged =
+    transaction.type === entry.side &&
+    transaction.symbol === entry.symbol &&
+    transaction.date === entry.date &&
+    (['qty', 'price', 'fee'] as const).every((field) => new Decimal(transaction[field]).eq(entry[field]));
+  return { status: unchanged ? 'unchanged' : 'changed', transaction };
+}

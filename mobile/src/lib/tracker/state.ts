@@ -1,0 +1,45 @@
+import type { Day } from '@stock-research/market/day';
+import { Decimal } from '../money';
+import type { Target } from '../records/target';
+import type { EntryOf } from '../records/trackerEntry';
+import type { Period } from './log';
+
+export interface Standing {
+  state: 'active' | 'paused';
+  /** The day of the last pause, resume or reset, or else the strategy's start. */
+  since: Day;
+  period: number;
+  latestDrift: EntryOf<'drift'> | null;
+  lastEntryDate: Day | null;
+  entryCount: number;
+}
+
+/** Where a strategy stands after its last entry. */
+export function standingOf(periods: readonly Period[]): Standing {
+  const standing: Standing = {
+    state: 'active',
+    since: periods[0]!.start,
+    period: periods.length,
+    latestDrift: null,
+    lastEntryDate: null,
+    entryCount: 0,
+  };
+  for (const period of periods) {
+    for (const event of period.events) {
+      if (event.type === 'weights') continue;
+      standing.entryCount += 1;
+      standing.lastEntryDate = event.date;
+      if (event.type === 'drift') standing.latestDrift = event;
+      if (event.type === 'pause' || event.type === 'resume' || event.type === 'reset') {
+        standing.state = event.type === 'pause' ? 'paused' : 'active';
+        standing.since = event.date;
+      }
+    }
+  }
+  return standing;
+}
+
+/** The band includes its edge. Null where the strategy has no band. */
+export function isInsideBand(driftPct: Decimal | string, target: Target): boolean | null {
+  return target.tolerancePct === undefined ? null : new Decimal(driftPct).lte(target.tolerancePct);
+}
