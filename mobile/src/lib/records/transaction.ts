@@ -21,6 +21,8 @@ const tradeSchema = z.object({
   origin: priceOriginSchema.optional(),
   /** That day's market price of one of these shares, which reveals a history re-adjusted for a split. */
   marketPrice: positiveDecimalSchema.optional(),
+  /** The day that `marketPrice` is from, where that is not the trade's date. */
+  marketDay: daySchema.optional(),
 });
 export type Trade = z.infer<typeof tradeSchema>;
 
