@@ -1,0 +1,68 @@
+import { Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
+import type { Weight } from '../records/target';
+import type { MeasuredAsset, Measurement } from '../records/trackerEntry';
+import { roundToTotal } from '../rounding';
+import { compareWeights } from './drift';
+
+export const PERCENT_DECIMALS = 2;
+
+export interface Price {
+  price: Decimal;
+  /** Absent for a typed price. */
+  asOf?: string;
+}
+
+export interface PortfolioOnDay {
+  cash: Decimal;
+  holdings: readonly { symbol: string; qty: Decimal }[];
+  currency: string;
+}
+
+export type MeasureResult =
+  | { status: 'measured'; driftPct: string; measurement: Measurement }
+  | { status: 'missingPrices'; symbols: string[] }
+  | { status: 'emptyPortfolio' };
+
+/** A holding without a price is named and nothing is measured: any stand-in value would move every weight. */
+export function measureDrift(
+  portfolio: PortfolioOnDay,
+  prices: ReadonlyMap<string, Price>,
+  target: readonly Weight[],
+): MeasureResult {
+  const symbols = portfolio.holdings.map(({ symbol }) => symbol).filter((symbol) => !prices.has(symbol));
+  if (symbols.length > 0) return { status: 'missingPrices', symbols };
+
+  const held = new Map<string, NonNullable<MeasuredAsset['holding']>>();
+  const values = portfolio.holdings.map(({ symbol, qty }) => {
+    const { price, asOf } = prices.get(symbol)!;
+    const kept = price.toDecimalPlaces(QUANTITY_DECIMALS);
+    held.set(symbol, { qty: qty.toString(), price: kept.toString(), ...(asOf && { asOf }) });
+    return { symbol, value: grossOf(qty, kept, portfolio.currency) };
+  });
+  const comparison = compareWeights(values, portfolio.cash, target);
+  if (!comparison) return { status: 'emptyPortfolio' };
+
+  const exact = [comparison.cashPct, ...comparison.assets.map((asset) => asset.currentPct)];
+  const [cashPct, ...assetPcts] = roundToTotal(exact.map(Number), PERCENT_DECIMALS, 100).map(String);
+  const assets = comparison.assets.map(({ symbol, targetPct }, index) => ({
+    symbol,
+    targetPct: targetPct.toString(),
+    currentPct: assetPcts[index]!,
+    ...(held.has(symbol) && { holding: held.get(symbol) }),
+  }));
+  return {
+    status: 'measured',
+    driftPct: comparison.driftPct.toDecimalPlaces(PERCENT_DECIMALS).toString(),
+    measurement: { assets, cash: portfolio.cash.toString(), cashPct: cashPct! },
+  };
+}
+
+/** The time of the oldest market price in a measurement, which is how fresh the whole of it is. */
+export function oldestPriceTime(measurement: Measurement): string | undefined {
+  const times = measurement.assets.flatMap((asset) => asset.holding?.asOf ?? []);
+  return times.sort((a, b) => new Date(a).getTime() - new Date(b).getTime())[0];
+}
+
+export function gapPct(asset: Pick<MeasuredAsset, 'currentPct' | 'targetPct'>): Decimal {
+  return Decimal.sub(asset.currentPct, asset.targetPct);
+}
