@@ -1,0 +1,17 @@
+import { newId } from '../ids';
+import { createCacheStore } from './cacheStore';
+import { CACHE_CAPACITY, CAPACITY, openArea, openMarker } from './platform';
+import { RecordKeeper } from './recordKeeper';
+
+export const RECORDS_AREA = 'records';
+
+/** For market data. It lives in the room that records and reports leave, and is the first thing to go. */
+export const cacheStore = createCacheStore(openArea('cache'), () => Math.min(CACHE_CAPACITY, keeper.journal.freeSpace));
+
+export const keeper: RecordKeeper = new RecordKeeper({
+  store: openArea(RECORDS_AREA),
+  marker: openMarker(),
+  capacity: CAPACITY,
+  writer: newId().slice(0, 8),
+  dropCache: cacheStore.clear,
+});

@@ -1,0 +1,14 @@
+import type { Change } from '@/lib/records/collections';
+import { cacheStore, keeper } from '@/services/storage';
+import { erasePreferences } from '../preferences';
+import { commit, publishAfter } from '../records';
+
+/** Empties records, preferences and the cache, then saves `seed`. Call it in `beforeEach`. */
+export function resetStore(seed?: Change): void {
+  publishAfter(() => keeper.journal.erase());
+  erasePreferences('preferences');
+  erasePreferences('device');
+  cacheStore.clear();
+  const result = seed && commit(seed);
+  if (result && !result.ok) throw new Error(`The seed was refused: ${JSON.stringify(result.refusal)}`);
+}
