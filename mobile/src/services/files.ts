@@ -1,7 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { safeFileName, type FileToShare, type PickedFile, type PickOptions, type TextToShare } from './fileTypes';
+import {
+  safeFileName,
+  type FileToShare,
+  type PickedFile,
+  type PickOptions,
+  type TextToShare,
+} from './fileTypes';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
@@ -10,7 +16,11 @@ export function removeSharedFiles(): void {
   if (sharedFolder().exists) sharedFolder().delete();
 }
 
-async function share(name: string, mimeType: string, fill: (file: File) => void | Promise<void>): Promise<void> {
+async function share(
+  name: string,
+  mimeType: string,
+  fill: (file: File) => void | Promise<void>,
+): Promise<void> {
   removeSharedFiles();
   sharedFolder().create();
   const file = new File(sharedFolder(), safeFileName(name));

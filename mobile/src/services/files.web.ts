@@ -1,4 +1,10 @@
-import { safeFileName, type FileToShare, type PickedFile, type PickOptions, type TextToShare } from './fileTypes';
+import {
+  safeFileName,
+  type FileToShare,
+  type PickedFile,
+  type PickOptions,
+  type TextToShare,
+} from './fileTypes';
 
 const DOWNLOAD_LIFETIME_MS = 60_000;
 

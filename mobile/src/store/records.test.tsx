@@ -5,7 +5,11 @@ import { commit, getLedger, nextSeq, useRecords } from './records';
 import { resetStore } from './testing/resetStore';
 
 const deposit = (id: string, amount: string) => ({
-  put: { transactions: [{ id, seq: nextSeq('transactions'), type: 'deposit' as const, date: '2024-01-02', amount }] },
+  put: {
+    transactions: [
+      { id, seq: nextSeq('transactions'), type: 'deposit' as const, date: '2024-01-02', amount },
+    ],
+  },
 });
 
 beforeEach(() => resetStore());
@@ -14,7 +18,11 @@ test('a save reaches the screen and the ledger, and so does its undo', () => {
   const { result } = renderHook(() => useRecords((records) => records.transactions.length));
   let saved!: ReturnType<typeof commit>;
   act(() => void (saved = commit(deposit('a', '100'))));
-  expect([result.current, getLedger().current.cash.toString(), nextSeq('transactions')]).toEqual([1, '100', 1]);
+  expect([result.current, getLedger().current.cash.toString(), nextSeq('transactions')]).toEqual([
+    1,
+    '100',
+    1,
+  ]);
 
   act(() => void (saved.ok && saved.undo()));
   expect([result.current, getLedger().current.cash.toString()]).toEqual([0, '0']);

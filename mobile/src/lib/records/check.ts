@@ -87,7 +87,8 @@ export function checkChange(before: Checked, proposed: Change): Result<Checked &
 
   const watchlistRefusal = touches('watchlists', 'watchItems') && checkWatchlists(records);
   if (watchlistRefusal) return refuse(watchlistRefusal);
-  const reason = touches('targets', 'trackerEntries') && checkTracker(records.targets, records.trackerEntries);
+  const reason =
+    touches('targets', 'trackerEntries') && checkTracker(records.targets, records.trackerEntries);
   if (reason) return refuse({ code: 'tracker', reason });
   const replayed = nextLedger(before, records, change);
   return replayed.ok ? { ok: true, change, records, ledger: replayed.ledger } : replayed;

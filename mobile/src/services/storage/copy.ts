@@ -1,7 +1,14 @@
 import { applyChanges, NO_RECORDS } from '@/lib/records/changes';
 import type { Change, Records } from '@/lib/records/collections';
 import type { KeyValueStore } from './keyValue';
-import { positionOf, positionsOf, type BodyKeys, type Position, type StoredCheckpoint, type StoredCommit } from './layout';
+import {
+  positionOf,
+  positionsOf,
+  type BodyKeys,
+  type Position,
+  type StoredCheckpoint,
+  type StoredCommit,
+} from './layout';
 import { unseal } from './seal';
 import { fromTables } from './tables';
 
@@ -95,6 +102,11 @@ export function readCopy(store: KeyValueStore, checkpointKey: string, accepts: C
   if (!stored) return undefined;
   const { version, folded, bodies, put, settings } = stored;
   const records = { ...NO_RECORDS, ...fromTables(put), settings } as Records;
-  const checkpoint = copyOf(checkpointKey, text.length, { version, folded, records, bodyKeys: new Map(bodies) });
+  const checkpoint = copyOf(checkpointKey, text.length, {
+    version,
+    folded,
+    records,
+    bodyKeys: new Map(bodies),
+  });
   return advance(store, checkpoint, accepts);
 }

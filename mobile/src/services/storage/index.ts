@@ -6,7 +6,9 @@ import { RecordKeeper } from './recordKeeper';
 export const RECORDS_AREA = 'records';
 
 /** For market data. It lives in the room that records and reports leave, and is the first thing to go. */
-export const cacheStore = createCacheStore(openArea('cache'), () => Math.min(CACHE_CAPACITY, keeper.journal.freeSpace));
+export const cacheStore = createCacheStore(openArea('cache'), () =>
+  Math.min(CACHE_CAPACITY, keeper.journal.freeSpace),
+);
 
 export const keeper: RecordKeeper = new RecordKeeper({
   store: openArea(RECORDS_AREA),

@@ -1,9 +1,26 @@
 import { NO_RECORDS } from '@/lib/records/changes';
 import type { Change, Records } from '@/lib/records/collections';
 import { migrate, schemaVersion, type Migration } from '@/lib/records/versions';
-import { advance, copyOf, keysOf, readCopy, unreadCommits, withBodies, type ChangeTest, type Copy } from './copy';
+import {
+  advance,
+  copyOf,
+  keysOf,
+  readCopy,
+  unreadCommits,
+  withBodies,
+  type ChangeTest,
+  type Copy,
+} from './copy';
 import type { KeyValueStore, Marker } from './keyValue';
-import { bodyKey, FIRST_CHECKPOINT_KEY, keyAt, POINTER_KEY, reportsSizeOf, sealCheckpoint, sealCommit } from './layout';
+import {
+  bodyKey,
+  FIRST_CHECKPOINT_KEY,
+  keyAt,
+  POINTER_KEY,
+  reportsSizeOf,
+  sealCheckpoint,
+  sealCommit,
+} from './layout';
 import type { BodyKeys, Pointer } from './layout';
 import { findLastGoodCopy, markOf, nextSwitch, openStore, type Opened, type Source } from './opening';
 import { seal } from './seal';
@@ -178,7 +195,13 @@ export class Journal {
     return size <= this.freeSpace || (this.checkpoint() && size <= this.freeSpace);
   }
 
-  private startLine(records: Records, bodyKeys: BodyKeys, bodies: Write[], before?: Copy, restoredAt?: string): boolean {
+  private startLine(
+    records: Records,
+    bodyKeys: BodyKeys,
+    bodies: Write[],
+    before?: Copy,
+    restoredAt?: string,
+  ): boolean {
     const { version } = this.source;
     const switches = nextSwitch(this.source);
     const key = keyAt('checkpoint', switches, 0, this.options.writer);
@@ -188,7 +211,12 @@ export class Journal {
     return this.switchTo(next, [...bodies, [key, text]], before, { switches, restoredAt });
   }
 
-  private switchTo(next: Copy, writes: Write[], before: Copy | undefined, fields: Pick<Pointer, 'switches' | 'restoredAt'>): boolean {
+  private switchTo(
+    next: Copy,
+    writes: Write[],
+    before: Copy | undefined,
+    fields: Pick<Pointer, 'switches' | 'restoredAt'>,
+  ): boolean {
     const previous = before ? keysOf(before) : [];
     const pointer: Pointer = { ...fields, version: next.version, current: next.checkpointKey, previous };
     const text = seal(pointer);

@@ -81,8 +81,19 @@ export function sealCommit({ put = {}, remove, settings }: Change, bodies: BodyK
   return seal({ put: toTables(put), remove, settings, bodies: [...bodies] } satisfies StoredCommit);
 }
 
-export function sealCheckpoint(records: Records, bodies: BodyKeys, version: number, folded: string[]): string {
+export function sealCheckpoint(
+  records: Records,
+  bodies: BodyKeys,
+  version: number,
+  folded: string[],
+): string {
   const { settings, ...collections } = records;
-  const checkpoint: StoredCheckpoint = { version, folded, put: toTables(collections), settings, bodies: [...bodies] };
+  const checkpoint: StoredCheckpoint = {
+    version,
+    folded,
+    put: toTables(collections),
+    settings,
+    bodies: [...bodies],
+  };
   return seal(checkpoint);
 }

@@ -53,7 +53,9 @@ export function openStore({ store, marker, version, accepts }: Source): Opened {
 export function findLastGoodCopy({ store, version, accepts }: Source): Copy | undefined {
   const pointer = unseal<Pointer>(store.getString(POINTER_KEY));
   const newestFirst = positionsOf('checkpoint', store.getAllKeys()).reverse();
-  const candidates = pointer ? [pointer.current, ...pointer.previous.slice(0, 1)] : newestFirst.map(({ key }) => key);
+  const candidates = pointer
+    ? [pointer.current, ...pointer.previous.slice(0, 1)]
+    : newestFirst.map(({ key }) => key);
   for (const key of candidates) {
     const copy = readCopy(store, key, accepts);
     if (copy && copy.version <= version && (copy.head > 0 || copy.line > 0)) return copy;
@@ -64,7 +66,9 @@ export function findLastGoodCopy({ store, version, accepts }: Source): Copy | un
 /** A number above every line and switch that the store or its marker knows, however damaged they are. */
 export function nextSwitch({ store, marker }: Source): number {
   const keys = store.getAllKeys();
-  const lines = [...positionsOf('checkpoint', keys), ...positionsOf('commit', keys)].map(({ line }) => line || 0);
+  const lines = [...positionsOf('checkpoint', keys), ...positionsOf('commit', keys)].map(
+    ({ line }) => line || 0,
+  );
   const pointer = unseal<Pointer>(store.getString(POINTER_KEY));
   return Math.max(pointer?.switches ?? 0, readMark(marker)?.switches ?? 0, ...lines) + 1;
 }

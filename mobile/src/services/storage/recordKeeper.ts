@@ -24,7 +24,10 @@ export interface KeptState extends Checked {
   clashes: number;
 }
 
-export const NOTHING_KEPT: Checked = { records: NO_RECORDS, ledger: emptyLedger(NO_RECORDS.settings.baseCurrency) };
+export const NOTHING_KEPT: Checked = {
+  records: NO_RECORDS,
+  ledger: emptyLedger(NO_RECORDS.settings.baseCurrency),
+};
 
 function replayed(records: Records): Checked | undefined {
   const result = replay(records.transactions, records.settings.baseCurrency);
@@ -87,7 +90,8 @@ export class RecordKeeper {
 
   private withLedger(records: Records): Checked | undefined {
     const { records: known, ledger } = this.checked;
-    const sameLedger = records.transactions === known.transactions && records.settings.baseCurrency === ledger.currency;
+    const sameLedger =
+      records.transactions === known.transactions && records.settings.baseCurrency === ledger.currency;
     const checked = sameLedger ? { records, ledger } : replayed(records);
     this.checked = checked ?? this.checked;
     return checked;
