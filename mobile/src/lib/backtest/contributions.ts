@@ -1,0 +1,80 @@
+import { stepOn } from './schedule';
+import type { CostRates, Simulation } from './simulate';
+import type { AssetOutcome, BacktestResult, Standing, Step, TradeColumns } from './types';
+
+type TradeTotals = Pick<AssetOutcome, 'purchases' | 'sales' | 'fees' | 'slippage'>;
+
+/** One asset's trades, read from how its shares change at each step. */
+export function tradesOf(
+  asset: number,
+  prices: readonly Float64Array[],
+  { steps, shares }: Simulation,
+  rates: CostRates,
+): { columns: TradeColumns; totals: TradeTotals } {
+  const column = (): Float64Array => new Float64Array(steps.length);
+  const [quantity, fill, amount, fee, slippage, invested] = [
+    column(),
+    column(),
+    column(),
+    column(),
+    column(),
+    column(),
+  ];
+  const totals = { purchases: 0, sales: 0, fees: 0, slippage: 0 };
+  let sharesBefore = 0;
+  for (let step = 0; step < steps.length; step++) {
+    const sharesAfter = shares[step * prices.length + asset]!;
+    const traded = (quantity[step] = sharesAfter - sharesBefore);
+    const close = prices[asset]![steps[step]!.day]!;
+    const slip = traded < 0 ? -close * rates.slippage : close * rates.slippage;
+    const gross = (amount[step] = traded * (fill[step] = close + slip));
+    if (traded < 0) totals.sales -= gross;
+    else totals.purchases += gross;
+    totals.fees += fee[step] = Math.abs(gross) * rates.fee;
+    totals.slippage += slippage[step] = traded * slip;
+    invested[step] = totals.purchases + totals.fees - totals.sales;
+    sharesBefore = sharesAfter;
+  }
+  return { columns: { quantity, fill, amount, fee, slippage, invested }, totals };
+}
+
+export function averageWeight(assetValue: Float64Array, total: Float64Array): number {
+  const { length } = total;
+  let sum = 0;
+  for (let day = 0; day < length; day++) sum += assetValue[day]! / total[day]!;
+  return sum / length;
+}
+
+export function totalTurnover(
+  steps: readonly Step[],
+  trades: readonly TradeColumns[],
+  total: Float64Array,
+): number {
+  let turnover = 0;
+  steps.forEach(({ day }, step) => {
+    let sold = 0;
+    for (const { amount } of trades) if (amount[step]! < 0) sold -= amount[step]!;
+    turnover += sold / total[day]!;
+  });
+  return turnover;
+}
+
+/** Capital and deposits, up to and including a step. */
+export function paidInBy(steps: readonly Step[], step: number): number {
+  let paidIn = 0;
+  for (let index = 0; index <= step; index++) paidIn += steps[index]!.cashIn;
+  return paidIn;
+}
+
+/** Profit and each asset's part of it at a day's close. Day −1 is the moment before the first purchase. */
+export function standingOn(
+  { values, assetValues, steps, trades }: Pick<BacktestResult, 'values' | 'assetValues' | 'steps' | 'trades'>,
+  day: number,
+): Standing {
+  if (day < 0) return { profit: 0, contributions: assetValues.map(() => 0) };
+  const step = stepOn(steps, day);
+  return {
+    profit: values.portfolio[day]! - paidInBy(steps, step),
+    contributions: assetValues.map((value, asset) => value[day]! - trades[asset]!.invested[step]!),
+  };
+}

@@ -1,0 +1,82 @@
+import { daysBetween } from '@stock-research/market/day';
+import type { History } from '@stock-research/market/schemas';
+import { DAYS_PER_YEAR } from '../irr';
+import type { BacktestParams } from '../records/backtestParams';
+import { MAX_ASSETS, type Weight } from '../records/target';
+import { type AlignedPrices, alignPrices } from './align';
+import { MAX_YEARS } from './limits';
+import { type PriceSeries, priceSeries } from './prices';
+import type { BacktestProblem, DayRange, HistoryProblem } from './types';
+import { workingRange } from './workingRange';
+
+export type Histories = ReadonlyMap<string, History>;
+type Lineup = Pick<BacktestParams, 'assets' | 'benchmark'>;
+
+export interface PreparedRun extends AlignedPrices {
+  symbols: string[];
+  weights: number[];
+}
+
+/** Largest first, then by symbol, so that the order of entry cannot change even a rounding. */
+function heldAssets(assets: readonly Weight[]): Weight[] {
+  return assets
+    .filter((asset) => Number(asset.weightPct) > 0)
+    .sort((a, b) => Number(b.weightPct) - Number(a.weightPct) || (a.symbol < b.symbol ? -1 : 1));
+}
+
+/** The symbols whose history a run needs. */
+export function symbolsNeeded({ assets, benchmark }: Lineup): string[] {
+  return [...new Set([...heldAssets(assets).map((asset) => asset.symbol), benchmark])];
+}
+
+function seriesFor(
+  lineup: Lineup,
+  histories: Histories,
+  currency: string,
+): { assets: PriceSeries[]; benchmark: PriceSeries } | HistoryProblem {
+  const found = new Map<string, PriceSeries>();
+  for (const symbol of symbolsNeeded(lineup)) {
+    const history = histories.get(symbol);
+    const series = history && priceSeries(history);
+    if (!history || !series?.dates.length) return { code: 'noHistory', symbol };
+    if (history.currency !== currency) return { code: 'otherCurrency', symbol, currency: history.currency };
+    found.set(symbol, series);
+  }
+  const assets = heldAssets(lineup.assets).map(({ symbol }) => found.get(symbol)!);
+  return { assets, benchmark: found.get(lineup.benchmark)! };
+}
+
+export function longestCommonRange(
+  lineup: Lineup,
+  histories: Histories,
+  currency: string,
+): DayRange | BacktestProblem {
+  if (heldAssets(lineup.assets).length === 0) return { code: 'noAssets' };
+  const series = seriesFor(lineup, histories, currency);
+  if ('code' in series) return { ...series, workingRange: null };
+  return workingRange(series.assets, series.benchmark) ?? { code: 'nothingInCommon' };
+}
+
+export function prepareRun(
+  params: BacktestParams,
+  histories: Histories,
+  currency: string,
+): PreparedRun | BacktestProblem {
+  const held = heldAssets(params.assets);
+  if (held.length === 0) return { code: 'noAssets' };
+  if (held.length > MAX_ASSETS) return { code: 'tooManyAssets' };
+  if (daysBetween(params.startDate, params.endDate) > MAX_YEARS * DAYS_PER_YEAR) return { code: 'tooLong' };
+
+  const series = seriesFor(params, histories, currency);
+  if ('code' in series) return { ...series, workingRange: null };
+  const aligned = alignPrices(series.assets, series.benchmark, params);
+  if ('code' in aligned)
+    return { ...aligned, workingRange: workingRange(series.assets, series.benchmark, params) };
+
+  const totalPct = held.reduce((total, asset) => total + Number(asset.weightPct), 0);
+  return {
+    ...aligned,
+    symbols: held.map((asset) => asset.symbol),
+    weights: held.map((asset) => Number(asset.weightPct) / totalPct),
+  };
+}

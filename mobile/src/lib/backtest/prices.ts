@@ -1,0 +1,93 @@
+import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import type { History } from '@stock-research/market/schemas';
+import { EDGE_DAYS, MAX_CARRIED_DAYS } from './limits';
+import type { DayRange } from './types';
+
+export interface PriceSeries {
+  symbol: string;
+  dates: readonly Day[];
+  closes: readonly number[];
+}
+
+/** Indexes of the first and last of a run of trading days without a price. */
+export interface Gap {
+  from: number;
+  to: number;
+}
+
+/** Adjusted closes where the source has them. A close that is not positive counts as a missing day. */
+export function priceSeries({ symbol, dates, close, adjClose }: History): PriceSeries {
+  const closes = adjClose ?? close;
+  if (Math.min(...closes) > 0) return { symbol, dates, closes };
+  const usable = (_: unknown, index: number): boolean => closes[index]! > 0;
+  return { symbol, dates: dates.filter(usable), closes: closes.filter(usable) };
+}
+
+export function datesWithin(dates: readonly Day[], { startDate, endDate }: DayRange): Day[] {
+  return dates.slice(indexOnOrBefore(dates, addDays(startDate, -1)) + 1, indexOnOrBefore(dates, endDate) + 1);
+}
+
+/** The first close that a run from `startDate` can use. One from over a week before is too old to carry in. */
+export function firstPricedDay({ dates }: PriceSeries, startDate: Day): Day | undefined {
+  return dates[indexOnOrBefore(dates, addDays(startDate, -EDGE_DAYS - 1)) + 1];
+}
+
+function sameDays(a: readonly Day[], b: readonly Day[]): boolean {
+  const { length } = a;
+  if (length !== b.length) return false;
+  for (let index = 0; index < length; index++) if (a[index] !== b[index]) return false;
+  return true;
+}
+
+function mergeDays(a: readonly Day[], b: readonly Day[]): Day[] {
+  const merged: Day[] = [];
+  let inB = 0;
+  for (const day of a) {
+    while (inB < b.length && b[inB]! < day) merged.push(b[inB++]!);
+    if (b[inB] === day) inB++;
+    merged.push(day);
+  }
+  return merged.concat(b.slice(inB));
+}
+
+/** Every day in the range on which at least one of the assets has a price. */
+export function tradingDays(assets: readonly PriceSeries[], range: DayRange): Day[] {
+  let days = datesWithin(assets[0]!.dates, range);
+  for (const asset of assets.slice(1)) {
+    const own = datesWithin(asset.dates, range);
+    if (!sameDays(days, own)) days = mergeDays(days, own);
+  }
+  return days;
+}
+
+interface DailyPrices {
+  prices: Float64Array;
+  carriedDays: number;
+  /** Only those too long to carry a price over. */
+  gaps: Gap[];
+}
+
+/** The last close on or before each of `days`. The series must have one for the first of them. */
+export function pricesOn(days: readonly Day[], { dates, closes }: PriceSeries): DailyPrices {
+  const { length } = days;
+  const prices = new Float64Array(length);
+  const gaps: Gap[] = [];
+  let carriedDays = 0;
+  let run: Gap = { from: 0, to: -2 };
+  let next = indexOnOrBefore(dates, addDays(days[0]!, -1)) + 1;
+  for (let index = 0; index < length; index++) {
+    const day = days[index]!;
+    if (dates[next] === day) {
+      prices[index] = closes[next++]!;
+      continue;
+    }
+    while (next < dates.length && dates[next]! <= day) next++;
+    prices[index] = closes[next - 1]!;
+    if (dates[next - 1] === day) continue;
+    carriedDays++;
+    if (run.to === index - 1) run.to = index;
+    else run = { from: index, to: index };
+    if (index - run.from === MAX_CARRIED_DAYS) gaps.push(run);
+  }
+  return { prices, carriedDays, gaps };
+}

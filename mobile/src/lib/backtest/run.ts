@@ -1,0 +1,130 @@
+import { type BacktestParams, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
+import { averageWeight, paidInBy, standingOn, totalTurnover, tradesOf } from './contributions';
+import { drawdownEpisodes, type Growth, growthOf } from './growth';
+import { MAX_VALUE } from './limits';
+import { metricsOf, returnsOf } from './metrics';
+import { type Histories, type PreparedRun, prepareRun, symbolsNeeded } from './prepare';
+import { scheduleSteps, tradingMonths } from './schedule';
+import { type Basket, type CostRates, dailyValues, NO_COSTS, simulate, type Simulation } from './simulate';
+import { byTrack } from './tracks';
+import { type BacktestProblem, type BacktestResult, type Standing, type Step, TRACKS } from './types';
+import { yearOutcomes } from './years';
+
+const LISTED_DRAWDOWNS = 5;
+
+export type BacktestOutcome = { ok: true; result: BacktestResult } | { ok: false; problem: BacktestProblem };
+
+interface Path {
+  simulation: Simulation;
+  values: Float64Array;
+  growth: Growth;
+}
+
+function follow(basket: Basket, steps: Step[], rates: CostRates, assetValues?: Float64Array[]): Path {
+  const simulation = simulate(basket, steps, rates);
+  const values = dailyValues(basket.prices, simulation, assetValues);
+  return { simulation, values, growth: growthOf(values, steps) };
+}
+
+/** Without rebalancing, costs take the same share of every purchase, so the path is buy-and-hold scaled down. */
+function holdWithCosts(basket: Basket, buyAndHold: Path, rates: CostRates): Path {
+  const simulation = simulate(basket, buyAndHold.simulation.steps, rates);
+  const kept = simulation.finalValue / buyAndHold.simulation.finalValue;
+  const values = buyAndHold.values.map((value) => value * kept);
+  return { simulation, values, growth: growthOf(values, simulation.steps) };
+}
+
+function buildResult(
+  params: BacktestParams,
+  { days, assets: prices, benchmark, symbols, weights, carried }: PreparedRun,
+): Omit<BacktestResult, 'currency' | 'priceOnly'> {
+  const months = tradingMonths(days);
+  const basket = { prices, weights };
+  const rates = { fee: Number(params.feePct) / 100, slippage: Number(params.slippageBps) / 10_000 };
+  // A single asset is always at its weight, so there is nothing to rebalance.
+  const inEffect = (period: RebalancePeriod): RebalancePeriod => (symbols.length > 1 ? period : 'none');
+  const stepsFor = (period: RebalancePeriod): Step[] => scheduleSteps(months, params, inEffect(period));
+
+  const steps = stepsFor(params.rebalancePeriod);
+  const assetValues = prices.map(() => new Float64Array(days.length));
+  const paths = {
+    portfolio: follow(basket, steps, rates, assetValues),
+    buyAndHold: follow(basket, stepsFor('none'), NO_COSTS),
+    benchmark: follow({ prices: [benchmark], weights: [1] }, stepsFor('none'), NO_COSTS),
+  };
+  const { portfolio } = paths;
+
+  function pathUnder(period: RebalancePeriod): Path {
+    if (inEffect(period) === inEffect(params.rebalancePeriod)) return portfolio;
+    return period === 'none'
+      ? holdWithCosts(basket, paths.buyAndHold, rates)
+      : follow(basket, stepsFor(period), rates);
+  }
+
+  const traded = prices.map((_, asset) => tradesOf(asset, prices, portfolio.simulation, rates));
+  const trades = traded.map(({ columns }) => columns);
+  const daily = { values: byTrack((track) => paths[track].values), assetValues, steps, trades };
+  const standing = (day: number): Standing => standingOn(daily, day);
+  const lastDay = days.length - 1;
+  const { contributions } = standing(lastDay);
+  const episodes = drawdownEpisodes(portfolio.growth.drawdown).slice(0, LISTED_DRAWDOWNS);
+
+  return {
+    ...daily,
+    params,
+    days,
+    carried,
+    drawdown: byTrack((track) => paths[track].growth.drawdown),
+    paidIn: paidInBy(steps, steps.length - 1),
+    costFreeFinal: simulate(basket, steps, NO_COSTS).finalValue,
+    turnover: totalTurnover(steps, trades, portfolio.values),
+    metrics: byTrack((track) =>
+      metricsOf(paths[track].simulation.finalValue, paths[track].growth, steps, days),
+    ),
+    assets: symbols.map((symbol, asset) => ({
+      symbol,
+      weight: weights[asset]!,
+      averageWeight: averageWeight(assetValues[asset]!, portfolio.values),
+      ownReturn: prices[asset]![lastDay]! / prices[asset]![0]! - 1,
+      contribution: contributions[asset]!,
+      ...traded[asset]!.totals,
+    })),
+    years: yearOutcomes(
+      days,
+      months,
+      byTrack((track) => paths[track].growth),
+      standing,
+    ),
+    drawdowns: episodes.map(({ depth, peak, trough, recovery }) => ({
+      depth,
+      peak: days[Math.max(peak, 0)]!,
+      trough: days[trough]!,
+      recovery: recovery === null ? null : days[recovery]!,
+    })),
+    worstDrawdown: episodes[0]
+      ? { atPeak: standing(episodes[0].peak), atTrough: standing(episodes[0].trough) }
+      : null,
+    periods: REBALANCE_PERIODS.map((period) => {
+      const { simulation, growth } = pathUnder(period);
+      const { finalValue, costsPaid } = simulation;
+      return { period, finalValue, costsPaid, maxDrawdown: growth.maxDrawdown, ...returnsOf(growth, days) };
+    }),
+  };
+}
+
+/** The whole backtest, from full price histories. `currency` is the one that every symbol must be quoted in. */
+export function runBacktest(params: BacktestParams, histories: Histories, currency: string): BacktestOutcome {
+  const prepared = prepareRun(params, histories, currency);
+  if ('code' in prepared) return { ok: false, problem: prepared };
+
+  const result = buildResult(params, prepared);
+  if (TRACKS.some((track) => !(result.metrics[track].finalValue < MAX_VALUE))) {
+    return { ok: false, problem: { code: 'tooLarge' } };
+  }
+  // Where buying a deposit costs more than the portfolio was worth, returns fall below −100% and mean nothing.
+  if (result.periods.some(({ maxDrawdown }) => maxDrawdown <= -1)) {
+    return { ok: false, problem: { code: 'depositCostsTooHigh' } };
+  }
+  const priceOnly = symbolsNeeded(params).filter((symbol) => histories.get(symbol)!.adjClose === null);
+  return { ok: true, result: { ...result, currency, priceOnly } };
+}
