@@ -2,12 +2,16 @@ import { currencySchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import { decimalSchema } from './fields';
 
+export const MAX_LONG_TERM_DAYS = 36_500;
+
+const percentSchema = decimalSchema.refine((text) => Number(text) <= 100);
+
 export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   baseCurrency: currencySchema,
-  taxRateShortPct: decimalSchema,
-  taxRateLongPct: decimalSchema,
-  longTermDays: z.int().min(0).max(36_500),
+  taxRateShortPct: percentSchema,
+  taxRateLongPct: percentSchema,
+  longTermDays: z.int().min(0).max(MAX_LONG_TERM_DAYS),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -4,6 +4,7 @@ import { CACHE_CAPACITY, CAPACITY, openArea, openMarker } from './platform';
 import { RecordKeeper } from './recordKeeper';
 
 export const RECORDS_AREA = 'records';
+export const recordsArea = openArea(RECORDS_AREA);
 
 /** For market data. It lives in the room that records and reports leave, and is the first thing to go. */
 export const cacheStore = createCacheStore(openArea('cache'), () =>
@@ -11,7 +12,7 @@ export const cacheStore = createCacheStore(openArea('cache'), () =>
 );
 
 export const keeper: RecordKeeper = new RecordKeeper({
-  store: openArea(RECORDS_AREA),
+  store: recordsArea,
   marker: openMarker(),
   capacity: CAPACITY,
   writer: newId().slice(0, 8),

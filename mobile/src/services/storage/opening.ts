@@ -58,7 +58,8 @@ export function findLastGoodCopy({ store, version, accepts }: Source): Copy | un
     : newestFirst.map(({ key }) => key);
   for (const key of candidates) {
     const copy = readCopy(store, key, accepts);
-    if (copy && copy.version <= version && (copy.head > 0 || copy.line > 0)) return copy;
+    if (!copy || copy.version > version || (key === FIRST_CHECKPOINT_KEY && copy.head === 0)) continue;
+    if (copy.version < version || accepts(copy.records, {})) return copy;
   }
   return undefined;
 }

@@ -70,6 +70,12 @@ export class RecordKeeper {
     return { ok: true, undo: this.undoBy(reverse) };
   }
 
+  /** Leaves a fault by going back to the latest state that can still be read. */
+  recover(): boolean {
+    const copy = this.journal.lastGoodCopy();
+    return copy !== undefined && this.journal.adopt(copy);
+  }
+
   private undoBy(reverse: Change): () => SaveResult {
     const line = this.journal.copy?.line;
     let undone = false;

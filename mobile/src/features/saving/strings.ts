@@ -1,0 +1,48 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('saving', {
+  undo: 'Undo',
+  undone: 'Undone',
+  notSaved: 'Not saved. {{reason}}',
+  notUndone: 'Not undone. {{reason}}',
+  clash: 'Not saved. Another tab made a conflicting change at the same moment.',
+
+  noRoom: 'Storage is full or blocked. To make room, back up and delete some reports.',
+  unavailable: 'Your stored records cannot be read.',
+  tooLate: 'Your data has been replaced since.',
+  invalidRecord: '{{record}} number {{number}} has no valid “{{field}}”.',
+  unreadableRecord: '{{record}} number {{number}} cannot be read.',
+  invalidSetting: 'The setting “{{field}}” is not valid.',
+  repeatedId: '{{record}} number {{number}} has the same id as an earlier one.',
+  currencyFixed: 'The base currency is fixed once a transaction exists.',
+  missingWatchlist: 'The watchlist that holds {{symbol}} does not exist.',
+  repeatedWatchlist: 'There is already a watchlist named {{name}}.',
+  repeatedWatchItem: '{{symbol}} is already in that watchlist.',
+
+  watchlists: 'Watchlist',
+  watchItems: 'Watched symbol',
+  transactions: 'Transaction',
+  dismissals: 'Declined split or dividend',
+  targets: 'Strategy',
+  trackerEntries: 'Tracker entry',
+  setups: 'Setup',
+  reports: 'Report',
+
+  notEnoughCash: 'Not enough cash: {{row}} would be {{shortfall}} short, with {{available}} available.',
+  notEnoughShares: 'Not enough shares: {{row}} would be {{shortfall}} short, with {{available}} held.',
+  zeroGross: 'Quantity times price rounds to nothing in {{row}}.',
+  tooPrecise: 'The {{field}} of {{row}} can have at most {{decimals}} decimals in {{currency}}.',
+  tooLarge: 'Cash or a holding would pass {{digits}} digits after {{row}}.',
+  splitErasesLot: 'A lot would be left with no shares after {{row}}.',
+  tooManyTransactions: 'The portfolio holds up to {{limit}} transactions.',
+  amount: 'amount',
+  fee: 'fee',
+
+  buy: 'the buy of {{qty}} {{symbol}} on {{date}}',
+  sell: 'the sell of {{qty}} {{symbol}} on {{date}}',
+  deposit: 'the deposit of {{amount}} on {{date}}',
+  withdraw: 'the withdrawal of {{amount}} on {{date}}',
+  dividend: 'the {{symbol}} dividend on {{date}}',
+  split: 'the {{ratio}} split of {{symbol}} on {{date}}',
+  reset: 'the reset on {{date}}',
+});

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { COLLECTION_NAMES } from '@/lib/records/changes';
+import { checkChange, type RuleRefusal } from '@/lib/records/check';
+import type { Records } from '@/lib/records/collections';
+import { instantSchema } from '@/lib/records/fields';
+import { settingsSchema } from '@/lib/records/settings';
+import { migrate, schemaVersion } from '@/lib/records/versions';
+import { NOTHING_KEPT } from './storage/recordKeeper';
+import { checksum } from './storage/seal';
+
+const FORMAT = 'stock-research-backup';
+
+/** Above the backup of the fullest store. */
+export const MAX_BACKUP_BYTES = 200_000_000;
+
+export interface Backup {
+  createdAt: string;
+  records: Records;
+  reportBodies: Record<string, string>;
+}
+
+export type BackupFault =
+  | { code: 'cutOff' | 'foreign' }
+  | { code: 'newer'; version: number }
+  | { code: 'badSection'; section: string }
+  | { code: 'damagedReport'; name: string }
+  | { code: 'inconsistent'; refusal: RuleRefusal };
+
+type ReadResult = { ok: true; backup: Backup } | { ok: false; fault: BackupFault };
+
+const headerSchema = z.object({ format: z.literal(FORMAT), schemaVersion: z.int().positive() });
+
+const sectionsSchema = z.looseObject({
+  createdAt: instantSchema,
+  reportBodies: z.array(z.object({ reportId: z.string(), checksum: z.string(), text: z.string() })),
+});
+
+const refuse = (fault: BackupFault): ReadResult => ({ ok: false, fault });
+
+function badSection(error: z.ZodError, ...parents: string[]): ReadResult {
+  return refuse({ code: 'badSection', section: [...parents, ...error.issues[0]!.path].join('.') });
+}
+
+export function writeBackup({ createdAt, records, reportBodies }: Backup): string {
+  return JSON.stringify({
+    format: FORMAT,
+    schemaVersion: schemaVersion(),
+    createdAt,
+    ...records,
+    reportBodies: Object.entries(reportBodies).map(([reportId, text]) => ({
+      reportId,
+      checksum: checksum(text),
+      text,
+    })),
+  });
+}
+
+/** Checks every record, replays the ledger, and names the first fault. It touches no storage. */
+export function readBackup(text: string): ReadResult {
+  let json: unknown;
+  try {
+    json = JSON.parse(text.trimStart());
+  } catch {
+    const startsAsOurs = text.slice(0, 200).includes(FORMAT) || `{"format":"${FORMAT}`.startsWith(text);
+    return refuse({ code: startsAsOurs ? 'cutOff' : 'foreign' });
+  }
+  const header = headerSchema.safeParse(json);
+  if (header.error) {
+    return header.error.issues[0]!.path[0] === 'schemaVersion'
+      ? badSection(header.error)
+      : refuse({ code: 'foreign' });
+  }
+  const version = header.data.schemaVersion;
+  if (version > schemaVersion()) return refuse({ code: 'newer', version });
+
+  const sections = sectionsSchema.safeParse(json);
+  if (sections.error) return badSection(sections.error);
+  const { settings, ...put } = migrate(json as Records, version);
+  const missing = COLLECTION_NAMES.find((name) => !Array.isArray(put[name]));
+  if (missing) return refuse({ code: 'badSection', section: missing });
+  const wholeSettings = settingsSchema.safeParse(settings);
+  if (wholeSettings.error) return badSection(wholeSettings.error, 'settings');
+
+  const checked = checkChange(NOTHING_KEPT, { put, settings });
+  if (!checked.ok) return refuse({ code: 'inconsistent', refusal: checked.refusal });
+  const { records } = checked;
+
+  const intact = sections.data.reportBodies.filter((body) => checksum(body.text) === body.checksum);
+  const bodies = new Map(intact.map((body) => [body.reportId, body.text]));
+  const damaged = records.reports.find(({ id }) => !bodies.has(id));
+  if (damaged) return refuse({ code: 'damagedReport', name: damaged.name });
+  const reportBodies = Object.fromEntries(records.reports.map(({ id }) => [id, bodies.get(id)!]));
+  return { ok: true, backup: { createdAt: sections.data.createdAt, records, reportBodies } };
+}

@@ -1,0 +1,6 @@
+export const DEVICE_CAN_LOCK = false;
+
+/** A page cannot ask the device who is holding it. */
+export async function checkOwner(): Promise<'noPasscode'> {
+  return 'noPasscode';
+}
