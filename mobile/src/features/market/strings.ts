@@ -1,0 +1,21 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('market', {
+  badRequest: 'The market server did not accept the request.',
+  unknownSymbol: 'The market source does not have this symbol.',
+  unknownNamedSymbol: 'The market source does not have {{symbol}}.',
+  unreadableFile: 'The market server could not read a data file. {{cause}}',
+  rateLimited: 'The market server asked for a pause after too many requests.',
+  timeout: 'The market server did not answer in time.',
+  unreachable: 'The market server cannot be reached.',
+  badReply: 'The reply was not market data. Check the server address under More.',
+  noAddress: 'No market server is set. Add its address under More.',
+  offline: 'Offline.',
+  slow: 'The market server is slow to answer.',
+  savedAsOf: 'Showing saved values as of {{time}}.',
+  retryIn: 'Retry in {{seconds}} s',
+  retry: 'Retry',
+  retrying: 'Retrying…',
+  sample: 'Sample data',
+  sampleDetail: 'Fictional companies and prices',
+});

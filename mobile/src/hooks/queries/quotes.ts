@@ -1,0 +1,93 @@
+import { MAX_SYMBOLS_PER_CALL, symbolSchema, type Quote } from '@stock-research/market/schemas';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { oldestOf, queryClient, type MarketResult } from './client';
+import { askMarket, useConnection } from './connection';
+import { quoteBookKey, saveSourceAndQuotes, type QuoteBook } from './offlineCopy';
+
+const POLL_MS = 30_000;
+const FRESH_FOR_MS = 10_000;
+
+type Quotes = ReadonlyMap<string, Quote>;
+
+const readBook = (): QuoteBook => queryClient.getQueryData(quoteBookKey) ?? {};
+const bySymbol = (quotes: Quote[]): Quotes => new Map(quotes.map((quote) => [quote.symbol, quote]));
+
+// One malformed symbol would have the whole call refused.
+function askable(symbols: readonly string[]): string[] {
+  return [...new Set(symbols)].filter((symbol) => symbolSchema.safeParse(symbol).success).sort();
+}
+
+async function fetchBatch(symbols: string[]): Promise<Quote[]> {
+  const fetchedAt = Date.now();
+  const quotes = await askMarket((market) => market.quote({ symbols }));
+  const found = bySymbol(quotes);
+  const book = { ...readBook() };
+  for (const symbol of symbols) {
+    const heldAt = book[symbol]?.fetchedAt ?? 0;
+    const overtaken = heldAt > fetchedAt && heldAt <= Date.now();
+    if (!overtaken) book[symbol] = { quote: found.get(symbol) ?? null, fetchedAt };
+  }
+  queryClient.setQueryData(quoteBookKey, book);
+  saveSourceAndQuotes();
+  return quotes;
+}
+
+/** Always asks. Unknown symbols are left out. Rejects with a `MarketError`. */
+export async function fetchQuotes(symbols: readonly string[]): Promise<Quotes> {
+  const wanted = askable(symbols);
+  const batches: Promise<Quote[]>[] = [];
+  for (let start = 0; start < wanted.length; start += MAX_SYMBOLS_PER_CALL) {
+    batches.push(fetchBatch(wanted.slice(start, start + MAX_SYMBOLS_PER_CALL)));
+  }
+  return bySymbol((await Promise.all(batches)).flat());
+}
+
+export function cachedQuote(symbol: string): { quote: Quote; fetchedAt: number } | undefined {
+  const entry = readBook()[symbol];
+  return entry?.quote ? { quote: entry.quote, fetchedAt: entry.fetchedAt } : undefined;
+}
+
+/**
+ * The last known quotes, refreshed every 30 seconds. Call it once for a whole list: that makes one request.
+ * `data` leaves out symbols with no quote, and stays the same object until a quote changes.
+ */
+export function useQuotes(symbols: readonly string[]): MarketResult<Quotes> {
+  const era = useConnection((connection) => connection.era);
+  const wanted = askable(symbols);
+  const refresh = useQuery(
+    {
+      queryKey: [era, 'quotes', wanted.join(',')],
+      queryFn: () => fetchQuotes(wanted).then(() => null),
+      enabled: wanted.length > 0,
+      // A query that has data keeps its error during the next try, so the banner does not blink.
+      initialData: null,
+      initialDataUpdatedAt: 0,
+      staleTime: FRESH_FOR_MS,
+      refetchInterval: POLL_MS,
+    },
+    queryClient,
+  );
+  const { data: held } = useQuery(
+    {
+      queryKey: quoteBookKey,
+      queryFn: skipToken,
+      select: (book: QuoteBook) => ({
+        quotes: wanted.flatMap((symbol) => book[symbol]?.quote ?? []),
+        complete: wanted.every((symbol) => symbol in book),
+      }),
+    },
+    queryClient,
+  );
+  const quotes = held?.quotes;
+  const data = useMemo(() => bySymbol(quotes ?? []), [quotes]);
+
+  return {
+    data,
+    error: refresh.error,
+    isLoading: wanted.length > 0 && !held?.complete && !refresh.error,
+    isFetching: refresh.isFetching,
+    asOf: oldestOf((quotes ?? []).map((quote) => Date.parse(quote.asOf))),
+    retry: () => void refresh.refetch({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const DEVELOPMENT_PORT = 8787;
+
+function hostAddress(): string {
+  if (Platform.OS === 'web') return window.location.origin;
+  // Set only in a development build, where it names the machine that serves the bundle.
+  const bundler = Constants.expoConfig?.hostUri;
+  return bundler ? `http://${bundler.replace(/:\d+$/, '')}:${DEVELOPMENT_PORT}` : '';
+}
+
+/** Used until the user sets an address. Empty in a phone's release build that was given none. */
+export const defaultBackendAddress: string = process.env.EXPO_PUBLIC_BACKEND_URL || hostAddress();
