@@ -1,0 +1,71 @@
+import {
+  checkWatchlistName,
+  checkWatchlists,
+  deleteWatchlist,
+  MAX_WATCHED_SYMBOLS,
+  moveWatchItem,
+  newWatchItem,
+  starSymbol,
+} from './watchlists';
+
+const list = (name: string) => ({ id: name, name, order: 0, createdAt: '2025-01-10T00:00:00Z' });
+const item = (watchlistId: string, symbol: string, order = 0, favorite = false) => ({
+  id: `${watchlistId} ${symbol}`,
+  watchlistId,
+  symbol,
+  order,
+  favorite,
+});
+const watched = {
+  watchlists: [list('Tech'), list('Food')],
+  watchItems: [item('Tech', 'ALFA', 0), item('Tech', 'BRVO', 4), item('Food', 'BRVO', 0)],
+};
+
+test.each([
+  ['   ', undefined, 'length'],
+  ['x'.repeat(41), undefined, 'length'],
+  [` ${'x'.repeat(40)} `, undefined, null],
+  [' tech ', undefined, 'taken'],
+  ['TECH', 'Tech', null],
+])('the name %j', (name, ownId, problem) => {
+  expect(checkWatchlistName(name, watched.watchlists, ownId)).toBe(problem);
+});
+
+test('deleting a list takes its items and no others', () => {
+  expect(deleteWatchlist(watched, 'Tech').remove).toEqual({
+    watchlists: ['Tech'],
+    watchItems: ['Tech ALFA', 'Tech BRVO'],
+  });
+});
+
+test('a star follows the symbol into every list', () => {
+  const starred = starSymbol(watched, 'BRVO', true).put!.watchItems!;
+  expect(starred).toEqual([item('Tech', 'BRVO', 4, true), item('Food', 'BRVO', 0, true)]);
+  const added = newWatchItem({ ...watched, watchItems: starred }, { id: 'new', watchlistId: 'More', symbol: 'BRVO' });
+  expect(added.favorite).toBe(true);
+});
+
+test('a new symbol goes last, also after removals', () => {
+  expect(newWatchItem(watched, { id: 'new', watchlistId: 'Tech', symbol: 'CHRL' }).order).toBe(5);
+});
+
+test('a move writes only the items that it shifts', () => {
+  const items = ['A', 'B', 'C', 'D'].map((symbol, order) => item('Tech', symbol, order));
+  expect(moveWatchItem(items, 0, 2).put!.watchItems).toEqual([
+    item('Tech', 'B', 0),
+    item('Tech', 'C', 1),
+    item('Tech', 'A', 2),
+  ]);
+});
+
+test('an undo or a restore cannot repeat a name or a symbol, orphan an item or overfill a list', () => {
+  const withItems = (...watchItems: ReturnType<typeof item>[]) => checkWatchlists({ ...watched, watchItems })?.code;
+  const tooMany = Array.from({ length: MAX_WATCHED_SYMBOLS + 1 }, (_, index) => item('Tech', `S${index}`));
+
+  expect(checkWatchlists(watched)).toBeNull();
+  expect(checkWatchlists({ watchlists: [list('Tech'), list('tech')], watchItems: [] })?.code).toBe('watchlistNameTaken');
+  expect(withItems(item('Tech', 'ALFA'), item('Tech', 'ALFA'))).toBe('alreadyWatched');
+  expect(withItems(item('Gone', 'ALFA'))).toBe('watchlistGone');
+  expect(withItems(...tooMany)).toBe('watchlistFull');
+  expect(withItems(...tooMany.slice(1))).toBeUndefined();
+});

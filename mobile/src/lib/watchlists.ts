@@ -1,0 +1,91 @@
+import type { Change, Collections } from './records/collections';
+import { nameSchema } from './records/fields';
+import type { WatchItem, Watchlist } from './records/watchlist';
+
+export const MAX_WATCHLISTS = 100;
+export const MAX_WATCHED_SYMBOLS = 200;
+
+type Watched = Pick<Collections, 'watchlists' | 'watchItems'>;
+type Ordered = { order: number };
+
+export type WatchlistRefusal =
+  | { code: 'watchlistNameTaken'; name: string }
+  | { code: 'alreadyWatched'; symbol: string }
+  | { code: 'tooManyWatchlists'; limit: number }
+  | { code: 'watchlistFull'; limit: number }
+  | { code: 'watchlistGone' };
+
+const comparable = (name: string): string => name.trim().normalize().toLowerCase();
+const nextOrder = (records: readonly Ordered[]): number => Math.max(-1, ...records.map(({ order }) => order)) + 1;
+
+export function inOrder<Record extends Ordered>(records: readonly Record[]): Record[] {
+  return [...records].sort((a, b) => a.order - b.order);
+}
+
+export function itemsOf(items: readonly WatchItem[], watchlistId: string): WatchItem[] {
+  return inOrder(items.filter((item) => item.watchlistId === watchlistId));
+}
+
+export function favoriteSymbols(items: readonly WatchItem[]): string[] {
+  return [...new Set(items.filter((item) => item.favorite).map((item) => item.symbol))].sort();
+}
+
+/** Names are compared without case or outer spaces. `ownId` is the list being renamed. */
+export function checkWatchlistName(
+  name: string,
+  watchlists: readonly Watchlist[],
+  ownId?: string,
+): 'length' | 'taken' | null {
+  if (!nameSchema.safeParse(name.trim()).success) return 'length';
+  const taken = watchlists.some((list) => list.id !== ownId && comparable(list.name) === comparable(name));
+  return taken ? 'taken' : null;
+}
+
+/** What must hold of all watchlists together, after any change, undo or restore. */
+export function checkWatchlists({ watchlists, watchItems }: Watched): WatchlistRefusal | null {
+  if (watchlists.length > MAX_WATCHLISTS) return { code: 'tooManyWatchlists', limit: MAX_WATCHLISTS };
+  const names = new Set<string>();
+  for (const { name } of watchlists) {
+    if (names.has(comparable(name))) return { code: 'watchlistNameTaken', name };
+    names.add(comparable(name));
+  }
+
+  const symbolsByList = new Map(watchlists.map(({ id }) => [id, new Set<string>()]));
+  for (const { watchlistId, symbol } of watchItems) {
+    const symbols = symbolsByList.get(watchlistId);
+    if (!symbols) return { code: 'watchlistGone' };
+    if (symbols.has(symbol)) return { code: 'alreadyWatched', symbol };
+    if (symbols.add(symbol).size > MAX_WATCHED_SYMBOLS) return { code: 'watchlistFull', limit: MAX_WATCHED_SYMBOLS };
+  }
+  return null;
+}
+
+export function newWatchlist(watched: Watched, list: Omit<Watchlist, 'order'>): Watchlist {
+  return { ...list, name: list.name.trim(), order: nextOrder(watched.watchlists) };
+}
+
+export function deleteWatchlist(watched: Watched, id: string): Change {
+  return { remove: { watchlists: [id], watchItems: itemsOf(watched.watchItems, id).map((item) => item.id) } };
+}
+
+/** Goes last in its list, and is starred if the symbol already is. */
+export function newWatchItem({ watchItems }: Watched, item: Omit<WatchItem, 'order' | 'favorite'>): WatchItem {
+  return {
+    ...item,
+    order: nextOrder(itemsOf(watchItems, item.watchlistId)),
+    favorite: watchItems.some(({ symbol, favorite }) => favorite && symbol === item.symbol),
+  };
+}
+
+/** A star belongs to the symbol, so it changes in every list that has it. */
+export function starSymbol({ watchItems }: Watched, symbol: string, favorite: boolean): Change {
+  const items = watchItems.filter((item) => item.symbol === symbol);
+  return { put: { watchItems: items.map((item) => ({ ...item, favorite })) } };
+}
+
+/** Moves one of a list's `items` to a new place. Only those whose order changes are written. */
+export function moveWatchItem(items: readonly WatchItem[], from: number, to: number): Change {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return { put: { watchItems: moved.flatMap((item, order) => (item.order === order ? [] : { ...item, order })) } };
+}
