@@ -1,20 +1,8 @@
 import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 import { MarketError, type MarketData, type MarketErrorCode } from './marketData';
-import {
-  analystRatingSchema,
-  barSchema,
-  economicEventSchema,
-  fundamentalSchema,
-  headlineSchema,
-  historySchema,
-  ipoSchema,
-  optionChainSchema,
-  quoteSchema,
-  sourceInfoSchema,
-  symbolMatchSchema,
-  type History,
-} from './schemas';
+import { ROUTES } from './routes';
+import type { History } from './schemas';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const MAX_REPLY_BYTES = 32 * 1024 * 1024;
@@ -92,18 +80,18 @@ export function createHttpClient({ address, timeoutMs = DEFAULT_TIMEOUT_MS }: Ht
     };
   }
 
-  const quote = route('quote', z.array(quoteSchema));
+  const quote = route('quote', ROUTES.quote.reply);
   return {
-    info: route('info', sourceInfoSchema),
+    info: route('info', ROUTES.info.reply),
     quote: ({ symbols }, signal) => quote({ symbols: symbols.join(',') }, signal),
-    bars: route('bars', z.array(barSchema)),
-    history: route('history', historySchema.refine(isConsistent)),
-    search: route('search', z.array(symbolMatchSchema)),
-    news: route('news', z.array(headlineSchema)),
-    fundamentals: route('fundamentals', z.array(fundamentalSchema)),
-    analysts: route('analysts', z.array(analystRatingSchema)),
-    options: route('options', optionChainSchema),
-    ipos: route('ipos', z.array(ipoSchema)),
-    economic: route('economic', z.array(economicEventSchema)),
+    bars: route('bars', ROUTES.bars.reply),
+    history: route('history', ROUTES.history.reply.refine(isConsistent)),
+    search: route('search', ROUTES.search.reply),
+    news: route('news', ROUTES.news.reply),
+    fundamentals: route('fundamentals', ROUTES.fundamentals.reply),
+    analysts: route('analysts', ROUTES.analysts.reply),
+    options: route('options', ROUTES.options.reply),
+    ipos: route('ipos', ROUTES.ipos.reply),
+    economic: route('economic', ROUTES.economic.reply),
   };
 }

@@ -8,15 +8,9 @@ export const MAX_WATCHED_SYMBOLS = 200;
 type Watched = Pick<Collections, 'watchlists' | 'watchItems'>;
 type Ordered = { order: number };
 
-export type WatchlistRefusal =
-  | { code: 'watchlistNameTaken'; name: string }
-  | { code: 'alreadyWatched'; symbol: string }
-  | { code: 'tooManyWatchlists'; limit: number }
-  | { code: 'watchlistFull'; limit: number }
-  | { code: 'watchlistGone' };
-
 const comparable = (name: string): string => name.trim().normalize().toLowerCase();
-const nextOrder = (records: readonly Ordered[]): number => Math.max(-1, ...records.map(({ order }) => order)) + 1;
+const nextOrder = (records: readonly Ordered[]): number =>
+  Math.max(-1, ...records.map(({ order }) => order)) + 1;
 
 export function inOrder<Record extends Ordered>(records: readonly Record[]): Record[] {
   return [...records].sort((a, b) => a.order - b.order);
@@ -41,25 +35,6 @@ export function checkWatchlistName(
   return taken ? 'taken' : null;
 }
 
-/** What must hold of all watchlists together, after any change, undo or restore. */
-export function checkWatchlists({ watchlists, watchItems }: Watched): WatchlistRefusal | null {
-  if (watchlists.length > MAX_WATCHLISTS) return { code: 'tooManyWatchlists', limit: MAX_WATCHLISTS };
-  const names = new Set<string>();
-  for (const { name } of watchlists) {
-    if (names.has(comparable(name))) return { code: 'watchlistNameTaken', name };
-    names.add(comparable(name));
-  }
-
-  const symbolsByList = new Map(watchlists.map(({ id }) => [id, new Set<string>()]));
-  for (const { watchlistId, symbol } of watchItems) {
-    const symbols = symbolsByList.get(watchlistId);
-    if (!symbols) return { code: 'watchlistGone' };
-    if (symbols.has(symbol)) return { code: 'alreadyWatched', symbol };
-    if (symbols.add(symbol).size > MAX_WATCHED_SYMBOLS) return { code: 'watchlistFull', limit: MAX_WATCHED_SYMBOLS };
-  }
-  return null;
-}
-
 export function newWatchlist(watched: Watched, list: Omit<Watchlist, 'order'>): Watchlist {
   return { ...list, name: list.name.trim(), order: nextOrder(watched.watchlists) };
 }
@@ -69,7 +44,10 @@ export function deleteWatchlist(watched: Watched, id: string): Change {
 }
 
 /** Goes last in its list, and is starred if the symbol already is. */
-export function newWatchItem({ watchItems }: Watched, item: Omit<WatchItem, 'order' | 'favorite'>): WatchItem {
+export function newWatchItem(
+  { watchItems }: Watched,
+  item: Omit<WatchItem, 'order' | 'favorite'>,
+): WatchItem {
   return {
     ...item,
     order: nextOrder(itemsOf(watchItems, item.watchlistId)),
@@ -87,5 +65,7 @@ export function starSymbol({ watchItems }: Watched, symbol: string, favorite: bo
 export function moveWatchItem(items: readonly WatchItem[], from: number, to: number): Change {
   const moved = [...items];
   moved.splice(to, 0, ...moved.splice(from, 1));
-  return { put: { watchItems: moved.flatMap((item, order) => (item.order === order ? [] : { ...item, order })) } };
+  return {
+    put: { watchItems: moved.flatMap((item, order) => (item.order === order ? [] : { ...item, order })) },
+  };
 }

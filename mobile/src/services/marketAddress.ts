@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const DEVELOPMENT_PORT = 8787;
+const DEVELOPMENT_PORT = 8080;
 
 function hostAddress(): string {
   if (Platform.OS === 'web') return window.location.origin;

@@ -21,7 +21,8 @@ export const INDICATOR_ARTICLES = [
     sections: {
       'How they are built':
         'The middle line is the plain average of the last 20 closes. The upper and lower bands lie two standard deviations of those closes above and below it. You can change both numbers.',
-      'An example': 'If the last 20 closes average 50 with a standard deviation of 1.50, the bands are at 53 and 47.',
+      'An example':
+        'If the last 20 closes average 50 with a standard deviation of 1.50, the bands are at 53 and 47.',
       'How people read them':
         'Narrow bands mean a calm market and wide bands a volatile one. A close outside a band is unusual compared with the recent past.',
       'Where they mislead':
@@ -48,7 +49,8 @@ export const INDICATOR_ARTICLES = [
     sections: {
       'How it is built':
         'Each bar closes with a gain or a loss. Gains and losses are averaged separately over 14 bars, with older bars fading out gradually. RSI is 100 × average gain ÷ (average gain + average loss).',
-      'An example': 'An average gain of 0.60 and an average loss of 0.20 give 100 × 0.60 ÷ 0.80, an RSI of 75.',
+      'An example':
+        'An average gain of 0.60 and an average loss of 0.20 give 100 × 0.60 ÷ 0.80, an RSI of 75.',
       'How people read it':
         'At 50, gains and losses balance. By convention, above 70 is called overbought and below 30 oversold.',
       'Where it misleads':

@@ -4,7 +4,11 @@ import { MINUTE, type MarketResult } from './client';
 import { useResource } from './resource';
 
 export function useHeadlines(symbol: string): MarketResult<Headline[] | undefined> {
-  return useResource({ name: `news ${symbol}`, call: (market) => market.news({ symbol }), freshForMs: 5 * MINUTE });
+  return useResource({
+    name: `news ${symbol}`,
+    call: (market) => market.news({ symbol }),
+    freshForMs: 5 * MINUTE,
+  });
 }
 
 export function useCompanyFigures(symbol: string): MarketResult<Fundamental[] | undefined> {

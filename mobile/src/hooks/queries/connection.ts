@@ -38,6 +38,12 @@ export function connect(address: string, market: MarketData = createHttpClient({
   useConnection.setState(({ era }) => ({ address, market, era: era + 1, blockedUntil: null }));
 }
 
+/** Empties the cache, in memory and on the device. What is on screen is asked for again. */
+export function forgetMarketData(): void {
+  discardOfflineCopy();
+  useConnection.setState(({ era }) => ({ era: era + 1 }));
+}
+
 const isCurrent = (market: MarketData): boolean => market === useConnection.getState().market;
 
 function startBackOff(): void {
@@ -66,8 +72,7 @@ async function checkSource(market: MarketData): Promise<void> {
   if (!isCurrent(market)) return;
   const known = queryClient.getQueryData(sourceKey);
   if (known && (known.dataset !== source.dataset || known.sample !== source.sample)) {
-    discardOfflineCopy();
-    useConnection.setState(({ era }) => ({ era: era + 1 }));
+    forgetMarketData();
   }
   if (queryClient.setQueryData(sourceKey, source) !== known) saveSourceAndQuotes();
 }

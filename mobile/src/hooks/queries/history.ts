@@ -51,7 +51,9 @@ function combine(queries: QueryObserverResult<History>[]): Combined {
 }
 
 function bySymbol<Value>(symbols: string, values: (Value | null | undefined)[]): Map<string, Value> {
-  return new Map(symbols.split(',').flatMap((symbol, index) => (values[index] ? [[symbol, values[index]]] : [])));
+  return new Map(
+    symbols.split(',').flatMap((symbol, index) => (values[index] ? [[symbol, values[index]]] : [])),
+  );
 }
 
 /** `data` holds the histories that have arrived, and stays the same object until one changes. */
@@ -75,7 +77,8 @@ export function useHistories(symbols: readonly string[], from?: Day): Histories 
   }
 
   // An unknown symbol concerns one history; any other failure concerns them all, and is the one to show.
-  const error = failures.find((failure) => failure && failure.code !== 'unknownSymbol') ?? failures.find(Boolean);
+  const error =
+    failures.find((failure) => failure && failure.code !== 'unknownSymbol') ?? failures.find(Boolean);
   return { ...progress, data, errors, error: error ?? null, retry };
 }
 

@@ -2,7 +2,7 @@ import type { Quote, SourceInfo } from '@stock-research/market/schemas';
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
 import { hydrate, type DataTag, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client';
-import { marketCache } from '@/services/storage/cache';
+import { cacheStore } from '@/services/storage';
 import { queryClient } from './client';
 
 /*
@@ -17,7 +17,7 @@ const MAX_SAVED_QUOTES = 1000;
 /** By symbol. A null quote records that the source does not know the symbol. */
 export type QuoteBook = Record<string, { quote: Quote | null; fetchedAt: number }>;
 
-export interface SavedReply<Data> {
+interface SavedReply<Data> {
   data: Data;
   fetchedAt: number;
 }
@@ -30,11 +30,7 @@ for (const key of PINNED_KEYS) queryClient.setQueryDefaults(key, { gcTime: Infin
 const persister = createSyncStoragePersister({
   key: 'quotes',
   throttleTime: 0,
-  storage: {
-    getItem: (key) => marketCache.get(key) ?? null,
-    setItem: (key, text) => marketCache.set(key, text, { pinned: true }),
-    removeItem: () => marketCache.clear(),
-  },
+  storage: { ...cacheStore, setItem: (key, text) => cacheStore.setItem(key, text, { pinned: true }) },
 });
 
 const unwritten = new Map<string, SavedReply<unknown>>();
@@ -51,7 +47,7 @@ function unlessDamaged<Value>(read: () => Value): Value | undefined {
 /** Starts an empty copy for the current address. */
 export function discardOfflineCopy(): void {
   unwritten.clear();
-  marketCache.clear();
+  cacheStore.clear();
   queryClient.setQueryData(sourceKey, null, { updatedAt: 0 });
   queryClient.setQueryData(quoteBookKey, {}, { updatedAt: 0 });
 }
@@ -88,7 +84,7 @@ function writeNext(): void {
   if (!next) return;
   const [name, reply] = next;
   unwritten.delete(name);
-  marketCache.set(name, JSON.stringify(reply));
+  cacheStore.setItem(name, JSON.stringify(reply));
   setTimeout(writeNext);
 }
 
@@ -98,6 +94,6 @@ export function saveReply(name: string, data: unknown): void {
 }
 
 export function readSavedReply<Data>(name: string): SavedReply<Data> | undefined {
-  const text = marketCache.get(name);
+  const text = cacheStore.getItem(name);
   return text ? unlessDamaged(() => JSON.parse(text)) : undefined;
 }

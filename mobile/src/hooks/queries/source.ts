@@ -5,7 +5,9 @@ import { sourceKey } from './offlineCopy';
 
 /** The source of all that is cached. It is known whenever there is any market data to show. */
 export function useSourceInfo(): SourceInfo | undefined {
-  return useQuery<SourceInfo | null>({ queryKey: sourceKey, queryFn: skipToken }, queryClient).data ?? undefined;
+  return (
+    useQuery<SourceInfo | null>({ queryKey: sourceKey, queryFn: skipToken }, queryClient).data ?? undefined
+  );
 }
 
 export function getSourceInfo(): SourceInfo | undefined {

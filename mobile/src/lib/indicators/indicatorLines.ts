@@ -7,7 +7,8 @@ import { rsi } from './rsi';
 import type { Series } from './series';
 import type { IndicatorName } from './settings';
 
-export type LineName = 'ema' | 'upper' | 'middle' | 'lower' | 'macd' | 'signal' | 'histogram' | 'rsi' | 'k' | 'd' | 'j';
+export type LineName =
+  'ema' | 'upper' | 'middle' | 'lower' | 'macd' | 'signal' | 'histogram' | 'rsi' | 'k' | 'd' | 'j';
 
 type PriceBar = Pick<Bar, 'h' | 'l' | 'c' | 'leadIn'>;
 
@@ -35,5 +36,8 @@ export function indicatorLines(
   bars: readonly PriceBar[],
 ): { name: LineName; values: Series }[] {
   const lines = Object.entries(compute(name, values, bars)) as [LineName, Series][];
-  return lines.map(([line, series]) => ({ name: line, values: series.filter((_, index) => !bars[index]!.leadIn) }));
+  return lines.map(([line, series]) => ({
+    name: line,
+    values: series.filter((_, index) => !bars[index]!.leadIn),
+  }));
 }

@@ -56,7 +56,10 @@ test.each(INDICATOR_NAMES)('%s never looks ahead, and gives a finite value or nu
 
 test.each(INDICATOR_NAMES)('%s at its longest periods is settled after the lead-in', (name) => {
   const longest = INDICATOR_PARAMETERS[name].map(({ max }) => max);
-  const closes = Array.from({ length: 4001 }, (_, day) => 100 + 20 * Math.sin(day / 40) + 3 * Math.sin(day * 1.7));
+  const closes = Array.from(
+    { length: 4001 },
+    (_, day) => 100 + 20 * Math.sin(day / 40) + 3 * Math.sin(day * 1.7),
+  );
   const bars = flatBars(closes).map((bar, index) => (index < 4000 ? { ...bar, leadIn: true as const } : bar));
   const settled = indicatorLines(name, longest, bars);
 

@@ -10,7 +10,9 @@ export function macd(
 ): Record<'macd' | 'signal' | 'histogram', Series> {
   const first = slow - 1;
   const fastAverage = ema(closes, fast, first);
-  const gap = ema(closes, slow).map((average, index) => (average === null ? 0 : fastAverage[index]! - average));
+  const gap = ema(closes, slow).map((average, index) =>
+    average === null ? 0 : fastAverage[index]! - average,
+  );
   const signal = ema(gap, signalPeriod, first + signalPeriod - 1);
 
   return {

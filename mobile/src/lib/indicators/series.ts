@@ -15,7 +15,12 @@ export function windowAt(values: readonly number[], index: number, period: numbe
 }
 
 /** Starts at index `first` from the mean of the period that ends there, then moves `weight` of the way to each value. */
-export function smooth(values: readonly number[], period: number, weight: number, first = period - 1): Series {
+export function smooth(
+  values: readonly number[],
+  period: number,
+  weight: number,
+  first = period - 1,
+): Series {
   const result = emptySeries(values.length);
   if (first >= values.length) return result;
   let average = mean(windowAt(values, first, period));

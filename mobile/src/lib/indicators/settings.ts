@@ -46,9 +46,14 @@ export function checkParameters(name: IndicatorName, values: readonly number[]):
 
 export const indicatorSettingsSchema = z
   .record(z.enum(INDICATOR_NAMES), z.object({ on: z.boolean(), values: z.array(z.number()) }))
-  .refine((settings) => INDICATOR_NAMES.every((name) => !checkParameters(name, settings[name].values).some(Boolean)));
+  .refine((settings) =>
+    INDICATOR_NAMES.every((name) => !checkParameters(name, settings[name].values).some(Boolean)),
+  );
 export type IndicatorSettings = z.infer<typeof indicatorSettingsSchema>;
 
 export const USUAL_INDICATORS = Object.fromEntries(
-  INDICATOR_NAMES.map((name) => [name, { on: false, values: INDICATOR_PARAMETERS[name].map(({ usual }) => usual) }]),
+  INDICATOR_NAMES.map((name) => [
+    name,
+    { on: false, values: INDICATOR_PARAMETERS[name].map(({ usual }) => usual) },
+  ]),
 ) as IndicatorSettings;
