@@ -1,10 +1,8 @@
 import { Decimal } from '../money';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
 import type { Trade, Transaction } from '../records/transaction';
+import { isTrade } from '../splits/symbolBook';
 import { byLogOrder } from './sequence';
-
-const isTrade = (transaction: Transaction): transaction is Trade =>
-  transaction.type === 'buy' || transaction.type === 'sell';
 
 /** The ledger's buys and sells that this strategy has not logged, newest first. */
 export function unloggedTrades(

@@ -1,0 +1,80 @@
+import { writeCsv } from '@stock-research/market/csv';
+import { Decimal, minorUnits } from '../money';
+import type { Target, Weight } from '../records/target';
+import type { EntryOf } from '../records/trackerEntry';
+import type { LogEvent, Period } from './log';
+
+const COLUMNS = [
+  'date',
+  'period',
+  'type',
+  'side',
+  'symbol',
+  'qty',
+  'price',
+  'amount',
+  'fee',
+  'currency',
+  'drift_pct',
+  'target_pct',
+  'current_pct',
+  'prices',
+  'text',
+] as const;
+
+type Cells = Partial<Record<(typeof COLUMNS)[number], string>>;
+
+const pairs = (items: [string, string][]): string => items.map((pair) => pair.join(':')).join(' ');
+const listWeights = (items: readonly Weight[]): string =>
+  pairs(items.map((item) => [item.symbol, item.weightPct]));
+
+function driftCells({ driftPct, measurement }: EntryOf<'drift'>, currency: string): Cells {
+  if (!measurement) return { drift_pct: driftPct };
+  const { assets, cashPct } = measurement;
+  return {
+    drift_pct: driftPct,
+    target_pct: pairs(assets.map((asset) => [asset.symbol, asset.targetPct])),
+    current_pct: `${pairs(assets.map((asset) => [asset.symbol, asset.currentPct]))} cash:${cashPct}`,
+    prices: pairs(assets.flatMap(({ symbol, holding }) => (holding ? [[symbol, holding.price]] : []))),
+    currency,
+  };
+}
+
+/** Every fee is in the fee column and nowhere else, so that both money columns can be summed. */
+function cellsOf(event: LogEvent, currency: string): Cells {
+  const money = (amount: string): string => {
+    const exact = new Decimal(amount);
+    return exact.toFixed(Math.max(minorUnits(currency), exact.decimalPlaces()));
+  };
+  switch (event.type) {
+    case 'weights':
+      return { target_pct: listWeights(event.after) };
+    case 'drift':
+      return { ...driftCells(event, currency), text: event.text };
+    case 'trade': {
+      const { side, symbol, qty, price, text } = event;
+      return { side, symbol, qty, price, amount: money(event.amount), fee: money(event.fee), currency, text };
+    }
+    case 'fee':
+      return { fee: money(event.amount), currency, text: event.text };
+    default:
+      return { text: event.text };
+  }
+}
+
+/** The whole log, oldest first, after one row with the weights that the strategy started with. */
+export function logToCsv(target: Target, periods: readonly Period[], currency: string): string {
+  const { start } = periods[0]!;
+  const firstWeights = target.earlierVersions[0]?.items ?? target.items;
+  const opening: Cells = { date: start, period: '1', type: 'weights', target_pct: listWeights(firstWeights) };
+  const logged = periods.flatMap((period) =>
+    period.events.map((event): Cells => ({
+      date: event.date,
+      period: String(period.number),
+      type: event.type,
+      ...cellsOf(event, currency),
+    })),
+  );
+  const rows = [opening, ...logged].map((cells) => COLUMNS.map((column) => cells[column] ?? ''));
+  return writeCsv([COLUMNS, ...rows]);
+}
