@@ -3,7 +3,7 @@ import type { ReportedSplit } from '@stock-research/market/schemas';
 import { ratioFactor, ratioOfFactor, relativeGap } from '@stock-research/market/splitRatio';
 import type { Split, Trade } from '../records/transaction';
 import { type Agreement, agreementOf } from './agreement';
-import { followShares, judgeSplits } from './followShares';
+import { judgeSplits, presentHolding } from './followShares';
 import { isSameSplit, lastDayOf, type MarketFacts } from './reported';
 import { isTrade, type SymbolBook } from './symbolBook';
 
@@ -35,9 +35,10 @@ export function checkSplit(book: SymbolBook, facts: MarketFacts): SplitDoubt | n
   const agreement = agreementOf(book, facts);
   const disagrees = (trade: Trade): boolean => !isSameFactor(agreement(trade).factor, 1);
   const allAgree = !book.rows.some((row) => isTrade(row) && disagrees(row));
-  if (allAgree && judgeSplits(book, facts).toRecord.length === 0) return null;
+  const { toRecord } = judgeSplits(book, facts);
+  if (allAgree && toRecord.length === 0) return null;
 
-  const { toRecord, openBuys, holdingTrades } = followShares(book, facts);
+  const { openBuys, trades: holdingTrades } = presentHolding(book);
   const checked = holdingTrades.map((trade) => ({ trade, ...agreement(trade) }));
   const reported = toRecord.find((split) => checked.some(({ trade }) => trade.date < split.date));
   if (reported) {

@@ -46,25 +46,20 @@ class OpenBuys {
   }
 }
 
-export interface SplitVerdicts {
+interface SplitVerdicts {
   /** Shares lived through these, and recording them keeps every trade agreeing with the source. */
   toRecord: ReportedSplit[];
   /** Overruled by the user, or already counted in the shares that were held. */
   leftOut: ReportedSplit[];
 }
 
-export interface ShareTrail extends SplitVerdicts {
-  openBuys: Trade[];
-  /** The trades that built the present holding. */
-  holdingTrades: Trade[];
-}
-
 /** `trustReports` records what is reported even against a trade's own price, though not against a kept market price. */
-export function followShares(book: SymbolBook, facts: MarketFacts, trustReports = false): ShareTrail {
-  const agreement = agreementOf(book, facts);
-  const waiting = unrecordedSplits(book, facts);
-  const open = new OpenBuys();
+export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports = false): SplitVerdicts {
   const verdicts: SplitVerdicts = { toRecord: [], leftOut: [] };
+  const waiting = unrecordedSplits(book, facts);
+  if (waiting.length === 0) return verdicts;
+  const agreement = agreementOf(book, facts);
+  const open = new OpenBuys();
 
   function judge({ overruled, ...split }: UnrecordedSplit): void {
     const needsIt = (buy: Trade): boolean =>
@@ -84,11 +79,12 @@ export function followShares(book: SymbolBook, facts: MarketFacts, trustReports 
     open.post(row);
   }
   waiting.forEach(judge);
-  return { ...verdicts, openBuys: open.buys(), holdingTrades: open.trades };
+  return verdicts;
 }
 
-/** Like `followShares`, without the walk where nothing is unrecorded. */
-export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports = false): SplitVerdicts {
-  if (unrecordedSplits(book, facts).length === 0) return { toRecord: [], leftOut: [] };
-  return followShares(book, facts, trustReports);
+/** The buys that are still held as the ledger stands, and every trade since nothing was. */
+export function presentHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
+  const open = new OpenBuys();
+  for (const row of book.rows) open.post(row);
+  return { openBuys: open.buys(), trades: open.trades };
 }

@@ -1,0 +1,139 @@
+import { addDays, type Day, daysBetween, indexOnOrBefore, weekdaysBetween } from '@stock-research/market/day';
+import type { History, Quote } from '@stock-research/market/schemas';
+import { ratioOfFactor } from '@stock-research/market/splitRatio';
+import { Decimal, minorUnits, QUANTITY_DECIMALS } from '../money';
+import type { PriceOrigin, Trade } from '../records/transaction';
+import { closeOn } from '../splits/closeOn';
+import type { SymbolBook } from '../splits/symbolBook';
+import { tradeShares } from '../splits/tradeShares';
+
+const FILL_SIGNIFICANT_DIGITS = 4;
+const FLOAT_DIGITS = 14;
+const FRESH_QUOTE_MS = 60_000;
+
+export interface FillContext {
+  /** The portfolio's currency. */
+  currency: string;
+  /** The trade's date. */
+  date: Day;
+  sample: boolean;
+}
+
+/** What a trade keeps of its fill. */
+export type FilledFields = Required<Pick<Trade, 'price' | 'origin' | 'marketPrice'>> &
+  Pick<Trade, 'marketDay'>;
+
+export interface Fill {
+  fields: FilledFields;
+  /** The trading day that the price belongs to. */
+  day: Day;
+  /** Set where the price is a quote rather than a past close. */
+  quote?: Quote;
+  cached: boolean;
+  /** Set where a quote is from before the last trading day. */
+  ageInDays?: number;
+  /** The splits, as one ratio, that the source's price was multiplied back through (a close) or divided by (a quote). */
+  splitRatio?: string;
+  /** Later splits could not be undone, so the price may be lower than what was paid that day. */
+  inTodaysShares: boolean;
+}
+
+export type NoFill =
+  | { code: 'otherCurrency'; currency: string }
+  | { code: 'noQuote' | 'noHistory' }
+  | { code: 'beforeHistory'; firstDay: Day }
+  | { code: 'closeTooOld'; lastDay: Day };
+
+export type FillResult = { ok: true; fill: Fill } | { ok: false; reason: NoFill };
+
+/** To the minor unit, or to four significant digits where that is finer. */
+export function roundFill(price: number, currency: string): string {
+  const exact = new Decimal(price).toSignificantDigits(FLOAT_DIGITS);
+  const decimals = Math.max(minorUnits(currency), FILL_SIGNIFICANT_DIGITS - 1 - exact.e);
+  const rounded = exact.toDecimalPlaces(Math.min(decimals, QUANTITY_DECIMALS));
+  return rounded.toFixed(Math.max(minorUnits(currency), rounded.decimalPlaces()));
+}
+
+function filledFields(price: number, origin: PriceOrigin, day: Day, context: FillContext): FilledFields {
+  const filled = roundFill(price, context.currency);
+  return {
+    price: filled,
+    origin: context.sample ? { ...origin, kind: 'sample' } : origin,
+    marketPrice: filled,
+    ...(day !== context.date && { marketDay: day }),
+  };
+}
+
+function unlessZero(fill: Fill, code: 'noQuote' | 'noHistory'): FillResult {
+  return Number(fill.fields.price) > 0 ? { ok: true, fill } : { ok: false, reason: { code } };
+}
+
+/** The fill for a trade dated today. `cached` says that the quote could not be fetched just now. */
+export function quoteFill(
+  quote: Quote | undefined,
+  book: SymbolBook,
+  context: FillContext & { cached?: boolean; history?: History },
+): FillResult {
+  const { currency, date, cached = false, history } = context;
+  if (!quote) return { ok: false, reason: { code: 'noQuote' } };
+  if (quote.currency !== currency)
+    return { ok: false, reason: { code: 'otherCurrency', currency: quote.currency } };
+
+  const day = quote.exchangeDate;
+  const { factor } = tradeShares(book, { quote, history }, day, date);
+  const isClose = quote.marketState === 'closed';
+  const origin: PriceOrigin = {
+    kind: cached ? 'cached' : isClose ? 'lastClose' : 'live',
+    asOf: isClose ? day : quote.asOf,
+  };
+  const missesTradingDay = weekdaysBetween(day, addDays(date, -1)) > 0;
+  const fill: Fill = {
+    fields: filledFields(quote.price * factor, origin, day, context),
+    day,
+    quote,
+    cached,
+    ageInDays: missesTradingDay ? daysBetween(day, date) : undefined,
+    splitRatio: ratioOfFactor(1 / factor) ?? undefined,
+    inTodaysShares: false,
+  };
+  return unlessZero(fill, 'noQuote');
+}
+
+function whyNoClose({ dates }: History, date: Day): NoFill {
+  const lastDay = dates[indexOnOrBefore(dates, date)];
+  if (lastDay) return { code: 'closeTooOld', lastDay };
+  return dates[0] ? { code: 'beforeHistory', firstDay: dates[0] } : { code: 'noHistory' };
+}
+
+/** The fill for a trade dated earlier: that day's close, as traded where the splits since are known. */
+export function closeFill(
+  history: History,
+  book: SymbolBook,
+  context: FillContext & { cached?: boolean; quote?: Quote },
+): FillResult {
+  const { currency, date, cached = false, quote } = context;
+  if (history.currency !== currency) {
+    return { ok: false, reason: { code: 'otherCurrency', currency: history.currency } };
+  }
+  const found = closeOn(history, date);
+  if (!found) return { ok: false, reason: whyNoClose(history, date) };
+
+  const { factor, skipsSplit } = tradeShares(book, { quote, history }, history.dates.at(-1)!, date);
+  const fill: Fill = {
+    fields: filledFields(found.close * factor, { kind: 'historical', asOf: found.day }, found.day, context),
+    day: found.day,
+    cached,
+    splitRatio: ratioOfFactor(factor) ?? undefined,
+    inTodaysShares: factor === 1 && (skipsSplit || history.splits === null),
+  };
+  return unlessZero(fill, 'noHistory');
+}
+
+export function isOverAMinuteAgo(instant: number, now: number): boolean {
+  return now - instant > FRESH_QUOTE_MS;
+}
+
+/** Over a minute old while its market is open. `fetchedAt` covers a device whose clock is behind. */
+export function isStale(quote: Quote, fetchedAt: number, now: number): boolean {
+  return quote.marketState === 'open' && isOverAMinuteAgo(Math.min(Date.parse(quote.asOf), fetchedAt), now);
+}

@@ -1,0 +1,42 @@
+import type { Day } from '@stock-research/market/day';
+import { nearestSplitRatio, ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
+import { TYPED_PRICE_TOLERANCE } from '../splits/agreement';
+import { isTrade, type SymbolBook } from '../splits/symbolBook';
+import type { Fill } from './fill';
+
+const FAR_FROM_MARKET = 0.1;
+
+export type PriceDoubt =
+  /** `difference` is a fraction of the market price. */
+  | { kind: 'far'; difference: number }
+  /** The price would fit shares from before a split that the ledger lacks. */
+  | { kind: 'beforeSplit'; ratio: string }
+  /** The price would fit today's shares, though the trade is dated before the known splits `ratio`. */
+  | { kind: 'todaysShares'; ratio: string };
+
+/** Compares a typed price with what "Use quote" would fill. */
+export function doubtPrice(price: string, market: Fill): PriceDoubt | null {
+  const factor = Number(price) / Number(market.fields.price);
+  const undone = market.quote ? undefined : market.splitRatio;
+  const fitsTodaysShares =
+    undone !== undefined &&
+    relativeGap(factor, 1 / ratioFactor(undone)) < Math.min(TYPED_PRICE_TOLERANCE, relativeGap(factor, 1)) &&
+    relativeGap(factor, 1) > FAR_FROM_MARKET;
+  if (fitsTodaysShares) return { kind: 'todaysShares', ratio: undone };
+  const ratio = nearestSplitRatio(factor, TYPED_PRICE_TOLERANCE);
+  if (ratio) return { kind: 'beforeSplit', ratio };
+  return Math.abs(factor - 1) > FAR_FROM_MARKET ? { kind: 'far', difference: factor - 1 } : null;
+}
+
+/** A trade can stay in today's shares only where nothing else of its symbol is counted in older ones. */
+export function canStayInTodaysShares(
+  book: SymbolBook,
+  date: Day,
+  lastSplitDay: Day,
+  tradeId: string,
+): boolean {
+  const hasOlderShares = book.rows.some(
+    (row) => isTrade(row) && row.id !== tradeId && row.date < lastSplitDay,
+  );
+  return !hasOlderShares && !book.splits.some((split) => split.date > date);
+}

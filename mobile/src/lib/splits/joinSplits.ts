@@ -1,0 +1,149 @@
+import type { ReportedSplit } from '@stock-research/market/schemas';
+import { isSameRatio } from '@stock-research/market/splitRatio';
+import { applyChange } from '../ledger/replay';
+import type { Ledger } from '../ledger/types';
+import type { Change } from '../records/collections';
+import type { Dismissal, Split, Transaction } from '../records/transaction';
+import { judgeSplits } from './followShares';
+import { isSameSplit, type MarketFacts } from './reported';
+import { isSplit, isTrade, movesShares, type SplitRecords, symbolBook } from './symbolBook';
+
+export interface JoinContext {
+  records: SplitRecords;
+  ledger: Ledger;
+  factsOf: (symbol: string) => MarketFacts;
+  newId: () => string;
+}
+
+export interface JoinedChange {
+  /** What to preview and save. */
+  change: Change;
+  /** Reported splits that have joined it. */
+  splits: Split[];
+  /** Splits that were left out because the ledger has them already. */
+  repeats: Split[];
+}
+
+function replacedIds(change: Change): Set<string> {
+  const put = change.put?.transactions ?? [];
+  return new Set([...(change.remove?.transactions ?? []), ...put.map((tx) => tx.id)]);
+}
+
+/** The symbols whose shares a change touches. Deleting a reset brings back shares of any symbol. */
+export function symbolsTouched(transactions: readonly Transaction[], change: Change): string[] {
+  const ids = replacedIds(change);
+  const replaced = transactions.filter((tx) => ids.has(tx.id));
+  const old = replaced.some((tx) => tx.type === 'reset') ? transactions : replaced;
+  const rows = [...old, ...(change.put?.transactions ?? [])];
+  return [...new Set(rows.filter(movesShares).map((tx) => tx.symbol))].sort();
+}
+
+export function dismissalOf(symbol: string, { date, ratio }: ReportedSplit, id: string): Dismissal {
+  return { id, kind: 'split', symbol, date, ratio };
+}
+
+function dismissalsFor(change: Change, { records, newId }: JoinContext): Dismissal[] {
+  const ids = replacedIds(change);
+  const put = (change.put?.transactions ?? []).filter(isSplit);
+  const survives = (old: Split): boolean =>
+    put.some((tx) => tx.symbol === old.symbol && tx.date === old.date && isSameRatio(tx.ratio, old.ratio));
+  return records.transactions
+    .filter((tx): tx is Split => isSplit(tx) && ids.has(tx.id) && !survives(tx))
+    .map((old) => dismissalOf(old.symbol, old, newId()));
+}
+
+function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context: JoinContext): Split[] {
+  const recorded = new Map<string, Split[]>();
+  const record = (split: Split): void =>
+    void recorded.set(split.symbol, [...(recorded.get(split.symbol) ?? []), split]);
+  kept.filter(isSplit).forEach(record);
+  return put.filter(isSplit).filter((split) => {
+    const { history } = context.factsOf(split.symbol);
+    const isRepeat = (recorded.get(split.symbol) ?? []).some((other) => isSameSplit(split, other, history));
+    if (!isRepeat) record(split);
+    return isRepeat;
+  });
+}
+
+/** The reported splits that shares of `symbols` lived through and the records lack, as new rows. */
+export function missingSplits(
+  symbols: readonly string[],
+  { records, factsOf, newId }: Omit<JoinContext, 'ledger'>,
+  trustReports = false,
+): Split[] {
+  const missing = symbols.flatMap((symbol) => {
+    const { toRecord } = judgeSplits(symbolBook(records, symbol), factsOf(symbol), trustReports);
+    return toRecord.map((split) => ({ symbol, ...split }));
+  });
+  if (missing.length === 0) return [];
+  const lastSeq = records.transactions.reduce((last, tx) => Math.max(last, tx.seq), 0);
+  const taken = new Set(records.transactions.filter(isSplit).map((tx) => tx.id));
+  return missing.map((split, index) => {
+    // The same id everywhere, so that two browser tabs that see a split at once record it once.
+    const id = `split:${split.symbol}:${split.date}:${split.ratio}`;
+    return { id: taken.has(id) ? newId() : id, seq: lastSeq + 1 + index, type: 'split', ...split };
+  });
+}
+
+/** Of the missing splits, those of each symbol that the ledger as it stands accepts. */
+export function recordableSplits(symbols: readonly string[], context: JoinContext): Split[] {
+  const missing = missingSplits(symbols, context);
+  if (missing.length === 0 || applyChange(context.ledger, { put: missing }).ok) return missing;
+  const accepted = symbols.filter((symbol) => {
+    const put = missing.filter((split) => split.symbol === symbol);
+    return put.length > 0 && applyChange(context.ledger, { put }).ok;
+  });
+  return missing.filter((split) => accepted.includes(split.symbol));
+}
+
+/** Adds to a change the reported splits that its shares lived through, and keeps any split from counting twice. */
+export function joinSplits(change: Change, context: JoinContext): JoinedChange {
+  const { records, ledger } = context;
+  const symbols = symbolsTouched(records.transactions, change);
+  if (symbols.length === 0) return { change, splits: [], repeats: [] };
+
+  const ids = replacedIds(change);
+  const kept = records.transactions.filter((tx) => !ids.has(tx.id));
+  const repeats = repeatsAmong(change.put?.transactions ?? [], kept, context);
+  const repeated = new Set(repeats.map((split) => split.id));
+  const put = (change.put?.transactions ?? []).filter((tx) => !repeated.has(tx.id));
+  const editedIntoRepeats = records.transactions.filter((tx) => repeated.has(tx.id)).map((tx) => tx.id);
+  const remove = [...(change.remove?.transactions ?? []), ...editedIntoRepeats];
+  const dismissals = [...(change.put?.dismissals ?? []), ...dismissalsFor(change, context)];
+  const after = { transactions: [...kept, ...put], dismissals: [...records.dismissals, ...dismissals] };
+
+  const isAccepted = (splits: Split[]): boolean =>
+    applyChange(ledger, { put: [...put, ...splits], remove }).ok;
+  const splits = chooseSplits(symbols, after, context, isAccepted);
+  return {
+    change: {
+      ...change,
+      put: { ...change.put, transactions: [...put, ...splits], ...(dismissals.length > 0 && { dismissals }) },
+      ...(remove.length > 0 && { remove: { ...change.remove, transactions: remove } }),
+    },
+    splits,
+    repeats,
+  };
+}
+
+function chooseSplits(
+  symbols: string[],
+  after: SplitRecords,
+  context: JoinContext,
+  isAccepted: (splits: Split[]) => boolean,
+): Split[] {
+  const agreeing = missingSplits(symbols, { ...context, records: after });
+  const hasUncheckedTrades = after.transactions.some((tx) => isTrade(tx) && !tx.marketPrice);
+  const reported = hasUncheckedTrades
+    ? missingSplits(symbols, { ...context, records: after }, true)
+    : agreeing;
+  if (reported.length === 0 || isAccepted(agreeing)) return agreeing;
+
+  // Selling 40 after buying 10 says more about a 4:1 split than a price that may be made up.
+  if (reported.length > agreeing.length && isAccepted(reported)) return reported;
+
+  // A split that replay refused before this change is no reason to refuse the change.
+  const recordable = new Set(recordableSplits(symbols, context).map((split) => split.symbol));
+  const stuck = missingSplits(symbols, context).filter((split) => !recordable.has(split.symbol));
+  return agreeing.filter((split) => !stuck.some((other) => other.symbol === split.symbol));
+}
