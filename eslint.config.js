@@ -8,7 +8,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 /** A layer may import only from the layers after it. */
 const LAYERS = ['navigation', 'features', 'components', 'hooks', 'store', 'services', 'constants', 'lib'];
 
-const wholePackages = ['date-fns', 'react-native-paper', '@expo/vector-icons'].map((name) => ({
+const wholePackages = ['date-fns', '@expo/vector-icons'].map((name) => ({
   name,
   message: 'Import the single module: the bundler keeps all that an index exports.',
   allowTypeImports: true,

@@ -1,18 +1,14 @@
 import type { Day } from '@stock-research/market/day';
+import type { ComponentType } from 'react';
 import type { Setup } from '@/lib/records/analysis';
 import type { TrackerEntry } from '@/lib/records/trackerEntry';
 
-export type TabParams = {
-  Research: undefined;
-  Portfolio: undefined;
-  Analytics: undefined;
-  Tracker: undefined;
-  More: undefined;
-};
+export const TAB_NAMES = ['Research', 'Portfolio', 'Analytics', 'Tracker', 'More'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
 
 /** Every screen above the tabs. Parameters are plain text, so that each screen can be a link. */
 export type RouteParams = {
-  Tabs: { screen: keyof TabParams } | undefined;
+  Tabs: { screen: TabName } | undefined;
 
   // Research
   Stock: { symbol: string };
@@ -64,3 +60,10 @@ export type RouteParams = {
 export interface ScreenProps<Name extends keyof RouteParams> {
   route: { params: RouteParams[Name] };
 }
+
+export type PageName = Exclude<keyof RouteParams, 'Tabs'>;
+
+/** A feature's screens. Each is a getter, so that its code runs when it is first opened. */
+export type ScreenTable = { [Name in TabName]?: () => ComponentType } & {
+  [Name in PageName]?: () => ComponentType<ScreenProps<Name>>;
+};

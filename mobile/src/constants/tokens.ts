@@ -22,6 +22,9 @@ export const size = {
 } as const;
 
 export const MONO_FONT = 'SpaceMono';
+/** For what a browser draws outside react-native-web's own text. */
+export const SYSTEM_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 export const typeScale = {
   hero: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
@@ -29,6 +32,8 @@ export const typeScale = {
   figure: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  // Mobile Safari zooms in on an input with smaller text.
+  input: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   small: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
@@ -40,6 +45,7 @@ export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
 
 export const duration = {
   press: 120,
+  longPress: 250,
   transition: 220,
   entrance: 350,
   toast: 3000,

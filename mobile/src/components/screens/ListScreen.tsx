@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
+import { Stack } from '../ui/layout';
+import { Frame, useContentStyle, type FrameProps } from './Screen';
+
+interface Props<Item> extends FrameProps {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Items of one kind reuse each other's views. */
+  kindOf?: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  empty?: ReactElement;
+}
+
+/** A page for a list of any length: only the rows in view are drawn. */
+export function ListScreen<Item>(props: Props<Item>): ReactElement {
+  const { items, keyOf, kindOf, renderItem, header, empty, ...frame } = props;
+  const { maxWidth, padding, paddingBottom } = useContentStyle(frame);
+  return (
+    <Frame {...frame}>
+      <View style={[styles.column, { maxWidth }]}>
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+          ListEmptyComponent={empty}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ padding, paddingBottom }}
+        />
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  header: { paddingBottom: space.snug },
+  item: { paddingBottom: space.sm },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { radius, size } from '@/constants/tokens';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { usePalette } from './theme';
+
+export function AddButton({ label, icon = 'plus', onPress }: Action): ReactElement {
+  const { accentFill, onAccent } = usePalette();
+  return (
+    <FAB
+      accessibilityLabel={label}
+      animated={false}
+      icon={() => <Icon name={icon} color={onAccent} size={size.iconLarge} />}
+      customSize={size.fab}
+      onPress={() => onPress()}
+      style={[styles.round, { backgroundColor: accentFill }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ round: { borderRadius: radius.pill } });

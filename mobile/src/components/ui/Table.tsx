@@ -1,0 +1,124 @@
+import type { ReactElement, ReactNode } from 'react';
+import { PixelRatio, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { Tone } from '@/constants/palette';
+import { size, space, typeScale } from '@/constants/tokens';
+import { Card } from './Card';
+import { Text } from './Text';
+import { usePalette } from './theme';
+import { Touchable } from './Touchable';
+
+export type Cell = string | { text: string; tone?: Tone; below?: ReactNode };
+
+export interface Line {
+  cells: readonly Cell[];
+  /** Bold, on the field colour. */
+  total?: boolean;
+  /** Makes the first cell a link. */
+  onPress?: () => void;
+}
+
+interface Props {
+  label: string;
+  /** The first column is words, on the left; the others are figures, on the right. */
+  columns: readonly string[];
+  lines: readonly Line[];
+}
+
+const CHARACTER_WIDTH = typeScale.small.fontSize * 0.6;
+const LONGEST_UNBROKEN = 18;
+
+const textOf = (cell: Cell | undefined): string => (typeof cell === 'string' ? cell : (cell?.text ?? ''));
+const longestWord = (text: string): number => Math.max(...text.split(' ').map((word) => word.length));
+
+/** Figures never wrap; headings and words may. Where that is too wide, the table scrolls sideways. */
+function columnWidths({ columns, lines }: Props): number[] {
+  return columns.map((heading, index) => {
+    const lengths = lines.map((line) => {
+      const text = textOf(line.cells[index]);
+      return /\d/.test(text) && text.length <= LONGEST_UNBROKEN ? text.length : longestWord(text);
+    });
+    const characters = Math.min(LONGEST_UNBROKEN, Math.max(longestWord(heading), ...lengths));
+    return characters * CHARACTER_WIDTH * PixelRatio.getFontScale() + space.sm;
+  });
+}
+
+export function Table(props: Props): ReactElement {
+  const { label, columns, lines } = props;
+  const { border, field } = usePalette();
+  const widths = columnWidths(props);
+  const column = (index: number): ViewStyle => ({ width: widths[index], flexGrow: index === 0 ? 2 : 1 });
+  return (
+    <Card flush>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scroll}>
+        <View role="table" aria-label={label} style={styles.scroll}>
+          <View role="row" style={styles.line}>
+            {columns.map((heading, index) => (
+              <View key={index} role="columnheader" style={[styles.cell, column(index)]}>
+                <Text variant="caption" tone="quiet" align={index === 0 ? 'left' : 'right'}>
+                  {heading}
+                </Text>
+              </View>
+            ))}
+          </View>
+          {lines.map((line, lineIndex) => (
+            <View
+              key={lineIndex}
+              role="row"
+              style={[
+                styles.line,
+                styles.ruled,
+                { borderColor: border },
+                line.total && { backgroundColor: field },
+              ]}
+            >
+              {line.cells.map((cell, index) => (
+                <View key={index} role="cell" style={[styles.cell, column(index)]}>
+                  <CellContent cell={cell} line={line} first={index === 0} />
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+}
+
+function CellContent({ cell, line, first }: { cell: Cell; line: Line; first: boolean }): ReactElement {
+  const { text, tone, below } = typeof cell === 'string' ? { text: cell } : cell;
+  const onPress = first ? line.onPress : undefined;
+  const words = (
+    <Text
+      variant={first || line.total ? 'smallStrong' : 'small'}
+      tone={onPress ? 'accent' : tone}
+      align={first ? 'left' : 'right'}
+    >
+      {text}
+    </Text>
+  );
+  return (
+    <>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.link}>
+          {words}
+        </Touchable>
+      ) : (
+        words
+      )}
+      {below}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 1 },
+  line: { flexDirection: 'row', paddingHorizontal: space.sm },
+  ruled: { borderTopWidth: 1 },
+  cell: {
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm + 2,
+    gap: space.xs,
+  },
+  link: { minHeight: size.touch, justifyContent: 'center', marginVertical: -(space.sm + 2) },
+});
