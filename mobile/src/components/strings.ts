@@ -27,5 +27,5 @@ export const t = defineStrings('common', {
   futureDay: 'The date cannot be in the future',
   tooLong: 'Use at most {{max}} characters',
   nameRequired: 'Enter a name',
-  chartHint: 'Press and hold, or use the arrow keys, to read single values',
+  heatmapHint: 'Tap a cell for its value',
 });

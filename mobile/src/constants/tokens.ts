@@ -14,6 +14,9 @@ export const size = {
   icon: 16,
   iconSmall: 12,
   iconLarge: 20,
+  chart: 200,
+  subChart: 84,
+  donut: 188,
   sidebar: 240,
   sheet: 520,
   form: 720,
@@ -37,6 +40,7 @@ export const typeScale = {
   small: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  axis: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
   symbol: { fontSize: 15, lineHeight: 21, fontFamily: MONO_FONT },
 } as const;

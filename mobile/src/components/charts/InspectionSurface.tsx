@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { duration } from '@/constants/tokens';
+import type { SurfaceProps } from './surfaceProps';
+
+/** Press and hold, then drag. The reading stays when the finger lifts, until a tap. */
+export function InspectionSurface({
+  summary,
+  spokenReading,
+  onPoint,
+  onStep,
+  children,
+}: SurfaceProps): ReactElement {
+  const fingerX = useSharedValue<number | null>(null);
+  useAnimatedReaction(
+    () => fingerX.get(),
+    (x, before) => {
+      if (x !== before) scheduleOnRN(onPoint, x);
+    },
+  );
+
+  function follow(event: { x: number }): void {
+    'worklet';
+    fingerX.set(Math.round(event.x));
+  }
+  function release(): void {
+    'worklet';
+    fingerX.set(null);
+  }
+  const hold = Gesture.Pan().activateAfterLongPress(duration.longPress).onStart(follow).onUpdate(follow);
+  const tap = Gesture.Tap().maxDuration(duration.longPress).onStart(release);
+
+  return (
+    <GestureHandlerRootView style={styles.fitContent}>
+      <GestureDetector gesture={Gesture.Race(hold, tap)}>
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label={summary}
+          aria-valuetext={spokenReading}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        >
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fitContent: { flexGrow: 0 } });

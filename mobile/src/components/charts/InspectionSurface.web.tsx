@@ -1,0 +1,81 @@
+import {
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type KeyboardEvent,
+  type PointerEvent,
+  type ReactElement,
+} from 'react';
+import { duration } from '@/constants/tokens';
+import type { SurfaceProps } from './surfaceProps';
+
+const SURFACE: CSSProperties = {
+  position: 'relative',
+  display: 'flex',
+  touchAction: 'pan-y',
+  userSelect: 'none',
+  cursor: 'crosshair',
+};
+const ONLY_SPOKEN: CSSProperties = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  overflow: 'hidden',
+  clipPath: 'inset(50%)',
+};
+
+/** Hover, the arrow keys, or press and hold. A finger's reading stays when it lifts, until a tap. */
+export function InspectionSurface({
+  summary,
+  spokenReading,
+  onPoint,
+  onStep,
+  children,
+}: SurfaceProps): ReactElement {
+  const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const holding = useRef(false);
+  const xOf = (event: PointerEvent): number =>
+    event.clientX - event.currentTarget.getBoundingClientRect().left;
+  const cancelHold = (): void => clearTimeout(holdTimer.current);
+  useEffect(() => cancelHold, []);
+
+  function press(event: PointerEvent): void {
+    if (event.pointerType === 'mouse') return;
+    const x = xOf(event);
+    holding.current = false;
+    holdTimer.current = setTimeout(() => {
+      holding.current = true;
+      onPoint(x);
+    }, duration.longPress);
+  }
+  function lift(event: PointerEvent): void {
+    cancelHold();
+    if (event.pointerType !== 'mouse' && !holding.current) onPoint(null);
+  }
+  function step({ key }: KeyboardEvent): void {
+    if (key === 'ArrowLeft' || key === 'ArrowRight') onStep(key === 'ArrowRight' ? 1 : -1);
+  }
+
+  return (
+    <>
+      <div
+        role="img"
+        aria-label={summary}
+        tabIndex={0}
+        style={SURFACE}
+        onPointerDown={press}
+        onPointerUp={lift}
+        onPointerCancel={cancelHold}
+        onPointerMove={(event) => (event.pointerType === 'mouse' || holding.current) && onPoint(xOf(event))}
+        onPointerLeave={(event) => event.pointerType === 'mouse' && onPoint(null)}
+        onContextMenu={(event) => event.preventDefault()}
+        onKeyDown={step}
+      >
+        {children}
+      </div>
+      <span aria-live="polite" style={ONLY_SPOKEN}>
+        {spokenReading}
+      </span>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, size, space } from '@/constants/tokens';
+import { Card } from '../ui/Card';
+import { usePalette } from '../ui/theme';
+import { Crosshair } from './Crosshair';
+import { InspectionSurface } from './InspectionSurface';
+import { layOutChart, type ChartLayout } from './layOutChart';
+import { Legend, type LegendEntry } from './Legend';
+import { Plot } from './Plot';
+import type { ChartAxis, ChartMarks, ChartPanel, Reading } from './types';
+
+interface Inspection {
+  /** What the chart shows, in a sentence, for screen readers. */
+  summary: string;
+  /** The heading of the floating card, usually the point's date. */
+  titleAt: (index: number) => string;
+  /** Lines for the floating card, after each series' own. */
+  moreReadings?: (index: number) => readonly Reading[];
+  onInspect?: (index: number | null) => void;
+}
+
+interface Props extends Inspection, ChartAxis, ChartMarks {
+  /** Stacked, with one shared crosshair. Every series has the same number of points. */
+  panels: readonly ChartPanel[];
+  /** A label under the chart. A position is the point's index unless `positions` is given. */
+  formatPosition: (position: number) => string;
+  /** Explains shades, markers or a band, after the series. */
+  moreLegend?: readonly LegendEntry[];
+  /** Inside the card, above the chart. */
+  children?: ReactNode;
+}
+
+export function LineChart(props: Props): ReactElement {
+  const { panels, positions, span, shades, markers, formatPosition, moreLegend = [], children } = props;
+  const palette = usePalette();
+  // Close to the measured width on a phone, so that the chart draws on its first frame.
+  const guess = Math.min(useWindowDimensions().width, size.content) - 2 * (space.md + space.snug + 1);
+  const [measured, setMeasured] = useState<number | null>(null);
+  const layout = layOutChart(panels, { positions, span }, measured ?? guess, palette);
+  const named = layout.panels.flatMap(({ panel, colors }) =>
+    panel.series.length > 1 ? panel.series.map(({ label }, index) => ({ label, color: colors[index]! })) : [],
+  );
+  const legend = [...named, ...moreLegend];
+  return (
+    <Card style={styles.card}>
+      {children}
+      <View onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || null)}>
+        <Inspector
+          layout={layout}
+          summary={props.summary}
+          titleAt={props.titleAt}
+          moreReadings={props.moreReadings}
+          onInspect={props.onInspect}
+        >
+          <Plot layout={layout} formatPosition={formatPosition} shades={shades} markers={markers} />
+        </Inspector>
+      </View>
+      {legend.length > 0 && <Legend entries={legend} />}
+    </Card>
+  );
+}
+
+function readingsAt(layout: ChartLayout, index: number): Reading[] {
+  return layout.panels.flatMap(({ panel, colors }) =>
+    panel.series.flatMap(({ label, values }, order) =>
+      Number.isNaN(values[index])
+        ? []
+        : { label, value: panel.formatValue(values[index]!), color: colors[order] },
+    ),
+  );
+}
+
+function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNode }): ReactElement {
+  const { layout, summary, titleAt, moreReadings, onInspect, children } = props;
+  const { count, indexAt } = layout.across;
+  const [chosen, setChosen] = useState<number | null>(null);
+  const index = chosen !== null && chosen < count ? chosen : null;
+
+  function choose(next: number | null): void {
+    if (next === index || count === 0) return;
+    setChosen(next);
+    onInspect?.(next);
+  }
+
+  const shown =
+    index === null
+      ? null
+      : {
+          index,
+          title: titleAt(index),
+          readings: [...readingsAt(layout, index), ...(moreReadings?.(index) ?? [])],
+        };
+  const spoken =
+    shown && [shown.title, ...shown.readings.map(({ label, value }) => `${label} ${value}`)].join(', ');
+  return (
+    <InspectionSurface
+      summary={summary}
+      spokenReading={spoken ?? undefined}
+      onPoint={(x) => choose(x === null ? null : indexAt(x))}
+      onStep={(direction) =>
+        choose(index === null ? count - 1 : Math.min(count - 1, Math.max(0, index + direction)))
+      }
+    >
+      {children}
+      {shown && <Crosshair layout={layout} {...shown} />}
+    </InspectionSurface>
+  );
+}
+
+const styles = StyleSheet.create({ card: { borderRadius: radius.hero, padding: space.snug } });
