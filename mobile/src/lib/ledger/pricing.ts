@@ -1,0 +1,53 @@
+import type { History, Quote } from '@stock-research/market/schemas';
+import { Decimal } from '../money';
+import { checkSplit } from '../splits/checkSplit';
+import { closeFactors, quoteInLedgerShares } from '../splits/ledgerShares';
+import { type SplitRecords, symbolBook } from '../splits/symbolBook';
+import type { Pricing } from './valuation';
+import type { Closes } from './valueHistory';
+
+export interface MarketView {
+  quotes: ReadonlyMap<string, Quote>;
+  histories: ReadonlyMap<string, History>;
+}
+
+/** Each symbol's quote in the ledger's shares, or why there is none to use. */
+export function priceSymbols(
+  symbols: readonly string[],
+  records: SplitRecords,
+  currency: string,
+  { quotes, histories }: MarketView,
+): Map<string, Pricing> {
+  function pricingOf(symbol: string): Pricing {
+    const quote = quotes.get(symbol);
+    if (!quote) return { status: 'noPrice' };
+    if (quote.currency !== currency) return { status: 'noPrice', currency: quote.currency };
+    const book = symbolBook(records, symbol);
+    const history = histories.get(symbol);
+    if (checkSplit(book, { quote, history })) return { status: 'checkSplit' };
+    const { price, change, exchangeDate, asOf } = quoteInLedgerShares(quote, book, history);
+    const previousClose = Decimal.sub(price, change);
+    return { status: 'priced', price: new Decimal(price), previousClose, day: exchangeDate, asOf };
+  }
+  return new Map(symbols.map((symbol) => [symbol, pricingOf(symbol)]));
+}
+
+/** Leaves out a holding that counts at cost today, so that its line has no cliff at the end. */
+export function usableHistories(
+  histories: ReadonlyMap<string, History>,
+  pricings: ReadonlyMap<string, Pricing>,
+  currency: string,
+): History[] {
+  return [...histories.values()].filter(
+    (history) => history.currency === currency && (pricings.get(history.symbol)?.status ?? 'priced') === 'priced',
+  );
+}
+
+export function closesOf(histories: readonly History[], records: SplitRecords): Map<string, Closes> {
+  return new Map(
+    histories.map((history) => {
+      const { symbol, dates, close } = history;
+      return [symbol, { dates, close, factorOn: closeFactors(history, symbolBook(records, symbol)) }];
+    }),
+  );
+}
