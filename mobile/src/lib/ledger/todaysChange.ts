@@ -44,7 +44,11 @@ function isFromToday(pricing: Pricing | undefined, today: Day): pricing is Marke
   return pricing?.status === 'priced' && (pricing.day >= today || localDay(new Date(pricing.asOf)) === today);
 }
 
-export function todaysChange(ledger: Ledger, pricings: ReadonlyMap<string, Pricing>, today: Day): TodaysChange {
+export function todaysChange(
+  ledger: Ledger,
+  pricings: ReadonlyMap<string, Pricing>,
+  today: Day,
+): TodaysChange {
   const { current, currency } = ledger;
   const trades = tradesSince(ledger, today);
   const counted: SymbolChange[] = [];
@@ -70,7 +74,11 @@ export function todaysChange(ledger: Ledger, pricings: ReadonlyMap<string, Prici
   return { change, fraction: atWork.isZero() ? null : change.div(atWork).toNumber(), counted, leftOut };
 }
 
-function totalOf(trades: Trade[] = [], side: Trade['type'], currency: string): { qty: Decimal; gross: Decimal } {
+function totalOf(
+  trades: Trade[] = [],
+  side: Trade['type'],
+  currency: string,
+): { qty: Decimal; gross: Decimal } {
   const ofSide = trades.filter((trade) => trade.type === side);
   return {
     qty: sum(ofSide.map((trade) => new Decimal(trade.qty))),

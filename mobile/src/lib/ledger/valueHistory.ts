@@ -92,7 +92,12 @@ function followCash(rows: readonly LedgerRow[], days: readonly Day[]): CashHisto
 }
 
 /** Adds one symbol's worth to each day, carrying its last close over gaps. False if some day had to use its cost. */
-function addHolding(value: number[], days: readonly Day[], rows: readonly LedgerRow[], closes?: Closes): boolean {
+function addHolding(
+  value: number[],
+  days: readonly Day[],
+  rows: readonly LedgerRow[],
+  closes?: Closes,
+): boolean {
   const dates = closes?.dates ?? [];
   let alwaysPriced = true;
   let closeIndex = -1;
@@ -105,7 +110,8 @@ function addHolding(value: number[], days: readonly Day[], rows: readonly Ledger
     for (; adjustedShares > 0 && dayIndex < end; dayIndex += 1) {
       while (closeIndex + 1 < dates.length && dates[closeIndex + 1]! <= days[dayIndex]!) closeIndex += 1;
       if (closeIndex < 0) alwaysPriced = false;
-      value[dayIndex]! += closeIndex < 0 ? row.position!.cost.toNumber() : adjustedShares * closes!.close[closeIndex]!;
+      value[dayIndex]! +=
+        closeIndex < 0 ? row.position!.cost.toNumber() : adjustedShares * closes!.close[closeIndex]!;
     }
     dayIndex = end;
   });
