@@ -16,6 +16,8 @@ export interface Palette {
   warning: string;
   backdrop: string;
   shadow: string;
+  toast: string;
+  onToastAccent: string;
   /** Blue, violet, pink, orange, green, cyan. */
   series: readonly [string, string, string, string, string, string];
 }
@@ -40,6 +42,8 @@ export const LIGHT: Palette = {
   warning: '#9c6406',
   backdrop: '#0f172a80',
   shadow: '#0f172a2e',
+  toast: '#1e293b',
+  onToastAccent: '#c7d2fe',
   series: ['#2563eb', '#7c3aed', '#db2777', '#ea580c', '#16a34a', '#0891b2'],
 };
 
@@ -60,6 +64,8 @@ export const DARK: Palette = {
   warning: '#ff9e00',
   backdrop: '#000000a6',
   shadow: '#00000080',
+  toast: '#34345a',
+  onToastAccent: '#dcb8ff',
   series: ['#60a5fa', '#a78bfa', '#f472b6', '#fb923c', '#4ade80', '#22d3ee'],
 };
 

@@ -1,0 +1,23 @@
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import type { InitialState } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { MONO_FONT } from '@/constants/tokens';
+import { Navigation } from './Navigation';
+import { Themed } from './Themed';
+
+/** `initialState` opens the app on a given screen, in place of the link that it was started with. */
+export function App({ initialState }: { initialState?: InitialState }): ReactElement | null {
+  const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: SpaceMono_700Bold });
+  // A browser swaps the font in when it arrives; a phone keeps the one that text was first drawn with.
+  if (!fontLoaded && !fontError && Platform.OS !== 'web') return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Themed>
+        <Navigation initialState={initialState} />
+      </Themed>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { NativeStackView as Pages } from '@react-navigation/native-stack';

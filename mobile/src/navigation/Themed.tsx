@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
+import { PaletteContext } from '@/components/ui/theme';
+import { DARK, LIGHT, type Palette } from '@/constants/palette';
+import { useMotion } from '@/hooks/useMotion';
+import { useRecords } from '@/store/records';
+
+function paperTheme(palette: Palette, moves: boolean): MD3Theme {
+  const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
+  const colors = {
+    primary: palette.accentFill,
+    backdrop: palette.backdrop,
+    surfaceVariant: palette.border,
+    inverseSurface: palette.toast,
+    inverseOnSurface: palette.onAccent,
+    inversePrimary: palette.onToastAccent,
+  };
+  return { ...base, colors: { ...base.colors, ...colors }, animation: { scale: moves ? 1 : 0 } };
+}
+
+export function Themed({ children }: { children: ReactNode }): ReactElement {
+  const chosen = useRecords((records) => records.settings.theme);
+  const system = useColorScheme();
+  const moves = useMotion();
+  const palette = (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
+  return (
+    <PaletteContext value={palette}>
+      <ThemeProvider theme={paperTheme(palette, moves)}>
+        <StatusBar style={palette.dark ? 'light' : 'dark'} />
+        <View style={[styles.root, { backgroundColor: palette.page }]}>{children}</View>
+      </ThemeProvider>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import type { ScreenTable } from '@/constants/routes';
+import { laterScreens } from './laterScreens';
+
+export interface LoadedScreens {
+  table?: ScreenTable;
+  /** Set while the screens could not be fetched. */
+  retry?: () => void;
+}
+
+/** A phone has every screen in its one bundle. */
+export const useLaterScreens = create<LoadedScreens>(() => ({ table: laterScreens }));
