@@ -1,0 +1,18 @@
+import { spawn } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+const COMMAND = fileURLToPath(new URL('../../scripts/stock-research.js', import.meta.url));
+
+/** The built app and API on a free loopback port. `options` are those of `npm start`. */
+export function startServer(options: string[] = []): Promise<{ url: string; stop: () => void }> {
+  const server = spawn(process.execPath, [COMMAND, '--port', '0', ...options], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  return new Promise((resolve, reject) => {
+    server.on('exit', (code) => reject(new Error(`The server stopped with code ${code}.`)));
+    server.stdout.on('data', (text) => {
+      const url = /http:\/\/127\.0\.0\.1:\d+/.exec(String(text))?.[0];
+      if (url) resolve({ url, stop: () => server.kill() });
+    });
+  });
+}
