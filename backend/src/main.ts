@@ -3,7 +3,11 @@ import type { AddressInfo } from 'node:net';
 import { precompress } from './http/precompress';
 import { readOptions, USAGE, type Options } from './options';
 import { createServer } from './server';
+import { checkFolder } from './sources/folder/checkFolder';
+import { openDataFolder, type DataFolder } from './sources/folder/dataFolder';
+import { createFolderSource } from './sources/folder/folderSource';
 import { createSampleSource } from './sources/sample/sampleSource';
+import { createUpstreamSource } from './sources/upstream/upstreamSource';
 
 interface OpenSource {
   source: MarketData;
@@ -12,7 +16,31 @@ interface OpenSource {
   afterStart?(): Promise<void>;
 }
 
-function openSource(_options: Options): OpenSource {
+async function listBadFiles(folder: DataFolder): Promise<void> {
+  let count = 0;
+  for await (const fault of checkFolder(folder)) {
+    console.warn(`Cannot read ${fault}`);
+    count++;
+  }
+  console.log(`Checked every file: ${count === 0 ? 'all can be read' : `${count} to fix, listed above`}.`);
+}
+
+function openSource({ data, upstream }: Options): OpenSource {
+  if (data) {
+    const folder = openDataFolder(data);
+    return {
+      source: createFolderSource(folder),
+      description: `the files in ${data} (symbols: ${folder.directory().bySymbol.size})`,
+      afterStart: () => listBadFiles(folder),
+    };
+  }
+  if (upstream) {
+    // The origin leaves out any password in the address.
+    return {
+      source: createUpstreamSource({ address: upstream }),
+      description: `a relay of ${new URL(upstream).origin}`,
+    };
+  }
   return { source: createSampleSource(), description: 'the sample market (generated prices)' };
 }
 

@@ -1,0 +1,43 @@
+import type { Cell, TableProblem } from '@stock-research/market/table/table';
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** Why a file cannot be read. Whoever opened the file adds its name. */
+export class FileError extends Error {
+  constructor(
+    cause: string,
+    readonly line?: number,
+  ) {
+    super(cause);
+  }
+}
+
+export function quoted(text: string): string {
+  return JSON.stringify(text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text);
+}
+
+export function cellError({ text, line }: Cell, cause: string): FileError {
+  return new FileError(`${quoted(text)} ${cause}`, line);
+}
+
+export function tableError(problem: TableProblem<string>): FileError {
+  switch (problem.code) {
+    case 'empty':
+      return new FileError('the file is empty');
+    case 'missingColumns':
+      return new FileError(
+        `no header names a ${problem.columns.join(' and a ')} column; the file must be a table saved as UTF-8 text`,
+      );
+    case 'repeatedColumn':
+      return new FileError(`two columns are headed ${quoted(problem.heading)}; keep one`, problem.line);
+    case 'brokenQuotes':
+      return new FileError('a quotation mark is not closed, or is not doubled inside a cell', problem.line);
+  }
+}
+
+export function overflowError(line: number): FileError {
+  return new FileError(
+    'the row has more cells than the header; put quotes round a cell that holds a separator',
+    line,
+  );
+}

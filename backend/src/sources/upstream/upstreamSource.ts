@@ -1,0 +1,90 @@
+import { createHttpClient } from '@stock-research/market/httpClient';
+import { MarketError, type MarketData } from '@stock-research/market/marketData';
+import type { RouteName } from '@stock-research/market/routes';
+import { LRUCache } from 'lru-cache';
+import { FRESH_SECONDS } from '../../freshness';
+import { datasetName } from '../dataset';
+import { inPounds } from '../pence';
+
+/** Short of the app's 10 s, so that the app hears why. */
+const TIMEOUT_MS = 8000;
+const CACHE_CHARACTERS = 48 * 1024 * 1024;
+const ENTRY_OVERHEAD = 512;
+const DEFAULT_BACK_OFF_SECONDS = 30;
+const MAX_BACK_OFF_SECONDS = 600;
+
+interface UpstreamOptions {
+  address: string;
+  timeoutMs?: number;
+  /** The most JSON that the cache holds. */
+  cacheCharacters?: number;
+  now?: () => number;
+}
+
+/** A caching relay. It sees only the checked query, so no client's address or header can be passed on. */
+export function createUpstreamSource(options: UpstreamOptions): MarketData {
+  const { address, timeoutMs = TIMEOUT_MS, cacheCharacters = CACHE_CHARACTERS, now = Date.now } = options;
+  const upstream = createHttpClient({ address, timeoutMs });
+  const replies = new LRUCache<string, { reply: unknown; freshUntil: number }>({
+    maxSize: cacheCharacters,
+    sizeCalculation: ({ reply }, key) => JSON.stringify(reply).length + key.length + ENTRY_OVERHEAD,
+  });
+  const underWay = new Map<string, Promise<unknown>>();
+  let quietUntil = 0;
+  let upstreamDataset: string | undefined;
+
+  async function ask(name: RouteName, query: object, key: string): Promise<unknown> {
+    const secondsLeft = Math.ceil((quietUntil - now()) / 1000);
+    if (secondsLeft > 0) throw new MarketError('rateLimited', 'Too many requests.', secondsLeft);
+    try {
+      const reply = await upstream[name](query as never);
+      replies.set(key, { reply, freshUntil: now() + FRESH_SECONDS[name] * 1000 });
+      return reply;
+    } catch (error) {
+      if (error instanceof MarketError && error.code === 'rateLimited') {
+        quietUntil =
+          now() + Math.min(error.retryAfterSeconds ?? DEFAULT_BACK_OFF_SECONDS, MAX_BACK_OFF_SECONDS) * 1000;
+      }
+      throw error;
+    }
+  }
+
+  function relay<Name extends RouteName>(name: Name): MarketData[Name] {
+    const call = async (query: object): Promise<unknown> => {
+      const key = `${name} ${JSON.stringify(query)}`;
+      const cached = replies.get(key);
+      if (cached && now() < cached.freshUntil) return cached.reply;
+      if (!underWay.has(key)) {
+        underWay.set(
+          key,
+          ask(name, query, key).finally(() => underWay.delete(key)),
+        );
+      }
+      return underWay.get(key);
+    };
+    return call as MarketData[Name];
+  }
+
+  const info = relay('info');
+  const quote = relay('quote');
+  const source: MarketData = {
+    async info() {
+      const { sample, dataset } = await info({});
+      // Replies from the feed's former data must not be served under the new one's name.
+      if (dataset !== (upstreamDataset ?? dataset)) replies.clear();
+      upstreamDataset = dataset;
+      return { source: 'upstream', sample, dataset: datasetName('upstream', `${address} ${dataset}`) };
+    },
+    quote,
+    bars: relay('bars'),
+    history: relay('history'),
+    search: relay('search'),
+    news: relay('news'),
+    fundamentals: relay('fundamentals'),
+    analysts: relay('analysts'),
+    options: relay('options'),
+    ipos: relay('ipos'),
+    economic: relay('economic'),
+  };
+  return inPounds(source, async (symbol) => (await quote({ symbols: [symbol] }))[0]?.currency);
+}
