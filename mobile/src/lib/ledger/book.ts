@@ -1,38 +1,46 @@
-import { Decimal, MAX_WHOLE_DIGITS, minorUnits, sum, ZERO } from '../money';
+import { type Decimal, MAX_WHOLE_DIGITS, minorUnits, ZERO } from '../money';
 import type { Split, Trade, Transaction } from '../records/transaction';
-import { LotQueue, splitQuantity } from './lots';
-import type { Ledger, LedgerRefusal, LedgerRow, OpenPosition, Period, Position, Sale } from './types';
+import { Account } from './account';
+import { LedgerRow, type Position, Sale } from './rows';
+import type { Ledger, LedgerRefusal, Period } from './types';
+import { ONE, proportion, toDecimal, toUnits, type Units } from './units';
 
 type CashEntry = Extract<Transaction, { amount: string }>;
 
-interface Account {
-  position: Position;
-  lots: LotQueue;
-}
+const TOO_LARGE = toUnits(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
 
 export function emptyPeriod(index: number, firstRow: number): Period {
   const totals = { deposits: ZERO, withdrawals: ZERO, realizedPnL: ZERO, fees: ZERO, dividends: ZERO };
   return { index, firstRow, endRow: firstRow, cash: ZERO, ...totals, positions: new Map() };
 }
 
-const isTooLarge = (amount: Decimal): boolean => amount.e >= MAX_WHOLE_DIGITS;
+const nothingAdded = (): Record<CashEntry['type'] | 'fees' | 'realizedPnL', Units> => ({
+  deposit: 0n,
+  withdraw: 0n,
+  dividend: 0n,
+  fees: 0n,
+  realizedPnL: 0n,
+});
 
 /** The working state of a replay. It never changes the ledger that it continues, and is spent once it refuses. */
 export class Book {
   private readonly currency: string;
-  private readonly decimals: number;
+  private readonly minorUnit: Units;
   private readonly rows: LedgerRow[];
   private readonly earlier: Period[];
-  private period: { -readonly [Key in keyof Period]: Period[Key] };
-  /** Only the symbols that this replay has touched. */
+  private cash: Units;
+  /** The running period as this replay found it. `added` and `accounts` hold what has happened since. */
+  private start: Period;
+  private added = nothingAdded();
   private accounts = new Map<string, Account>();
 
   constructor(from: Ledger) {
     this.currency = from.currency;
-    this.decimals = minorUnits(from.currency);
+    this.minorUnit = ONE / BigInt(10 ** minorUnits(from.currency));
     this.rows = from.rows.slice();
     this.earlier = from.periods.slice(0, -1);
-    this.period = { ...from.current };
+    this.cash = from.rows.at(-1)?.cashUnits ?? 0n;
+    this.start = from.current;
   }
 
   post(tx: Transaction): LedgerRefusal | undefined {
@@ -50,111 +58,100 @@ export class Book {
   }
 
   toLedger(): Ledger {
-    const current = this.closePeriod();
+    const current = this.period();
     return { currency: this.currency, rows: this.rows, periods: [...this.earlier, current], current };
   }
 
   private trade(tx: Trade): LedgerRefusal | undefined {
-    const qty = new Decimal(tx.qty);
-    const fee = new Decimal(tx.fee);
-    const gross = qty.times(tx.price).toDecimalPlaces(this.decimals);
-    if (gross.isZero()) return { code: 'zeroGross', tx };
-    if (fee.decimalPlaces() > this.decimals) {
-      return { code: 'tooPrecise', tx, field: 'fee', decimals: this.decimals };
-    }
-    this.period.fees = this.period.fees.plus(fee);
-    return tx.type === 'buy' ? this.buy(tx, qty, gross.plus(fee)) : this.sell(tx, qty, gross, fee);
-  }
+    const qty = toUnits(tx.qty);
+    const fee = toUnits(tx.fee);
+    const gross = proportion(toUnits(tx.price), qty, ONE, this.minorUnit);
+    if (gross === 0n) return { code: 'zeroGross', tx };
+    if (fee % this.minorUnit !== 0n) return this.tooPrecise(tx, 'fee');
+    this.added.fees += fee;
 
-  private buy(tx: Trade, qty: Decimal, cost: Decimal): LedgerRefusal | undefined {
     const account = this.account(tx.symbol);
-    const held = account.position;
-    account.lots.add({ openTxId: tx.id, openDate: tx.date, qty, cost });
-    account.position = { symbol: tx.symbol, qty: held.qty.plus(qty), cost: held.cost.plus(cost) };
-    return this.addRow(tx, cost.negated(), account.position);
-  }
-
-  private sell(tx: Trade, qty: Decimal, gross: Decimal, fee: Decimal): LedgerRefusal | undefined {
-    const account = this.account(tx.symbol);
-    const held = account.position;
-    const left = held.qty.minus(qty);
-    if (left.isNegative()) {
-      return { code: 'notEnoughShares', tx, available: held.qty, shortfall: left.negated() };
+    if (tx.type === 'buy') {
+      account.buy(tx, qty, gross + fee);
+      return this.addRow(tx, -(gross + fee), account.position);
     }
-    const matches = account.lots.take(qty, this.decimals);
-    const cost = sum(matches.map((match) => match.cost));
-    const net = gross.minus(fee);
-    const realizedPnL = net.minus(cost);
-    account.position = { symbol: tx.symbol, qty: left, cost: held.cost.minus(cost) };
-    this.period.realizedPnL = this.period.realizedPnL.plus(realizedPnL);
-    return this.addRow(tx, net, account.position, { matches, gross, fee, cost, realizedPnL });
+    const sold = account.sell(qty, this.minorUnit);
+    if (!sold) {
+      const available = account.position.qty;
+      return { code: 'notEnoughShares', tx, available, shortfall: toDecimal(qty).minus(available) };
+    }
+    this.added.realizedPnL += gross - fee - sold.cost;
+    return this.addRow(tx, gross - fee, account.position, new Sale(sold.matches, qty, sold.cost, gross, fee));
   }
 
   private split(tx: Split): LedgerRefusal | undefined {
     const account = this.account(tx.symbol);
-    const lots = account.lots.open().map((lot) => ({ ...lot, qty: splitQuantity(lot.qty, tx.ratio) }));
-    if (lots.some((lot) => lot.qty.isZero() && !lot.cost.isZero())) return { code: 'splitErasesLot', tx };
-    account.lots = new LotQueue(lots.filter((lot) => !lot.qty.isZero()));
-    account.position = { ...account.position, qty: sum(lots.map((lot) => lot.qty)) };
-    return this.addRow(tx, ZERO, account.position);
+    if (!account.split(tx.ratio)) return { code: 'splitErasesLot', tx };
+    return this.addRow(tx, 0n, account.position);
   }
 
   private moveCash(tx: CashEntry): LedgerRefusal | undefined {
-    const amount = new Decimal(tx.amount);
-    if (amount.decimalPlaces() > this.decimals) {
-      return { code: 'tooPrecise', tx, field: 'amount', decimals: this.decimals };
-    }
-    const total = TOTAL_OF[tx.type];
-    this.period[total] = this.period[total].plus(amount);
-    return this.addRow(tx, tx.type === 'withdraw' ? amount.negated() : amount);
+    const amount = toUnits(tx.amount);
+    if (amount % this.minorUnit !== 0n) return this.tooPrecise(tx, 'amount');
+    this.added[tx.type] += amount;
+    return this.addRow(tx, tx.type === 'withdraw' ? -amount : amount);
   }
 
   private reset(tx: Transaction): LedgerRefusal | undefined {
-    const ended = this.closePeriod();
-    this.earlier.push(ended);
-    this.period = { ...emptyPeriod(ended.index + 1, this.rows.length), cash: ended.cash };
+    this.earlier.push(this.period());
+    this.start = emptyPeriod(this.earlier.length, this.rows.length);
+    this.added = nothingAdded();
     this.accounts = new Map();
-    return this.addRow(tx, ZERO.minus(ended.cash));
+    return this.addRow(tx, -this.cash);
   }
 
   private addRow(
     tx: Transaction,
-    cashChange: Decimal,
+    change: Units,
     position?: Position,
     sale?: Sale,
   ): LedgerRefusal | undefined {
-    const available = this.period.cash;
-    const cash = available.plus(cashChange);
-    if (cash.isNegative()) return { code: 'notEnoughCash', tx, available, shortfall: cash.negated() };
-    if (isTooLarge(cash) || (position && isTooLarge(position.qty))) return { code: 'tooLarge', tx };
-    this.period.cash = cash;
-    this.rows.push({ tx, period: this.period.index, cashChange, cash, position, sale });
+    const cash = this.cash + change;
+    if (cash < 0n) {
+      return { code: 'notEnoughCash', tx, available: toDecimal(this.cash), shortfall: toDecimal(-cash) };
+    }
+    if (cash >= TOO_LARGE || (position && position.qtyUnits >= TOO_LARGE)) return { code: 'tooLarge', tx };
+    this.cash = cash;
+    this.rows.push(new LedgerRow(tx, this.start.index, change, cash, position, sale));
     return undefined;
+  }
+
+  private tooPrecise(tx: Transaction, field: 'amount' | 'fee'): LedgerRefusal {
+    return { code: 'tooPrecise', tx, field, decimals: minorUnits(this.currency) };
   }
 
   private account(symbol: string): Account {
     let account = this.accounts.get(symbol);
     if (!account) {
-      const { lots, ...position } = this.period.positions.get(symbol) ?? {
-        symbol,
-        qty: ZERO,
-        cost: ZERO,
-        lots: [],
-      };
-      account = { position, lots: new LotQueue(lots) };
+      account = new Account(symbol, this.start.positions.get(symbol));
       this.accounts.set(symbol, account);
     }
     return account;
   }
 
-  private closePeriod(): Period {
-    const positions = new Map<string, OpenPosition>(this.period.positions);
-    for (const [symbol, { position, lots }] of this.accounts) {
-      if (position.qty.isZero()) positions.delete(symbol);
-      else positions.set(symbol, { ...position, lots: lots.open() });
+  private period(): Period {
+    const { start, added } = this;
+    const positions = new Map(start.positions);
+    for (const [symbol, account] of this.accounts) {
+      if (account.position.qtyUnits === 0n) positions.delete(symbol);
+      else positions.set(symbol, account.toOpenPosition());
     }
-    return { ...this.period, endRow: this.rows.length, positions };
+    const plus = (total: Decimal, more: Units): Decimal => total.plus(toDecimal(more));
+    return {
+      ...start,
+      endRow: this.rows.length,
+      cash: toDecimal(this.cash),
+      deposits: plus(start.deposits, added.deposit),
+      withdrawals: plus(start.withdrawals, added.withdraw),
+      dividends: plus(start.dividends, added.dividend),
+      fees: plus(start.fees, added.fees),
+      realizedPnL: plus(start.realizedPnL, added.realizedPnL),
+      positions,
+    };
   }
 }
-
-const TOTAL_OF = { deposit: 'deposits', withdraw: 'withdrawals', dividend: 'dividends' } as const;

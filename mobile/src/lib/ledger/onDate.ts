@@ -1,8 +1,10 @@
 import type { Day } from '@stock-research/market/day';
-import { Decimal, QUANTITY_DECIMALS, sum, ZERO } from '../money';
-import { splitQuantity } from './lots';
+import { type Decimal, ZERO } from '../money';
+import type { Transaction } from '../records/transaction';
+import { Account } from './account';
 import { endOfDay, findRow, periodAfter, rowsUpTo } from './order';
 import type { Ledger, LedgerRow, Position } from './types';
+import { toDecimal, toUnits, type Units } from './units';
 
 export interface DayEnd {
   period: number;
@@ -17,7 +19,7 @@ export function positionsOn(ledger: Ledger, date: Day): DayEnd {
   const period = periodAfter(ledger, end);
   const positions = new Map<string, Position>();
   for (const { position } of ledger.rows.slice(period.firstRow, end)) {
-    if (position?.qty.isZero()) positions.delete(position.symbol);
+    if (position?.qtyUnits === 0n) positions.delete(position.symbol);
     else if (position) positions.set(position.symbol, position);
   }
   return { period: period.index, cash: ledger.rows[end - 1]?.cash ?? ZERO, positions };
@@ -40,74 +42,55 @@ function surroundings(ledger: Ledger, date: Day, editId: string | undefined): Su
 /** The most cash that an entry dated `date` can use without breaking a later row. `editId` is the row it replaces. */
 export function spendableCash(ledger: Ledger, date: Day, editId?: string): Decimal {
   const { before, after, edited } = surroundings(ledger, date, editId);
-  let givenBack = edited && before.includes(edited) ? edited.cashChange : ZERO;
-  let least = (before.at(-1)?.cash ?? ZERO).minus(givenBack);
+  let undone = edited && before.includes(edited) ? edited.cashChangeUnits : 0n;
+  let least = (before.at(-1)?.cashUnits ?? 0n) - undone;
   for (const row of after) {
-    if (row === edited) givenBack = row.cashChange;
-    const cash = givenBack.isZero() ? row.cash : row.cash.minus(givenBack);
-    if (cash.lessThan(least)) least = cash;
+    if (row === edited) undone = row.cashChangeUnits;
+    if (row.cashUnits - undone < least) least = row.cashUnits - undone;
   }
-  return Decimal.max(least, ZERO);
+  return least > 0n ? toDecimal(least) : ZERO;
 }
-
-type ShareMove = { change: Decimal } | { ratio: string };
 
 /** The most shares, in that day's shares, that can be sold on `date` without breaking a later row. */
 export function sellableQty(ledger: Ledger, symbol: string, date: Day, editId?: string): Decimal {
   const { before, after, edited } = surroundings(ledger, date, editId);
-  const movesIn = (rows: LedgerRow[]): ShareMove[] =>
-    rows.filter((row) => row.position?.symbol === symbol && row !== edited).flatMap(shareMove);
-  const lots = moveShares([], movesIn(before))?.lots ?? [];
-  const later = movesIn(after);
-  const held = sum(lots);
-  if (!later.some((move) => 'ratio' in move)) return moveShares(lots, later)?.least ?? ZERO;
-  return largestThatFits(
-    held,
-    (qty) => moveShares(lots, [{ change: qty.negated() }, ...later]) !== undefined,
-  );
+  const ofSymbol = (rows: LedgerRow[]): Transaction[] =>
+    rows.filter((row) => row.position?.symbol === symbol && row !== edited).map((row) => row.tx);
+  const account = new Account(symbol);
+  if (followShares(account, ofSymbol(before)) === undefined) return ZERO;
+  const later = ofSymbol(after);
+  if (!later.some((tx) => tx.type === 'split')) return toDecimal(followShares(account, later) ?? 0n);
+
+  // A split rounds lot by lot, so no formula gives the limit to the last decimal.
+  const start = account.toOpenPosition();
+  const fits = (qty: Units): boolean => {
+    const trial = new Account(symbol, start);
+    trial.sell(qty, 1n);
+    return followShares(trial, later) !== undefined;
+  };
+  return toDecimal(largestThatFits(account.position.qtyUnits, fits));
 }
 
-function shareMove({ tx }: LedgerRow): ShareMove[] {
-  if (tx.type === 'split') return [{ ratio: tx.ratio }];
-  if (tx.type === 'buy') return [{ change: new Decimal(tx.qty) }];
-  return tx.type === 'sell' ? [{ change: new Decimal(tx.qty).negated() }] : [];
-}
-
-/** Follows each lot's quantity, since a split rounds lot by lot. Undefined where a sell falls short. */
-function moveShares(start: Decimal[], moves: ShareMove[]): { lots: Decimal[]; least: Decimal } | undefined {
-  let lots = start.slice();
-  let first = 0;
-  let held = sum(lots);
-  let least = held;
-  for (const move of moves) {
-    if ('ratio' in move) {
-      lots = lots.slice(first).map((qty) => splitQuantity(qty, move.ratio));
-      first = 0;
-      held = sum(lots);
-      continue;
-    }
-    held = held.plus(move.change);
-    if (held.isNegative()) return undefined;
-    if (held.lessThan(least)) least = held;
-    if (move.change.isPositive()) lots.push(move.change);
-    let owed = move.change;
-    while (owed.lessThan(0)) {
-      owed = owed.plus(lots[first]!);
-      if (owed.greaterThan(0)) lots[first] = owed;
-      else first += 1;
-    }
+/** Applies the quantities of `transactions`, and gives the least ever held; undefined where a sell falls short. */
+function followShares(account: Account, transactions: Transaction[]): Units | undefined {
+  let least = account.position.qtyUnits;
+  for (const tx of transactions) {
+    if (tx.type === 'split') account.split(tx.ratio);
+    if (tx.type === 'buy') account.buy(tx, toUnits(tx.qty), 0n);
+    if (tx.type === 'sell' && !account.sell(toUnits(tx.qty), 1n)) return undefined;
+    if (account.position.qtyUnits < least) least = account.position.qtyUnits;
   }
-  return { lots: lots.slice(first), least };
+  return least;
 }
 
-function largestThatFits(most: Decimal, fits: (qty: Decimal) => boolean): Decimal {
+function largestThatFits(most: Units, fits: (qty: Units) => boolean): Units {
   if (fits(most)) return most;
-  let low = ZERO;
+  let low = 0n;
   let high = most;
-  for (;;) {
-    const middle = low.plus(high).div(2).toDecimalPlaces(QUANTITY_DECIMALS, Decimal.ROUND_DOWN);
-    if (middle.equals(low)) return low;
+  while (high - low > 1n) {
+    const middle = (low + high) / 2n;
     if (fits(middle)) low = middle;
     else high = middle;
   }
+  return low;
 }

@@ -1,52 +1,15 @@
-import type { Day } from '@stock-research/market/day';
 import type { Decimal } from '../money';
 import type { Transaction } from '../records/transaction';
+import type { LedgerRow, Lot } from './rows';
 
-/** What is left of one buy. `cost` is the remaining total, buy fee included, so rounding loses nothing. */
-export interface Lot {
-  readonly openTxId: string;
-  readonly openDate: Day;
-  readonly qty: Decimal;
-  readonly cost: Decimal;
-}
+export type { LedgerRow, Lot, Match, Position, Sale } from './rows';
 
-export interface Position {
+export interface OpenPosition {
   readonly symbol: string;
   readonly qty: Decimal;
   readonly cost: Decimal;
-}
-
-export interface OpenPosition extends Position {
   /** Oldest first, the order in which sells take them. */
   readonly lots: readonly Lot[];
-}
-
-/** The shares and cost that a sell took from `lot`, which is as it stood just before. */
-export interface Match {
-  readonly lot: Lot;
-  readonly qty: Decimal;
-  readonly cost: Decimal;
-}
-
-export interface Sale {
-  readonly matches: readonly Match[];
-  readonly gross: Decimal;
-  readonly fee: Decimal;
-  readonly cost: Decimal;
-  /** Gross − fee − cost. */
-  readonly realizedPnL: Decimal;
-}
-
-export interface LedgerRow {
-  readonly tx: Transaction;
-  /** Index into `Ledger.periods`. A reset is the first row of the period that it starts. */
-  readonly period: number;
-  readonly cashChange: Decimal;
-  /** Cash after this row. */
-  readonly cash: Decimal;
-  /** The holding after a buy, sell or split. */
-  readonly position: Position | undefined;
-  readonly sale: Sale | undefined;
 }
 
 /** The stretch between two resets, with its totals after its last row. */

@@ -61,9 +61,11 @@ export function ledgerOf(...transactions: Transaction[]): Ledger {
   return accepted(replay(transactions, 'USD'));
 }
 
-/** Decimals as text and maps as objects, for exact comparisons. */
+/** Decimals and big integers as text and maps as objects, for exact comparisons. */
 export function plain(value: unknown): unknown {
-  return JSON.parse(
-    JSON.stringify(value, (_, part) => (part instanceof Map ? Object.fromEntries(part) : part)),
-  );
+  const simplify = (_: string, part: unknown): unknown => {
+    if (part instanceof Map) return Object.fromEntries(part);
+    return typeof part === 'bigint' ? String(part) : part;
+  };
+  return JSON.parse(JSON.stringify(value, simplify));
 }

@@ -1,0 +1,100 @@
+import type { Day } from '@stock-research/market/day';
+import type { Decimal } from '../money';
+import type { Transaction } from '../records/transaction';
+import { toDecimal, type Units } from './units';
+
+// A long ledger holds several of these for each transaction, so they make a Decimal only when one is read.
+
+abstract class Shares {
+  constructor(
+    readonly qtyUnits: Units,
+    readonly costUnits: Units,
+  ) {}
+
+  get qty(): Decimal {
+    return toDecimal(this.qtyUnits);
+  }
+
+  get cost(): Decimal {
+    return toDecimal(this.costUnits);
+  }
+}
+
+/** What is left of one buy. `cost` is the remaining total, buy fee included, so rounding loses nothing. */
+export class Lot extends Shares {
+  constructor(
+    readonly openTxId: string,
+    readonly openDate: Day,
+    qty: Units,
+    cost: Units,
+  ) {
+    super(qty, cost);
+  }
+}
+
+export class Position extends Shares {
+  constructor(
+    readonly symbol: string,
+    qty: Units,
+    cost: Units,
+  ) {
+    super(qty, cost);
+  }
+}
+
+/** The shares and cost that a sell took from `lot`, which is as it stood just before. */
+export interface Match<Amount = Decimal> {
+  readonly lot: Lot;
+  readonly qty: Amount;
+  readonly cost: Amount;
+}
+
+export class Sale extends Shares {
+  constructor(
+    private readonly taken: readonly Match<Units>[],
+    qty: Units,
+    cost: Units,
+    private readonly grossUnits: Units,
+    private readonly feeUnits: Units,
+  ) {
+    super(qty, cost);
+  }
+
+  get matches(): Match[] {
+    return this.taken.map(({ lot, qty, cost }) => ({ lot, qty: toDecimal(qty), cost: toDecimal(cost) }));
+  }
+
+  get gross(): Decimal {
+    return toDecimal(this.grossUnits);
+  }
+
+  get fee(): Decimal {
+    return toDecimal(this.feeUnits);
+  }
+
+  get realizedPnL(): Decimal {
+    return toDecimal(this.grossUnits - this.feeUnits - this.costUnits);
+  }
+}
+
+export class LedgerRow {
+  constructor(
+    readonly tx: Transaction,
+    /** Index into `Ledger.periods`. A reset is the first row of the period that it starts. */
+    readonly period: number,
+    readonly cashChangeUnits: Units,
+    readonly cashUnits: Units,
+    /** The holding after a buy, sell or split. */
+    readonly position: Position | undefined,
+    readonly sale: Sale | undefined,
+  ) {}
+
+  get cashChange(): Decimal {
+    return toDecimal(this.cashChangeUnits);
+  }
+
+  /** Cash after this row. */
+  get cash(): Decimal {
+    return toDecimal(this.cashUnits);
+  }
+}
