@@ -1,0 +1,146 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '@/components/screens/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
+import { IconDisc, type Glyph } from '@/components/ui/Icon';
+import { Stack } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
+import { size } from '@/constants/tokens';
+import { writeBackup, type Backup } from '@/services/backup';
+import { today } from '@/services/clock';
+import { shareTextFile } from '@/services/files';
+import { confirmHaptic } from '@/services/haptics';
+import { format } from '@/services/locale';
+import { useKeptState, useRecords } from '@/store/records';
+import { collectBackup, lastBackupAt, replaceWithBackup, undoRestore } from '@/store/wholeStore';
+import { chooseBackup, type BackupChoice } from './chooseBackup';
+import { Contents } from './Contents';
+import { useLastBackupText } from './useLastBackupText';
+import { t } from './strings';
+
+function ActionCard(props: {
+  icon: Glyph;
+  title: string;
+  message: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Card>
+      <Stack gap="sm" style={styles.centred}>
+        <IconDisc name={props.icon} size={size.fab} />
+        <Text variant="title" role="heading" aria-level={2}>
+          {props.title}
+        </Text>
+        <Text tone="quiet" align="center">
+          {props.message}
+        </Text>
+      </Stack>
+      {props.children}
+    </Card>
+  );
+}
+
+/** Resolves to what the user must know about the file, if anything. */
+async function shareBackup(): Promise<string | null> {
+  const { backup, damagedReports } = collectBackup();
+  const name = `stock-research-backup-${today()}.json`;
+  try {
+    await shareTextFile({ name, mimeType: 'application/json', text: writeBackup(backup) });
+  } catch {
+    return t('backupFailed');
+  }
+  lastBackupAt.set(backup.createdAt);
+  showToast({ message: t('backedUp') });
+  return damagedReports > 0 ? t('damagedLeftOut', { count: damagedReports }) : null;
+}
+
+function BackUpCard(): ReactElement {
+  const [warning, setWarning] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
+  async function backUp(): Promise<void> {
+    setBusy(true);
+    setWarning(await shareBackup());
+    setBusy(false);
+  }
+  return (
+    <ActionCard icon="download" title={t('backUpTitle')} message={t('backUpMessage')}>
+      <Button icon="download" label={t('backUp')} busy={busy} onPress={backUp} />
+      <Text variant="caption" tone="quiet" align="center">
+        {useLastBackupText()}
+      </Text>
+      {warning && <Notice kind="warning" message={warning} />}
+    </ActionCard>
+  );
+}
+
+function undo(): void {
+  const undone = undoRestore();
+  showToast({ message: t(undone ? 'restoreUndone' : 'undoFailed'), important: !undone });
+}
+
+async function undoAfterConfirm(): Promise<void> {
+  const question = { title: t('undoTitle'), message: t('undoMessage'), yes: t('undoRestore'), danger: true };
+  if (await confirm(question)) undo();
+}
+
+function RestoreReview(props: { backup: Backup; onAgree: () => void; onClose: () => void }): ReactElement {
+  const { backup, onAgree, onClose } = props;
+  const current = useRecords((records) => records);
+  const footer = <Button variant="danger" label={t('replace')} onPress={onAgree} />;
+  return (
+    <Sheet title={t('reviewTitle')} onClose={onClose} footer={footer}>
+      <Text tone="quiet">{t('made', { when: format.moment(backup.createdAt) })}</Text>
+      <Contents records={backup.records} replacing={current} />
+      <Notice kind="warning" message={t('replaceWarning')} />
+    </Sheet>
+  );
+}
+
+function RestoreCard(): ReactElement {
+  const [{ backup, problem }, setChoice] = useState<BackupChoice>({});
+  const restoredAt = useKeptState((state) => state.restoredAt);
+
+  function restore(chosen: Backup): void {
+    if (!replaceWithBackup(chosen)) return setChoice({ problem: t('noRoom') });
+    setChoice({});
+    confirmHaptic();
+    showToast({ message: t('restored'), action: { label: t('undo'), onPress: undo } });
+  }
+  return (
+    <ActionCard icon="upload" title={t('restoreTitle')} message={t('restoreMessage')}>
+      {problem && <Notice kind="error" title={t('notRestored')} message={problem} />}
+      <Button
+        variant="outline"
+        icon="folder-open-o"
+        label={t('choose')}
+        onPress={() => chooseBackup().then(setChoice)}
+      />
+      {restoredAt && (
+        <Notice
+          icon="history"
+          message={t('restoredOn', { when: format.moment(restoredAt) })}
+          actions={[{ label: t('undoRestore'), onPress: undoAfterConfirm }]}
+        />
+      )}
+      {backup && (
+        <RestoreReview backup={backup} onAgree={() => restore(backup)} onClose={() => setChoice({})} />
+      )}
+    </ActionCard>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  return (
+    <Screen title={t('title')} narrow>
+      <BackUpCard />
+      <RestoreCard />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center' } });

@@ -1,0 +1,53 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('backup', {
+  title: 'Backup and restore',
+  backUpTitle: 'Back up',
+  backUpMessage:
+    'One file with all your records and settings. It is the only copy outside this device, and it is not encrypted, so keep it somewhere private.',
+  backUp: 'Back up now',
+  lastBackup: 'Last backup: {{when}}',
+  neverBackedUp: 'No backup made yet',
+  backedUp: 'Backup file made',
+  backupFailed: 'The backup file could not be written. Free some space on the device and try again.',
+  damagedLeftOut_one: '{{count}} damaged report was left out. Everything else is in the file.',
+  damagedLeftOut_other: '{{count}} damaged reports were left out. Everything else is in the file.',
+
+  restoreTitle: 'Restore',
+  restoreMessage: 'Replaces everything in the app with a backup. You see what the file holds first.',
+  choose: 'Choose a backup file',
+  reviewTitle: 'Restore this backup?',
+  made: 'Made {{when}}',
+  replaceWarning: 'This replaces all records and settings in the app. You can undo it afterwards.',
+  replace: 'Replace all data',
+  restored: 'Backup restored',
+  restoredOn: 'You restored a backup on {{when}}. The data from before is still on this device.',
+  undo: 'Undo',
+  undoRestore: 'Undo the restore',
+  undoTitle: 'Undo the restore?',
+  undoMessage: 'The data from before the restore comes back. Anything you have changed since is lost.',
+  restoreUndone: 'Restore undone',
+  undoFailed: 'The data from before the restore can no longer be read. Nothing was changed.',
+
+  notRestored: 'Not restored. Nothing was changed.',
+  noRoom:
+    'There is not enough storage for this backup beside the data it replaces. Delete some reports first.',
+  tooLarge: 'The file is larger than {{megabytes}} MB, which no backup is.',
+  unreadable: 'The file could not be opened.',
+  cutOff: 'The file is cut off or damaged. Copy it again, or use another backup.',
+  foreign: 'This is not a Stock Research backup.',
+  newer: 'This backup was made by a newer version of the app (format {{version}}). Update the app first.',
+  badSection: 'The part “{{section}}” of the file is missing or damaged.',
+  damagedReport: 'The report {{name}} is missing or damaged in the file.',
+  inconsistent: 'The file’s records do not add up. {{reason}}',
+
+  besideNow: '{{value}} (now {{now}})',
+  transactions: 'Transactions',
+  watchlists: 'Watchlists',
+  watchItems: 'Watched symbols',
+  targets: 'Strategies',
+  trackerEntries: 'Tracker entries',
+  setups: 'Saved setups',
+  reports: 'Reports',
+  currency: 'Base currency',
+});
