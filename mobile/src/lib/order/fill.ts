@@ -4,6 +4,7 @@ import { ratioOfFactor } from '@stock-research/market/splitRatio';
 import { Decimal, minorUnits, QUANTITY_DECIMALS } from '../money';
 import type { PriceOrigin, Trade } from '../records/transaction';
 import { closeOn } from '../splits/closeOn';
+import { sharesDayOf } from '../splits/reported';
 import type { SymbolBook } from '../splits/symbolBook';
 import { tradeShares } from '../splits/tradeShares';
 
@@ -81,10 +82,9 @@ export function quoteFill(
 
   const day = quote.exchangeDate;
   const { factor } = tradeShares(book, { quote, history }, day, date);
-  const isClose = quote.marketState === 'closed';
   const origin: PriceOrigin = {
-    kind: cached ? 'cached' : isClose ? 'lastClose' : 'live',
-    asOf: isClose ? day : quote.asOf,
+    kind: cached ? 'cached' : quote.marketState === 'open' ? 'live' : 'lastClose',
+    asOf: quote.marketState === 'closed' ? day : quote.asOf,
   };
   const missesTradingDay = weekdaysBetween(day, addDays(date, -1)) > 0;
   const fill: Fill = {
@@ -118,7 +118,7 @@ export function closeFill(
   const found = closeOn(history, date);
   if (!found) return { ok: false, reason: whyNoClose(history, date) };
 
-  const { factor, skipsSplit } = tradeShares(book, { quote, history }, history.dates.at(-1)!, date);
+  const { factor, skipsSplit } = tradeShares(book, { quote, history }, sharesDayOf(history), date);
   const fill: Fill = {
     fields: filledFields(found.close * factor, { kind: 'historical', asOf: found.day }, found.day, context),
     day: found.day,

@@ -3,7 +3,7 @@ import { nearestSplitRatio, ratioFactor, relativeGap } from '@stock-research/mar
 import type { Trade } from '../records/transaction';
 import { closeOn } from './closeOn';
 import { recordedFactor } from './recordedFactor';
-import { lastDayOf, type MarketFacts, type UnrecordedSplit, unrecordedSplits } from './reported';
+import { lastDayOf, type MarketFacts, sharesDayOf, type UnrecordedSplit, unrecordedSplits } from './reported';
 import type { SymbolBook } from './symbolBook';
 
 /** How far a price from within a day may be from that day's close. */
@@ -45,6 +45,7 @@ function splitsExplaining(observed: number, later: UnrecordedSplit[]): Unrecorde
 export function agreementOf(book: SymbolBook, facts: MarketFacts): (trade: Trade) => Agreement {
   const { history } = facts;
   const lastDay = lastDayOf(history) ?? '';
+  const sharesDay = sharesDayOf(history);
   const recorded = recordedFactor(book, facts);
   const unrecorded = unrecordedSplits(book, facts);
 
@@ -53,12 +54,12 @@ export function agreementOf(book: SymbolBook, facts: MarketFacts): (trade: Trade
     // Until the day's own close is in, the one before it proves nothing.
     if (!history || !lastDay || weekdaysBetween(lastDay, day) > 0) return undefined;
     const found = closeOn(history, day);
-    return found && found.close * recorded(lastDay, trade.date);
+    return found && found.close * recorded(sharesDay, trade.date);
   }
 
   return (trade) => {
     const later = unrecorded.filter((split) => split.date > trade.date);
-    const inHistory = later.filter((split) => split.date <= lastDay);
+    const inHistory = later.filter((split) => split.date <= sharesDay);
     const close = closeFor(trade);
     const asTraded = { close, factor: productOf(inHistory.filter((s) => !s.overruled)), predates: later };
     if (close === undefined) return asTraded;

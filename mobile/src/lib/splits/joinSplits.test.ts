@@ -63,8 +63,13 @@ describe('a reported split joins a change', () => {
     expect(sharesHeld(save(contextOf([cash], facts), adding(tenAt400())))).toBe('40');
   });
 
+  test('on its first day, before the history has a close for it', () => {
+    const facts = { history: flatHistory(100, [FOUR_FOR_ONE], '2024-03-01') };
+    expect(sharesHeld(save(contextOf([cash], facts), adding(tenAt400())))).toBe('40');
+  });
+
   test('only once it has happened', () => {
-    const facts = { history: flatHistory(400, [FOUR_FOR_ONE], '2024-03-01') };
+    const facts = { history: flatHistory(400, [FOUR_FOR_ONE], '2024-02-23') };
     expect(joinSplits(adding(tenAt400()), contextOf([cash], facts)).splits).toEqual([]);
   });
 

@@ -4,7 +4,7 @@ import type { Trade } from '../records/transaction';
 import { agreementOf } from './agreement';
 import { closeOn, type DayClose } from './closeOn';
 import { recordedFactor } from './recordedFactor';
-import { lastDayOf } from './reported';
+import { sharesDayOf } from './reported';
 import type { SymbolBook } from './symbolBook';
 
 const AFTER_EVERY_SPLIT: Day = '9999-12-31';
@@ -34,7 +34,7 @@ export function quoteInLedgerShares(quote: Quote, book: SymbolBook, history?: Hi
  * on that day. It also undoes splits that the ledger rightly lacks, such as those after the last sell.
  */
 export function closeFactors(history: History, book: SymbolBook): (day: Day) => number {
-  const lastDay = lastDayOf(history) ?? '';
+  const sharesDay = sharesDayOf(history);
   const recorded = recordedFactor(book, { history });
   const agreement = agreementOf(book, { history });
   const buys = book.rows.filter((row): row is Trade => row.type === 'buy');
@@ -43,7 +43,7 @@ export function closeFactors(history: History, book: SymbolBook): (day: Day) => 
   return (day) => {
     const index = Math.max(0, indexOnOrBefore(buyDays, day));
     const buy = buys[index];
-    return recorded(lastDay, day) * (buy ? (unrecordedByBuy[index] ??= agreement(buy).factor) : 1);
+    return recorded(sharesDay, day) * (buy ? (unrecordedByBuy[index] ??= agreement(buy).factor) : 1);
   };
 }
 

@@ -1,6 +1,6 @@
 import { type Day, indexOnOrBefore, weekdaysBetween } from '@stock-research/market/day';
 import type { History, Quote, ReportedSplit } from '@stock-research/market/schemas';
-import { isSameRatio } from '@stock-research/market/splitRatio';
+import { isSameRatio, nearestSplitRatio } from '@stock-research/market/splitRatio';
 import type { SymbolBook } from './symbolBook';
 
 /** What the source has said about one symbol. `history` runs up to the source's last day. */
@@ -10,9 +10,21 @@ export interface MarketFacts {
 }
 
 const SAME_SPLIT_TRADING_DAYS = 10;
+/** Weekdays, allowing for a holiday. */
+const NEXT_TRADING_DAY_WITHIN = 2;
+const QUOTE_JUMP_TOLERANCE = 0.15;
 
 export function lastDayOf(history: History | undefined): Day | undefined {
   return history?.dates.at(-1);
+}
+
+/** The day whose shares a history's closes are in. During a split's first day it lists the split, but no close yet. */
+export function sharesDayOf(history: History | undefined): Day {
+  const lastDay = lastDayOf(history);
+  if (lastDay === undefined) return '';
+  const isUnderWay = ({ date }: ReportedSplit): boolean =>
+    date > lastDay && weekdaysBetween(lastDay, date) <= NEXT_TRADING_DAY_WITHIN;
+  return history?.splits?.find(isUnderWay)?.date ?? lastDay;
 }
 
 function tradingDaysApart(a: Day, b: Day, history: History | undefined): number {
@@ -32,9 +44,9 @@ export function isSameSplit(a: ReportedSplit, b: ReportedSplit, history?: Histor
   return isSameRatio(a.ratio, b.ratio) && areNear(a.date, b.date, history);
 }
 
-/** Oldest first. A split that is only announced, with no price after it yet, is left out. */
+/** Oldest first. A split that is only announced is left out. */
 export function reportedSplits({ quote, history }: MarketFacts): ReportedSplit[] {
-  const pricedUpTo = [lastDayOf(history) ?? '', quote?.exchangeDate ?? ''].sort()[1]!;
+  const pricedUpTo = [sharesDayOf(history), quote?.exchangeDate ?? ''].sort()[1]!;
   const known: ReportedSplit[] = [];
   for (const split of [...(history?.splits ?? []), ...(quote?.splits ?? [])]) {
     const isNews = !known.some((other) => isSameSplit(split, other, history));
@@ -62,4 +74,14 @@ export function unrecordedSplits(book: SymbolBook, facts: MarketFacts): Unrecord
       overruled:
         isAmong(split, dismissed) || usersOwn.some((own) => areNear(own.date, split.date, facts.history)),
     }));
+}
+
+/** The quote tells of a split that the history, fetched earlier, shows no sign of. */
+export function isHistoryBehind({ quote, history }: MarketFacts): boolean {
+  const lastClose = history?.close.at(-1);
+  if (!quote || !history || lastClose === undefined) return false;
+  const isKnown = (split: ReportedSplit): boolean =>
+    history.splits?.some((other) => isSameSplit(split, other, history)) ?? false;
+  const jump = nearestSplitRatio(lastClose / quote.price, QUOTE_JUMP_TOLERANCE);
+  return jump !== null || !(quote.splits ?? []).every(isKnown);
 }

@@ -13,7 +13,7 @@ function storable(price: Decimal): string {
   return Decimal.max(price.toDecimalPlaces(QUANTITY_DECIMALS), SMALLEST_PRICE).toString();
 }
 
-function priceAfterSplit(price: string, ratio: string): string {
+export function priceAfterSplit(price: string, ratio: string): string {
   const [newShares, oldShares] = ratioParts(ratio);
   return storable(new Decimal(price).times(oldShares).div(newShares));
 }

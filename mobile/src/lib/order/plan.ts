@@ -1,0 +1,160 @@
+import type { Day } from '@stock-research/market/day';
+import { applyChange, type Ledger, previewChange, type PreviewResult } from '../ledger';
+import type { Trade } from '../records/transaction';
+import { type JoinContext, type JoinedChange, joinSplits, recordableSplits } from '../splits/joinSplits';
+import { priceAfterSplit } from '../splits/resolveDoubt';
+import { symbolBook } from '../splits/symbolBook';
+import { closeFill, type Fill, type FillResult, quoteFill } from './fill';
+import { type DepositMove, depositToMove } from './review';
+import { doubtPrice, type PriceDoubt } from './typedPrice';
+
+export type OrderTerms = Pick<Trade, 'type' | 'symbol' | 'date' | 'qty' | 'price' | 'fee'> & { note: string };
+
+export interface OrderContext extends JoinContext {
+  today: Day;
+  sample: boolean;
+}
+
+/** What the user has said about a price that is off by a split-like ratio. */
+export type SharesAnswer = 'asTyped' | 'todaysShares';
+
+/** All that the sheet knows besides its fields. */
+export interface OrderChoices {
+  id: string;
+  editing?: Trade;
+  /** Set while the price field holds a fill. */
+  fill?: Fill;
+  answer?: SharesAnswer;
+  movesDeposit: boolean;
+}
+
+export interface OrderPlan {
+  trade: Trade;
+  joined: JoinedChange;
+  preview: PreviewResult;
+  /** Set where the symbol is quoted in another currency than the portfolio's. */
+  foreignCurrency?: string;
+  /** A backdated price that may be in other shares needs an answer before it is saved. */
+  needsAnswer: boolean;
+  /** Part of the change where the user chose it, else on offer. */
+  depositMove?: DepositMove;
+}
+
+/** What "Use quote" would fill from the market data at hand, or undefined with none. */
+export function marketFill(
+  symbol: string,
+  date: Day,
+  context: OrderContext,
+  cached = false,
+): FillResult | undefined {
+  const { quote, history } = context.factsOf(symbol);
+  const book = symbolBook(context.records, symbol);
+  const terms = { currency: context.ledger.currency, date, sample: context.sample, cached };
+  if (date >= context.today) return quote && quoteFill(quote, book, { ...terms, history });
+  return history && closeFill(history, book, { ...terms, quote });
+}
+
+export function foreignCurrencyOf(symbol: string, { factsOf, ledger }: OrderContext): string | undefined {
+  const { quote, history } = factsOf(symbol);
+  const currency = quote?.currency ?? history?.currency;
+  return currency === ledger.currency ? undefined : currency;
+}
+
+type PriceTerms = Pick<OrderTerms, 'symbol' | 'date' | 'price'>;
+
+function isSameDay(terms: PriceTerms, editing: Trade | undefined): editing is Trade {
+  return editing?.symbol === terms.symbol && editing.date === terms.date;
+}
+
+/** An edit that leaves symbol, date and price alone keeps what the trade says of its price. */
+export function keepsPrice(terms: PriceTerms, editing: Trade | undefined): boolean {
+  return isSameDay(terms, editing) && Number(editing.price) === Number(terms.price);
+}
+
+export interface TypedPriceCheck {
+  market: Fill;
+  doubt: PriceDoubt | null;
+}
+
+/** Compares a newly typed price with the market's for that day, where that is known. */
+export function checkTypedPrice(
+  terms: PriceTerms,
+  { fill, editing }: Pick<OrderChoices, 'fill' | 'editing'>,
+  context: OrderContext,
+): TypedPriceCheck | undefined {
+  if (fill || keepsPrice(terms, editing)) return undefined;
+  const result = marketFill(terms.symbol, terms.date, context);
+  return result?.ok ? { market: result.fill, doubt: doubtPrice(terms.price, result.fill) } : undefined;
+}
+
+type PriceFields = Pick<Trade, 'origin' | 'marketPrice' | 'marketDay'>;
+
+function priceFields(
+  terms: OrderTerms,
+  choices: OrderChoices,
+  check: TypedPriceCheck | undefined,
+): PriceFields {
+  const { fill, editing, answer } = choices;
+  const marketOf = ({ marketPrice, marketDay }: PriceFields): PriceFields => ({ marketPrice, marketDay });
+  if (fill) return fill.fields;
+  if (editing && keepsPrice(terms, editing)) return { origin: editing.origin, ...marketOf(editing) };
+
+  const origin = { kind: 'typed' } as const;
+  const doubt = check?.doubt;
+  if (check && doubt?.kind === 'todaysShares' && answer === 'todaysShares') {
+    const { marketPrice, marketDay } = check.market.fields;
+    return { origin, marketPrice: priceAfterSplit(marketPrice, doubt.ratio), marketDay };
+  }
+  const isInDoubt = doubt?.kind === 'beforeSplit' && !answer;
+  if ((!check || isInDoubt) && isSameDay(terms, editing)) return { origin, ...marketOf(editing) };
+  // An old quote may itself be from before the split that the typed price hints at.
+  const isUnreliable = isInDoubt && check?.market.ageInDays !== undefined;
+  return check && !isUnreliable ? { origin, ...marketOf(check.market.fields) } : { origin };
+}
+
+export function entryOrderOf(editing: Trade | undefined, { records }: JoinContext): number {
+  return editing?.seq ?? records.transactions.reduce((next, { seq }) => Math.max(next, seq + 1), 0);
+}
+
+/** The ledger that shortcuts size against: with the symbol's reported splits that are still to be recorded. */
+export function ledgerWithSplits(symbol: string, context: JoinContext): Ledger {
+  const put = recordableSplits([symbol], context);
+  const result = put.length > 0 ? applyChange(context.ledger, { put }) : undefined;
+  return result?.ok ? result.ledger : context.ledger;
+}
+
+/** The order as it would be saved, and what that would do. */
+export function planOrder(terms: OrderTerms, choices: OrderChoices, context: OrderContext): OrderPlan {
+  const { id, editing, answer, movesDeposit } = choices;
+  const { ledger } = context;
+  const { note, ...figures } = terms;
+  const check = checkTypedPrice(terms, choices, context);
+  const trade: Trade = {
+    id,
+    seq: entryOrderOf(editing, context),
+    ...figures,
+    ...priceFields(terms, choices, check),
+    ...(note !== '' && { note }),
+  };
+
+  let joined = joinSplits({ put: { transactions: [trade] } }, context);
+  const put = joined.change.put?.transactions ?? [];
+  let preview = previewChange(ledger, { put });
+  const lacksCash = !preview.ok && preview.refusal.code === 'notEnoughCash' && trade.type === 'buy';
+  const depositMove = lacksCash ? depositToMove(ledger, trade, { put }) : undefined;
+  if (depositMove && movesDeposit) {
+    const transactions = [...put, depositMove.to];
+    joined = { ...joined, change: { put: { transactions } } };
+    preview = previewChange(ledger, { put: transactions });
+  }
+
+  const isSplitLike = check?.doubt?.kind === 'beforeSplit' || check?.doubt?.kind === 'todaysShares';
+  return {
+    trade,
+    joined,
+    preview,
+    foreignCurrency: editing?.symbol === trade.symbol ? undefined : foreignCurrencyOf(trade.symbol, context),
+    needsAnswer: isSplitLike && !answer && trade.date < context.today,
+    depositMove,
+  };
+}
