@@ -1,4 +1,5 @@
 import type { MarketError } from '@stock-research/market/marketData';
+import { onlineManager } from '@tanstack/react-query';
 import { useConnection } from '@/hooks/queries/connection';
 import { t } from './strings';
 
@@ -6,5 +7,6 @@ import { t } from './strings';
 export function describeMarketError(error: MarketError, symbol?: string): string {
   if (error.code === 'unknownSymbol' && symbol) return t('unknownNamedSymbol', { symbol });
   if (error.code === 'unreachable' && !useConnection.getState().address) return t('noAddress');
+  if (error.code === 'unreachable' && !onlineManager.isOnline()) return t('offline');
   return t(error.code, { cause: error.message });
 }

@@ -10,12 +10,11 @@ export const t = defineStrings('market', {
   unreachable: 'The market server cannot be reached.',
   badReply: 'The reply was not market data. Check the server address under More.',
   noAddress: 'No market server is set. Add its address under More.',
-  offline: 'Offline.',
+  offline: 'You are offline.',
   slow: 'The market server is slow to answer.',
   savedAsOf: 'Showing saved values as of {{time}}.',
   retryIn: 'Retry in {{seconds}} s',
   retry: 'Retry',
-  retrying: 'Retrying…',
   sample: 'Sample data',
   sampleDetail: 'Fictional companies and prices',
 });

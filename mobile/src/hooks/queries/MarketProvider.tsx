@@ -29,5 +29,14 @@ export function MarketProvider({ children }: { children: ReactNode }): ReactElem
     confirmSource().catch(() => undefined);
   }, [address]);
 
+  // Only a call shows whether the backend went with the network, and its failure brings up the banner.
+  useEffect(
+    () =>
+      onlineManager.subscribe((online) => {
+        if (!online) void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+      }),
+    [],
+  );
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

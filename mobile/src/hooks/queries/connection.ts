@@ -1,5 +1,6 @@
 import { createHttpClient } from '@stock-research/market/httpClient';
 import { MarketError, type MarketData } from '@stock-research/market/marketData';
+import type { Query } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { defaultBackendAddress } from '@/services/marketAddress';
 import { backendAddress } from '@/store/preferences';
@@ -46,12 +47,17 @@ export function forgetMarketData(): void {
 
 const isCurrent = (market: MarketData): boolean => market === useConnection.getState().market;
 
+export function retryFailedCalls(): void {
+  const failed = { type: 'active', predicate: ({ state }: Query) => state.error !== null } as const;
+  void queryClient.refetchQueries(failed, { cancelRefetch: false });
+}
+
 function startBackOff(): void {
   if (useConnection.getState().blockedUntil !== null) return;
   useConnection.setState({ blockedUntil: Date.now() + BACK_OFF_MS });
   backOffTimer = setTimeout(() => {
     useConnection.setState({ blockedUntil: null });
-    void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.error !== null });
+    retryFailedCalls();
   }, BACK_OFF_MS);
 }
 
