@@ -17,7 +17,9 @@ const errorBodySchema = z.object({ error: z.object({ message: z.string() }) });
 
 function isConsistent({ dates, close, adjClose }: History): boolean {
   const parallel = close.length === dates.length && (adjClose ?? close).length === dates.length;
-  return parallel && dates.every((date, index) => index === 0 || dates[index - 1]! < date);
+  const isPositive = (price: number): boolean => price > 0;
+  const positive = close.every(isPositive) && (adjClose ?? []).every(isPositive);
+  return parallel && positive && dates.every((date, index) => index === 0 || dates[index - 1]! < date);
 }
 
 function toMarketError(failure: unknown): MarketError {

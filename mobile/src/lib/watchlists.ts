@@ -1,5 +1,4 @@
 import type { Change, Collections } from './records/collections';
-import { nameSchema } from './records/fields';
 import type { WatchItem, Watchlist } from './records/watchlist';
 
 export const MAX_WATCHLISTS = 100;
@@ -25,18 +24,12 @@ export function favoriteSymbols(items: readonly WatchItem[]): string[] {
 }
 
 /** Names are compared without case or outer spaces. `ownId` is the list being renamed. */
-export function checkWatchlistName(
-  name: string,
-  watchlists: readonly Watchlist[],
-  ownId?: string,
-): 'length' | 'taken' | null {
-  if (!nameSchema.safeParse(name.trim()).success) return 'length';
-  const taken = watchlists.some((list) => list.id !== ownId && comparable(list.name) === comparable(name));
-  return taken ? 'taken' : null;
+export function isNameTaken(name: string, watchlists: readonly Watchlist[], ownId?: string): boolean {
+  return watchlists.some((list) => list.id !== ownId && comparable(list.name) === comparable(name));
 }
 
 export function newWatchlist(watched: Watched, list: Omit<Watchlist, 'order'>): Watchlist {
-  return { ...list, name: list.name.trim(), order: nextOrder(watched.watchlists) };
+  return { ...list, order: nextOrder(watched.watchlists) };
 }
 
 export function deleteWatchlist(watched: Watched, id: string): Change {

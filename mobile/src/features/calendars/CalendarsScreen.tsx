@@ -42,16 +42,26 @@ export function CalendarsScreen(): ReactElement {
       <MarketNotice />
       <Segments label={t('kind')} options={KINDS} value={kind} onChange={setKind} />
       <Inline>
-        <IconButton icon="chevron-left" label={t('previousWeek')} onPress={() => setMonday(addDays(monday, -7))} />
+        <IconButton
+          icon="chevron-left"
+          label={t('previousWeek')}
+          onPress={() => setMonday(addDays(monday, -7))}
+        />
         <Stack grow>
           <Text variant="strong" align="center" aria-live="polite">
             {t('week', { from: format.day(monday, 'dayMonth'), to: format.day(addDays(monday, 6)) })}
           </Text>
         </Stack>
-        <IconButton icon="chevron-right" label={t('nextWeek')} onPress={() => setMonday(addDays(monday, 7))} />
+        <IconButton
+          icon="chevron-right"
+          label={t('nextWeek')}
+          onPress={() => setMonday(addDays(monday, 7))}
+        />
       </Inline>
       {kind === 'ipos' ? <IpoWeek monday={monday} /> : <EconomicWeek monday={monday} />}
-      {monday !== thisMonday && <Button variant="plain" label={t('thisWeek')} onPress={() => setMonday(thisMonday)} />}
+      {monday !== thisMonday && (
+        <Button variant="plain" label={t('thisWeek')} onPress={() => setMonday(thisMonday)} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/constants/routes';
+import { CalendarsScreen } from './CalendarsScreen';
 
-export const calendarsScreens = {} satisfies ScreenTable;
+export const calendarsScreens = { Calendars: () => CalendarsScreen } satisfies ScreenTable;

@@ -1,3 +1,5 @@
 import type { ScreenTable } from '@/constants/routes';
+import { ArticleScreen } from './ArticleScreen';
+import { LearnScreen } from './LearnScreen';
 
-export const learnScreens = {} satisfies ScreenTable;
+export const learnScreens = { Learn: () => LearnScreen, Article: () => ArticleScreen } satisfies ScreenTable;

@@ -32,7 +32,11 @@ function useIsSlow(waiting: boolean): boolean {
  * Shows while a call is slow or has failed, with the time of the saved values that stand in.
  * An unknown symbol is an answer, not a failure: the screen says what it means there.
  */
-export function ConnectionBanner({ results }: { results: readonly MarketResult<unknown>[] }): ReactElement | null {
+export function ConnectionBanner({
+  results,
+}: {
+  results: readonly MarketResult<unknown>[];
+}): ReactElement | null {
   const { warning } = usePalette();
   const failed = results.filter(({ error }) => error && error.code !== 'unknownSymbol');
   const waiting = results.filter(({ isFetching, asOf }) => isFetching && asOf !== undefined);

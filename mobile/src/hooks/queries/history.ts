@@ -87,6 +87,11 @@ export function fetchHistory(symbol: string, from?: Day): Promise<History> {
   return queryClient.query(currentOptions(symbol, from));
 }
 
+/** Ends the ten minutes early: the whole history is asked for again now if it is on screen, or else at its next use. */
+export function refreshHistory(symbol: string): void {
+  void queryClient.invalidateQueries({ queryKey: currentOptions(symbol).queryKey, exact: true });
+}
+
 export function cachedHistory(symbol: string, from?: Day): History | undefined {
   const options = queryClient.defaultQueryOptions(currentOptions(symbol, from));
   return queryClient.getQueryCache().build(queryClient, options).state.data;
