@@ -1,0 +1,25 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('weights', {
+  add: 'Add asset',
+  remove: 'Remove {{symbol}}',
+  weightOf: '{{symbol}} weight',
+  equal: 'Equal weights',
+  scale: 'Scale to 100%',
+  load: 'Load',
+  loadTitle: 'Load weights',
+  fromHoldings: 'From the portfolio',
+  fromHoldingsDetail: 'Today’s holdings, without the cash',
+  fromHoldingsAtCost: 'Today’s holdings, without the cash. At cost, for lack of a price: {{symbols}}',
+  fromLargest: 'Today’s {{max}} largest holdings, without the cash',
+  nothingToLoad: 'There are no holdings or strategies to load yet.',
+  replaced: 'Weights replaced',
+  undo: 'Undo',
+  total: 'Total',
+  none: 'Add at least one asset',
+  tooMany: 'Use at most {{max}} assets',
+  listed: '{{symbol}} is already listed',
+  faulty: '{{symbol}}: {{fault}}',
+  short: 'Weights must add up to 100%. They add up to {{total}}%, which is {{miss}}% short.',
+  over: 'Weights must add up to 100%. They add up to {{total}}%, which is {{miss}}% over.',
+});
