@@ -1,3 +1,8 @@
 import type { ScreenTable } from '@/constants/routes';
+import { LedgerEntryScreen } from './LedgerEntryScreen';
+import { TransactionScreen } from './TransactionScreen';
 
-export const historyScreens = {} satisfies ScreenTable;
+export const historyScreens = {
+  Transaction: () => TransactionScreen,
+  LedgerEntry: () => LedgerEntryScreen,
+} satisfies ScreenTable;

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { DateBox } from '@/components/form/DateBox';
+import { TextBox } from '@/components/form/TextField';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Chip, Chips } from '@/components/ui/Chips';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/Sheet';
+import type { LedgerRow } from '@/lib/ledger';
+import { format } from '@/services/locale';
+import { SymbolBox } from '../symbols/SymbolField';
+import type { HistoryFilter } from './filterRows';
+import { t } from './strings';
+
+const TYPES = ['buy', 'sell', 'deposit', 'withdraw', 'dividend', 'split', 'reset'] as const;
+
+interface Props {
+  rows: readonly LedgerRow[];
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const set = (part: Partial<HistoryFilter>): void => onChange({ ...filter, ...part });
+  const present = new Set(rows.map(({ tx }) => tx.type));
+  const types = TYPES.filter((type) => present.has(type) || type === filter.type).map((value) => ({
+    value,
+    label: t(value),
+  }));
+  const { symbol, from, to } = filter;
+  return (
+    <Stack gap="xs">
+      <TextBox
+        hideLabel
+        icon="search"
+        label={t('search')}
+        placeholder={t('search')}
+        autoCorrect={false}
+        value={filter.text}
+        onChangeText={(text) => set({ text })}
+        trailing={
+          <IconButton icon="sliders" tone="accent" label={t('filters')} onPress={() => setOpen(true)} />
+        }
+      />
+      <Chips<HistoryFilter['type']>
+        label={t('types')}
+        options={[{ value: '', label: t('allTypes') }, ...types]}
+        value={filter.type}
+        onChange={(type) => set({ type })}
+      />
+      {Boolean(symbol || from || to) && (
+        <Inline wrap>
+          {symbol ? <Chip chosen icon="close" label={symbol} onPress={() => set({ symbol: '' })} /> : null}
+          {from ? (
+            <Chip
+              chosen
+              icon="close"
+              label={t('fromChip', { date: format.day(from) })}
+              onPress={() => set({ from: '' })}
+            />
+          ) : null}
+          {to ? (
+            <Chip
+              chosen
+              icon="close"
+              label={t('toChip', { date: format.day(to) })}
+              onPress={() => set({ to: '' })}
+            />
+          ) : null}
+        </Inline>
+      )}
+      {open && (
+        <Sheet
+          title={t('filtersTitle')}
+          onClose={close}
+          footer={<Button label={t('done')} onPress={close} />}
+        >
+          <SymbolBox label={t('symbol')} value={symbol} onPick={(picked) => set({ symbol: picked })} />
+          <DateBox label={t('from')} value={from} onChange={(day) => set({ from: day })} />
+          <DateBox
+            label={t('to')}
+            value={to}
+            error={to && to < from ? t('backwards') : undefined}
+            onChange={(day) => set({ to: day })}
+          />
+        </Sheet>
+      )}
+    </Stack>
+  );
+}

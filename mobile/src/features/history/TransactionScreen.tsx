@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/screens/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Inline } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { ScreenProps } from '@/constants/routes';
+import { useGo } from '@/hooks/useGo';
+import { findRow, type LedgerRow } from '@/lib/ledger';
+import { useLedger } from '@/store/records';
+import { ChangeReview } from './ChangeReview';
+import { nameOfType } from './describeTransaction';
+import { Gone } from './Gone';
+import { SaleWorking } from './SaleWorking';
+import { t } from './strings';
+import { cashFacts, detailFacts } from './transactionFacts';
+import { TransactionRow } from './TransactionRow';
+import { useReviewedChange } from './useReviewedChange';
+
+export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactElement {
+  const go = useGo();
+  const ledger = useLedger();
+  const [deleting, setDeleting] = useState(false);
+  const row = findRow(ledger, route.params.id);
+  if (!row) {
+    return (
+      <Screen title={t('title')}>
+        <Gone />
+      </Screen>
+    );
+  }
+
+  const { tx, sale } = row;
+  function edit(): void {
+    if ('qty' in tx) go.navigate('Order', { editId: tx.id });
+    else go.navigate('LedgerEntry', { type: tx.type, editId: tx.id });
+  }
+  const footer = (
+    <Inline>
+      <Button grow variant="outline" icon="trash-o" label={t('delete')} onPress={() => setDeleting(true)} />
+      <Button grow icon="pencil" label={t('edit')} onPress={edit} />
+    </Inline>
+  );
+
+  return (
+    <Screen narrow title={nameOfType(tx.type)} footer={footer}>
+      <TransactionRow row={row} ledger={ledger} />
+      {sale && 'qty' in tx && <SaleWorking tx={tx} sale={sale} currency={ledger.currency} />}
+      {tx.type !== 'split' && (
+        <Section title={t('howCash')}>
+          <Card>
+            <Facts facts={cashFacts(row, ledger.currency)} />
+          </Card>
+        </Section>
+      )}
+      <Section
+        title={t('details')}
+        action={
+          'symbol' in tx
+            ? {
+                label: t('openHolding', { symbol: tx.symbol }),
+                onPress: () => go.push('Holding', { symbol: tx.symbol }),
+              }
+            : undefined
+        }
+      >
+        <Card>
+          <Facts facts={detailFacts(row, ledger)} />
+        </Card>
+      </Section>
+      {tx.note ? (
+        <Section title={t('note')}>
+          <Card>
+            <Text selectable>{tx.note}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      {deleting && <DeleteSheet row={row} onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
+
+function DeleteSheet({ row, onClose }: { row: LedgerRow; onClose: () => void }): ReactElement {
+  const go = useGo();
+  const ledger = useLedger();
+  const { review, loading, blocked, save } = useReviewedChange({ remove: { transactions: [row.tx.id] } });
+  async function remove(): Promise<void> {
+    if (await save(t('deleted'))) go.goBack();
+  }
+  return (
+    <Sheet
+      title={t('deleteTitle')}
+      onClose={onClose}
+      footer={
+        <Button variant="danger" label={t('delete')} busy={loading} disabled={blocked} onPress={remove} />
+      }
+    >
+      <TransactionRow row={row} ledger={ledger} />
+      {review && <ChangeReview {...review} />}
+    </Sheet>
+  );
+}
