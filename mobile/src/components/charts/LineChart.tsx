@@ -66,7 +66,7 @@ function readingsAt(layout: ChartLayout, index: number): Reading[] {
     panel.series.flatMap(({ label, values }, order) =>
       Number.isNaN(values[index])
         ? []
-        : { label, value: panel.formatValue(values[index]!), color: colors[order] },
+        : { label, value: panel.formatValue(values[index]!, index, order), color: colors[order] },
     ),
   );
 }

@@ -19,7 +19,7 @@ export interface ChartPanel {
   include?: readonly number[];
   /** A shaded range of values. */
   band?: { from: number; to: number; color: string };
-  formatValue: (value: number) => string;
+  formatValue: (value: number, index: number, seriesOrder: number) => string;
   formatAxis?: (value: number) => string;
 }
 
