@@ -5,6 +5,9 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { MONO_FONT } from '@/constants/tokens';
+import { LockGate } from '@/features/lock/LockGate';
+import { RecoveryGate } from '@/features/recovery/RecoveryGate';
+import { MarketProvider } from '@/hooks/queries/MarketProvider';
 import { Navigation } from './Navigation';
 import { Themed } from './Themed';
 
@@ -16,7 +19,13 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Themed>
-        <Navigation initialState={initialState} />
+        <LockGate>
+          <RecoveryGate>
+            <MarketProvider>
+              <Navigation initialState={initialState} />
+            </MarketProvider>
+          </RecoveryGate>
+        </LockGate>
       </Themed>
     </SafeAreaProvider>
   );

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="referrer" content="no-referrer" />
+    <title>Stock Research</title>
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body {
+        background: #f8fafc;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0a0a15;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Stock Research needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
