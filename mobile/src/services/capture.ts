@@ -1,0 +1,19 @@
+import type { RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { shareFile } from './files';
+
+/** Captures the whole view, also what is scrolled out of sight, and opens the share sheet. */
+export async function shareImage(name: string, view: RefObject<View | null>): Promise<void> {
+  const uri = await captureRef(view, {
+    result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile',
+    // iOS's default way of drawing fails on a view much taller than the screen.
+    useRenderInContext: true,
+  });
+  await shareFile({ name: `${name}.png`, mimeType: 'image/png', uri: withScheme(uri) });
+}
+
+/** iOS returns a bare path. */
+function withScheme(uri: string): string {
+  return uri.startsWith('/') ? `file://${uri}` : uri;
+}
