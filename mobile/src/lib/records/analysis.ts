@@ -5,7 +5,8 @@ import { decimalSchema, idSchema, instantSchema, nameSchema, positiveDecimalSche
 
 const MAX_SETUP_ROWS = 2000;
 export const HORIZONS = [1, 3, 5, 10] as const;
-export const ASSUMPTION_RANGE_PCT = { min: -100, max: 1000 } as const;
+export const SHOCK_RANGE_PCT = { min: -100, max: 1000 };
+export const GROWTH_RANGE_PCT = { min: -100, max: 100 };
 
 const perSymbol = <Row extends z.ZodType>(row: Row): z.ZodArray<Row> => z.array(row).max(MAX_SETUP_ROWS);
 
@@ -24,14 +25,18 @@ export const rebalanceParamsSchema = z.object({
 });
 export type RebalanceParams = z.infer<typeof rebalanceParamsSchema>;
 
-const assumedPctSchema = z.number().min(ASSUMPTION_RANGE_PCT.min).max(ASSUMPTION_RANGE_PCT.max);
+const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.number().min(min).max(max);
 
 export const scenarioParamsSchema = z.object({
   targetId: idSchema.nullable(),
   years: z.literal(HORIZONS),
   /** An asset that is not listed has no shock and no growth. */
   assumptions: perSymbol(
-    z.object({ symbol: symbolSchema, shockPct: assumedPctSchema, growthPct: assumedPctSchema }),
+    z.object({
+      symbol: symbolSchema,
+      shockPct: within(SHOCK_RANGE_PCT),
+      growthPct: within(GROWTH_RANGE_PCT),
+    }),
   ),
 });
 export type ScenarioParams = z.infer<typeof scenarioParamsSchema>;

@@ -50,6 +50,11 @@ function total(assets: readonly Asset[], valueOf: (asset: Asset) => number): num
   return assets.reduce((sum, asset) => sum + valueOf(asset), 0);
 }
 
+/** What a scenario has an assumption for: the holdings and the target's assets. */
+export function scenarioSymbols(...lists: (readonly { symbol: string }[])[]): string[] {
+  return [...new Set(lists.flat().map(({ symbol }) => symbol))].sort();
+}
+
 function listAssets(
   { holdings }: ScenarioPortfolio,
   target: readonly Weight[],
@@ -58,7 +63,7 @@ function listAssets(
   const values = new Map(holdings.map(({ symbol, value }) => [symbol, value]));
   const weights = new Map(target.map(({ symbol, weightPct }) => [symbol, Number(weightPct) / 100]));
   const assumed = new Map(assumptions.map((assumption) => [assumption.symbol, assumption]));
-  return [...new Set([...values.keys(), ...weights.keys()])].sort().map((symbol) => ({
+  return scenarioSymbols(holdings, target).map((symbol) => ({
     symbol,
     value: values.get(symbol) ?? 0,
     targetWeight: weights.get(symbol) ?? 0,

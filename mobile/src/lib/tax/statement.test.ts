@@ -49,5 +49,6 @@ test('offers this year, the years with a trade and every traded symbol', () => {
   expect(taxChoices(ledger, '2026-01-05')).toEqual({
     years: ['2026', '2025', '2023'],
     symbols: ['A', 'B', 'OLD'],
+    firstShown: '2025',
   });
 });

@@ -62,11 +62,22 @@ export function taxStatement(
   };
 }
 
-/** What can be selected: the years with a trade and this one, newest first, and the symbols ever traded. */
-export function taxChoices(ledger: Ledger, today: Day): { years: string[]; symbols: string[] } {
+interface TaxChoices {
+  /** This year and those with a trade, newest first. */
+  years: string[];
+  symbols: string[];
+  /** The year of the latest sell, else this year. */
+  firstShown: string;
+}
+
+export function taxChoices(ledger: Ledger, today: Day): TaxChoices {
   const trades = tradesOf(ledger).map((row) => row.tx);
   const years = new Set([yearOf(today), ...trades.map((trade) => yearOf(trade.date))]);
-  return { years: [...years].sort().reverse(), symbols: [...new Set(trades.map((tx) => tx.symbol))].sort() };
+  return {
+    years: [...years].sort().reverse(),
+    symbols: [...new Set(trades.map((trade) => trade.symbol))].sort(),
+    firstShown: yearOf(trades.filter((trade) => trade.type === 'sell').at(-1)?.date ?? today),
+  };
 }
 
 /** Holdings worth less than they cost, the largest loss first. One without a price counts at cost. */
