@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 
-const COMMAND = fileURLToPath(new URL('../../scripts/stock-research.js', import.meta.url));
+const COMMAND = 'scripts/stock-research.js';
 
 /** The built app and API on a free loopback port. `options` are those of `npm start`. */
 export function startServer(options: string[] = []): Promise<{ url: string; stop: () => void }> {
