@@ -21,7 +21,7 @@ export function DateBox({ value, onChange, latest, ...labels }: DateBoxProps): R
           onBlur={() => setFocused(false)}
           style={{
             all: 'unset',
-            display: 'flex',
+            display: 'block',
             flex: 1,
             minWidth: 0,
             lineHeight: `${size.touch}px`,
