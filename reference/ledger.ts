@@ -27,7 +27,13 @@ function resultsOf(ledger: Ledger): Record<string, unknown> {
   const rowIndex = new Map(rows.map((row, index) => [row.tx.id, index]));
   const lots = [...positions.values()]
     .flatMap(({ symbol, lots }) =>
-      lots.map(({ openTxId, openDate, qty, cost }) => ({ symbol, openTxId, openDate, qtyRemaining: qty, costRemaining: cost })),
+      lots.map(({ openTxId, openDate, qty, cost }) => ({
+        symbol,
+        openTxId,
+        openDate,
+        qtyRemaining: qty,
+        costRemaining: cost,
+      })),
     )
     .sort((a, b) => rowIndex.get(a.openTxId)! - rowIndex.get(b.openTxId)!);
   const taxRows = taxRowsOf(rows, CURRENCY, LONG_TERM_DAYS).map(({ txId, ...columns }) => columns);
@@ -39,7 +45,10 @@ const { cases } = JSON.parse(readFileSync(file, 'utf8')) as { cases: Case[] };
 
 for (const { name, transactions, expected } of cases) {
   test(name, () => {
-    const result = replay(transactions.map((tx, seq) => transactionSchema.parse({ ...tx, seq })), CURRENCY);
+    const result = replay(
+      transactions.map((tx, seq) => transactionSchema.parse({ ...tx, seq })),
+      CURRENCY,
+    );
     const found = result.ok
       ? resultsOf(result.ledger)
       : { refusedAt: 'tx' in result.refusal && result.refusal.tx.id };

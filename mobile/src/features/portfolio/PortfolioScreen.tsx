@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/screens/Screen';
+import { Blank, Skeleton } from '@/components/ui/states';
+import { size } from '@/constants/tokens';
+import { MarketNotice } from '@/features/market/MarketNotice';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
+import { useGo } from '@/hooks/useGo';
+import type { Ledger } from '@/lib/ledger';
+import { format } from '@/services/locale';
+import { AddMenu } from './AddMenu';
+import { PortfolioDetails } from './PortfolioDetails';
+import { RecordLinks } from './RecordLinks';
+import { t } from './strings';
+import { TotalHero } from './TotalHero';
+import { TotalTiles } from './TotalTiles';
+import { useValuation, type ValuedPortfolio } from './useValuation';
 
 export function PortfolioScreen(): ReactElement {
-  return <Screen title="Portfolio">{null}</Screen>;
+  const go = useGo();
+  const portfolio = useValuation();
+  const { ledger, quotes, pricings } = portfolio;
+  const [adding, setAdding] = useState(false);
+  const canRefresh = pricings.size > 0;
+  const isEmpty = (ledger.rows.at(-1)?.tx.type ?? 'reset') === 'reset';
+  return (
+    <Screen
+      title={t('title')}
+      actions={[
+        ...(canRefresh
+          ? [
+              {
+                label: t('refresh'),
+                icon: 'refresh',
+                onPress: quotes.retry,
+                disabled: quotes.isFetching,
+              } as const,
+            ]
+          : []),
+        { label: t('history'), icon: 'history', onPress: () => go.navigate('History') },
+      ]}
+      refresh={{ busy: false, onRefresh: quotes.retry }}
+      add={{ label: t('add'), onPress: () => setAdding(true) }}
+    >
+      {isEmpty ? <Start ledger={ledger} /> : <Overview portfolio={portfolio} />}
+      {ledger.rows.length > 0 && <RecordLinks ledger={ledger} />}
+      {adding && <AddMenu onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
+
+function Start({ ledger }: { ledger: Ledger }): ReactElement {
+  const go = useGo();
+  const resetOn = ledger.rows.at(-1)?.tx.date;
+  return (
+    <Blank
+      icon="briefcase"
+      title={t(resetOn ? 'afterResetTitle' : 'emptyTitle')}
+      message={resetOn ? t('afterResetMessage', { date: format.day(resetOn) }) : t('emptyMessage')}
+      action={{
+        label: t('depositStarting'),
+        icon: 'plus',
+        onPress: () => go.navigate('LedgerEntry', { type: 'deposit' }),
+      }}
+    />
+  );
+}
+
+function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
+  // What is below the tiles reads the whole ledger. It waits for the first frame, and rests while out of sight.
+  const painted = useAfterFirstPaint();
+  const inSight = useIsFocused() && painted;
+  const [lastSeen, setLastSeen] = useState<ValuedPortfolio>();
+  if (inSight && lastSeen !== portfolio) setLastSeen(portfolio);
+  const details = useDeferredValue(lastSeen);
+  return (
+    <>
+      {portfolio.pricings.size > 0 && <MarketNotice results={[portfolio.quotes]} />}
+      <TotalHero {...portfolio} />
+      <TotalTiles {...portfolio} />
+      {details ? <PortfolioDetails {...details} /> : <Skeleton rows={1} height={size.chart} />}
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { Decimal } from '../money';
 import { checkSplit } from '../splits/checkSplit';
 import { closeFactors, quoteInLedgerShares } from '../splits/ledgerShares';
 import { type SplitRecords, type SymbolBook, symbolBook } from '../splits/symbolBook';
-import type { Pricing } from './valuation';
+import type { Pricing, Valuation } from './valuation';
 import type { Closes } from './valueHistory';
 
 export interface MarketView {
@@ -46,16 +46,23 @@ export function priceSymbols(
   return new Map(symbols.map((symbol) => [symbol, pricingOf(symbol)]));
 }
 
-/** Leaves out a holding that counts at cost today, so that its line has no cliff at the end. */
+/** Leaves out the holdings that count at cost today, so that the line has no cliff at its end. */
 export function usableHistories(
   histories: ReadonlyMap<string, History>,
-  pricings: ReadonlyMap<string, Pricing>,
+  atCost: readonly string[],
   currency: string,
 ): History[] {
+  const leftOut = new Set(atCost);
   return [...histories.values()].filter(
-    (history) =>
-      history.currency === currency && (pricings.get(history.symbol)?.status ?? 'priced') === 'priced',
+    (history) => history.currency === currency && !leftOut.has(history.symbol),
   );
+}
+
+export function symbolsAtCost({ holdings }: Valuation): string[] {
+  return holdings
+    .filter((holding) => holding.pricing.status !== 'priced')
+    .map((holding) => holding.symbol)
+    .sort();
 }
 
 export function closesOf(histories: readonly History[], records: SplitRecords): Map<string, Closes> {

@@ -23,25 +23,22 @@ export interface ValueHistory {
   atCost: string[];
 }
 
-/**
- * The current period, day by day: every trading day while something was held, and every day with a transaction.
- * It ends at `now`, so that the last point is the total on screen.
- */
-export function valueOverTime(
-  ledger: Ledger,
-  closes: ReadonlyMap<string, Closes>,
-  now: { day: Day; value: number },
-): ValueHistory {
+/** The current period up to `today`: every trading day of `closes`, and every day with a transaction. */
+export function valueOverTime(ledger: Ledger, closes: ReadonlyMap<string, Closes>, today: Day): ValueHistory {
   const rows = rowsOf(ledger).filter((row) => row.tx.type !== 'reset');
-  const days = daysOf(rows, closes, now.day);
+  const days = daysOf(rows, closes, today);
   const money = followCash(rows, days);
   const value = money.cash.slice();
   const atCost: string[] = [];
   for (const [symbol, symbolRows] of rowsByHolding(rows)) {
     if (!addHolding(value, days, symbolRows, closes.get(symbol))) atCost.push(symbol);
   }
-  if (days.length > 0) value[days.length - 1] = now.value;
   return { days, value, ...money, atCost: atCost.sort() };
+}
+
+/** Puts the live total in place of the last day's close, so that the line ends at the figure on screen. */
+export function endingAt(history: ValueHistory, total: number): ValueHistory {
+  return history.days.length === 0 ? history : { ...history, value: [...history.value.slice(0, -1), total] };
 }
 
 /** The rows that change each symbol's holding. */

@@ -1,9 +1,9 @@
 import type { Day } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
-import { closesOf, priceSymbols, usableHistories } from '../pricing';
+import { closesOf, priceSymbols, symbolsAtCost, usableHistories } from '../pricing';
 import type { Ledger } from '../types';
 import { valueLedger } from '../valuation';
-import { valueOverTime } from '../valueHistory';
+import { endingAt, valueOverTime } from '../valueHistory';
 
 export function quoteOf(symbol: string, day: Day, price: number, more: Partial<Quote> = {}): Quote {
   const noRange = { dayHigh: null, dayLow: null, volume: null };
@@ -36,7 +36,7 @@ export function appraise(ledger: Ledger, today: Day, quotes: Quote[] = [], histo
   const symbols = [...ledger.current.positions.keys(), ...market.quotes.keys()];
   const pricings = priceSymbols(symbols, records, 'USD', market);
   const valuation = valueLedger(ledger, pricings);
-  const closes = closesOf(usableHistories(market.histories, pricings, 'USD'), records);
-  const history = valueOverTime(ledger, closes, { day: today, value: valuation.value.toNumber() });
+  const closes = closesOf(usableHistories(market.histories, symbolsAtCost(valuation), 'USD'), records);
+  const history = endingAt(valueOverTime(ledger, closes, today), valuation.value.toNumber());
   return { pricings, valuation, history };
 }

@@ -1,0 +1,45 @@
+import { daysBetween } from '@stock-research/market/day';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { toneOf } from '@/components/ui/theme';
+import { useGo } from '@/hooks/useGo';
+import type { ValuedLot } from '@/lib/ledger/results';
+import { termOf } from '@/lib/tax/term';
+import { today } from '@/services/clock';
+import { format } from '@/services/locale';
+import { useRecords } from '@/store/records';
+import { p } from './positionStrings';
+import { t } from './strings';
+import { averageText, gainWithRate, sharesText } from './wording';
+
+interface Props extends ValuedLot {
+  priced: boolean;
+  currency: string;
+}
+
+export function LotCard({ lot, value, unrealizedPnL, priced, currency }: Props): ReactElement {
+  const go = useGo();
+  const longTermDays = useRecords((records) => records.settings.longTermDays);
+  const { openTxId, openDate, qty, cost } = lot;
+  const daysHeld = daysBetween(openDate, today());
+  const term =
+    termOf(openDate, today(), longTermDays) === 'long'
+      ? p('longTerm')
+      : p('untilLongTerm', { count: longTermDays + 1 - daysHeld });
+  const lines = [
+    p('sharesAt', { shares: sharesText(qty), price: averageText(cost.div(qty), currency) }),
+    p('lotCost', { cost: format.money(cost, currency) }),
+    p('held', { count: Math.max(0, daysHeld), term }),
+  ];
+  return (
+    <ListRow
+      title={format.day(openDate)}
+      detail={lines.join('\n')}
+      detailLines={6}
+      value={format.money(value, currency)}
+      subvalue={priced ? gainWithRate(unrealizedPnL, cost, currency) : t('atCost')}
+      subvalueTone={priced ? toneOf(unrealizedPnL) : 'quiet'}
+      onPress={() => go.navigate('Transaction', { id: openTxId })}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Section } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/states';
+import { size } from '@/constants/tokens';
+import { MarketNotice } from '@/features/market/MarketNotice';
+import { DividendOffers } from './DividendOffers';
+import { LargestHoldings } from './LargestHoldings';
+import { ReturnTiles } from './ReturnTiles';
+import { t } from './strings';
+import { usePast } from './usePast';
+import type { ValuedPortfolio } from './useValuation';
+import { ValueChart } from './ValueChart';
+
+/** All of the Portfolio tab that needs daily closes or draws a chart. */
+export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
+  const { ledger, quotes } = portfolio;
+  const { history, offers, closes } = usePast(portfolio);
+  const failedAlone = closes.error && closes.error.code !== 'unknownSymbol' && !quotes.error;
+  return (
+    <>
+      <LargestHoldings {...portfolio} />
+      <Section title={t('valueOverTime')}>
+        {failedAlone && <MarketNotice results={[closes]} />}
+        {history ? (
+          <ValueChart history={history} currency={ledger.currency} />
+        ) : (
+          <Skeleton rows={1} height={size.chart} />
+        )}
+      </Section>
+      <Section title={t('returns')}>
+        {history ? <ReturnTiles ledger={ledger} history={history} /> : <Skeleton rows={2} />}
+      </Section>
+      {offers.length > 0 && <DividendOffers offers={offers} currency={ledger.currency} />}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { ListScreen } from '@/components/screens/ListScreen';
+import { Screen } from '@/components/screens/Screen';
+import { Section } from '@/components/ui/Card';
+import { Menu } from '@/components/ui/Sheet';
+import { Blank } from '@/components/ui/states';
+import type { ScreenProps } from '@/constants/routes';
+import { useGo } from '@/hooks/useGo';
+import { rowsOf } from '@/lib/ledger';
+import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
+import { LotCard } from './LotCard';
+import { p } from './positionStrings';
+import { ClosedSummary, OpenSummary, ResultsSoFar } from './PositionSummary';
+import { useValuation } from './useValuation';
+
+export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement {
+  const { symbol } = route.params;
+  const go = useGo();
+  const portfolio = useValuation();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { ledger, valuation } = portfolio;
+  const { currency } = ledger;
+  const holding = valuation.holdings.find((held) => held.symbol === symbol);
+  const [result] = resultsBySymbol(rowsOf(ledger).filter(({ tx }) => 'symbol' in tx && tx.symbol === symbol));
+
+  if (!result) {
+    const buy = {
+      label: p('buySymbol', { symbol }),
+      onPress: () => go.navigate('Order', { symbol, side: 'buy' }),
+    };
+    return (
+      <Screen title={symbol}>
+        <Blank
+          icon="pie-chart"
+          title={p('notHeldTitle', { symbol })}
+          message={p('notHeldMessage')}
+          action={buy}
+        />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      {holding ? (
+        <OpenSummary holding={holding} portfolio={portfolio} />
+      ) : (
+        <ClosedSummary result={result} currency={currency} />
+      )}
+      <ResultsSoFar result={result} holding={holding} currency={currency} />
+      {holding && <Section title={p('lots')}>{null}</Section>}
+    </>
+  );
+  return (
+    <>
+      <ListScreen
+        title={symbol}
+        narrow
+        actions={[
+          {
+            label: p('transactions', { symbol }),
+            icon: 'history',
+            onPress: () => go.navigate('History', { symbol }),
+          },
+          { label: p('more', { symbol }), icon: 'ellipsis-v', onPress: () => setMenuOpen(true) },
+        ]}
+        header={header}
+        items={holding ? valueLots(holding, currency) : []}
+        keyOf={({ lot }) => lot.openTxId}
+        renderItem={(item) => (
+          <LotCard {...item} priced={holding?.pricing.status === 'priced'} currency={currency} />
+        )}
+      />
+      {menuOpen && <SymbolMenu symbol={symbol} onClose={() => setMenuOpen(false)} />}
+    </>
+  );
+}
+
+function SymbolMenu({ symbol, onClose }: { symbol: string; onClose: () => void }): ReactElement {
+  const go = useGo();
+  const enter = (type: 'dividend' | 'split') => (): void => go.navigate('LedgerEntry', { type, symbol });
+  return (
+    <Menu
+      title={symbol}
+      onClose={onClose}
+      items={[
+        { label: p('research', { symbol }), icon: 'search', onPress: () => go.navigate('Stock', { symbol }) },
+        { label: p('recordDividend'), icon: 'gift', onPress: enter('dividend') },
+        { label: p('recordSplit'), icon: 'code-fork', onPress: enter('split') },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import type { Action } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Notice } from '@/components/ui/Notice';
+import { toneOf } from '@/components/ui/theme';
+import { MarketNotice } from '@/features/market/MarketNotice';
+import { SplitFix } from '@/features/splits/SplitFix';
+import { useGo } from '@/hooks/useGo';
+import type { Holding } from '@/lib/ledger';
+import { shownWeights } from '@/lib/ledger/holdingOrder';
+import type { SymbolResult } from '@/lib/ledger/results';
+import { sum } from '@/lib/money';
+import { format } from '@/services/locale';
+import { addUp, gainFact, realizedNote } from './explainTotals';
+import { p } from './positionStrings';
+import { t } from './strings';
+import type { ValuedPortfolio } from './useValuation';
+import { averageText, gainText, gainWithRate, markOf, sharesText, spanText, weightText } from './wording';
+
+function useTradeActions(symbol: string): { buy: Action; sell: Action } {
+  const go = useGo();
+  return {
+    buy: {
+      label: t('buy'),
+      icon: 'arrow-down',
+      onPress: () => go.navigate('Order', { symbol, side: 'buy' }),
+    },
+    sell: {
+      label: t('sell'),
+      icon: 'arrow-up',
+      onPress: () => go.navigate('Order', { symbol, side: 'sell' }),
+    },
+  };
+}
+
+export function OpenSummary({
+  holding,
+  portfolio,
+}: {
+  holding: Holding;
+  portfolio: ValuedPortfolio;
+}): ReactElement {
+  const { valuation, quotes } = portfolio;
+  const { currency } = valuation;
+  const { symbol, qty, cost, value, unrealizedPnL, averageCost, pricing } = holding;
+  const { buy, sell } = useTradeActions(symbol);
+  const shares = sharesText(qty);
+  const priced =
+    pricing.status === 'priced'
+      ? {
+          change: { text: gainWithRate(unrealizedPnL, cost, currency), tone: toneOf(unrealizedPnL) },
+          breakdown: p('sharesAt', { shares, price: format.price(pricing.price, currency) }),
+          asOf: t('pricesAsOf', { moment: format.moment(pricing.asOf) }),
+        }
+      : { breakdown: p('sharesAtCost', { shares, mark: markOf(pricing)! }) };
+  const facts = [
+    { label: p('quantity'), value: format.quantity(qty) },
+    { label: p('averageCost'), value: averageText(averageCost, currency) },
+    { label: p('cost'), value: format.money(cost, currency) },
+    { label: p('weight'), value: weightText(shownWeights(valuation).bySymbol.get(symbol)!) },
+  ];
+  return (
+    <>
+      <MarketNotice results={[quotes]} />
+      <HeroCard
+        label={quotes.data.get(symbol)?.name ?? symbol}
+        value={format.money(value, currency)}
+        actions={[buy, sell]}
+        {...priced}
+      />
+      {pricing.status === 'noPrice' && !quotes.isLoading && (
+        <Notice
+          kind="warning"
+          message={
+            pricing.currency
+              ? p('otherCurrency', { symbol, currency, quoted: pricing.currency })
+              : p('noQuote', { symbol })
+          }
+        />
+      )}
+      <SplitFix symbol={symbol} />
+      <Section title={p('position')}>
+        <Card>
+          <Facts facts={facts} />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+interface ResultProps {
+  result: SymbolResult;
+  currency: string;
+}
+
+export function ClosedSummary({ result, currency }: ResultProps): ReactElement {
+  const { buy } = useTradeActions(result.symbol);
+  return (
+    <HeroCard
+      label={p('closedLabel')}
+      value={gainText(result.realizedPnL, currency)}
+      breakdown={spanText(result.firstDate, result.lastTradeDate ?? result.firstDate)}
+      actions={[buy]}
+    />
+  );
+}
+
+export function ResultsSoFar({
+  result,
+  holding,
+  currency,
+}: ResultProps & { holding?: Holding }): ReactElement {
+  const parts = [
+    ...(holding ? [{ label: t('unrealized'), amount: holding.unrealizedPnL }] : []),
+    {
+      label: t('realized'),
+      amount: result.realizedPnL,
+      note: result.sells > 0 ? realizedNote(result, currency) : undefined,
+    },
+    { label: t('dividends'), amount: result.dividends },
+  ];
+  const note = p('feesNote', { fees: format.money(result.buyFees.plus(result.sellFees), currency) });
+  const total = { label: p('totalResult'), amount: sum(parts.map((part) => part.amount)), note };
+  return (
+    <Section title={p('results')}>
+      <Card>
+        <Facts facts={addUp(parts, total, currency, gainFact)} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { ListScreen } from '@/components/screens/ListScreen';
+import { Chip, Segments } from '@/components/ui/Chips';
+import { Inline } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Blank } from '@/components/ui/states';
+import { toneOf } from '@/components/ui/theme';
+import { MarketNotice } from '@/features/market/MarketNotice';
+import { useGo } from '@/hooks/useGo';
+import type { Holding } from '@/lib/ledger';
+import { HOLDING_ORDERS, orderHoldings, shownWeights } from '@/lib/ledger/holdingOrder';
+import { closedPositions, gainFraction, type SymbolResult } from '@/lib/ledger/results';
+import { format } from '@/services/locale';
+import { definePreference } from '@/store/preferences';
+import { AllocationRing } from './AllocationRing';
+import { HoldingCard, trendIcon } from './HoldingCard';
+import { p } from './positionStrings';
+import { t } from './strings';
+import { useValuation } from './useValuation';
+import { gainText, rateText, spanText } from './wording';
+
+const sortSchema = z.object({ order: z.enum(HOLDING_ORDERS), reversed: z.boolean() });
+const holdingSort = definePreference('holdingSort', sortSchema, { order: 'value', reversed: false });
+
+export function PositionsScreen(): ReactElement {
+  const go = useGo();
+  const { ledger, valuation, quotes } = useValuation();
+  const { order, reversed } = holdingSort.use();
+  const [showing, setShowing] = useState<'open' | 'closed'>('open');
+  const { holdings, currency } = valuation;
+  const closed = closedPositions(ledger);
+  const weights = shownWeights(valuation).bySymbol;
+  const isOpen = showing === 'open';
+
+  const header = (
+    <>
+      <Segments
+        label={p('show')}
+        value={showing}
+        onChange={setShowing}
+        options={[
+          { value: 'open', label: p('open', { count: holdings.length }) },
+          { value: 'closed', label: p('closed', { count: closed.length }) },
+        ]}
+      />
+      {isOpen && holdings.length > 0 && (
+        <>
+          <MarketNotice results={[quotes]} />
+          <AllocationRing valuation={valuation} />
+          <SortChips />
+        </>
+      )}
+    </>
+  );
+  const empty = isOpen ? (
+    <Blank
+      icon="pie-chart"
+      title={t('noHoldingsTitle')}
+      message={t('noHoldingsMessage')}
+      action={{ label: t('recordBuy'), onPress: () => go.navigate('Order', { side: 'buy' }) }}
+    />
+  ) : (
+    <Blank
+      icon="archive"
+      title={p('noClosedTitle')}
+      message={p('noClosedMessage')}
+      action={{ label: p('showOpen'), onPress: () => setShowing('open') }}
+    />
+  );
+  return (
+    <ListScreen<Holding | SymbolResult>
+      title={t('holdings')}
+      narrow
+      header={header}
+      empty={empty}
+      items={isOpen ? orderHoldings(holdings, order, reversed) : closed}
+      keyOf={(item) => item.symbol}
+      renderItem={(item) =>
+        'lots' in item ? (
+          <HoldingCard
+            holding={item}
+            weight={weights.get(item.symbol)!}
+            currency={currency}
+            awaitingPrice={quotes.isLoading}
+          />
+        ) : (
+          <ClosedCard result={item} currency={currency} />
+        )
+      }
+    />
+  );
+}
+
+/** Pressing the chosen order again reverses it. */
+function SortChips(): ReactElement {
+  const current = holdingSort.use();
+  const ascending = current.reversed !== (current.order === 'symbol');
+  const arrow = ascending ? 'sort-amount-asc' : 'sort-amount-desc';
+  return (
+    <Inline wrap role="radiogroup" aria-label={p('sortBy')}>
+      {HOLDING_ORDERS.map((order) => {
+        const chosen = order === current.order;
+        return (
+          <Chip
+            key={order}
+            role="radio"
+            label={p(order)}
+            icon={chosen ? arrow : undefined}
+            chosen={chosen}
+            onPress={() => holdingSort.set({ order, reversed: chosen && !current.reversed })}
+          />
+        );
+      })}
+    </Inline>
+  );
+}
+
+function ClosedCard({ result, currency }: { result: SymbolResult; currency: string }): ReactElement {
+  const go = useGo();
+  const { symbol, firstDate, lastTradeDate, realizedPnL, costSold, dividends } = result;
+  const lines = [spanText(firstDate, lastTradeDate!)];
+  if (!dividends.isZero()) lines.push(p('plusDividends', { amount: format.money(dividends, currency) }));
+  return (
+    <ListRow
+      symbol
+      title={symbol}
+      icon={trendIcon(realizedPnL)}
+      iconTone={toneOf(realizedPnL)}
+      detail={lines.join('\n')}
+      detailLines={4}
+      value={gainText(realizedPnL, currency)}
+      valueTone={toneOf(realizedPnL)}
+      subvalue={rateText(gainFraction(realizedPnL, costSold))}
+      onPress={() => go.navigate('Holding', { symbol })}
+    />
+  );
+}

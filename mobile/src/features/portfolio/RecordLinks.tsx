@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { Section } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { toneOf } from '@/components/ui/theme';
+import { useGo } from '@/hooks/useGo';
+import { type Ledger, paidInOf, type Period } from '@/lib/ledger';
+import { sum } from '@/lib/money';
+import { format } from '@/services/locale';
+import { ExplanationSheet, type Explanation } from './Explanation';
+import { addUp, gainFact, moneyFact } from './explainTotals';
+import { t } from './strings';
+import { gainText, sharesText, spanText } from './wording';
+
+const PERIODS_SHOWN = 5;
+
+const nameOf = (period: Period): string => t('earlierPeriod', { number: period.index + 1 });
+
+function spanOf({ rows }: Ledger, period: Period): string {
+  return spanText(rows[period.firstRow]!.tx.date, rows[period.endRow]!.tx.date);
+}
+
+function explainPeriod(ledger: Ledger, period: Period): Explanation {
+  const { currency } = ledger;
+  const totals = [
+    moneyFact({ label: t('paidIn'), amount: paidInOf(period) }, currency),
+    gainFact({ label: t('realized'), amount: period.realizedPnL }, currency),
+    moneyFact({ label: t('dividends'), amount: period.dividends }, currency),
+    moneyFact({ label: t('fees'), amount: period.fees, note: t('feesDetail') }, currency),
+  ];
+  const left = [
+    ...[...period.positions.values()].map(({ symbol, qty, cost }) => ({
+      label: symbol,
+      amount: cost,
+      note: sharesText(qty),
+    })),
+    { label: t('cash'), amount: period.cash },
+  ];
+  const total = { label: t('leftAtReset'), amount: sum(left.map((part) => part.amount)) };
+  return {
+    title: nameOf(period),
+    steps: [
+      { words: spanOf(ledger, period), facts: totals },
+      { words: t('periodNote'), facts: addUp(left, total, currency) },
+    ],
+  };
+}
+
+/** The way into the history, and the periods that resets have ended, latest first. */
+export function RecordLinks({ ledger }: { ledger: Ledger }): ReactElement {
+  const go = useGo();
+  const [shown, setShown] = useState(PERIODS_SHOWN);
+  const [openIndex, setOpenIndex] = useState<number>();
+  const earlier = ledger.periods
+    .slice(0, -1)
+    .filter((period) => period.endRow > period.firstRow)
+    .reverse();
+  const open = earlier.find((period) => period.index === openIndex);
+  const count = ledger.rows.length;
+  const showMore = { label: t('showEarlier'), onPress: () => setShown(shown + PERIODS_SHOWN) };
+  return (
+    <Section title={t('records')} action={earlier.length > shown ? showMore : undefined}>
+      <ListRow
+        icon="history"
+        title={t('transactionHistory')}
+        detail={t('transactionCount', { count, number: format.quantity(count) })}
+        onPress={() => go.navigate('History')}
+      />
+      {earlier.slice(0, shown).map((period) => (
+        <ListRow
+          key={period.index}
+          icon="archive"
+          iconTone="quiet"
+          title={nameOf(period)}
+          detail={spanOf(ledger, period)}
+          value={gainText(period.realizedPnL, ledger.currency)}
+          valueTone={toneOf(period.realizedPnL)}
+          subvalue={t('realizedShort')}
+          onPress={() => setOpenIndex(period.index)}
+        />
+      ))}
+      {open && <ExplanationSheet {...explainPeriod(ledger, open)} onClose={() => setOpenIndex(undefined)} />}
+    </Section>
+  );
+}

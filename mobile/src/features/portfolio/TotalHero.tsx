@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Notice } from '@/components/ui/Notice';
+import { toneOf } from '@/components/ui/theme';
+import { useGo } from '@/hooks/useGo';
+import type { Pricing } from '@/lib/ledger';
+import { format } from '@/services/locale';
+import { ExplanationSheet } from './Explanation';
+import { explainValue } from './explainTotals';
+import { t } from './strings';
+import type { ValuedPortfolio } from './useValuation';
+import { gainWithRate, symbolList } from './wording';
+
+const CHECKS_OFFERED = 3;
+
+function asOfText({ isLoading, asOf }: ValuedPortfolio['quotes']): string | undefined {
+  if (isLoading) return t('fetchingPrices');
+  return asOf === undefined ? undefined : t('pricesAsOf', { moment: format.moment(asOf) });
+}
+
+export function TotalHero({ ledger, valuation, quotes }: ValuedPortfolio): ReactElement {
+  const go = useGo();
+  const [explaining, setExplaining] = useState(false);
+  const { currency, holdings, gain } = valuation;
+  const marked = (status: Pricing['status']): string[] =>
+    holdings.filter((holding) => holding.pricing.status === status).map((holding) => holding.symbol);
+  const unpriced = quotes.isLoading ? [] : marked('noPrice');
+  const doubted = marked('checkSplit');
+
+  return (
+    <>
+      <HeroCard
+        label={t('totalValue')}
+        value={format.money(valuation.value, currency)}
+        change={{ text: gainWithRate(gain, ledger.current.deposits, currency), tone: toneOf(gain) }}
+        breakdown={t('breakdown', {
+          holdings: format.money(valuation.holdingsValue, currency),
+          cash: format.money(valuation.cash, currency),
+        })}
+        asOf={asOfText(quotes)}
+        onPress={() => setExplaining(true)}
+        actions={[
+          { label: t('buy'), icon: 'arrow-down', onPress: () => go.navigate('Order', { side: 'buy' }) },
+          holdings.length > 0
+            ? { label: t('sell'), icon: 'arrow-up', onPress: () => go.navigate('Order', { side: 'sell' }) }
+            : {
+                label: t('deposit'),
+                icon: 'plus',
+                onPress: () => go.navigate('LedgerEntry', { type: 'deposit' }),
+              },
+        ]}
+      />
+      {unpriced.length > 0 && (
+        <Notice
+          kind="warning"
+          message={t('noPriceNotice', { count: unpriced.length, symbols: symbolList(unpriced) })}
+        />
+      )}
+      {doubted.length > 0 && (
+        <Notice
+          kind="warning"
+          message={t('checkSplitNotice', { count: doubted.length, symbols: symbolList(doubted) })}
+          actions={doubted.slice(0, CHECKS_OFFERED).map((symbol) => ({
+            label: t('checkSymbol', { symbol }),
+            onPress: () => go.navigate('Holding', { symbol }),
+          }))}
+        />
+      )}
+      {explaining && (
+        <ExplanationSheet {...explainValue(ledger, valuation)} onClose={() => setExplaining(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Fact } from '@/components/ui/Facts';
+import { DAYS_PER_YEAR } from '@/lib/irr';
+import {
+  MIN_DAYS_TO_ANNUALISE,
+  type MoneyWeightedReturn,
+  returnsByYear,
+  timeWeightedReturn,
+} from '@/lib/ledger/returns';
+import type { ValueHistory } from '@/lib/ledger/valueHistory';
+import { format } from '@/services/locale';
+import type { Explanation } from './Explanation';
+import { e } from './explanationStrings';
+import { t } from './strings';
+import { gainText, rateText, rateTone, symbolList } from './wording';
+
+const FACTOR_DECIMALS = 4;
+const FLOWS_LISTED = 24;
+
+function rateFact(label: string, rate: number | null, note?: string): Fact {
+  return { label, value: rateText(rate), tone: rateTone(rate), note };
+}
+
+function latestDay(
+  { days, value, deposits, withdrawals }: ValueHistory,
+  currency: string,
+): string | undefined {
+  const previous = value.at(-2) ?? 0;
+  const atWork = previous + deposits.at(-1)!;
+  if (!(atWork > 0)) return undefined;
+  return e('lastDay', {
+    date: format.day(days.at(-1)!),
+    value: format.money(value.at(-1)!, currency),
+    withdrawals: format.money(withdrawals.at(-1)!, currency),
+    previous: format.money(previous, currency),
+    deposits: format.money(deposits.at(-1)!, currency),
+    factor: format.number((value.at(-1)! + withdrawals.at(-1)!) / atWork, FACTOR_DECIMALS),
+  });
+}
+
+export function atCostNote({ atCost }: ValueHistory): string | undefined {
+  return atCost.length > 0 ? t('chartAtCost', { symbols: symbolList(atCost) }) : undefined;
+}
+
+export function explainTimeWeighted(history: ValueHistory, currency: string): Explanation {
+  const withFactor = (label: string, rate: number): Fact =>
+    rateFact(label, rate, e('growth', { factor: format.number(1 + rate, FACTOR_DECIMALS) }));
+  const facts = [
+    ...returnsByYear(history).map(({ year, rate }) => withFactor(year, rate)),
+    { ...withFactor(e('allTogether'), timeWeightedReturn(history)), total: true },
+  ];
+  const notes = [latestDay(history, currency), atCostNote(history)].flatMap((words) =>
+    words ? { words } : [],
+  );
+  return { title: e('timeWeightedTitle'), steps: [{ words: e('timeWeightedIntro'), facts }, ...notes] };
+}
+
+function flowFacts({ days, deposits, withdrawals }: ValueHistory, currency: string): Fact[] {
+  const flows = days
+    .map((day, index) => ({ day, amount: deposits[index]! - withdrawals[index]! }))
+    .filter((flow) => flow.amount !== 0);
+  const earlier = flows.length > FLOWS_LISTED + 1 ? flows.splice(0, flows.length - FLOWS_LISTED) : [];
+  const facts = flows.map(({ day, amount }) => ({
+    label: format.day(day),
+    value: gainText(amount, currency),
+  }));
+  if (earlier.length === 0) return facts;
+  const together = earlier.reduce((total, flow) => total + flow.amount, 0);
+  return [
+    { label: e('earlierFlows', { count: earlier.length }), value: gainText(together, currency) },
+    ...facts,
+  ];
+}
+
+export function explainMoneyWeighted(
+  history: ValueHistory,
+  { rate, annual, days }: MoneyWeightedReturn,
+  currency: string,
+): Explanation {
+  const span = e(annual && days < DAYS_PER_YEAR - 1 ? 'underAYear' : 'overDays', { count: days });
+  const facts = [
+    ...flowFacts(history, currency),
+    { label: e('valueToday'), value: format.money(history.value.at(-1) ?? 0, currency), total: true },
+    { ...rateFact(t(annual ? 'returnPerYear' : 'returnSoFar'), rate, span), total: true },
+  ];
+  const words = annual ? e('yearlyIntro') : e('soFarIntro', { days: MIN_DAYS_TO_ANNUALISE });
+  return { title: e('moneyWeightedTitle'), steps: [{ words, facts }] };
+}

@@ -1,0 +1,54 @@
+import { defineStrings } from '@/services/strings';
+
+export const e = defineStrings('explanations', {
+  valueIntro: 'Each holding’s quantity × its latest price, plus cash.',
+  valueOfHolding: '{{qty}} × {{price}}',
+  atCost: 'At cost: {{mark}}',
+  gainIntro: 'The gain is the total value less the {{paidIn}} paid in. It has three parts.',
+  gainNote: '{{percent}} of the {{deposits}} deposited',
+
+  cashIntro: 'All that has come in and gone out since the start of this period.',
+  deposits: 'Deposits',
+  withdrawals: 'Withdrawals',
+  buys: 'Buys, with fees',
+  sells: 'Sells, after fees',
+  paidInIntro: 'Deposits less withdrawals. Money paid in is never a gain.',
+
+  unrealizedIntro: 'What your holdings are worth now, less what they cost with their buy fees.',
+  worthLessCost: '{{value}} value − {{cost}} cost',
+  realizedIntro:
+    'What your sells brought in, less their fees and the cost of the shares sold. The oldest shares are sold first.',
+  realizedOfSymbol: '{{proceeds}} proceeds − {{fees}} fees − {{cost}} cost',
+  dividendsIntro:
+    'The dividends that you have recorded. They add to cash, and are kept apart from realized P&L.',
+  feesIntro: 'A buy’s fee is part of the cost of its lot, and a sell’s fee comes off its realized P&L.',
+  buyFees: 'On buys',
+  sellFees: 'On sells',
+
+  todayIntro:
+    'Each holding’s move since the previous close. Shares bought today count from their price, and shares sold today up to theirs. Fees are left out.',
+  now: '{{amount}} now',
+  soldToday: '+ {{amount}} sold',
+  boughtToday: '− {{amount}} bought',
+  atPreviousClose: '− {{amount}} at the previous close',
+  todayNote: '{{percent}} of the previous closes plus today’s buys',
+  leftOut: 'Left out, for want of a price from today: {{symbols}}.',
+
+  timeWeightedTitle: 'Time-weighted return',
+  timeWeightedIntro:
+    'How your choices did, whatever the size or timing of your deposits. Each day’s growth is (value + withdrawals) ÷ (previous value + deposits). The days are multiplied together, skipping any with nothing in the account.',
+  growth: '× {{factor}}',
+  lastDay:
+    'The latest day, {{date}}: ({{value}} + {{withdrawals}}) ÷ ({{previous}} + {{deposits}}) = {{factor}}.',
+  allTogether: 'All together',
+  moneyWeightedTitle: 'Money-weighted return',
+  yearlyIntro:
+    'The steady yearly rate at which your deposits and withdrawals would have grown into today’s value: the internal rate of return. It counts when the money came and went.',
+  soFarIntro:
+    'The steady rate at which your deposits and withdrawals would have grown into today’s value. It becomes a yearly rate {{days}} days after the first deposit.',
+  earlierFlows: '{{count}} earlier days, together',
+  valueToday: 'Value today',
+  overDays_one: 'Over {{count}} day',
+  overDays_other: 'Over {{count}} days',
+  underAYear: 'Over {{count}} days, compounded to a year',
+});

@@ -1,0 +1,48 @@
+import { defineStrings } from '@/services/strings';
+
+export const p = defineStrings('positions', {
+  show: 'Positions',
+  open: 'Open ({{count}})',
+  closed: 'Closed ({{count}})',
+  sortBy: 'Sort by',
+  value: 'Value',
+  gain: 'P&L',
+  gainPct: 'P&L %',
+  symbol: 'Symbol',
+  noClosedTitle: 'No closed positions',
+  noClosedMessage: 'When you sell all of a holding, its result stays here.',
+  showOpen: 'Show holdings',
+  plusDividends: 'Dividends {{amount}}',
+
+  more: 'More for {{symbol}}',
+  research: 'Research {{symbol}}',
+  transactions: 'Transactions of {{symbol}}',
+  recordDividend: 'Record a dividend',
+  recordSplit: 'Record a split',
+  closedLabel: 'Closed position · Realized P&L',
+  sharesAt: '{{shares}} at {{price}}',
+  sharesAtCost: '{{shares}} at cost · {{mark}}',
+  noQuote: 'There is no price for {{symbol}}, so it counts at what it cost.',
+  otherCurrency:
+    '{{symbol}} is quoted in {{quoted}} and the portfolio is in {{currency}}, so it counts at what it cost.',
+  notHeldTitle: 'You hold no {{symbol}}',
+  notHeldMessage: 'It has not been traded in the current period.',
+  buySymbol: 'Buy {{symbol}}',
+
+  position: 'Position',
+  quantity: 'Quantity',
+  averageCost: 'Average cost',
+  cost: 'Cost, with buy fees',
+  weight: 'Weight',
+  results: 'Results so far',
+  totalResult: 'Total result',
+  feesNote: 'After {{fees}} of fees.',
+
+  lots: 'Lots, oldest first',
+  lotCost: 'Cost {{cost}}',
+  held_one: 'Held {{count}} day · {{term}}',
+  held_other: 'Held {{count}} days · {{term}}',
+  longTerm: 'long-term',
+  untilLongTerm_one: 'long-term in {{count}} day',
+  untilLongTerm_other: 'long-term in {{count}} days',
+});
