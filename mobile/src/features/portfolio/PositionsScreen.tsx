@@ -21,7 +21,10 @@ import { useValuation } from './useValuation';
 import { gainText, rateText, spanText } from './wording';
 
 const sortSchema = z.object({ order: z.enum(HOLDING_ORDERS), reversed: z.boolean() });
-const holdingSort = definePreference('holdingSort', sortSchema, { order: 'value', reversed: false });
+const holdingSort = definePreference<z.infer<typeof sortSchema>>('holdingSort', sortSchema, {
+  order: 'value',
+  reversed: false,
+});
 
 export function PositionsScreen(): ReactElement {
   const go = useGo();

@@ -22,6 +22,11 @@ export function toDecimal(units: Units): Decimal {
   return new Decimal(`${units}e-${QUANTITY_DECIMALS}`);
 }
 
+/** For charts and rates, never for booking. */
+export function toFloat(units: Units): number {
+  return Number(units) / 10 ** QUANTITY_DECIMALS;
+}
+
 /** `amount` × `part` ÷ `whole`, none of them negative, rounded half up to a multiple of `step`. */
 export function proportion(amount: Units, part: Units, whole: Units, step: Units): Units {
   const divisor = whole * step;

@@ -1,6 +1,7 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { rowsOf } from './order';
 import type { Ledger, LedgerRow } from './types';
+import { toFloat } from './units';
 
 /** One symbol's daily closes. `factorOn` turns a close into the price of a share as the ledger counts it that day. */
 export interface Closes {
@@ -78,7 +79,7 @@ function followCash(rows: readonly LedgerRow[], days: readonly Day[]): CashHisto
       const { tx } = rows[next]!;
       if (tx.type === 'deposit' || tx.type === 'withdraw') flows[tx.type] += Number(tx.amount);
     }
-    if (next > firstOfDay) cash = rows[next - 1]!.cash.toNumber();
+    if (next > firstOfDay) cash = toFloat(rows[next - 1]!.cashUnits);
     paidIn += flows.deposit - flows.withdraw;
     history.cash.push(cash);
     history.paidIn.push(paidIn);
@@ -95,22 +96,21 @@ function addHolding(
   rows: readonly LedgerRow[],
   closes?: Closes,
 ): boolean {
-  const dates = closes?.dates ?? [];
+  const { dates = [], close = [] } = closes ?? {};
   let alwaysPriced = true;
   let closeIndex = -1;
   let dayIndex = indexOnOrBefore(days, rows[0]!.tx.date);
 
-  rows.forEach((row, index) => {
+  for (let index = 0; index < rows.length; index += 1) {
+    const { tx, position } = rows[index]!;
     const nextDate = rows[index + 1]?.tx.date;
-    const end = nextDate === undefined ? days.length : indexOnOrBefore(days, nextDate);
-    const adjustedShares = row.position!.qty.toNumber() * (closes?.factorOn(row.tx.date) ?? 1);
-    for (; adjustedShares > 0 && dayIndex < end; dayIndex += 1) {
+    if (nextDate === tx.date) continue;
+    const shares = toFloat(position!.qtyUnits) * (closes?.factorOn(tx.date) ?? 1);
+    for (; dayIndex < days.length && days[dayIndex] !== nextDate; dayIndex += 1) {
       while (closeIndex + 1 < dates.length && dates[closeIndex + 1]! <= days[dayIndex]!) closeIndex += 1;
-      if (closeIndex < 0) alwaysPriced = false;
-      value[dayIndex]! +=
-        closeIndex < 0 ? row.position!.cost.toNumber() : adjustedShares * closes!.close[closeIndex]!;
+      if (closeIndex < 0 && shares > 0) alwaysPriced = false;
+      value[dayIndex]! += closeIndex < 0 ? toFloat(position!.costUnits) : shares * close[closeIndex]!;
     }
-    dayIndex = end;
-  });
+  }
   return alwaysPriced;
 }

@@ -6,6 +6,9 @@ const SPAN_DAYS = 7300;
 const FEES = ['0', '1', '4.95', '9.99'];
 const DEFAULT_SYMBOLS = Array.from({ length: 40 }, (_, index) => `S${index}`);
 
+/** Trades are within 5% of it, so that flat closes at this price raise no doubt about a split. */
+export const BUSY_PRICE = 160;
+
 function seededRandom(seed: number): () => number {
   let state = seed;
   return () => {
@@ -31,6 +34,13 @@ export function busyLedger(count: number, symbols: readonly string[] = DEFAULT_S
     const shares = held.get(symbol) ?? 0;
     const type = kind > 0.58 && shares > Number(qty) + 1 ? 'sell' : 'buy';
     held.set(symbol, shares + (type === 'buy' ? 1 : -1) * Number(qty));
-    return { ...entry, type, symbol, qty, price: (20 + random() * 300).toFixed(2), fee: pick(FEES) };
+    return {
+      ...entry,
+      type,
+      symbol,
+      qty,
+      price: (BUSY_PRICE * (0.95 + random() / 10)).toFixed(2),
+      fee: pick(FEES),
+    };
   });
 }
