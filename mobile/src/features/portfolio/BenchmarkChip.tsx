@@ -10,11 +10,6 @@ export function BenchmarkChip({ symbol }: { symbol: string | undefined }): React
   const [open, setOpen] = useState<'menu' | 'picker'>();
   const close = (): void => setOpen(undefined);
 
-  function pick(picked: string): void {
-    benchmarkChoice.set(picked);
-    close();
-  }
-
   return (
     <Inline>
       <Chip
@@ -28,11 +23,11 @@ export function BenchmarkChip({ symbol }: { symbol: string | undefined }): React
           onClose={close}
           items={[
             { label: t('changeBenchmark'), icon: 'search', onPress: () => setOpen('picker') },
-            { label: t('removeBenchmark'), icon: 'close', onPress: () => pick('none') },
+            { label: t('removeBenchmark'), icon: 'close', onPress: () => benchmarkChoice.set('none') },
           ]}
         />
       )}
-      {open === 'picker' && <SymbolPicker title={t('benchmark')} onPick={pick} onClose={close} />}
+      {open === 'picker' && <SymbolPicker title={t('benchmark')} onPick={benchmarkChoice.set} onClose={close} />}
     </Inline>
   );
 }
