@@ -1,6 +1,6 @@
 import { addDays, type Day, daysBetween } from '@stock-research/market/day';
 import { EDGE_DAYS, MIN_TRADING_DAYS } from './limits';
-import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, tradingDays } from './prices';
+import { assetPricesOn, datesWithin, firstPricedDay, type PriceSeries, pricesOn, tradingDays } from './prices';
 import type { DayRange, HistoryProblem } from './types';
 
 export interface AlignedPrices {
@@ -50,7 +50,7 @@ export function alignPrices(
   const carried: AlignedPrices['carried'] = [];
   for (const series of all) {
     const { symbol } = series;
-    const { prices, carriedDays, gaps } = pricesOn(days, series);
+    const { prices, carriedDays, gaps } = (assets.includes(series) ? assetPricesOn : pricesOn)(days, series);
     if (gaps[0]) return { code: 'gap', symbol, from: days[gaps[0].from]!, to: days[gaps[0].to]! };
     if (carriedDays > 0) carried.push({ symbol, days: carriedDays });
     columns.push(prices);

@@ -38,13 +38,6 @@ export function tradesOf(
   return { columns: { quantity, fill, amount, fee, slippage, invested }, totals };
 }
 
-export function averageWeight(assetValue: Float64Array, total: Float64Array): number {
-  const { length } = total;
-  let sum = 0;
-  for (let day = 0; day < length; day++) sum += assetValue[day]! / total[day]!;
-  return sum / length;
-}
-
 export function totalTurnover(
   steps: readonly Step[],
   trades: readonly TradeColumns[],

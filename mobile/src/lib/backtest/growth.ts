@@ -1,7 +1,7 @@
 import type { Step } from './types';
 
-/** A fall this small is float error, not a drawdown. */
-export const NOISE = 1e-12;
+/** A move this small is float error, not a fall or a risk. */
+export const NOISE = 1e-10;
 
 export interface Growth {
   /** What 1 of capital has grown to by each day, deposits left out. */
@@ -18,18 +18,19 @@ export function growthOf(values: Float64Array, steps: readonly Step[]): Growth {
   let perUnit = 1 / steps[0]!.cashIn;
   let peak = 1;
   let maxDrawdown = 0;
-  inflows.forEach(({ day: from, cashIn }, position) => {
+  for (const [position, { day: from, cashIn }] of inflows.entries()) {
     // Between deposits the chain collapses to one factor on the value.
     if (position > 0) perUnit *= (values[from]! - cashIn) / values[from]!;
     const until = inflows[position + 1]?.day ?? values.length;
     for (let day = from; day < until; day++) {
       const level = (index[day] = values[day]! * perUnit);
       if (level > peak) peak = level;
-      const fall = level / peak - 1;
-      if (fall < -NOISE) drawdown[day] = fall;
-      if (fall < maxDrawdown) maxDrawdown = drawdown[day]!;
+      else if (level / peak < 1 - NOISE) {
+        const fall = (drawdown[day] = level / peak - 1);
+        if (fall < maxDrawdown) maxDrawdown = fall;
+      }
     }
-  });
+  }
   return { index, drawdown, maxDrawdown };
 }
 

@@ -18,17 +18,17 @@ export function returnsOf({ index }: Growth, days: readonly Day[]): Pick<Metrics
 /** From the second day on, at a risk-free rate of zero. */
 function riskOf({ index }: Growth): Pick<Metrics, 'volatility' | 'sharpe' | 'sortino'> {
   const count = index.length - 1;
-  let mean = 0;
-  let squaredSpread = 0;
+  let sum = 0;
+  let squares = 0;
   let squaredLosses = 0;
   for (let day = 1; day <= count; day++) {
     const change = index[day]! / index[day - 1]! - 1;
-    const offMean = change - mean;
-    mean += offMean / day;
-    squaredSpread += offMean * (change - mean);
-    if (change < 0) squaredLosses += change * change;
+    sum += change;
+    squares += change * change;
+    squaredLosses += change < 0 ? change * change : 0;
   }
-  const deviation = Math.sqrt(squaredSpread / (count - 1));
+  const mean = sum / count;
+  const deviation = Math.sqrt(Math.max(squares - mean * sum, 0) / (count - 1));
   const downside = Math.sqrt(squaredLosses / count);
   const perRisk = (risk: number): number | null => (risk > NOISE ? (mean / risk) * ANNUALISE : null);
   return { volatility: deviation * ANNUALISE, sharpe: perRisk(deviation), sortino: perRisk(downside) };

@@ -15,16 +15,32 @@ export interface Gap {
   to: number;
 }
 
+function allPositive(closes: readonly number[]): boolean {
+  let index = closes.length;
+  while (index > 0 && closes[index - 1]! > 0) index--;
+  return index === 0;
+}
+
 /** Adjusted closes where the source has them. A close that is not positive counts as a missing day. */
 export function priceSeries({ symbol, dates, close, adjClose }: History): PriceSeries {
   const closes = adjClose ?? close;
-  if (Math.min(...closes) > 0) return { symbol, dates, closes };
+  if (allPositive(closes)) return { symbol, dates, closes };
   const usable = (_: unknown, index: number): boolean => closes[index]! > 0;
   return { symbol, dates: dates.filter(usable), closes: closes.filter(usable) };
 }
 
-export function datesWithin(dates: readonly Day[], { startDate, endDate }: DayRange): Day[] {
-  return dates.slice(indexOnOrBefore(dates, addDays(startDate, -1)) + 1, indexOnOrBefore(dates, endDate) + 1);
+/** The index of the first of `dates` in the range, and of the one after the last. */
+function boundsWithin(dates: readonly Day[], { startDate, endDate }: DayRange): [number, number] {
+  const from = indexOnOrBefore(dates, startDate);
+  return [dates[from] === startDate ? from : from + 1, indexOnOrBefore(dates, endDate) + 1];
+}
+
+export function datesWithin(dates: readonly Day[], range: DayRange): Day[] {
+  return dates.slice(...boundsWithin(dates, range));
+}
+
+export function spanOf(days: readonly Day[]): DayRange {
+  return { startDate: days[0]!, endDate: days[days.length - 1]! };
 }
 
 /** The first close that a run from `startDate` can use. One from over a week before is too old to carry in. */
@@ -32,10 +48,11 @@ export function firstPricedDay({ dates }: PriceSeries, startDate: Day): Day | un
   return dates[indexOnOrBefore(dates, addDays(startDate, -EDGE_DAYS - 1)) + 1];
 }
 
-function sameDays(a: readonly Day[], b: readonly Day[]): boolean {
-  const { length } = a;
-  if (length !== b.length) return false;
-  for (let index = 0; index < length; index++) if (a[index] !== b[index]) return false;
+function tradesOnExactly(days: readonly Day[], dates: readonly Day[], range: DayRange): boolean {
+  const [from, until] = boundsWithin(dates, range);
+  const { length } = days;
+  if (until - from !== length) return false;
+  for (let index = 0; index < length; index++) if (days[index] !== dates[from + index]) return false;
   return true;
 }
 
@@ -53,9 +70,8 @@ function mergeDays(a: readonly Day[], b: readonly Day[]): Day[] {
 /** Every day in the range on which at least one of the assets has a price. */
 export function tradingDays(assets: readonly PriceSeries[], range: DayRange): Day[] {
   let days = datesWithin(assets[0]!.dates, range);
-  for (const asset of assets.slice(1)) {
-    const own = datesWithin(asset.dates, range);
-    if (!sameDays(days, own)) days = mergeDays(days, own);
+  for (const { dates } of assets.slice(1)) {
+    if (!tradesOnExactly(days, dates, range)) days = mergeDays(days, datesWithin(dates, range));
   }
   return days;
 }
@@ -74,13 +90,9 @@ export function pricesOn(days: readonly Day[], { dates, closes }: PriceSeries): 
   const gaps: Gap[] = [];
   let carriedDays = 0;
   let run: Gap = { from: 0, to: -2 };
-  let next = indexOnOrBefore(dates, addDays(days[0]!, -1)) + 1;
+  let [next] = boundsWithin(dates, spanOf(days));
   for (let index = 0; index < length; index++) {
     const day = days[index]!;
-    if (dates[next] === day) {
-      prices[index] = closes[next++]!;
-      continue;
-    }
     while (next < dates.length && dates[next]! <= day) next++;
     prices[index] = closes[next - 1]!;
     if (dates[next - 1] === day) continue;
@@ -90,4 +102,11 @@ export function pricesOn(days: readonly Day[], { dates, closes }: PriceSeries): 
     if (index - run.from === MAX_CARRIED_DAYS) gaps.push(run);
   }
   return { prices, carriedDays, gaps };
+}
+
+/** For a series that `days` were gathered from: having as many dates as there are days, it has them all. */
+export function assetPricesOn(days: readonly Day[], series: PriceSeries): DailyPrices {
+  const [from, until] = boundsWithin(series.dates, spanOf(days));
+  if (until - from !== days.length) return pricesOn(days, series);
+  return { prices: new Float64Array(series.closes.slice(from, until)), carriedDays: 0, gaps: [] };
 }

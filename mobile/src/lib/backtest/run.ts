@@ -1,13 +1,14 @@
 import { type BacktestParams, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
-import { averageWeight, paidInBy, standingOn, totalTurnover, tradesOf } from './contributions';
+import { paidInBy, standingOn, totalTurnover, tradesOf } from './contributions';
 import { drawdownEpisodes, type Growth, growthOf } from './growth';
 import { MAX_VALUE } from './limits';
 import { metricsOf, returnsOf } from './metrics';
 import { type Histories, type PreparedRun, prepareRun, symbolsNeeded } from './prepare';
 import { scheduleSteps, tradingMonths } from './schedule';
-import { type Basket, type CostRates, dailyValues, NO_COSTS, simulate, type Simulation } from './simulate';
+import { type Basket, type CostRates, NO_COSTS, simulate, type Simulation } from './simulate';
 import { byTrack } from './tracks';
 import { type BacktestProblem, type BacktestResult, type Standing, type Step, TRACKS } from './types';
+import { dailyValues, holdingOf } from './valuation';
 import { yearOutcomes } from './years';
 
 const LISTED_DRAWDOWNS = 5;
@@ -20,9 +21,9 @@ interface Path {
   growth: Growth;
 }
 
-function follow(basket: Basket, steps: Step[], rates: CostRates, assetValues?: Float64Array[]): Path {
+function follow(basket: Basket, steps: Step[], rates: CostRates): Path {
   const simulation = simulate(basket, steps, rates);
-  const values = dailyValues(basket.prices, simulation, assetValues);
+  const values = dailyValues(basket.prices, simulation);
   return { simulation, values, growth: growthOf(values, steps) };
 }
 
@@ -30,7 +31,8 @@ function follow(basket: Basket, steps: Step[], rates: CostRates, assetValues?: F
 function holdWithCosts(basket: Basket, buyAndHold: Path, rates: CostRates): Path {
   const simulation = simulate(basket, buyAndHold.simulation.steps, rates);
   const kept = simulation.finalValue / buyAndHold.simulation.finalValue;
-  const values = buyAndHold.values.map((value) => value * kept);
+  const values = buyAndHold.values.slice();
+  for (let day = 0; day < values.length; day++) values[day]! *= kept;
   return { simulation, values, growth: growthOf(values, simulation.steps) };
 }
 
@@ -46,9 +48,8 @@ function buildResult(
   const stepsFor = (period: RebalancePeriod): Step[] => scheduleSteps(months, params, inEffect(period));
 
   const steps = stepsFor(params.rebalancePeriod);
-  const assetValues = prices.map(() => new Float64Array(days.length));
   const paths = {
-    portfolio: follow(basket, steps, rates, assetValues),
+    portfolio: follow(basket, steps, rates),
     buyAndHold: follow(basket, stepsFor('none'), NO_COSTS),
     benchmark: follow({ prices: [benchmark], weights: [1] }, stepsFor('none'), NO_COSTS),
   };
@@ -61,6 +62,8 @@ function buildResult(
       : follow(basket, stepsFor(period), rates);
   }
 
+  const holdings = prices.map((_, asset) => holdingOf(asset, prices, portfolio.simulation, portfolio.values));
+  const assetValues = holdings.map(({ values }) => values);
   const traded = prices.map((_, asset) => tradesOf(asset, prices, portfolio.simulation, rates));
   const trades = traded.map(({ columns }) => columns);
   const daily = { values: byTrack((track) => paths[track].values), assetValues, steps, trades };
@@ -84,7 +87,7 @@ function buildResult(
     assets: symbols.map((symbol, asset) => ({
       symbol,
       weight: weights[asset]!,
-      averageWeight: averageWeight(assetValues[asset]!, portfolio.values),
+      averageWeight: holdings[asset]!.averageWeight,
       ownReturn: prices[asset]![lastDay]! / prices[asset]![0]! - 1,
       contribution: contributions[asset]!,
       ...traded[asset]!.totals,

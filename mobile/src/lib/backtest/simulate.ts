@@ -56,58 +56,32 @@ function valueAfterRebalance(
   return value;
 }
 
+/** Fills `held` with each holding's value on a day, and returns their sum. */
+function valueHoldings(prices: readonly Float64Array[], shares: Float64Array, day: number, held: Float64Array): number {
+  let value = 0;
+  for (let asset = 0; asset < prices.length; asset++) value += held[asset] = shares[asset]! * prices[asset]![day]!;
+  return value;
+}
+
 /** Only the days that trade are visited: between them the shares stay as they are. */
-export function simulate(
-  { prices, weights }: Basket,
-  steps: Step[],
-  { fee, slippage }: CostRates,
-): Simulation {
+export function simulate({ prices, weights }: Basket, steps: Step[], { fee, slippage }: CostRates): Simulation {
   const count = weights.length;
   const buyCost = (1 + slippage) * (1 + fee) - 1;
   const sellCost = 1 - (1 - slippage) * (1 - fee);
   const shares = new Float64Array(steps.length * count);
   const current = new Float64Array(count);
   const held = new Float64Array(count);
-
-  function valueOn(day: number): number {
-    let value = 0;
-    for (let asset = 0; asset < count; asset++) value += held[asset] = current[asset]! * prices[asset]![day]!;
-    return value;
-  }
-
   let costsPaid = 0;
-  steps.forEach(({ day, cashIn, rebalances }, step) => {
-    const before = rebalances ? valueOn(day) + cashIn : cashIn;
-    const after = rebalances
-      ? valueAfterRebalance(held, weights, before, buyCost, sellCost)
-      : before / (1 + buyCost);
-    if (rebalances) current.fill(0);
-    for (let asset = 0; asset < count; asset++)
-      current[asset]! += (weights[asset]! * after) / prices[asset]![day]!;
+  for (let step = 0; step < steps.length; step++) {
+    const { day, cashIn, rebalances } = steps[step]!;
+    const before = rebalances ? valueHoldings(prices, current, day, held) + cashIn : cashIn;
+    const after = rebalances ? valueAfterRebalance(held, weights, before, buyCost, sellCost) : before / (1 + buyCost);
+    for (let asset = 0; asset < count; asset++) {
+      const bought = (weights[asset]! * after) / prices[asset]![day]!;
+      current[asset] = rebalances ? bought : current[asset]! + bought;
+    }
     shares.set(current, step * count);
     costsPaid += before - after;
-  });
-  return { steps, shares, costsPaid, finalValue: valueOn(prices[0]!.length - 1) };
-}
-
-/** The value at each day's close. `assetValues`, if given, is filled with each asset's part of it. */
-export function dailyValues(
-  prices: readonly Float64Array[],
-  { steps, shares }: Simulation,
-  assetValues?: Float64Array[],
-): Float64Array {
-  const count = prices.length;
-  const total = new Float64Array(prices[0]!.length);
-  for (let step = 0; step < steps.length; step++) {
-    const from = steps[step]!.day;
-    const until = steps[step + 1]?.day ?? total.length;
-    for (let asset = 0; asset < count; asset++) {
-      const held = shares[step * count + asset]!;
-      const price = prices[asset]!;
-      const own = assetValues?.[asset];
-      if (own) for (let day = from; day < until; day++) total[day]! += own[day] = held * price[day]!;
-      else for (let day = from; day < until; day++) total[day]! += held * price[day]!;
-    }
   }
-  return total;
+  return { steps, shares, costsPaid, finalValue: valueHoldings(prices, current, prices[0]!.length - 1, held) };
 }

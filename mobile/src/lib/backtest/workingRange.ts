@@ -1,7 +1,7 @@
 import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { DAYS_PER_YEAR } from '../irr';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
-import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, tradingDays } from './prices';
+import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, spanOf, tradingDays } from './prices';
 import type { DayRange } from './types';
 
 function commonSpan(all: readonly PriceSeries[]): DayRange {
@@ -33,10 +33,6 @@ function unbrokenStretches(assets: readonly PriceSeries[], benchmark: PriceSerie
   stretches.push(days.slice(from));
   for (const stretch of stretches) while (stretch[0] && !canStartOn(stretch[0], all)) stretch.shift();
   return stretches.filter((stretch) => stretch.length >= MIN_TRADING_DAYS);
-}
-
-function spanOf(days: readonly Day[]): DayRange {
-  return { startDate: days[0]!, endDate: days[days.length - 1]! };
 }
 
 /** As much of the wanted range as the stretch covers, widened where that is too short to test. */
