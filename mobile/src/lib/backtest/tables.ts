@@ -1,5 +1,6 @@
 import { minorUnits } from '../money';
 import { roundToTotal } from '../rounding';
+import { yearsSpanned } from './metrics';
 import { assetValuesOn, contributionsOn, profitOf, RATIO_DECIMALS, roundTo } from './shown';
 import type { AssetOutcome, BacktestResult, Standing, Track, YearOutcome } from './types';
 
@@ -153,4 +154,16 @@ export function extremeYears(
 ): { best: YearOutcome; worst: YearOutcome } {
   const ranked = [...years].sort((a, b) => b.returns[track] - a.returns[track]);
   return { best: ranked[0]!, worst: ranked[ranked.length - 1]! };
+}
+
+/** How far the portfolio ends above another track, as the two are shown. */
+export function leadOver({ metrics, currency }: BacktestResult, track: Track): number {
+  const round = (amount: number): number => roundTo(amount, minorUnits(currency));
+  return round(round(metrics.portfolio.finalValue) - round(metrics[track].finalValue));
+}
+
+/** A year's worth where the run is at least that long, else the whole run's. */
+export function turnoverOf({ turnover, days }: BacktestResult): { share: number; yearly: boolean } {
+  const years = yearsSpanned(days);
+  return { share: turnover / Math.max(1, years), yearly: years >= 1 };
 }

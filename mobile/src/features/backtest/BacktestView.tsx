@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Segments } from '@/components/ui/Chips';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Stack } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { profitOf } from '@/lib/backtest/shown';
+import type { BacktestResult } from '@/lib/backtest/types';
+import { AssetsPart } from './results/AssetsPart';
+import { EffectsPart } from './results/EffectsPart';
+import { priceOnlySentence } from './results/sentences';
+import { t } from './results/strings';
+import { TradesPart } from './results/TradesPart';
+import { ValuePart } from './results/ValuePart';
+import { useSwitch } from './results/useSwitch';
+import { moneyWords, percentChange, spanText } from './results/words';
+import { ReturnsPart } from './results/ReturnsPart';
+
+const PARTS = {
+  valueTab: ValuePart,
+  assetsTab: AssetsPart,
+  effectsTab: EffectsPart,
+  returnsTab: ReturnsPart,
+  tradesTab: TradesPart,
+};
+
+/** A result, live or from a saved report. Only the chosen part is drawn, so a long one opens at once. */
+export function BacktestView({ result }: { result: BacktestResult }): ReactElement {
+  const { Shown, choice } = useSwitch(PARTS);
+  const money = moneyWords(result);
+  const profit = profitOf(result);
+  const { text, tone = 'text' } = money.change(profit);
+  const priceOnly = priceOnlySentence(result);
+  return (
+    <Stack>
+      <HeroCard
+        label={t('finalValue')}
+        value={money.plain(result.metrics.portfolio.finalValue)}
+        change={{ text: t('heroChange', { profit: text, percent: percentChange(profit / result.paidIn).text }), tone }}
+        breakdown={t('heroBreakdown', { paidIn: money.plain(result.paidIn), span: spanText(result) })}
+      />
+      {priceOnly && <Notice message={priceOnly} />}
+      <Segments
+        label={t('sections')}
+        {...choice}
+      />
+      <Shown result={result} />
+    </Stack>
+  );
+}

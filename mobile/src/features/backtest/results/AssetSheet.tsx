@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Segments } from '@/components/ui/Chips';
+import { Facts } from '@/components/ui/Facts';
+import { Divider } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { allTrades } from '@/lib/backtest/shown';
+import { type ContributionRow, contributionsByYear } from '@/lib/backtest/tables';
+import type { BacktestResult } from '@/lib/backtest/types';
+import { Footnote } from './Footnote';
+import { GridTable } from './GridTable';
+import { t } from './strings';
+import { TradeLog } from './TradeLog';
+import { useSwitch } from './useSwitch';
+import { moneyWords, percentChange, percentText, yearText } from './words';
+
+interface Props {
+  result: BacktestResult;
+  row: ContributionRow;
+}
+
+function AssetFigures({ result, row }: Props): ReactElement {
+  const money = moneyWords(result);
+  const contribution = money.change(row.contribution);
+  return (
+    <>
+      <Facts
+        facts={[
+          { label: t('endValue'), value: money.plain(row.endValue) },
+          { label: t('sales'), value: money.change(row.sales).text },
+          { label: t('purchases'), value: money.change(-row.purchases).text },
+          { label: t('fees'), value: money.change(-row.fees).text },
+          { label: t('contribution'), value: contribution.text, tone: contribution.tone, total: true },
+        ]}
+      />
+      <Divider />
+      <Facts
+        facts={[
+          { label: t('shareOfPaidIn'), value: percentChange(row.shareOfPaidIn).text },
+          { label: t('ownReturn'), value: percentChange(row.ownReturn).text },
+          { label: t('targetWeight'), value: percentText(row.weight) },
+          { label: t('averageWeight'), value: percentText(row.averageWeight) },
+          { label: t('slippage'), value: money.plain(row.slippage), note: t('slippageInPrices') },
+        ]}
+      />
+      {result.priceOnly.includes(row.symbol) && <Footnote>{t('priceOnly', { symbols: row.symbol })}</Footnote>}
+    </>
+  );
+}
+
+function AssetYears({ result, row }: Props): ReactElement {
+  const money = moneyWords(result);
+  const years = contributionsByYear(result);
+  const amounts = years.map(({ contributions }) => contributions[row.asset]!);
+  const grid = {
+    columns: [t('year'), t('contribution')],
+    rows: years.map((year, at) => [{ text: yearText(year) }, money.change(amounts[at]!)]),
+    total: [{ text: t('total') }, money.change(row.contribution)],
+  };
+  return <GridTable label={t('contributionsByYear')} grid={grid} bars={amounts} />;
+}
+
+function AssetTrades({ result, row }: Props): ReactElement {
+  return <TradeLog result={result} trades={allTrades(result).filter((trade) => trade.symbol === row.symbol)} />;
+}
+
+const VIEWS = { figures: AssetFigures, byYear: AssetYears, tradesTab: AssetTrades };
+
+export function AssetSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
+  const { Shown, choice } = useSwitch(VIEWS);
+  return (
+    <Sheet tall title={props.row.symbol} onClose={onClose}>
+      <Segments label={t('assetDetail')} {...choice} />
+      <Shown {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Bar } from '@/components/charts/Bar';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Divider, Stack } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/components/ui/theme';
+import { space } from '@/constants/tokens';
+import { effectsTable } from '@/lib/backtest/tables';
+import type { BacktestResult } from '@/lib/backtest/types';
+import { Footnote } from './Footnote';
+import { costFacts, type EffectStep, effectSteps, periodGrid } from './grids';
+import { GridTable } from './GridTable';
+import { effectsSentence, rebalancingVerdict } from './sentences';
+import { t } from './strings';
+
+function Waterfall({ steps }: { steps: readonly EffectStep[] }): ReactElement {
+  const palette = usePalette();
+  const scale = [0, Math.max(...steps.map((step) => step.to))] as const;
+  return (
+    <Stack gap="snug" testID="waterfall">
+      {steps.map(({ label, text, tone, from, to }) => (
+        <Stack key={label} gap="xs">
+          <Facts facts={[{ label, value: text, tone }]} />
+          <Bar scale={scale} from={from} to={to} color={palette[tone ?? 'accent']} height={space.snug} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+export function EffectsPart({ result }: { result: BacktestResult }): ReactElement {
+  const effects = effectsTable(result);
+  const verdict = rebalancingVerdict(result, effects);
+  const costs = costFacts(result, effects);
+  return (
+    <>
+      <Section title={t('effects')}>
+        <Card>
+          <Waterfall steps={effectSteps(result, effects)} />
+          <Divider />
+          <Text variant="small">{effectsSentence(result, effects)}</Text>
+        </Card>
+      </Section>
+      {effects.cost !== 0 && (
+        <Section title={t('whatCostsTook')}>
+          <Card>
+            <Facts facts={costs.map((fact, at) => ({ ...fact, total: at === costs.length - 1 }))} />
+            {effects.forgoneGrowth !== 0 && <Footnote>{t(effects.forgoneGrowth > 0 ? 'forgoneGain' : 'forgoneLoss')}</Footnote>}
+          </Card>
+        </Section>
+      )}
+      <Section title={t('periods')}>
+        {verdict && <Notice icon="balance-scale" message={verdict} />}
+        <GridTable
+          label={t('periods')}
+          grid={periodGrid(result)}
+          marked={result.periods.findIndex(({ period }) => period === result.params.rebalancePeriod)}
+        />
+        <Footnote>{t('periodsNote')}</Footnote>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { EffectsTable } from '@/lib/backtest/tables';
+import type { BacktestResult } from '@/lib/backtest/types';
+import { format } from '@/services/locale';
+import { t } from './strings';
+import { moneyWords, percentText } from './words';
+
+const rebalanced = ({ steps }: BacktestResult): boolean => steps.some((step) => step.rebalances);
+
+export function effectsSentence(result: BacktestResult, { market, rebalancing, cost, profit }: EffectsTable): string {
+  const size = (amount: number): { amount: string } => ({ amount: moneyWords(result).plain(Math.abs(amount)) });
+  const noEffect = rebalanced(result) ? 'rebalancingNeutral' : 'notRebalanced';
+  const someEffect = rebalancing > 0 ? 'rebalancingAdded' : 'rebalancingTook';
+  return [
+    t(market < 0 ? 'marketLost' : 'marketGained', size(market)),
+    t(rebalancing === 0 ? noEffect : someEffect, size(rebalancing)),
+    t(cost === 0 ? 'noCosts' : 'costsTook', size(cost)),
+    t(profit < 0 ? 'leavesLoss' : 'leavesProfit', size(profit)),
+  ].join(' ');
+}
+
+/** Whether rebalancing was worth its cost; null where there was none. */
+export function rebalancingVerdict(result: BacktestResult, { netOfRebalancing }: EffectsTable): string | null {
+  const never = result.periods.find(({ period }) => period === 'none');
+  if (!never || !rebalanced(result)) return null;
+  const amount = moneyWords(result).plain(Math.abs(netOfRebalancing));
+  const falls = { own: percentText(-result.metrics.portfolio.maxDrawdown), other: percentText(-never.maxDrawdown) };
+  return `${t(netOfRebalancing < 0 ? 'verdictBehind' : 'verdictAhead', { amount })} ${t('verdictRisk', falls)}`;
+}
+
+export function priceOnlySentence({ priceOnly }: BacktestResult): string | null {
+  return priceOnly.length > 0 ? t('priceOnly', { symbols: priceOnly.join(', ') }) : null;
+}
+
+export function assumptions(result: BacktestResult): string[] {
+  const { capital, rebalancePeriod, deposit, feePct, slippageBps } = result.params;
+  const money = (amount: string): string => format.money(amount, result.currency);
+  const carried = result.carried.map(({ symbol, days }) => t('carriedDays', { symbol, count: days }));
+  return [
+    t('assumePrices', { days: format.quantity(result.days.length) }),
+    priceOnlySentence(result),
+    carried.length > 0 ? t('assumeCarried', { list: carried.join(', ') }) : null,
+    t('assumeStart', { capital: money(capital) }),
+    rebalancePeriod === 'none' ? t('assumeNoRebalance') : t('assumeRebalance', { period: t(rebalancePeriod) }),
+    deposit && t('assumeDeposit', { amount: money(deposit.amount), period: t(deposit.period) }),
+    t('assumeCosts', { fee: format.quantity(feePct), slippage: format.quantity(slippageBps) }),
+    t('assumeReferences'),
+    t('assumeRest'),
+  ].filter((sentence) => sentence !== null);
+}
+
+export function worstDrawdownSentence({ drawdowns: [worst] }: BacktestResult): string {
+  if (!worst) return t('noDrawdown');
+  return t('worstFallSpan', { depth: percentText(-worst.depth), from: format.day(worst.peak), to: format.day(worst.trough) });
+}
