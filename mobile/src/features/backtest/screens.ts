@@ -1,3 +1,8 @@
 import type { ScreenTable } from '@/constants/routes';
+import { BacktestResultsScreen } from './BacktestResultsScreen';
+import { BacktestScreen } from './BacktestScreen';
 
-export const backtestScreens = {} satisfies ScreenTable;
+export const backtestScreens = {
+  Backtest: () => BacktestScreen,
+  BacktestResults: () => BacktestResultsScreen,
+} satisfies ScreenTable;

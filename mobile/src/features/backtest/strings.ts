@@ -14,7 +14,6 @@ export const t = defineStrings('backtest', {
   setUp: 'Set up a backtest',
   editSetup: 'Edit setup',
   trackAsStrategy: 'Track as a strategy',
-  resultsStopped: 'Loading was cancelled',
 
   assets: 'Assets and weights',
   weightOf: 'Weight of {{symbol}}',
@@ -28,7 +27,6 @@ export const t = defineStrings('backtest', {
   capital: 'Starting capital',
   regularDeposit: 'Regular deposit',
   depositAmount: 'Deposit amount',
-  depositPeriod: 'Deposit period',
   depositHint: 'Arrives on the first trading day of each new period.',
   depositOf: '{{amount}} ({{period}})',
   trading: 'Trading',
@@ -45,7 +43,6 @@ export const t = defineStrings('backtest', {
   quarterly: 'Quarterly',
   yearly: 'Yearly',
 
-  cannotRun: 'This backtest cannot run',
   noHistory: '{{symbol}} has no price history in this market source. Remove or replace it.',
   otherCurrency: '{{symbol}} is quoted in {{currency}}, and backtests run in {{base}}. Remove or replace it.',
   startsLate: 'The history of {{symbol}} starts on {{day}}, after the start of the range.',
@@ -61,6 +58,7 @@ export const t = defineStrings('backtest', {
   depositCostsTooHigh:
     'Buying one deposit costs more than the portfolio is worth, so returns cannot be measured. Start with more capital.',
   useRange: 'Run {{from}} to {{to}}',
-  historyMissing: 'History is not on this device',
-  historyMissingMessage: 'There is no saved history for {{symbols}}, so this backtest cannot run until it loads.',
+  historyMissing: 'No history is saved for {{symbols}}, so this backtest cannot run yet.',
+  manyMissing: 'No history is saved for {{symbols}} and {{count}} more, so this backtest cannot run yet.',
+  savedHistory: 'These results use the history saved on this device.',
 });

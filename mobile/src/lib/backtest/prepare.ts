@@ -10,7 +10,7 @@ import type { BacktestProblem, DayRange, HistoryProblem } from './types';
 import { workingRange } from './workingRange';
 
 export type Histories = ReadonlyMap<string, History>;
-type Lineup = Pick<BacktestParams, 'assets' | 'benchmark'>;
+export type Lineup = Pick<BacktestParams, 'assets' | 'benchmark'>;
 
 export interface PreparedRun extends AlignedPrices {
   symbols: string[];
@@ -37,10 +37,9 @@ function seriesFor(
   const found = new Map<string, PriceSeries>();
   for (const symbol of symbolsNeeded(lineup)) {
     const history = histories.get(symbol);
-    const series = history && priceSeries(history);
-    if (!history || !series?.dates.length) return { code: 'noHistory', symbol };
+    if (!history?.dates.length) return { code: 'noHistory', symbol };
     if (history.currency !== currency) return { code: 'otherCurrency', symbol, currency: history.currency };
-    found.set(symbol, series);
+    found.set(symbol, priceSeries(history));
   }
   const assets = heldAssets(lineup.assets).map(({ symbol }) => found.get(symbol)!);
   return { assets, benchmark: found.get(lineup.benchmark)! };

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Progress } from '@/components/ui/states';
+import type { DayRange } from '@/lib/backtest/types';
+import { format } from '@/services/locale';
+import { useRecords } from '@/store/records';
+import { describeMarketError } from '../market/describeMarketError';
+import { RetryButton } from '../market/RetryButton';
+import { describeProblem } from './describeProblem';
+import { t } from './strings';
+import type { RunState } from './useRunner';
+
+const MOST_NAMED = 5;
+
+interface Props {
+  state: RunState;
+  onCancel: () => void;
+  onRetry: () => void;
+  onRange: (range: DayRange) => void;
+}
+
+/** What stands between a press of Run and the results. */
+export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactElement | null {
+  const currency = useRecords((records) => records.settings.baseCurrency);
+  switch (state.status) {
+    case 'idle':
+      return null;
+    case 'loading':
+      return (
+        <Inline gap="md">
+          <Stack grow>
+            <Progress label={t('loadingHistory', { done: state.done, total: state.total })} fraction={state.done / state.total} />
+          </Stack>
+          <Button variant="outline" label={t('cancel')} onPress={onCancel} />
+        </Inline>
+      );
+    case 'missing': {
+      const { symbols, error } = state;
+      const named = { symbols: symbols.slice(0, MOST_NAMED).join(', '), count: symbols.length - MOST_NAMED };
+      const message = t(named.count > 0 ? 'manyMissing' : 'historyMissing', named);
+      return (
+        <Stack gap="sm">
+          <Notice kind="error" title={describeMarketError(error)} message={message} />
+          <RetryButton busy={false} onRetry={onRetry} />
+        </Stack>
+      );
+    }
+    case 'refused': {
+      const { problem } = state;
+      const range = 'workingRange' in problem ? problem.workingRange : null;
+      const offer = range && {
+        label: t('useRange', { from: format.day(range.startDate), to: format.day(range.endDate) }),
+        onPress: () => onRange(range),
+      };
+      return <Notice kind="error" message={describeProblem(problem, currency)} actions={offer ? [offer] : []} />;
+    }
+  }
+}
