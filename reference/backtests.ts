@@ -31,7 +31,14 @@ const folder = process.env.REFERENCE_DIR!;
 const market = createFolderSource(openDataFolder(path.join(folder, 'market')));
 const { cases } = JSON.parse(readFileSync(path.join(folder, 'backtests.json'), 'utf8')) as { cases: Case[] };
 
-function paramsOf({ assets, capital, feePct, slippageBps, deposit, ...rest }: Case['inputs']): BacktestParams {
+function paramsOf({
+  assets,
+  capital,
+  feePct,
+  slippageBps,
+  deposit,
+  ...rest
+}: Case['inputs']): BacktestParams {
   return backtestParamsSchema.parse({
     ...rest,
     assets: Object.entries(assets).map(([symbol, weight]) => ({ symbol, weightPct: String(weight) })),

@@ -26,7 +26,12 @@ function Results({ run: { result, sample, error } }: { run: Run }): ReactElement
       {error && <Notice kind="warning" title={describeMarketError(error)} message={t('savedHistory')} />}
       <BacktestView result={result} />
       <SetupActions kind="backtest" params={params} sample={sample} freeze={() => encodeBacktest(result)} />
-      <Button variant="outline" icon="bullseye" label={t('trackAsStrategy')} onPress={() => go.navigate('StrategyEditor', { weights })} />
+      <Button
+        variant="outline"
+        icon="bullseye"
+        label={t('trackAsStrategy')}
+        onPress={() => go.navigate('StrategyEditor', { weights })}
+      />
     </>
   );
 }
@@ -38,7 +43,12 @@ function RunAgain({ params, onLeave }: { params: BacktestParams; onLeave: () => 
   useEffect(() => start(), []);
   return (
     <>
-      <RunStatus state={state} onCancel={onLeave} onRetry={() => run(params)} onRange={(range) => run({ ...params, ...range })} />
+      <RunStatus
+        state={state}
+        onCancel={onLeave}
+        onRetry={() => run(params)}
+        onRange={(range) => run({ ...params, ...range })}
+      />
       {state.status === 'loading' && <Skeleton rows={2} height={size.chart} />}
     </>
   );
@@ -53,7 +63,14 @@ export function BacktestResultsScreen(): ReactElement {
 
   function content(): ReactElement | null {
     if (!params) {
-      return <Blank icon="history" title={t('noResults')} message={t('noResultsMessage')} action={{ label: t('setUp'), onPress: edit }} />;
+      return (
+        <Blank
+          icon="history"
+          title={t('noResults')}
+          message={t('noResultsMessage')}
+          action={{ label: t('setUp'), onPress: edit }}
+        />
+      );
     }
     if (run) return <Results run={run} />;
     return focused ? <RunAgain params={params} onLeave={edit} /> : null;

@@ -72,17 +72,29 @@ export function BacktestScreen(): ReactElement {
 
   const actions = [
     { icon: 'line-chart', label: t('lastResults'), onPress: () => go.navigate('BacktestResults') },
-    { icon: 'bookmark-o', label: t('savedSetups'), onPress: () => go.navigate('Setups', { kind: 'backtest' }) },
+    {
+      icon: 'bookmark-o',
+      label: t('savedSetups'),
+      onPress: () => go.navigate('Setups', { kind: 'backtest' }),
+    },
   ] as const;
   const footer = (
     <Stack gap="sm">
       <RunStatus state={runner.state} onCancel={runner.stop} onRetry={run} onRange={runRange} />
       <FormFault control={control} />
-      {status !== 'loading' && <Button icon="play" label={t('run')} disabled={status === 'missing'} onPress={run} />}
+      {status !== 'loading' && (
+        <Button icon="play" label={t('run')} disabled={status === 'missing'} onPress={run} />
+      )}
     </Stack>
   );
   return (
-    <Screen narrow title={t('title')} actions={hasResults ? actions : actions.slice(1)} footer={footer} scrollRef={scroll}>
+    <Screen
+      narrow
+      title={t('title')}
+      actions={hasResults ? actions : actions.slice(1)}
+      footer={footer}
+      scrollRef={scroll}
+    >
       <MarketNotice />
       <AssetFields control={control} />
       <RangeFields control={control} onRange={setRange} onLongest={takeLongestRange} />

@@ -35,14 +35,14 @@ export function BacktestView({ result }: { result: BacktestResult }): ReactEleme
       <HeroCard
         label={t('finalValue')}
         value={money.plain(result.metrics.portfolio.finalValue)}
-        change={{ text: t('heroChange', { profit: text, percent: percentChange(profit / result.paidIn).text }), tone }}
+        change={{
+          text: t('heroChange', { profit: text, percent: percentChange(profit / result.paidIn).text }),
+          tone,
+        }}
         breakdown={t('heroBreakdown', { paidIn: money.plain(result.paidIn), span: spanText(result) })}
       />
       {priceOnly && <Notice message={priceOnly} />}
-      <Segments
-        label={t('sections')}
-        {...choice}
-      />
+      <Segments label={t('sections')} {...choice} />
       <Shown result={result} />
     </Stack>
   );

@@ -31,7 +31,9 @@ export function AssetFields({ control }: Bound): ReactElement {
   );
 }
 
-export function RangeFields(props: Bound & { onRange: (range: DayRange) => void; onLongest: () => void }): ReactElement {
+export function RangeFields(
+  props: Bound & { onRange: (range: DayRange) => void; onLongest: () => void },
+): ReactElement {
   const { control, onRange, onLongest } = props;
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   return (
@@ -41,7 +43,14 @@ export function RangeFields(props: Bound & { onRange: (range: DayRange) => void;
           {PRESET_YEARS.map((years) => {
             const range = lastYears(years);
             const chosen = range.startDate === startDate && range.endDate === endDate;
-            return <Chip key={years} label={t('presetYears', { years })} chosen={chosen} onPress={() => onRange(range)} />;
+            return (
+              <Chip
+                key={years}
+                label={t('presetYears', { years })}
+                chosen={chosen}
+                onPress={() => onRange(range)}
+              />
+            );
           })}
           <Chip icon="arrows-h" label={t('longestCommon')} onPress={onLongest} />
         </Inline>
@@ -60,7 +69,14 @@ export function MoneyFields({ control, currency }: Bound & { currency: string })
         <TextField control={control} name="capital" label={t('capital')} unit={currency} numeric />
         <ChoiceField control={control} name="depositPeriod" label={t('regularDeposit')} options={PERIODS} />
         {deposits && (
-          <TextField control={control} name="depositAmount" label={t('depositAmount')} hint={t('depositHint')} unit={currency} numeric />
+          <TextField
+            control={control}
+            name="depositAmount"
+            label={t('depositAmount')}
+            hint={t('depositHint')}
+            unit={currency}
+            numeric
+          />
         )}
       </Card>
     </Section>
@@ -71,10 +87,22 @@ export function TradingFields({ control }: Bound): ReactElement {
   return (
     <Section title={t('trading')}>
       <Card>
-        <ChoiceField control={control} name="rebalancePeriod" label={t('rebalancePeriod')} options={PERIODS} />
+        <ChoiceField
+          control={control}
+          name="rebalancePeriod"
+          label={t('rebalancePeriod')}
+          options={PERIODS}
+        />
         <Inline top>
           <TextField grow control={control} name="feePct" label={t('fee')} unit="%" numeric />
-          <TextField grow control={control} name="slippageBps" label={t('slippage')} unit={t('bps')} numeric />
+          <TextField
+            grow
+            control={control}
+            name="slippageBps"
+            label={t('slippage')}
+            unit={t('bps')}
+            numeric
+          />
         </Inline>
         <Text variant="caption" tone="quiet">
           {t('costsHint')}

@@ -31,7 +31,10 @@ export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactEl
       return (
         <Inline gap="md">
           <Stack grow>
-            <Progress label={t('loadingHistory', { done: state.done, total: state.total })} fraction={state.done / state.total} />
+            <Progress
+              label={t('loadingHistory', { done: state.done, total: state.total })}
+              fraction={state.done / state.total}
+            />
           </Stack>
           <Button variant="outline" label={t('cancel')} onPress={onCancel} />
         </Inline>
@@ -54,7 +57,9 @@ export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactEl
         label: t('useRange', { from: format.day(range.startDate), to: format.day(range.endDate) }),
         onPress: () => onRange(range),
       };
-      return <Notice kind="error" message={describeProblem(problem, currency)} actions={offer ? [offer] : []} />;
+      return (
+        <Notice kind="error" message={describeProblem(problem, currency)} actions={offer ? [offer] : []} />
+      );
     }
   }
 }

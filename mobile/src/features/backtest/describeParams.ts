@@ -20,7 +20,9 @@ export function describeBacktestParams(params: BacktestParams, currency: string)
     fact(t('endDate'), params.endDate, day),
     fact(t('capital'), params.capital, money),
     deposit
-      ? fact(t('regularDeposit'), deposit.amount, (amount) => t('depositOf', { amount: money(amount), period: t(deposit.period) }))
+      ? fact(t('regularDeposit'), deposit.amount, (amount) =>
+          t('depositOf', { amount: money(amount), period: t(deposit.period) }),
+        )
       : { label: t('regularDeposit'), value: t('none') },
     { label: t('rebalancePeriod'), value: t(params.rebalancePeriod) },
     fact(t('fee'), params.feePct, percent),

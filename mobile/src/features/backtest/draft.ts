@@ -4,7 +4,12 @@ import { getSourceInfo } from '@/hooks/queries/source';
 import { defaultBenchmark } from '@/lib/benchmark';
 import { shiftMonths } from '@/lib/calendar';
 import { minorUnits } from '@/lib/money';
-import { BACKTEST_LIMITS, type BacktestParams, DEPOSIT_PERIODS, REBALANCE_PERIODS } from '@/lib/records/backtestParams';
+import {
+  BACKTEST_LIMITS,
+  type BacktestParams,
+  DEPOSIT_PERIODS,
+  REBALANCE_PERIODS,
+} from '@/lib/records/backtestParams';
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
@@ -68,7 +73,8 @@ export function draftRule(currency: string): z.ZodType<BacktestParams, Draft> {
       slippageBps: numberRule({ ...BACKTEST_LIMITS.slippageBps, ifEmpty: '0' }),
     })
     .superRefine(({ startDate, endDate, depositPeriod, depositAmount }, context) => {
-      if (endDate <= startDate) context.addIssue({ code: 'custom', path: ['endDate'], message: t('endsBeforeStart') });
+      if (endDate <= startDate)
+        context.addIssue({ code: 'custom', path: ['endDate'], message: t('endsBeforeStart') });
       const fault = depositPeriod !== 'none' && cashRule.safeParse(depositAmount).error?.issues[0];
       if (fault) context.addIssue({ code: 'custom', path: ['depositAmount'], message: fault.message });
     }, always)

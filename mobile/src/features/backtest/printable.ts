@@ -17,7 +17,16 @@ import {
 } from './results/grids';
 import { assumptions, effectsSentence, rebalancingVerdict, worstDrawdownSentence } from './results/sentences';
 import { t } from './results/strings';
-import { type Figure, groupName, moneyWords, monthNames, percentText, percentTick, spanText, trackName } from './results/words';
+import {
+  type Figure,
+  groupName,
+  moneyWords,
+  monthNames,
+  percentText,
+  percentTick,
+  spanText,
+  trackName,
+} from './results/words';
 
 const MOST_LINES = 6;
 const MOST_ASSET_COLUMNS = 5;
@@ -81,7 +90,9 @@ function contributionSections(result: BacktestResult): ReportSection[] {
       formatTick: format.compact,
     },
     table(t('contributionsByYear'), yearlyContributionGrid(result, MOST_ASSET_COLUMNS)),
-    ...(worst ? [table(t('worstFall'), shareGrid(result, worst)), ...notes(worstDrawdownSentence(result))] : []),
+    ...(worst
+      ? [table(t('worstFall'), shareGrid(result, worst)), ...notes(worstDrawdownSentence(result))]
+      : []),
   ];
 }
 
@@ -101,7 +112,8 @@ function effectSections(result: BacktestResult): ReportSection[] {
 
 function returnSections(result: BacktestResult): ReportSection[] {
   const { years, drawdowns } = result;
-  const monthly = (change: number | null): string => (change === null ? '' : format.percent(change, { decimals: 1 }));
+  const monthly = (change: number | null): string =>
+    change === null ? '' : format.percent(change, { decimals: 1 });
   const falls: GridSection = {
     kind: 'table',
     title: t('worstDrawdowns'),

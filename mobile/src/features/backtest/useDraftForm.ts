@@ -25,7 +25,10 @@ export function useDraftForm(currency: string, onEdit: () => void): DraftForm {
     storedDraft.set(values);
     onEdit();
   });
-  useEffect(() => subscribe({ formState: { values: true }, callback: ({ values }) => store({ ...values }) }), [subscribe]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => store({ ...values }) }),
+    [subscribe],
+  );
 
   const load = useEffectEvent(() => {
     inForm.current = stored;

@@ -1,6 +1,13 @@
 import { addDays, type Day, daysBetween } from '@stock-research/market/day';
 import { EDGE_DAYS, MIN_TRADING_DAYS } from './limits';
-import { assetPricesOn, datesWithin, firstPricedDay, type PriceSeries, pricesOn, tradingDays } from './prices';
+import {
+  assetPricesOn,
+  datesWithin,
+  firstPricedDay,
+  type PriceSeries,
+  pricesOn,
+  tradingDays,
+} from './prices';
 import type { DayRange, HistoryProblem } from './types';
 
 export interface AlignedPrices {

@@ -6,7 +6,10 @@ export interface CumulativeLine {
   values: Float64Array;
 }
 
-function cumulativeOf({ days, steps, assetValues, trades }: BacktestResult, assets: number[]): CumulativeLine {
+function cumulativeOf(
+  { days, steps, assetValues, trades }: BacktestResult,
+  assets: number[],
+): CumulativeLine {
   const values = new Float64Array(days.length);
   for (const asset of assets) {
     const held = assetValues[asset]!;

@@ -57,14 +57,24 @@ function valueAfterRebalance(
 }
 
 /** Fills `held` with each holding's value on a day, and returns their sum. */
-function valueHoldings(prices: readonly Float64Array[], shares: Float64Array, day: number, held: Float64Array): number {
+function valueHoldings(
+  prices: readonly Float64Array[],
+  shares: Float64Array,
+  day: number,
+  held: Float64Array,
+): number {
   let value = 0;
-  for (let asset = 0; asset < prices.length; asset++) value += held[asset] = shares[asset]! * prices[asset]![day]!;
+  for (let asset = 0; asset < prices.length; asset++)
+    value += held[asset] = shares[asset]! * prices[asset]![day]!;
   return value;
 }
 
 /** Only the days that trade are visited: between them the shares stay as they are. */
-export function simulate({ prices, weights }: Basket, steps: Step[], { fee, slippage }: CostRates): Simulation {
+export function simulate(
+  { prices, weights }: Basket,
+  steps: Step[],
+  { fee, slippage }: CostRates,
+): Simulation {
   const count = weights.length;
   const buyCost = (1 + slippage) * (1 + fee) - 1;
   const sellCost = 1 - (1 - slippage) * (1 - fee);
@@ -75,7 +85,9 @@ export function simulate({ prices, weights }: Basket, steps: Step[], { fee, slip
   for (let step = 0; step < steps.length; step++) {
     const { day, cashIn, rebalances } = steps[step]!;
     const before = rebalances ? valueHoldings(prices, current, day, held) + cashIn : cashIn;
-    const after = rebalances ? valueAfterRebalance(held, weights, before, buyCost, sellCost) : before / (1 + buyCost);
+    const after = rebalances
+      ? valueAfterRebalance(held, weights, before, buyCost, sellCost)
+      : before / (1 + buyCost);
     for (let asset = 0; asset < count; asset++) {
       const bought = (weights[asset]! * after) / prices[asset]![day]!;
       current[asset] = rebalances ? bought : current[asset]! + bought;
@@ -83,5 +95,10 @@ export function simulate({ prices, weights }: Basket, steps: Step[], { fee, slip
     shares.set(current, step * count);
     costsPaid += before - after;
   }
-  return { steps, shares, costsPaid, finalValue: valueHoldings(prices, current, prices[0]!.length - 1, held) };
+  return {
+    steps,
+    shares,
+    costsPaid,
+    finalValue: valueHoldings(prices, current, prices[0]!.length - 1, held),
+  };
 }

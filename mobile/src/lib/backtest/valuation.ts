@@ -42,7 +42,8 @@ export function holdingOf(
   for (let step = 0; step < steps.length; step++) {
     const held = shares[step * prices.length + asset]!;
     const until = steps[step + 1]?.day ?? total.length;
-    for (let day = steps[step]!.day; day < until; day++) weights += (values[day] = held * price[day]!) / total[day]!;
+    for (let day = steps[step]!.day; day < until; day++)
+      weights += (values[day] = held * price[day]!) / total[day]!;
   }
   return { values, averageWeight: weights / total.length };
 }

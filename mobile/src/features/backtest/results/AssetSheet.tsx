@@ -42,7 +42,9 @@ function AssetFigures({ result, row }: Props): ReactElement {
           { label: t('slippage'), value: money.plain(row.slippage), note: t('slippageInPrices') },
         ]}
       />
-      {result.priceOnly.includes(row.symbol) && <Footnote>{t('priceOnly', { symbols: row.symbol })}</Footnote>}
+      {result.priceOnly.includes(row.symbol) && (
+        <Footnote>{t('priceOnly', { symbols: row.symbol })}</Footnote>
+      )}
     </>
   );
 }
@@ -60,7 +62,9 @@ function AssetYears({ result, row }: Props): ReactElement {
 }
 
 function AssetTrades({ result, row }: Props): ReactElement {
-  return <TradeLog result={result} trades={allTrades(result).filter((trade) => trade.symbol === row.symbol)} />;
+  return (
+    <TradeLog result={result} trades={allTrades(result).filter((trade) => trade.symbol === row.symbol)} />
+  );
 }
 
 const VIEWS = { figures: AssetFigures, byYear: AssetYears, tradesTab: AssetTrades };

@@ -11,7 +11,11 @@ import { GridTable } from './GridTable';
 import { t } from './strings';
 import { useSwitch } from './useSwitch';
 
-const VIEWS = { overTime: ContributionsOverTime, byYear: ContributionsByYear, worstFall: ContributionsInWorstFall };
+const VIEWS = {
+  overTime: ContributionsOverTime,
+  byYear: ContributionsByYear,
+  worstFall: ContributionsInWorstFall,
+};
 
 export function AssetsPart({ result }: { result: BacktestResult }): ReactElement {
   const [opened, setOpened] = useState<number | null>(null);

@@ -36,7 +36,11 @@ export function ContributionsOverTime({ result }: Props): ReactElement {
   const panel: ChartPanel = {
     include: [0],
     formatValue: (_, day, line) => sumOn(day, lines[line]!.assets),
-    series: lines.map(({ assets, values }, at) => ({ label: groupName(result, assets), values, color: seriesColor(palette, at) })),
+    series: lines.map(({ assets, values }, at) => ({
+      label: groupName(result, assets),
+      values,
+      color: seriesColor(palette, at),
+    })),
   };
   return (
     <LineChart

@@ -40,9 +40,26 @@ export function DayDetail({ result, day, onChoose }: Props): ReactElement {
   return (
     <Stack gap="sm" testID="day-detail">
       <Inline gap="xs">
-        <IconButton icon="angle-left" label={t('previousDay')} disabled={day === 0} onPress={() => step(-1)} />
-        <DateBox grow hideLabel label={t('inspectDay')} value={typed?.shows === day ? typed.date : chosenDate} latest={days[lastDay]} onChange={pick} />
-        <IconButton icon="angle-right" label={t('nextDay')} disabled={day === lastDay} onPress={() => step(1)} />
+        <IconButton
+          icon="angle-left"
+          label={t('previousDay')}
+          disabled={day === 0}
+          onPress={() => step(-1)}
+        />
+        <DateBox
+          grow
+          hideLabel
+          label={t('inspectDay')}
+          value={typed?.shows === day ? typed.date : chosenDate}
+          latest={days[lastDay]}
+          onChange={pick}
+        />
+        <IconButton
+          icon="angle-right"
+          label={t('nextDay')}
+          disabled={day === lastDay}
+          onPress={() => step(1)}
+        />
       </Inline>
       {day === null ? <Footnote>{t('inspectHint')}</Footnote> : <DayFigures result={result} day={day} />}
     </Stack>
@@ -61,7 +78,9 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
         label={title}
         columns={[t('holder'), t('value'), t('drawdown')]}
         lines={[
-          ...TRACKS.map((track) => ({ cells: [trackName(result, track), money(values[track]), percentText(drawdown[track])] })),
+          ...TRACKS.map((track) => ({
+            cells: [trackName(result, track), money(values[track]), percentText(drawdown[track])],
+          })),
           { cells: [t('paidIn'), money(paidIn), ''] },
           ...(deposit > 0 ? [{ cells: [t('deposit'), money(deposit), ''] }] : []),
         ]}
@@ -70,13 +89,17 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
         label={t('holdings')}
         columns={[t('asset'), t('value'), t('weight')]}
         lines={[
-          ...assets.map(({ symbol, value, weight }) => ({ cells: [symbol, money(value), percentText(weight)] })),
+          ...assets.map(({ symbol, value, weight }) => ({
+            cells: [symbol, money(value), percentText(weight)],
+          })),
           { cells: [t('total'), money(values.portfolio), percentText(1)], total: true },
         ]}
       />
       <TradeRows result={result} trades={trades} />
       <Footnote>
-        {trades.length > 0 ? t('costsOfDay', { fees: paid('fee'), slippage: paid('slippage') }) : t('noTradesOnDay')}
+        {trades.length > 0
+          ? t('costsOfDay', { fees: paid('fee'), slippage: paid('slippage') })
+          : t('noTradesOnDay')}
       </Footnote>
     </>
   );

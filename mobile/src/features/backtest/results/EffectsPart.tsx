@@ -47,7 +47,9 @@ export function EffectsPart({ result }: { result: BacktestResult }): ReactElemen
         <Section title={t('whatCostsTook')}>
           <Card>
             <Facts facts={costs.map((fact, at) => ({ ...fact, total: at === costs.length - 1 }))} />
-            {effects.forgoneGrowth !== 0 && <Footnote>{t(effects.forgoneGrowth > 0 ? 'forgoneGain' : 'forgoneLoss')}</Footnote>}
+            {effects.forgoneGrowth !== 0 && (
+              <Footnote>{t(effects.forgoneGrowth > 0 ? 'forgoneGain' : 'forgoneLoss')}</Footnote>
+            )}
           </Card>
         </Section>
       )}

@@ -24,13 +24,13 @@ export function GridTable({ label, grid, bars, marked, onPressRow }: Props): Rea
       <Bar scale={scale} to={amount} color={amount < 0 ? loss : gain} height={space.xs} />
     </View>
   );
-  const lines = grid.rows.map(
-    (figures, row): Line => ({
-      cells: figures.map((figure, column) => (bars && column === 1 ? { ...figure, below: bar(bars[row]!) } : figure)),
-      total: row === marked,
-      onPress: onPressRow && (() => onPressRow(row)),
-    }),
-  );
+  const lines = grid.rows.map((figures, row): Line => ({
+    cells: figures.map((figure, column) =>
+      bars && column === 1 ? { ...figure, below: bar(bars[row]!) } : figure,
+    ),
+    total: row === marked,
+    onPress: onPressRow && (() => onPressRow(row)),
+  }));
   if (grid.total) lines.push({ cells: grid.total, total: true });
   return <Table label={label} columns={grid.columns} lines={lines} />;
 }

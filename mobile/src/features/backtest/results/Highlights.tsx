@@ -18,7 +18,9 @@ export function Highlights({ result }: { result: BacktestResult }): ReactElement
       <FigureTile
         icon="line-chart"
         label={t(cagr === null ? 'totalReturn' : 'cagr')}
-        detail={cagr === null ? t('underAYear') : t('totalReturnOf', { percent: percentChange(totalReturn).text })}
+        detail={
+          cagr === null ? t('underAYear') : t('totalReturnOf', { percent: percentChange(totalReturn).text })
+        }
         {...valued(percentChange(cagr ?? totalReturn))}
       />
       <FigureTile
@@ -36,8 +38,18 @@ export function Highlights({ result }: { result: BacktestResult }): ReactElement
           {...valued(money.change(leadOver(result, track)))}
         />
       ))}
-      <FigureTile icon="trophy" label={t('topAsset')} value={leader.symbol} detail={money.change(leader.contribution).text} />
-      <FigureTile icon="scissors" label={t('cost')} value={money.plain(effectsTable(result).cost)} detail={t('costDetail')} />
+      <FigureTile
+        icon="trophy"
+        label={t('topAsset')}
+        value={leader.symbol}
+        detail={money.change(leader.contribution).text}
+      />
+      <FigureTile
+        icon="scissors"
+        label={t('cost')}
+        value={money.plain(effectsTable(result).cost)}
+        detail={t('costDetail')}
+      />
     </TileGrid>
   );
 }

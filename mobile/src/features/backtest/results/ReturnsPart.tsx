@@ -20,7 +20,11 @@ interface Props {
 function YearlyReturns({ result }: Props): ReactElement {
   return (
     <>
-      <GridTable label={t('yearlyReturns')} grid={yearGrid(result)} bars={result.years.map((year) => year.returns.portfolio)} />
+      <GridTable
+        label={t('yearlyReturns')}
+        grid={yearGrid(result)}
+        bars={result.years.map((year) => year.returns.portfolio)}
+      />
       {result.years.some((year) => year.partial) && <Footnote>{t('partYearNote')}</Footnote>}
     </>
   );

@@ -37,7 +37,11 @@ export function SideBySide({ result }: { result: BacktestResult }): ReactElement
             key={label}
             accessible
             role="group"
-            aria-label={[label, ...figures.map(({ text, year = '' }, at) => `${names[at]} ${text} ${year}`.trim()), note].join(', ')}
+            aria-label={[
+              label,
+              ...figures.map(({ text, year = '' }, at) => `${names[at]} ${text} ${year}`.trim()),
+              note,
+            ].join(', ')}
             style={[row, styles.ruled, { borderColor: border }]}
           >
             <View style={wide && styles.half}>
@@ -61,7 +65,9 @@ export function SideBySide({ result }: { result: BacktestResult }): ReactElement
           </View>
         ))}
       </Card>
-      {lines.some(({ figures }) => figures.some(({ year }) => year?.includes('*'))) && <Footnote>{t('partYearNote')}</Footnote>}
+      {lines.some(({ figures }) => figures.some(({ year }) => year?.includes('*'))) && (
+        <Footnote>{t('partYearNote')}</Footnote>
+      )}
     </Section>
   );
 }

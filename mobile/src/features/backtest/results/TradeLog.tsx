@@ -11,7 +11,13 @@ import { TradeRows } from './TradeRows';
 const PAGE = 40;
 
 /** One calendar year at a time, since a long run makes thousands of trades. */
-export function TradeLog({ result, trades }: { result: BacktestResult; trades: readonly ShownTrade[] }): ReactElement {
+export function TradeLog({
+  result,
+  trades,
+}: {
+  result: BacktestResult;
+  trades: readonly ShownTrade[];
+}): ReactElement {
   const yearOf = (trade: ShownTrade): string => result.days[trade.day]!.slice(0, 4);
   const years = [...new Set(trades.map(yearOf))];
   const [{ at, shown }, setPage] = useState({ at: 0, shown: PAGE });
@@ -29,7 +35,12 @@ export function TradeLog({ result, trades }: { result: BacktestResult; trades: r
     <Stack gap="sm">
       {years.length > 1 && (
         <Inline gap="xs">
-          <IconButton icon="angle-left" label={t('previousYear')} disabled={at === 0} onPress={() => open(at - 1)} />
+          <IconButton
+            icon="angle-left"
+            label={t('previousYear')}
+            disabled={at === 0}
+            onPress={() => open(at - 1)}
+          />
           <Button
             grow
             variant="outline"
@@ -37,15 +48,29 @@ export function TradeLog({ result, trades }: { result: BacktestResult; trades: r
             label={t('yearTrades', { year, count: ofYear.length })}
             onPress={() => setChoosing(!choosing)}
           />
-          <IconButton icon="angle-right" label={t('nextYear')} disabled={at === years.length - 1} onPress={() => open(at + 1)} />
+          <IconButton
+            icon="angle-right"
+            label={t('nextYear')}
+            disabled={at === years.length - 1}
+            onPress={() => open(at + 1)}
+          />
         </Inline>
       )}
       {choosing && (
-        <Chips label={t('chooseYear')} options={years.map((label, value) => ({ label, value }))} value={at} onChange={open} />
+        <Chips
+          label={t('chooseYear')}
+          options={years.map((label, value) => ({ label, value }))}
+          value={at}
+          onChange={open}
+        />
       )}
       <TradeRows result={result} trades={ofYear.slice(0, shown)} />
       {more > 0 && (
-        <Button variant="plain" label={t('showMore', { count: more })} onPress={() => setPage({ at, shown: shown + PAGE })} />
+        <Button
+          variant="plain"
+          label={t('showMore', { count: more })}
+          onPress={() => setPage({ at, shown: shown + PAGE })}
+        />
       )}
     </Stack>
   );

@@ -12,7 +12,13 @@ import { t } from './strings';
 import { moneyWords } from './words';
 
 /** Trades under a heading for each day. */
-export function TradeRows({ result, trades }: { result: BacktestResult; trades: readonly ShownTrade[] }): ReactElement | null {
+export function TradeRows({
+  result,
+  trades,
+}: {
+  result: BacktestResult;
+  trades: readonly ShownTrade[];
+}): ReactElement | null {
   const { field } = usePalette();
   const money = moneyWords(result).plain;
   if (trades.length === 0) return null;
@@ -22,7 +28,10 @@ export function TradeRows({ result, trades }: { result: BacktestResult; trades: 
         <Fragment key={`${trade.day} ${trade.symbol}`}>
           {trade.day !== trades[at - 1]?.day && (
             <Text variant="smallStrong" style={[styles.day, { backgroundColor: field }]}>
-              {t('tradeDay', { day: format.day(result.days[trade.day]!), reason: t(`${trade.reason}Reason`) })}
+              {t('tradeDay', {
+                day: format.day(result.days[trade.day]!),
+                reason: t(`${trade.reason}Reason`),
+              })}
             </Text>
           )}
           <ListRow

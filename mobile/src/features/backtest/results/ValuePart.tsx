@@ -19,7 +19,13 @@ import { moneyWords, percentText, percentTick, spanText, trackName } from './wor
 const GREEN = 4;
 const ORANGE = 3;
 
-function ValueChart({ result, onInspect }: { result: BacktestResult; onInspect: (day: number) => void }): ReactElement {
+function ValueChart({
+  result,
+  onInspect,
+}: {
+  result: BacktestResult;
+  onInspect: (day: number) => void;
+}): ReactElement {
   const palette = usePalette();
   const [log, setLog] = useState(false);
   const { values, drawdown } = result;
@@ -30,7 +36,11 @@ function ValueChart({ result, onInspect }: { result: BacktestResult; onInspect: 
       series: [
         { label: t('portfolio'), values: values.portfolio, shape: 'area' },
         { label: t('buyAndHold'), values: values.buyAndHold, color: seriesColor(palette, GREEN) },
-        { label: trackName(result, 'benchmark'), values: values.benchmark, color: seriesColor(palette, ORANGE) },
+        {
+          label: trackName(result, 'benchmark'),
+          values: values.benchmark,
+          color: seriesColor(palette, ORANGE),
+        },
       ],
     },
     {

@@ -1,4 +1,10 @@
-import { contributionsByYear, type ContributionRow, contributionTable, type EffectsTable, extremeYears } from '@/lib/backtest/tables';
+import {
+  contributionsByYear,
+  type ContributionRow,
+  contributionTable,
+  type EffectsTable,
+  extremeYears,
+} from '@/lib/backtest/tables';
 import { profitOf } from '@/lib/backtest/shown';
 import { type BacktestResult, type Metrics, type Standing, type Track, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
@@ -24,8 +30,12 @@ export interface MetricLine {
 }
 
 export function metricLines(result: BacktestResult): MetricLine[] {
-  const ratio = (value: number | null): Figure => (value === null ? percentChange(null) : plain(format.number(value, 2)));
-  const line = (key: keyof Metrics | 'best' | 'worst', figureOf: (track: Track) => MetricLine['figures'][number]): MetricLine => ({
+  const ratio = (value: number | null): Figure =>
+    value === null ? percentChange(null) : plain(format.number(value, 2));
+  const line = (
+    key: keyof Metrics | 'best' | 'worst',
+    figureOf: (track: Track) => MetricLine['figures'][number],
+  ): MetricLine => ({
     label: t(key),
     note: t(`${key}Note`),
     figures: TRACKS.map(figureOf),
@@ -51,12 +61,24 @@ export function metricLines(result: BacktestResult): MetricLine[] {
   ];
 }
 
-export function contributionGrids(result: BacktestResult): { assets: ContributionRow[]; gains: Grid; costs: Grid } {
+export function contributionGrids(result: BacktestResult): {
+  assets: ContributionRow[];
+  gains: Grid;
+  costs: Grid;
+} {
   const money = moneyWords(result);
   const { rows, total } = contributionTable(result);
-  const gains = (row: typeof total): Figure[] => [money.change(row.contribution), plain(percentChange(row.shareOfPaidIn).text)];
+  const gains = (row: typeof total): Figure[] => [
+    money.change(row.contribution),
+    plain(percentChange(row.shareOfPaidIn).text),
+  ];
   const costs = (row: typeof total): Figure[] =>
-    [percentText(row.weight), percentText(row.averageWeight), money.plain(row.fees), money.plain(row.slippage)].map(plain);
+    [
+      percentText(row.weight),
+      percentText(row.averageWeight),
+      money.plain(row.fees),
+      money.plain(row.slippage),
+    ].map(plain);
   return {
     assets: rows,
     gains: {
@@ -80,13 +102,22 @@ export interface EffectStep extends Figure {
 
 export function effectSteps(result: BacktestResult, effects: EffectsTable): EffectStep[] {
   const money = moneyWords(result);
-  const steps: EffectStep[] = [{ label: t('paidIn'), text: money.plain(effects.paidIn), from: 0, to: effects.paidIn }];
-  const changes = [['market', effects.market], ['rebalancing', effects.rebalancing], ['cost', -effects.cost]] as const;
+  const steps: EffectStep[] = [
+    { label: t('paidIn'), text: money.plain(effects.paidIn), from: 0, to: effects.paidIn },
+  ];
+  const changes = [
+    ['market', effects.market],
+    ['rebalancing', effects.rebalancing],
+    ['cost', -effects.cost],
+  ] as const;
   for (const [key, amount] of changes) {
     const from = steps[steps.length - 1]!.to;
     steps.push({ label: t(key), ...money.change(amount), from, to: from + amount });
   }
-  return [...steps, { label: t('finalValue'), text: money.plain(effects.finalValue), from: 0, to: effects.finalValue }];
+  return [
+    ...steps,
+    { label: t('finalValue'), text: money.plain(effects.finalValue), from: 0, to: effects.finalValue },
+  ];
 }
 
 export function costFacts(result: BacktestResult, effects: EffectsTable): { label: string; value: string }[] {
@@ -103,7 +134,13 @@ export function periodGrid(result: BacktestResult): Grid {
   const money = moneyWords(result);
   const annual = result.metrics.portfolio.cagr !== null;
   return {
-    columns: [t('period'), t('finalValue'), t(annual ? 'cagr' : 'totalReturn'), t('maxDrawdown'), t('costsPaid')],
+    columns: [
+      t('period'),
+      t('finalValue'),
+      t(annual ? 'cagr' : 'totalReturn'),
+      t('maxDrawdown'),
+      t('costsPaid'),
+    ],
     rows: result.periods.map((row) =>
       [
         formText(row.period),
@@ -119,7 +156,10 @@ export function periodGrid(result: BacktestResult): Grid {
 export function yearGrid(result: BacktestResult): Grid {
   return {
     columns: [t('year'), ...TRACKS.map((track) => t(track))],
-    rows: result.years.map((year) => [plain(yearText(year)), ...TRACKS.map((track) => percentChange(year.returns[track]))]),
+    rows: result.years.map((year) => [
+      plain(yearText(year)),
+      ...TRACKS.map((track) => percentChange(year.returns[track])),
+    ]),
     total: [plain(t('total')), ...TRACKS.map((track) => percentChange(result.metrics[track].totalReturn))],
   };
 }
@@ -135,7 +175,11 @@ export function yearlyContributionGrid(result: BacktestResult, mostColumns: numb
     return [ranked[0]!, ranked[ranked.length - 1]!].map((row) => plain(row.symbol));
   }
   return {
-    columns: [t('year'), t('profit'), ...(everyAsset ? rows.map((row) => row.symbol) : [t('mostAdded'), t('leastAdded')])],
+    columns: [
+      t('year'),
+      t('profit'),
+      ...(everyAsset ? rows.map((row) => row.symbol) : [t('mostAdded'), t('leastAdded')]),
+    ],
     rows: contributionsByYear(result).map((year) => [
       plain(yearText(year)),
       money.change(year.profit),
@@ -151,7 +195,9 @@ export function shareGrid(result: BacktestResult, { profit, contributions }: Sta
   const parts = result.assets.map(({ symbol }, asset) => ({ symbol, amount: contributions[asset]! }));
   return {
     columns: [t('asset'), t('contribution')],
-    rows: parts.sort((a, b) => b.amount - a.amount).map(({ symbol, amount }) => [plain(symbol), money.change(amount)]),
+    rows: parts
+      .sort((a, b) => b.amount - a.amount)
+      .map(({ symbol, amount }) => [plain(symbol), money.change(amount)]),
     total: [plain(t('total')), money.change(profit)],
   };
 }

@@ -6,8 +6,13 @@ import { moneyWords, percentText } from './words';
 
 const rebalanced = ({ steps }: BacktestResult): boolean => steps.some((step) => step.rebalances);
 
-export function effectsSentence(result: BacktestResult, { market, rebalancing, cost, profit }: EffectsTable): string {
-  const size = (amount: number): { amount: string } => ({ amount: moneyWords(result).plain(Math.abs(amount)) });
+export function effectsSentence(
+  result: BacktestResult,
+  { market, rebalancing, cost, profit }: EffectsTable,
+): string {
+  const size = (amount: number): { amount: string } => ({
+    amount: moneyWords(result).plain(Math.abs(amount)),
+  });
   const noEffect = rebalanced(result) ? 'rebalancingNeutral' : 'notRebalanced';
   const someEffect = rebalancing > 0 ? 'rebalancingAdded' : 'rebalancingTook';
   return [
@@ -19,11 +24,17 @@ export function effectsSentence(result: BacktestResult, { market, rebalancing, c
 }
 
 /** Whether rebalancing was worth its cost; null where there was none. */
-export function rebalancingVerdict(result: BacktestResult, { netOfRebalancing }: EffectsTable): string | null {
+export function rebalancingVerdict(
+  result: BacktestResult,
+  { netOfRebalancing }: EffectsTable,
+): string | null {
   const never = result.periods.find(({ period }) => period === 'none');
   if (!never || !rebalanced(result)) return null;
   const amount = moneyWords(result).plain(Math.abs(netOfRebalancing));
-  const falls = { own: percentText(-result.metrics.portfolio.maxDrawdown), other: percentText(-never.maxDrawdown) };
+  const falls = {
+    own: percentText(-result.metrics.portfolio.maxDrawdown),
+    other: percentText(-never.maxDrawdown),
+  };
   return `${t(netOfRebalancing < 0 ? 'verdictBehind' : 'verdictAhead', { amount })} ${t('verdictRisk', falls)}`;
 }
 
@@ -40,7 +51,9 @@ export function assumptions(result: BacktestResult): string[] {
     priceOnlySentence(result),
     carried.length > 0 ? t('assumeCarried', { list: carried.join(', ') }) : null,
     t('assumeStart', { capital: money(capital) }),
-    rebalancePeriod === 'none' ? t('assumeNoRebalance') : t('assumeRebalance', { period: t(rebalancePeriod) }),
+    rebalancePeriod === 'none'
+      ? t('assumeNoRebalance')
+      : t('assumeRebalance', { period: t(rebalancePeriod) }),
     deposit && t('assumeDeposit', { amount: money(deposit.amount), period: t(deposit.period) }),
     t('assumeCosts', { fee: format.quantity(feePct), slippage: format.quantity(slippageBps) }),
     t('assumeReferences'),
@@ -50,5 +63,9 @@ export function assumptions(result: BacktestResult): string[] {
 
 export function worstDrawdownSentence({ drawdowns: [worst] }: BacktestResult): string {
   if (!worst) return t('noDrawdown');
-  return t('worstFallSpan', { depth: percentText(-worst.depth), from: format.day(worst.peak), to: format.day(worst.trough) });
+  return t('worstFallSpan', {
+    depth: percentText(-worst.depth),
+    from: format.day(worst.peak),
+    to: format.day(worst.trough),
+  });
 }

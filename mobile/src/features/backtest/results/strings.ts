@@ -77,18 +77,21 @@ export const t = defineStrings('backtestResults', {
   worstNote: 'The calendar year with the lowest return.',
 
   assumptions: 'Assumptions',
-  assumePrices: 'Daily closes on {{days}} trading days, with dividends reinvested where the source counts them.',
+  assumePrices:
+    'Daily closes on {{days}} trading days, with dividends reinvested where the source counts them.',
   priceOnly: 'Price only: dividends are not counted for {{symbols}}, which understates any that paid them.',
   assumeCarried: 'The last close stands in on days without one: {{list}}.',
   carriedDays_one: '{{symbol}} on 1 day',
   carriedDays_other: '{{symbol}} on {{count}} days',
-  assumeStart: '{{capital}} is invested at the first close, in fractional shares. Nothing is sold at the end.',
+  assumeStart:
+    '{{capital}} is invested at the first close, in fractional shares. Nothing is sold at the end.',
   assumeRebalance: 'Holdings return to their weights on the first trading day of each new {{period}}.',
   assumeNoRebalance: 'Holdings are never rebalanced.',
   assumeDeposit: '{{amount}} is deposited on the first trading day of each new {{period}}.',
   assumeCosts: 'Every trade pays a fee of {{fee}}% and {{slippage}} bps of slippage, the first purchase too.',
   assumeReferences: 'Buy and hold and the benchmark pay no costs and get the same deposits.',
-  assumeRest: 'No tax or inflation is counted, and the risk-free rate is 0%. Past results do not predict future ones.',
+  assumeRest:
+    'No tax or inflation is counted, and the risk-free rate is 0%. Past results do not predict future ones.',
   monthly: 'month',
   quarterly: 'quarter',
   yearly: 'year',
@@ -144,7 +147,8 @@ export const t = defineStrings('backtestResults', {
   slippagePaid: 'Slippage paid',
   forgoneGrowth: 'Growth they would have had',
   forgoneGain: 'Money spent on costs stops growing, so the cost effect is larger than what was paid.',
-  forgoneLoss: 'The money spent on costs would have lost value too, so the cost effect is smaller than what was paid.',
+  forgoneLoss:
+    'The money spent on costs would have lost value too, so the cost effect is smaller than what was paid.',
   periods: 'Under each rebalance period',
   period: 'Period',
   costsPaid: 'Costs paid',
