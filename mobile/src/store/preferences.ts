@@ -6,6 +6,7 @@ import { onOutsideWrite, openArea } from '@/services/storage/platform';
 import { seal, unseal } from '@/services/storage/seal';
 
 export interface Preference<Value> {
+  useValue(): Value;
   use(): Value;
   get(): Value;
   /** Takes effect at once. False when there was no room to keep it for the next launch. */
@@ -27,17 +28,17 @@ export function definePreference<Value>(
 ): Preference<Value> {
   const area = areas[areaName];
   let storedText: string | undefined;
-  const useValue = create(() => ({ value: fallback }));
+  const useCurrent = create(() => ({ value: fallback }));
 
   function load(): void {
     storedText = area.getString(key);
     const stored = unseal<{ value: unknown }>(storedText);
     const parsed = stored && schema.safeParse(stored.value);
-    useValue.setState({ value: parsed?.success ? parsed.data : fallback });
+    useCurrent.setState({ value: parsed?.success ? parsed.data : fallback });
   }
 
   function set(value: Value): boolean {
-    useValue.setState({ value });
+    useCurrent.setState({ value });
     const text = seal({ value });
     if (!trySet(area, key, text)) {
       cacheStore.clear();
@@ -52,7 +53,8 @@ export function definePreference<Value>(
   onOutsideWrite(areaName, () => {
     if (area.getString(key) !== storedText) load();
   });
-  return { use: () => useValue((state) => state.value), get: () => useValue.getState().value, set };
+  const useValue = (): Value => useCurrent((state) => state.value);
+  return { useValue, use: useValue, get: () => useCurrent.getState().value, set };
 }
 
 export function erasePreferences(areaName: AreaName = 'preferences'): void {

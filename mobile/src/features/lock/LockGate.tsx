@@ -25,7 +25,7 @@ function LockedScreen(): ReactElement {
 
 /** Draws nothing of its children while locked or in the app switcher. Once shown, they keep their state. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
-  const on = appLock.use() && DEVICE_CAN_LOCK;
+  const on = appLock.useValue() && DEVICE_CAN_LOCK;
   const locked = useLock((state) => state.locked);
   const away = useLock((state) => state.away);
   const [opened, setOpened] = useState(!locked);

@@ -8,7 +8,7 @@ import { appLock, switchAppLock } from '@/store/lock';
 import { t } from './strings';
 
 export function LockSwitch(): ReactElement {
-  const on = appLock.use();
+  const on = appLock.useValue();
   const [problem, setProblem] = useState<string | null>(null);
   if (!DEVICE_CAN_LOCK) {
     return (
