@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/constants/routes';
+import { OrderScreen } from './OrderScreen';
 
-export const orderScreens = {} satisfies ScreenTable;
+export const orderScreens = { Order: () => OrderScreen } satisfies ScreenTable;

@@ -54,7 +54,13 @@ export function marketFill(
   return history && closeFill(history, book, { ...terms, quote });
 }
 
-export function foreignCurrencyOf(symbol: string, { factsOf, ledger }: OrderContext): string | undefined {
+/** The currency that bars a trade in this symbol. A trade that is already recorded can still be edited. */
+export function foreignCurrencyOf(
+  symbol: string,
+  editing: Trade | undefined,
+  { factsOf, ledger }: OrderContext,
+): string | undefined {
+  if (editing?.symbol === symbol) return undefined;
   const { quote, history } = factsOf(symbol);
   const currency = quote?.currency ?? history?.currency;
   return currency === ledger.currency ? undefined : currency;
@@ -153,7 +159,7 @@ export function planOrder(terms: OrderTerms, choices: OrderChoices, context: Ord
     trade,
     joined,
     preview,
-    foreignCurrency: editing?.symbol === trade.symbol ? undefined : foreignCurrencyOf(trade.symbol, context),
+    foreignCurrency: foreignCurrencyOf(trade.symbol, editing, context),
     needsAnswer: isSplitLike && !answer && trade.date < context.today,
     depositMove,
   };

@@ -1,11 +1,10 @@
-import { addDays } from '@stock-research/market/day';
+import { addDays, type Day } from '@stock-research/market/day';
 import {
   applyChange,
   compareReplayOrder,
   findRow,
   type Ledger,
   type LedgerChange,
-  type Match,
   type Pricing,
   rowsOf,
   valueLedger,
@@ -34,7 +33,7 @@ export interface OrderOutcome {
   /** The holding as it will be now, after every later row. */
   position: { qty: Decimal; averageCost?: Decimal; weight: number; atCost: boolean };
   /** For a sell, oldest first. */
-  lots: (Match & { term: Term })[];
+  lots: { openDate: Day; qty: Decimal; cost: Decimal; term: Term }[];
   gains: { term: Term; gain: Decimal }[];
 }
 
@@ -54,9 +53,11 @@ export function outcomeOf(
       weight: holding?.weight ?? 0,
       atCost: holding !== undefined && holding.pricing.status !== 'priced',
     },
-    lots: (row.sale?.matches ?? []).map((match) => ({
-      ...match,
-      term: termOf(match.lot.openDate, trade.date, longTermDays),
+    lots: (row.sale?.matches ?? []).map(({ lot: { openDate }, qty, cost }) => ({
+      openDate,
+      qty,
+      cost,
+      term: termOf(openDate, trade.date, longTermDays),
     })),
     gains: taxRowsOf([row], ledger.currency, longTermDays).map(({ term, gain }) => ({ term, gain })),
   };

@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { DateField } from '@/components/form/DateField';
+import { TextField } from '@/components/form/TextField';
+import { SheetScreen } from '@/components/screens/SheetScreen';
+import { Segments } from '@/components/ui/Chips';
+import { Notice } from '@/components/ui/Notice';
+import type { RouteParams, ScreenProps } from '@/constants/routes';
+import type { Trade } from '@/lib/records/transaction';
+import { isTrade } from '@/lib/splits/symbolBook';
+import { getRecords } from '@/store/records';
+import { Gone } from '../history/Gone';
+import { MarketNotice } from '../market/MarketNotice';
+import { SplitFix } from '../splits/SplitFix';
+import { SymbolField } from '../symbols/SymbolField';
+import { FieldPair } from './FieldPair';
+import { OrderFooter } from './OrderFooter';
+import { OrderRefusal } from './OrderRefusal';
+import { OrderReview } from './OrderReview';
+import { PriceField } from './PriceField';
+import { Shortcuts } from './Shortcuts';
+import { t } from './strings';
+import { useOrder } from './useOrder';
+
+const SIDES = (['buy', 'sell'] as const).map((value) => ({ value, label: t(value) }));
+
+export function OrderScreen({ route: { params } }: ScreenProps<'Order'>): ReactElement {
+  return <OrderRoute key={JSON.stringify(params)} params={params} />;
+}
+
+function OrderRoute({ params }: { params: RouteParams['Order'] }): ReactElement {
+  const [editing] = useState(() =>
+    getRecords()
+      .transactions.filter(isTrade)
+      .find(({ id }) => id === params?.editId),
+  );
+  if (params?.editId === undefined || editing) return <OrderSheet params={params} editing={editing} />;
+  return (
+    <SheetScreen title={t('editTitle')}>
+      <Gone />
+    </SheetScreen>
+  );
+}
+
+function OrderSheet({
+  params,
+  editing,
+}: {
+  params: RouteParams['Order'];
+  editing: Trade | undefined;
+}): ReactElement {
+  const order = useOrder(params, editing);
+  const { form, typed, context, foreignCurrency, quoteFill, shortcut, confirmation } = order;
+  const { control } = form;
+  const { currency } = context.ledger;
+  const { dirtyFields } = useFormState({ control });
+  const hasTypedText = Boolean(dirtyFields.qty || dirtyFields.price || dirtyFields.fee || dirtyFields.note);
+
+  function changeSide(side: Trade['type']): void {
+    if (side === typed.type) return;
+    // Half of the cash is not half of the holding.
+    if (shortcut.percent) order.setQuantity('');
+    form.setValue('type', side, { shouldDirty: true });
+  }
+
+  return (
+    <SheetScreen
+      tall
+      title={t(editing ? 'editTitle' : 'title')}
+      dirty={editing ? Object.keys(dirtyFields).length > 0 : hasTypedText}
+      footer={<OrderFooter order={order} />}
+    >
+      <MarketNotice />
+      <Segments label={t('side')} options={SIDES} value={typed.type} onChange={changeSide} />
+      <FieldPair>
+        <SymbolField
+          control={control}
+          name="symbol"
+          label={t('symbol')}
+          onPick={(symbol) => symbol !== typed.symbol && quoteFill.invalidate()}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label={t('date')}
+          latest={context.today}
+          onChange={(date) => date !== typed.date && quoteFill.invalidate()}
+        />
+      </FieldPair>
+      {foreignCurrency && (
+        <Notice
+          kind="error"
+          message={t('otherCurrency', { symbol: typed.symbol!, currency: foreignCurrency, base: currency })}
+        />
+      )}
+      {typed.symbol && <SplitFix symbol={typed.symbol} />}
+      <PriceField order={order} />
+      <FieldPair>
+        <TextField
+          control={control}
+          name="qty"
+          label={t('quantity')}
+          unit={t('shares')}
+          numeric
+          onChangeText={() => shortcut.choose(undefined)}
+          onSubmitEditing={confirmation.confirm}
+        />
+        <TextField
+          control={control}
+          name="fee"
+          label={t('fee')}
+          unit={currency}
+          placeholder="0"
+          numeric
+          onSubmitEditing={confirmation.confirm}
+        />
+      </FieldPair>
+      <Shortcuts order={order} />
+      <OrderRefusal order={order} />
+      <OrderReview order={order} />
+      <TextField control={control} name="note" label={t('note')} placeholder={t('optional')} />
+    </SheetScreen>
+  );
+}
