@@ -36,7 +36,10 @@ const symbols = z
   .describe(`Up to ${MAX_SYMBOLS_PER_CALL} symbols, separated by commas`)
   .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))].filter(Boolean))
   .pipe(z.array(symbolSchema).max(MAX_SYMBOLS_PER_CALL));
-const week = daySchema.optional().describe('Any day of the Monday-to-Sunday week; this week if left out');
+const week = daySchema
+  .regex(/^(19|2\d)/, 'must be from 1900 to 2999')
+  .optional()
+  .describe('Any day of the Monday-to-Sunday week; this week if left out');
 
 /** Every route under `/v1`. All are GET. */
 export const ROUTES: { [Name in RouteName]: Route<Name> } = {
@@ -56,7 +59,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
     reply: z.array(barSchema),
   },
   history: {
-    summary: 'Daily closes, with every split and dividend from `from` on',
+    summary: 'Daily closes, with every split, and the dividends from `from` on',
     query: z
       .object({ symbol, from: daySchema.optional(), to: daySchema.optional() })
       .refine(({ from, to }) => !from || !to || from <= to, { path: ['from'], error: 'is after `to`' }),

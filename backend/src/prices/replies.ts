@@ -54,7 +54,7 @@ export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Da
     dates: daily.times.slice(start, end),
     close: daily.close.slice(start, end),
     adjClose: daily.adjClose?.slice(start, end) ?? null,
-    splits: daily.splits?.filter(isInRange) ?? null,
+    splits: daily.splits,
     dividends: daily.dividends?.filter(isInRange) ?? null,
   };
 }

@@ -97,10 +97,11 @@ function possibleHeaders<Key extends string>(lines: Line[], names: ColumnNames<K
       const headings = cut(line);
       if (headings.length < 2) return [];
 
-      // pandas stacks a header over up to three lines, the last of which names only the first column.
+      // pandas stacks a header over up to three lines, the last of which names only the date column.
       const stacked = lines.slice(index + 1, index + 3).flatMap((below) => {
-        const [first, ...rest] = cut(below);
-        return rest.some(isFilled) ? [] : [headerOf([first!, ...headings.slice(1)], below)];
+        const cells = cut(below);
+        const merged = headings.map((heading, column) => cells[column]?.trim() || heading);
+        return cells.filter(isFilled).length === 1 ? [headerOf(merged, below)] : [];
       });
       return [headerOf(headings, line), ...stacked];
     }),

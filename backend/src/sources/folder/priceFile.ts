@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { nearestSplitRatio, relativeGap } from '@stock-research/market/splitRatio';
-import { readTable } from '@stock-research/market/table/table';
+import { cellsOf, readTable } from '@stock-research/market/table/table';
 import {
   adjustForSplits,
   appendBar,
@@ -19,6 +19,7 @@ const SPLIT_TOLERANCE = 0.02;
 /** A special dividend or a spin-off can take a quarter off a price, so a small ratio must fit almost exactly. */
 const SMALL_SPLIT_TOLERANCE = 0.002;
 const SMALL_SPLIT_GAP = Math.log(1.4);
+const MAX_SPLITS = 200;
 
 /** Days on which Close ÷ Adj Close jumps by a simple ratio, and it is the close that jumped. */
 function splitsShownByAdjClose(rows: PriceRow[]): ReportedSplit[] {
@@ -37,9 +38,13 @@ function splitsShownByAdjClose(rows: PriceRow[]): ReportedSplit[] {
 }
 
 function findSplits(
-  { columns }: PriceTable,
+  table: PriceTable,
   rows: PriceRow[],
 ): { splits: DailyPrices['splits']; asTraded: boolean } {
+  const { columns } = table;
+  const [firstSplitCell] = cellsOf(table, ['splitFactor', 'stockSplits']);
+  const shown = firstSplitCell ? [] : splitsShownByAdjClose(rows);
+  if (shown.length > 0) return { splits: shown, asTraded: true };
   if (columns.splitFactor !== undefined || columns.stockSplits !== undefined) {
     const splits = rows.flatMap(({ time, splitRatio: ratio }) =>
       ratio ? [{ date: time.slice(0, 10), ratio }] : [],
@@ -47,8 +52,7 @@ function findSplits(
     return { splits, asTraded: columns.splitFactor !== undefined };
   }
   // With no jump, the file may have had no split or be adjusted already. It cannot tell which.
-  const splits = splitsShownByAdjClose(rows);
-  return splits.length > 0 ? { splits, asTraded: true } : { splits: null, asTraded: false };
+  return { splits: null, asTraded: false };
 }
 
 /** A price file as people download it. Throws a `FileError` rather than guess. */
@@ -63,6 +67,7 @@ export function readPriceFile(text: string, interval: Interval, today: Day): Dai
   const series = emptySeries();
   for (const { bar } of priced) appendBar(series, bar!);
   const { splits, asTraded } = findSplits(table, rows);
+  if (splits && splits.length > MAX_SPLITS) throw new FileError(`it shows more than ${MAX_SPLITS} splits`);
   const asPaid = ({ time, dividend }: PriceRow): number =>
     asTraded || !splits ? dividend! : roundTo(dividend! * laterSplitFactor(splits, time), 8);
   const dividends = rows

@@ -1,5 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import type { DecimalMark } from '@stock-research/market/numberText';
+import { provenDecimalMark, type DecimalMark } from '@stock-research/market/numberText';
 import { findDateOrders, readClock, readDay, type DateOrder } from '@stock-research/market/table/dates';
 import { findDecimalMark, isNoValue, readNumberCell } from '@stock-research/market/table/numbers';
 import { cellOf, cellsOf, type Cell, type Row } from '@stock-research/market/table/table';
@@ -24,7 +24,10 @@ function withoutScale(cell: Cell): { cell: Cell; scale: number } {
 }
 
 function* numberCells(table: PriceTable): Generator<Cell> {
-  for (const cell of cellsOf(table, NUMBER_COLUMNS)) yield withoutScale(cell).cell;
+  for (const cell of cellsOf(table, NUMBER_COLUMNS)) {
+    if (withoutScale(cell).scale === 1) yield cell;
+  }
+  for (const cell of cellsOf(table, ['volume'])) yield withoutScale(cell).cell;
 }
 
 function settleDecimalMark(table: PriceTable): { mark: DecimalMark; provenBy?: Cell } {
@@ -80,7 +83,8 @@ export function settleSpelling(table: PriceTable, today: Day): PriceSpelling {
       const written = cellOf(table, row, column);
       if (written.text === '') return null;
       const { cell, scale } = column === 'volume' ? withoutScale(written) : { cell: written, scale: 1 };
-      const text = readNumberCell(cell.text, mark);
+      // A spreadsheet takes 51.86M for text, and leaves it as it was when it rewrites the other numbers.
+      const text = readNumberCell(cell.text, scale === 1 ? mark : (provenDecimalMark(cell.text) ?? mark));
       if (text !== null) return Number(text) * scale;
       if (isNoValue(written.text)) return null;
       throw cellError(
