@@ -57,7 +57,7 @@ function RunAgain({ params, onLeave }: { params: BacktestParams; onLeave: () => 
 export function BacktestResultsScreen(): ReactElement {
   const go = useGo();
   const run = useLastRun();
-  const params = lastParams.use();
+  const params = lastParams.useValue();
   const focused = useIsFocused();
   const edit = (): void => go.popTo('Backtest');
 

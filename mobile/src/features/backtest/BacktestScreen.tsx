@@ -41,7 +41,7 @@ function FormFault({ control }: Bound): ReactElement | null {
 export function BacktestScreen(): ReactElement {
   const go = useGo();
   const currency = useRecords((records) => records.settings.baseCurrency);
-  const hasResults = lastParams.use() !== null;
+  const hasResults = lastParams.useValue() !== null;
   const runner = useRunner();
   const { control, handleSubmit, setValue, getValues, trigger } = useDraftForm(currency, runner.stop);
   const scroll = useRef<ScrollView>(null);

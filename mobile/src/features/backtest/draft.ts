@@ -117,5 +117,5 @@ export function getBacktestDraftFacts(currency: string): Fact[] | null {
 }
 
 export function useBacktestDraftFacts(currency: string): Fact[] | null {
-  return describeDraft(storedDraft.use(), currency);
+  return describeDraft(storedDraft.useValue(), currency);
 }

@@ -10,7 +10,7 @@ export type DraftForm = UseFormReturn<Draft, unknown, BacktestParams>;
 
 /** The form, kept in step with the stored draft both ways: edits are stored, and an opened setup fills the form. */
 export function useDraftForm(currency: string, onEdit: () => void): DraftForm {
-  const stored = storedDraft.use();
+  const stored = storedDraft.useValue();
   const source = useSourceInfo();
   const form = useForm<Draft, unknown, BacktestParams>({
     defaultValues: stored ?? blankDraft(),
