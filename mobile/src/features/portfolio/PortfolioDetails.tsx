@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/states';
 import { size } from '@/constants/tokens';
-import { MarketNotice } from '@/features/market/MarketNotice';
+import { ConnectionBanner } from '@/features/market/ConnectionBanner';
 import { DividendOffers } from './DividendOffers';
 import { LargestHoldings } from './LargestHoldings';
 import { ReturnTiles } from './ReturnTiles';
@@ -15,12 +15,11 @@ import { ValueChart } from './ValueChart';
 export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
   const { ledger, quotes } = portfolio;
   const { history, offers, closes } = usePast(portfolio);
-  const failedAlone = closes.error && closes.error.code !== 'unknownSymbol' && !quotes.error;
   return (
     <>
       <LargestHoldings {...portfolio} />
       <Section title={t('valueOverTime')}>
-        {failedAlone && <MarketNotice results={[closes]} />}
+        {!quotes.error && <ConnectionBanner results={[closes]} />}
         {history ? (
           <ValueChart history={history} currency={ledger.currency} />
         ) : (

@@ -75,7 +75,7 @@ function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
   const details = useDeferredValue(lastSeen);
   return (
     <>
-      {portfolio.pricings.size > 0 && <MarketNotice results={[portfolio.quotes]} />}
+      <MarketNotice results={[portfolio.quotes]} />
       <TotalHero {...portfolio} />
       <TotalTiles {...portfolio} />
       {details ? <PortfolioDetails {...details} /> : <Skeleton rows={1} height={size.chart} />}

@@ -6,6 +6,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/features/market/MarketNotice';
+import { SplitFix } from '@/features/splits/SplitFix';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
 import { shownWeights } from '@/lib/ledger/holdingOrder';
@@ -79,6 +80,7 @@ export function OpenSummary({
           }
         />
       )}
+      <SplitFix symbol={symbol} />
       <Section title={p('position')}>
         <Card>
           <Facts facts={facts} />

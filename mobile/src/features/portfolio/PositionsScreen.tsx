@@ -29,7 +29,7 @@ const holdingSort = definePreference<z.infer<typeof sortSchema>>('holdingSort', 
 export function PositionsScreen(): ReactElement {
   const go = useGo();
   const { ledger, valuation, quotes } = useValuation();
-  const { order, reversed } = holdingSort.use();
+  const { order, reversed } = holdingSort.useValue();
   const [showing, setShowing] = useState<'open' | 'closed'>('open');
   const { holdings, currency } = valuation;
   const closed = closedPositions(ledger);
@@ -97,7 +97,7 @@ export function PositionsScreen(): ReactElement {
 
 /** Pressing the chosen order again reverses it. */
 function SortChips(): ReactElement {
-  const current = holdingSort.use();
+  const current = holdingSort.useValue();
   const ascending = current.reversed !== (current.order === 'symbol');
   const arrow = ascending ? 'sort-amount-asc' : 'sort-amount-desc';
   return (

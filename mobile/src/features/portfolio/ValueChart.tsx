@@ -69,7 +69,7 @@ export function ValueChart({ history, currency }: Props): ReactElement {
 function RangeChart({ history: whole, currency }: Props): ReactElement {
   const palette = usePalette();
   const [, , , orange] = palette.series;
-  const range = chartRange.use();
+  const range = chartRange.useValue();
   const history = withinRange(whole, range);
   const { symbol = '', followed, notes } = useBenchmark(history, currency);
   const { days } = history;
