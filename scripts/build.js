@@ -24,10 +24,7 @@ if (wanted('server')) {
 
 if (wanted('web')) {
   const exportWeb = ['expo', 'export', '--platform', 'web', '--output-dir', '../dist/web'];
-  await whenStale(
-    'dist/.web',
-    [...SHARED, ...APP.map((name) => `mobile/${name}`)],
-    () => run('npx', exportWeb, { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR }),
-    process.env.EXPO_PUBLIC_BACKEND_URL,
+  await whenStale('dist/.web', [...SHARED, ...APP.map((name) => `mobile/${name}`)], () =>
+    run('npx', exportWeb, { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR }),
   );
 }

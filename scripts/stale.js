@@ -16,8 +16,8 @@ export function filesUnder(relative) {
 }
 
 /** Runs `make` unless `stampFile` shows that it already ran on these very inputs. */
-export async function whenStale(stampFile, inputs, make, salt = '') {
-  const hash = createHash('sha256').update(salt);
+export async function whenStale(stampFile, inputs, make) {
+  const hash = createHash('sha256');
   for (const file of inputs.flatMap(filesUnder).filter((name) => !TEST_CODE.test(name))) {
     hash.update(file).update(readFileSync(path.join(ROOT, file)));
   }
