@@ -26,7 +26,7 @@ export function Shortcuts({ order }: { order: Order }): ReactElement {
   const { typed, shortcut, context } = order;
   const { available } = shortcut;
   const side = typed.type ?? 'buy';
-  const fractional = fractionalShares.use();
+  const fractional = fractionalShares.useValue();
   const why = whyNoQuantity(order);
   const amount =
     available &&

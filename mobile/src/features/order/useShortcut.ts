@@ -35,7 +35,7 @@ export function useShortcut(
   context: OrderContext,
 ): Shortcut {
   const [percent, choose] = useState<ShortcutPercent>();
-  const fractional = fractionalShares.use();
+  const fractional = fractionalShares.useValue();
   const ledger = useMemo(
     () => (symbol ? ledgerWithSplits(symbol, context) : context.ledger),
     [symbol, context],
