@@ -5,7 +5,7 @@ import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
 import type { ValuedLot } from '@/lib/ledger/results';
 import { termOf } from '@/lib/tax/term';
-import { today } from '@/services/clock';
+import { useToday } from '@/hooks/useToday';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { p } from './positionStrings';
@@ -19,11 +19,12 @@ interface Props extends ValuedLot {
 
 export function LotCard({ lot, value, unrealizedPnL, priced, currency }: Props): ReactElement {
   const go = useGo();
+  const today = useToday();
   const longTermDays = useRecords((records) => records.settings.longTermDays);
   const { openTxId, openDate, qty, cost } = lot;
-  const daysHeld = daysBetween(openDate, today());
+  const daysHeld = daysBetween(openDate, today);
   const term =
-    termOf(openDate, today(), longTermDays) === 'long'
+    termOf(openDate, today, longTermDays) === 'long'
       ? p('longTerm')
       : p('untilLongTerm', { count: longTermDays + 1 - daysHeld });
   const lines = [

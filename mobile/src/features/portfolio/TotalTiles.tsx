@@ -4,7 +4,7 @@ import { toneOf, usePalette } from '@/components/ui/theme';
 import { shownWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
 import { todaysChange, type TodaysChange } from '@/lib/ledger/todaysChange';
-import { today } from '@/services/clock';
+import { useToday } from '@/hooks/useToday';
 import { format } from '@/services/locale';
 import { ExplainedTile } from './Explanation';
 import {
@@ -28,7 +28,7 @@ function todayDetail({ fraction, leftOut }: TodaysChange): string {
 export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): ReactElement {
   const [blue, violet, pink, orange] = usePalette().series;
   const { current, currency } = ledger;
-  const change = todaysChange(ledger, pricings, today());
+  const change = todaysChange(ledger, pricings, useToday());
   const onCost = gainFraction(valuation.unrealizedPnL, valuation.holdingsCost);
   return (
     <TileGrid>

@@ -5,7 +5,7 @@ import { rowsOf } from '@/lib/ledger';
 import { dividendOffers, type DividendOffer } from '@/lib/ledger/dividendOffers';
 import { closesOf, symbolsAtCost, usableHistories } from '@/lib/ledger/pricing';
 import { endingAt, rowsByHolding, valueOverTime, type ValueHistory } from '@/lib/ledger/valueHistory';
-import { today } from '@/services/clock';
+import { useToday } from '@/hooks/useToday';
 import { useRecords } from '@/store/records';
 import type { ValuedPortfolio } from './useValuation';
 
@@ -22,7 +22,7 @@ interface Past {
 /** What the daily closes of everything held in this period add to the valuation. */
 export function usePast({ ledger, valuation, isLoading }: ValuedPortfolio): Past {
   const dismissals = useRecords((records) => records.dismissals);
-  const day = today();
+  const day = useToday();
   const symbols = useMemo(() => {
     const { positions } = ledger.current;
     const closed = [...rowsByHolding(rowsOf(ledger)).keys()].filter((symbol) => !positions.has(symbol));

@@ -7,7 +7,7 @@ import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { type Ledger, type Pricing, type Valuation, valueLedger } from '@/lib/ledger';
 import { priceSymbols } from '@/lib/ledger/pricing';
 import { tradesSince } from '@/lib/ledger/todaysChange';
-import { today } from '@/services/clock';
+import { useToday } from '@/hooks/useToday';
 import { useLedger, useRecords } from '@/store/records';
 
 export interface ValuedPortfolio {
@@ -28,7 +28,7 @@ export function useValuation(): ValuedPortfolio {
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
   const painted = useAfterFirstPaint();
-  const day = today();
+  const day = useToday();
 
   const symbols = useMemo(
     () => [...new Set([...ledger.current.positions.keys(), ...tradesSince(ledger, day).keys()])],
