@@ -19,9 +19,17 @@ test('any text comes back unchanged', () => {
   const text = fc.string({ unit: fc.constantFrom(...`'"=+-@,; \t\r\n1.aé`) });
   fc.assert(
     fc.property(text, (note) => {
-      const { data } = Papa.parse<string[]>(writeCsv([['id', note]]), { delimiter: ',', newline: '\r\n' });
+      const { data } = Papa.parse<string[]>(writeCsv([['id', { text: note }]]), {
+        delimiter: ',',
+        newline: '\r\n',
+      });
       assert.equal(readTextCell(data[0]![1]!), note);
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('text that looks like a number or a date can be kept from becoming one', () => {
+  const cells = ['007', '-5.00', '1/2', 'Mar 5', 'TRUE', '10 shares'].map((text) => ({ text }));
+  assert.equal(writeCsv([cells]), "'007,'-5.00,'1/2,'Mar 5,'TRUE,10 shares\r\n");
 });

@@ -3,23 +3,32 @@ import Papa from 'papaparse';
 const PLAIN_NUMBER = /^-?\d+(\.\d+)?$/;
 /** Leading apostrophes count too, so that the one we add can always be told from the user's own. */
 const FORMULA_START = /^'*(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
+const COULD_BE_A_VALUE =
+  /^'*\s*(?:true|false|[($€£.,\d][\d\s.,:/%()$€£e+-]*|(?:\d+[ -])?[a-z]{3,9}[ -]\d+)$/i;
 const OTHER_SEPARATORS = /[;\t|]/;
 
-function spreadsheetWouldRun(cell: string): boolean {
-  return FORMULA_START.test(cell) && !PLAIN_NUMBER.test(cell);
+/** `{ text }` is for a cell that must come back unchanged even if it looks like a number or a date. */
+type CsvCell = string | { text: string };
+
+const isFormula = (text: string): boolean => FORMULA_START.test(text) && !PLAIN_NUMBER.test(text);
+const spreadsheetWouldChange = (text: string): boolean =>
+  FORMULA_START.test(text) || COULD_BE_A_VALUE.test(text);
+
+function guarded(cell: CsvCell): string {
+  if (typeof cell === 'string') return isFormula(cell) ? `'${cell}` : cell;
+  return spreadsheetWouldChange(cell.text) ? `'${cell.text}` : cell.text;
 }
 
 /**
  * Rows, header included, as comma-separated text. A cell that a spreadsheet would run as a formula gets a
  * leading apostrophe; plain numbers such as `-5.00` are left alone.
  */
-export function writeCsv(rows: readonly (readonly string[])[]): string {
-  const guarded = rows.map((row) => row.map((cell) => (spreadsheetWouldRun(cell) ? `'${cell}` : cell)));
-  const text = Papa.unparse(guarded, { quotes: (cell: string) => OTHER_SEPARATORS.test(cell) });
-  return `${text}\r\n`;
+export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
+  const cells = rows.map((row) => row.map(guarded));
+  return `${Papa.unparse(cells, { quotes: (cell: string) => OTHER_SEPARATORS.test(cell) })}\r\n`;
 }
 
-/** A text cell as it was given to `writeCsv`. */
+/** The text of a `{ text }` cell as it was given to `writeCsv`. */
 export function readTextCell(cell: string): string {
-  return cell.startsWith("'") && spreadsheetWouldRun(cell.slice(1)) ? cell.slice(1) : cell;
+  return cell.startsWith("'") && spreadsheetWouldChange(cell.slice(1)) ? cell.slice(1) : cell;
 }

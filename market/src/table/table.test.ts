@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cellOf, readTable } from './table';
+import { cellOf, datedRowsOnly, readTable } from './table';
 
 const NAMES = { date: ['date', 'datum'], close: ['close', 'price'] };
 const read = (text: string) => readTable(text, NAMES, ['date', 'close']);
@@ -8,7 +8,7 @@ const read = (text: string) => readTable(text, NAMES, ['date', 'close']);
 function rowsOf(text: string) {
   const result = read(text);
   assert.ok(result.ok, JSON.stringify(result));
-  const { table } = result;
+  const table = datedRowsOnly(result.table);
   return table.rows.map((row) => [
     row.line,
     cellOf(table, row, 'date').text,
@@ -33,6 +33,7 @@ const LAYOUTS = {
   ],
   'a header repeated by joining two files': ['Date,Close\nDate,Close\n1,2', [[3, '1', '2']]],
   'a stacked header': ['Price,Close\nTicker,A\nDate,\n1,2', [[4, '1', '2']]],
+  'a row of units': ['Date,Close\n,USD\n1,2', [[3, '1', '2']]],
   'totals and a footnote': ['Date,Close\n1,2\nTotal,2\nSource: a vendor', [[2, '1', '2']]],
 } as const;
 
@@ -41,6 +42,7 @@ for (const [layout, [text, rows]] of Object.entries(LAYOUTS)) {
 }
 
 const PROBLEMS = [
+  [`Date,Close${'\n'.repeat(600_000)}`, { code: 'tooManyRows', limit: 500_000 }],
   [' \n', { code: 'empty' }],
   ['Date,Open\n1,2', { code: 'missingColumns', columns: ['close'] }],
   ['Date,Close,close\n1,2,3', { code: 'repeatedColumn', line: 1, heading: 'Close' }],

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_LINES_ABOVE_HEADER = 50;
+const MAX_ROWS = 500_000;
 const MAX_HEADER_LENGTH = 10_000;
 const TOTALS_LABEL = /^(grand total|totals?|sum|summe|gesamt|average|highest)\b/i;
 
@@ -32,6 +33,7 @@ export interface Table<Key extends string> {
 
 export type TableProblem<Key extends string> =
   | { code: 'empty' }
+  | { code: 'tooManyRows'; limit: number }
   | { code: 'missingColumns'; columns: Key[] }
   | { code: 'repeatedColumn'; line: number; heading: string }
   | { code: 'brokenQuotes'; line: number };
@@ -42,6 +44,7 @@ type TableResult<Key extends string> =
 interface Line {
   number: number;
   text: string;
+  ending: string;
   /** Where the next line starts in the file. */
   end: number;
 }
@@ -62,10 +65,11 @@ const isFilled = (cell: string): boolean => cell.trim() !== '';
 
 function firstLines(text: string): Line[] {
   const lines: Line[] = [];
-  const pattern = /([^\r\n]*)(?:\r\n?|\n|$)/g;
+  const pattern = /([^\r\n]*)(\r\n?|\n|$)/g;
   for (let number = 1; pattern.lastIndex < text.length && number <= MAX_LINES_ABOVE_HEADER; number++) {
-    const line = pattern.exec(text)![1]!.slice(0, MAX_HEADER_LENGTH);
-    if (/[^\s,;|"]/.test(line)) lines.push({ number, text: line, end: pattern.lastIndex });
+    const [, whole = '', ending = ''] = pattern.exec(text)!;
+    const line = whole.slice(0, MAX_HEADER_LENGTH);
+    if (/[^\s,;|"]/.test(line)) lines.push({ number, text: line, ending, end: pattern.lastIndex });
   }
   return lines;
 }
@@ -115,18 +119,15 @@ function repeatedHeading<Key extends string>({ headings, columns }: Header<Key>)
   return repeated === undefined ? undefined : headings[repeated];
 }
 
-function isFootnote({ cells }: Row): boolean {
-  const [first = '', ...others] = cells.filter(isFilled).map((cell) => cell.trim());
-  return TOTALS_LABEL.test(first) || (others.length === 0 && !/^\d/.test(first));
-}
-
 function readRows<Key extends string>(body: string, header: Header<Key>): TableResult<Key> {
   const { separator, headings, columns, lastLine } = header;
   const firstLine = lastLine.number + 1;
-  const guessedNewline = Papa.parse(body, { delimiter: separator, preview: 1 }).meta.linebreak;
   // Cutting at \n alone also reads a file whose line ends are mixed.
-  const newline = guessedNewline === '\r' ? '\r' : '\n';
-  const { data, errors } = Papa.parse<string[]>(body, { delimiter: separator, newline });
+  const newline = lastLine.ending === '\r' ? '\r' : '\n';
+  // Fast mode would cut up the whole text before it counts the rows.
+  const options = { delimiter: separator, newline, preview: MAX_ROWS + 2, fastMode: false } as const;
+  const { data, errors } = Papa.parse<string[]>(body, options);
+  if (data.length > MAX_ROWS + 1) return { ok: false, problem: { code: 'tooManyRows', limit: MAX_ROWS } };
   if (errors[0])
     return { ok: false, problem: { code: 'brokenQuotes', line: firstLine + (errors[0].row ?? 0) } };
 
@@ -142,8 +143,6 @@ function readRows<Key extends string>(body: string, header: Header<Key>): TableR
     const overflows = cells.length > usualWidth || cells.slice(headings.length).some(isFilled);
     rows.push({ line: firstLine + index, cells, overflows });
   });
-  while (rows.length > 0 && isFootnote(rows.at(-1)!)) skippedLines.push(rows.pop()!.line);
-  skippedLines.sort((a, b) => a - b);
   return { ok: true, table: { separator, headings, columns, rows, skippedLines } };
 }
 
@@ -186,4 +185,19 @@ export function* cellsOf<Key extends string>(table: Table<Key>, keys: readonly K
       if (cell.text && !row.overflows) yield cell;
     }
   }
+}
+
+/** Drops the totals and notes that end a table of dated rows, and a row of units that starts it. */
+export function datedRowsOnly<Key extends string>(table: Table<Key | 'date'>): Table<Key | 'date'> {
+  const isFootnote = (row: Row): boolean => {
+    const [first = '', ...others] = row.cells.filter(isFilled).map((cell) => cell.trim());
+    const date = cellOf(table, row, 'date').text;
+    const isDated = date !== '' && date !== first;
+    return !isDated && (TOTALS_LABEL.test(first) || (others.length === 0 && !/^\d/.test(first)));
+  };
+  const rows = [...table.rows];
+  const skippedLines = [...table.skippedLines];
+  while (rows.length > 0 && isFootnote(rows.at(-1)!)) skippedLines.push(rows.pop()!.line);
+  if (rows[0] && !/\d/.test(rows[0].cells.join())) skippedLines.push(rows.shift()!.line);
+  return { ...table, rows, skippedLines: skippedLines.sort((a, b) => a - b) };
 }

@@ -24,6 +24,8 @@ export function tableError(problem: TableProblem<string>): FileError {
   switch (problem.code) {
     case 'empty':
       return new FileError('the file is empty');
+    case 'tooManyRows':
+      return new FileError(`it has more than ${problem.limit} rows`);
     case 'missingColumns':
       return new FileError(
         `no header names a ${problem.columns.join(' and a ')} column; the file must be a table saved as UTF-8 text`,

@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { nearestSplitRatio, relativeGap } from '@stock-research/market/splitRatio';
-import { cellsOf, readTable } from '@stock-research/market/table/table';
+import { cellsOf, datedRowsOnly, readTable } from '@stock-research/market/table/table';
 import {
   adjustForSplits,
   appendBar,
@@ -59,7 +59,7 @@ function findSplits(
 export function readPriceFile(text: string, interval: Interval, today: Day): DailyPrices {
   const result = readTable(text, PRICE_COLUMNS, ['date', 'close']);
   if (!result.ok) throw tableError(result.problem);
-  const { table } = result;
+  const table = datedRowsOnly(result.table);
   const rows = readPriceRows(table, interval, today);
   const priced = rows.filter(({ bar }) => bar);
   if (priced.length === 0) throw new FileError('no row has a price');

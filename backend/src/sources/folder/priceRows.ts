@@ -82,20 +82,17 @@ function withoutRepeats(sorted: PriceRow[]): PriceRow[] {
 export function readPriceRows(table: PriceTable, interval: Interval, today: Day): PriceRow[] {
   refuseSeveralSymbols(table);
   const spelling = settleSpelling(table, today);
-  const isLabels = (row: Row): boolean => !row.cells.some((cell) => /\d/.test(cell));
-  const rows = table.rows
-    .filter((row) => !isLabels(row))
-    .map((row): PriceRow => {
-      if (row.overflows) throw overflowError(row.line);
-      const time = interval === 'daily' ? spelling.day(row) : spelling.day(row) + spelling.clock(row);
-      return {
-        line: row.line,
-        time,
-        bar: readBar(table, spelling, row, time),
-        adjClose: positive(spelling.number(row, 'adjClose')),
-        dividend: positive(spelling.number(row, 'dividend')),
-        splitRatio: readSplit(table, spelling, row),
-      };
-    });
+  const rows = table.rows.map((row): PriceRow => {
+    if (row.overflows) throw overflowError(row.line);
+    const time = interval === 'daily' ? spelling.day(row) : spelling.day(row) + spelling.clock(row);
+    return {
+      line: row.line,
+      time,
+      bar: readBar(table, spelling, row, time),
+      adjClose: positive(spelling.number(row, 'adjClose')),
+      dividend: positive(spelling.number(row, 'dividend')),
+      splitRatio: readSplit(table, spelling, row),
+    };
+  });
   return withoutRepeats(rows.sort((a, b) => (a.time < b.time ? -1 : Number(a.time > b.time))));
 }

@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/constants/routes';
+import { LedgerImportScreen } from './LedgerImportScreen';
 
-export const ledgerFileScreens = {} satisfies ScreenTable;
+export const ledgerFileScreens = { LedgerImport: () => LedgerImportScreen } satisfies ScreenTable;
