@@ -15,6 +15,6 @@ export function rememberOpen({ kind, id }: Setup): void {
 
 /** The setup that this kind's draft was last opened from or saved as. */
 export function useOpenSetup(kind: AnalysisKind): Setup | undefined {
-  const id = openIds.use()[kind];
+  const id = openIds.useValue()[kind];
   return useRecords((records) => records.setups.find((setup) => setup.id === id));
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Section } from '@/components/ui/Card';
+import { Chips, type Option } from '@/components/ui/Chips';
+import { useGo } from '@/hooks/useGo';
+import { useRecords } from '@/store/records';
+import { t } from './strings';
+
+interface Props {
+  value: string | null;
+  onChange: (targetId: string | null) => void;
+  /** Offers to go without a target. */
+  optional?: boolean;
+}
+
+export function TargetChoice({ value, onChange, optional }: Props): ReactElement {
+  const go = useGo();
+  const targets = useRecords((records) => records.targets);
+  const saved = [...targets]
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const options: Option<string | null>[] = optional
+    ? [{ value: null, label: t('noTarget') }, ...saved]
+    : saved;
+  return (
+    <Section
+      title={t('target')}
+      action={{ label: t('newTarget'), icon: 'plus', onPress: () => go.navigate('StrategyEditor') }}
+    >
+      <Chips label={t('target')} options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}

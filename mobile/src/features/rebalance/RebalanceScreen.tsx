@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/screens/Screen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Blank, Skeleton } from '@/components/ui/states';
+import { useGo } from '@/hooks/useGo';
+import type { Plan } from '@/lib/rebalance/types';
+import { useRecords } from '@/store/records';
+import { EmptyPortfolio } from '../analytics/EmptyPortfolio';
+import { savedSetupsAction } from '../analytics/runs';
+import { TargetChoice } from '../analytics/TargetChoice';
+import { targetOf } from '../analytics/targets';
+import { MarketNotice } from '../market/MarketNotice';
+import { useLoadCount } from '../setups/openSetups';
+import { SetupActions } from '../setups/SetupActions';
+import { AdjustSheet } from './AdjustSheet';
+import { changeRebalance, dropTypedQuantities, rebalanceDraft } from './draft';
+import { isUnfunded } from './planTables';
+import { PlanOutcome, PlanView } from './PlanView';
+import { RebalanceOptions } from './RebalanceOptions';
+import { RecordSheet } from './RecordSheet';
+import { t } from './strings';
+import { useRebalanceRun } from './useRebalanceRun';
+
+export function RebalanceScreen(): ReactElement {
+  return <Rebalancer key={useLoadCount()} />;
+}
+
+function recordLabel(plan: Plan): string {
+  if (isUnfunded(plan)) return t('cannotRecord');
+  return plan.trades.length === 0 ? t('nothingToRecord') : t('record', { count: plan.trades.length });
+}
+
+function Rebalancer(): ReactElement {
+  const go = useGo();
+  const params = rebalanceDraft.useValue();
+  const targets = useRecords((records) => records.targets);
+  const target = targetOf(targets, params.targetId);
+  const { run, fills, isEmpty, isLoading, results } = useRebalanceRun(params, target);
+  const [valid, setValid] = useState(true);
+  const [editedSymbol, setEditedSymbol] = useState<string | null>(null);
+  const [reviewing, setReviewing] = useState(false);
+  const frame = { title: t('title'), narrow: true, actions: [savedSetupsAction(go, 'rebalance')] };
+
+  if (isEmpty || targets.length === 0) {
+    const create = { label: t('createTarget'), onPress: () => go.navigate('StrategyEditor') };
+    return (
+      <Screen {...frame}>
+        {isEmpty ? (
+          <EmptyPortfolio icon="balance-scale" message={t('emptyMessage')} />
+        ) : (
+          <Blank
+            icon="balance-scale"
+            title={t('noTargetsTitle')}
+            message={t('noTargetsMessage')}
+            action={create}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  function pickTarget(targetId: string | null): void {
+    if (targetId !== params.targetId) dropTypedQuantities();
+    changeRebalance({ targetId });
+  }
+
+  const editedRow = run?.plan.rows.find((row) => row.symbol === editedSymbol);
+  const clear = { label: t('clearChanges'), onPress: () => changeRebalance({ adjustments: [] }) };
+  const footer = run && (
+    <>
+      <PlanOutcome run={run} />
+      <Button
+        label={recordLabel(run.plan)}
+        disabled={!valid || run.plan.trades.length === 0 || isUnfunded(run.plan)}
+        onPress={() => setReviewing(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...frame} footer={footer}>
+      <MarketNotice results={results} />
+      <TargetChoice value={params.targetId} onChange={pickTarget} />
+      <RebalanceOptions params={params} onTyped={setValid} />
+      {!target && <Notice message={t(params.targetId === null ? 'pickTarget' : 'targetGone')} />}
+      {target && isLoading && <Skeleton />}
+      {run && (
+        <>
+          <PlanView
+            run={run}
+            editing={{ onEdit: setEditedSymbol, clear: params.adjustments.length > 0 ? clear : undefined }}
+          />
+          <SetupActions kind="rebalance" params={valid ? params : null} freeze={() => run} />
+        </>
+      )}
+      {run && editedRow?.price && (
+        <AdjustSheet
+          row={editedRow}
+          price={editedRow.price}
+          currency={run.currency}
+          sellingAllowed={params.constraint === 'none'}
+          onClose={() => setEditedSymbol(null)}
+        />
+      )}
+      {run && reviewing && <RecordSheet run={run} fills={fills} onClose={() => setReviewing(false)} />}
+    </Screen>
+  );
+}

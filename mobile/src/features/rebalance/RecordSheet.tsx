@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Facts, type Fact } from '@/components/ui/Facts';
+import { Divider } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Decimal, grossOf, roundMoney } from '@/lib/money';
+import type { Fill } from '@/lib/order/fill';
+import type { Trade } from '@/lib/records/transaction';
+import { today } from '@/services/clock';
+import { newId } from '@/services/ids';
+import { format } from '@/services/locale';
+import { nextSeq } from '@/store/records';
+import { RefusalNotice, splitFacts } from '../history/ChangeReview';
+import { useReviewedChange } from '../history/useReviewedChange';
+import { describeMarketError } from '../market/describeMarketError';
+import { refreshStaleQuotes } from '../order/freshQuotes';
+import { dropTypedQuantities } from './draft';
+import { cashFacts, planWarnings, type RebalanceRun } from './planTables';
+import { t } from './strings';
+
+interface Props {
+  run: RebalanceRun;
+  fills: ReadonlyMap<string, Fill>;
+  onClose: () => void;
+}
+
+function transactionsOf(
+  { plan, params, currency, targetName }: RebalanceRun,
+  fills: Props['fills'],
+): Trade[] {
+  const firstSeq = nextSeq('transactions');
+  return plan.trades.map(({ type, symbol, qty }, index) => ({
+    id: newId(),
+    seq: firstSeq + index,
+    date: today(),
+    type,
+    symbol,
+    qty,
+    fee: roundMoney(new Decimal(params.fee), currency).toString(),
+    note: t('note', { target: targetName ?? '' }),
+    ...fills.get(symbol)!.fields,
+  }));
+}
+
+function tradeFacts({ plan, currency }: RebalanceRun): Fact[] {
+  return plan.trades.map(({ type, symbol, qty, price }) => ({
+    label: t(`${type}At`, { symbol, qty: format.quantity(qty), price: format.price(price, currency) }),
+    value: format.money(grossOf(qty, price, currency), currency),
+  }));
+}
+
+export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
+  const [busy, setBusy] = useState(false);
+  const [moved, setMoved] = useState(false);
+  const [refreshFailure, setRefreshFailure] = useState<string | null>(null);
+  const { trades } = run.plan;
+  const change = useMemo(() => ({ put: { transactions: transactionsOf(run, fills) } }), [run, fills]);
+  const { review, loading, blocked, save } = useReviewedChange(change);
+
+  /** False when the user has something new to look at first. A failure is shown once, and can then be accepted. */
+  async function pricesStand(): Promise<boolean> {
+    const quotes = trades.flatMap(({ symbol }) => fills.get(symbol)?.quote ?? []);
+    const { changed, failed } = await refreshStaleQuotes(quotes);
+    setMoved(changed.length > 0);
+    setRefreshFailure(failed && describeMarketError(failed));
+    return changed.length === 0 && (!failed || refreshFailure !== null);
+  }
+
+  async function record(): Promise<void> {
+    setBusy(true);
+    const saved = (await pricesStand()) && (await save(t('recorded', { count: trades.length })));
+    setBusy(false);
+    if (!saved) return;
+    dropTypedQuantities();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('reviewTitle')}
+      onClose={onClose}
+      footer={
+        <>
+          {review?.preview.ok === false && <RefusalNotice refusal={review.preview.refusal} />}
+          {moved && <Notice kind="warning" message={t('moved')} />}
+          {refreshFailure !== null && (
+            <Notice kind="warning" message={t('notRefreshed', { reason: refreshFailure })} />
+          )}
+          <Button
+            busy={busy || loading}
+            disabled={trades.length === 0 || blocked}
+            label={t(refreshFailure === null ? 'confirm' : 'confirmOld')}
+            onPress={record}
+          />
+        </>
+      }
+    >
+      <Text variant="small" tone="quiet">
+        {t('reviewNote')}
+      </Text>
+      <Facts facts={[...splitFacts(review?.splits ?? []), ...tradeFacts(run)]} />
+      <Divider />
+      <Facts facts={cashFacts(run)} />
+      {planWarnings(run).map((message) => (
+        <Notice key={message} kind="warning" message={message} />
+      ))}
+    </Sheet>
+  );
+}

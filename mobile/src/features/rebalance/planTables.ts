@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import type { Fact } from '@/components/ui/Facts';
+import { Decimal } from '@/lib/money';
+import { planSchema, type Plan, type PlanRow } from '@/lib/rebalance/types';
+import { rebalanceParamsSchema } from '@/lib/records/analysis';
+import { roundToTotal } from '@/lib/rounding';
+import { format } from '@/services/locale';
+import { describeAsOf, runContextSchema } from '../analytics/runs';
+import type { ReportSection } from '../reports/sections';
+import { t } from './strings';
+
+export const rebalanceRunSchema = runContextSchema.extend({
+  params: rebalanceParamsSchema,
+  plan: planSchema,
+});
+export type RebalanceRun = z.infer<typeof rebalanceRunSchema>;
+
+const percent = (pct: number | string, signed = false): string =>
+  format.percent(Decimal.div(pct, 100), { signed });
+
+export const isUnfunded = (plan: Plan): boolean => Number(plan.projectedCash) < 0;
+
+/** A line of the proposal in words. The last line is the cash, which has no row. */
+export interface ProposalLine {
+  row: PlanRow | undefined;
+  name: string;
+  status: string | undefined;
+  price: string;
+  current: string;
+  target: string;
+  drift: string;
+  amount: string;
+  quantity: string;
+}
+
+function describeQty(qty: string): string {
+  const shares = new Decimal(qty);
+  return shares.isZero()
+    ? t('noTrade')
+    : t(shares.gt(0) ? 'buyQty' : 'sellQty', { qty: format.quantity(shares.abs()) });
+}
+
+export function proposalLines({ plan, currency }: RebalanceRun): ProposalLine[] {
+  const currentPcts = roundToTotal(
+    [...plan.rows.map((row) => Number(row.currentPct)), Number(plan.cashPct)],
+    2,
+    100,
+  );
+  return currentPcts.map((currentPct, index) => {
+    const row = plan.rows[index];
+    const targetPct = new Decimal(row?.targetPct ?? 0).toDecimalPlaces(2);
+    return {
+      row,
+      name: row?.symbol ?? t('cash'),
+      status: row && row.status !== 'proposed' ? t(row.status) : undefined,
+      price: row?.price ? format.price(row.price, currency) : '',
+      current: percent(currentPct),
+      target: percent(targetPct.toString()),
+      drift: percent(Decimal.sub(currentPct, targetPct).toString(), true),
+      amount: row ? format.money(row.amount, currency, { signed: true }) : '',
+      quantity: row ? describeQty(row.qty) : '',
+    };
+  });
+}
+
+/** The columns after the asset's name, where there is room for each to stand alone. */
+export const FIGURE_COLUMNS = ['price', 'current', 'target', 'drift', 'amount', 'quantity'] as const;
+
+export function outcomeFacts({ plan, currency }: RebalanceRun): Fact[] {
+  return [
+    {
+      label: t('projectedCash'),
+      value: format.money(plan.projectedCash, currency),
+      tone: isUnfunded(plan) ? 'loss' : 'text',
+    },
+    {
+      label: t('fundingGap'),
+      value: format.money(plan.fundingGap, currency),
+      tone: Number(plan.fundingGap) > 0 ? 'warning' : 'text',
+    },
+    { label: t('remainingDrift'), value: percent(plan.remainingDriftPct) },
+  ];
+}
+
+export function cashFacts({ plan, currency }: RebalanceRun): Fact[] {
+  const moved = (amount: Decimal | string): string => format.money(amount, currency, { signed: true });
+  return [
+    { label: t('cashNow'), value: format.money(plan.cash, currency) },
+    { label: t('sells'), value: moved(plan.sells) },
+    { label: t('buys'), value: moved(Decimal.mul(plan.buys, -1)) },
+    { label: t('fees'), value: moved(Decimal.mul(plan.fees, -1)) },
+    { label: t('projectedCash'), value: format.money(plan.projectedCash, currency), total: true },
+  ];
+}
+
+export function planWarnings({ plan, currency }: RebalanceRun): string[] {
+  const unpriced = plan.rows.filter((row) => row.status === 'noPrice').map((row) => row.symbol);
+  const gap = format.money(plan.fundingGap, currency);
+  return [
+    ...(unpriced.length > 0 ? [t('unpriced', { symbols: unpriced.join(', ') })] : []),
+    ...(Number(plan.fundingGap) > 0 ? [t(isUnfunded(plan) ? 'unfunded' : 'scaled', { gap })] : []),
+  ];
+}
+
+export function planFootnote({ plan, asOf }: RebalanceRun): string {
+  const prices = describeAsOf(asOf);
+  return t('footnote', { drift: percent(plan.driftPct) }) + (prices ? ` ${prices}.` : '');
+}
+
+export function planSections(run: RebalanceRun): ReportSection[] {
+  return [
+    { kind: 'facts', title: t('outcome'), facts: outcomeFacts(run) },
+    ...planWarnings(run).map((text) => ({ kind: 'note', text }) as const),
+    {
+      kind: 'table',
+      title: t('proposal'),
+      columns: [t('asset'), ...FIGURE_COLUMNS.map((column) => t(column))],
+      rows: proposalLines(run).map((line) => [
+        line.status ? t('withStatus', { symbol: line.name, status: line.status }) : line.name,
+        ...FIGURE_COLUMNS.map((column) => line[column]),
+      ]),
+    },
+    { kind: 'note', text: planFootnote(run) },
+    { kind: 'facts', title: t('cashAfter'), facts: cashFacts(run) },
+  ];
+}

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
+import { press, renderApp, type } from '@/navigation/testing/renderApp';
+import { getLedger, getRecords } from '@/store/records';
+import { resetStore } from '@/store/testing/resetStore';
+import { ALL_IN_ALFA } from '../analytics/testing/portfolio';
+import { rebalanceDraft } from './draft';
+
+let market: ReturnType<typeof plugInStandIn>;
+
+beforeEach(() => {
+  resetStore(ALL_IN_ALFA);
+  market = plugInStandIn();
+});
+
+async function openOnHalves() {
+  await renderApp('Rebalance');
+  await press('Halves', 'radio');
+  await screen.findByText('Sell 5');
+}
+
+const recorded = () =>
+  getLedger()
+    .rows.slice(2)
+    .map(({ tx }) => ('qty' in tx ? `${tx.type} ${tx.qty} ${tx.symbol} at ${Number(tx.price)}` : tx.type));
+
+/** An open market whose quote is over a minute old. */
+const staleQuote = (price: number) => ({
+  quote: { price, marketState: 'open' as const, asOf: new Date(Date.now() - 120_000).toISOString() },
+});
+
+async function confirm(label = 'Confirm') {
+  await screen.findByRole('button', { name: label, disabled: false });
+  await press(label);
+}
+
+test('records the trades after a confirm, sells first, and one undo takes them all back', async () => {
+  await openOnHalves();
+  await press('Record 2 trades');
+  expect(recorded()).toEqual([]);
+  await confirm();
+  expect(recorded()).toEqual(['sell 5 ALFA at 100', 'buy 10 BRVO at 50']);
+  await press('Undo');
+  expect(getRecords().transactions).toHaveLength(2);
+});
+
+test('no selling shows the gap and cannot be recorded', async () => {
+  await openOnHalves();
+  await press('No selling', 'radio');
+  expect(screen.getByLabelText('Funding gap, $500.00')).toBeTruthy();
+  expect(screen.queryByText('Sell 5')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Not enough cash to record' })).toBeDisabled();
+});
+
+test('an edited quantity is checked, traded once, and then forgotten', async () => {
+  await openOnHalves();
+  await press('ALFA');
+  await type('Quantity', '11');
+  await press('Apply');
+  expect(screen.getByText('You hold 10')).toBeTruthy();
+  await type('Quantity', '6,5');
+  await press('Apply');
+  await press('Record 2 trades');
+  await confirm();
+  expect(recorded()).toEqual(['sell 6.5 ALFA at 100', 'buy 10 BRVO at 50']);
+  expect(rebalanceDraft.get().adjustments).toEqual([]);
+});
+
+test('a fee that cannot be read blocks recording', async () => {
+  await openOnHalves();
+  await type('Fee per trade', 'abc');
+  expect(screen.getByRole('button', { name: 'Record 2 trades' })).toBeDisabled();
+});
+
+test('a price that moved is shown before anything is recorded', async () => {
+  market.setStock('BRVO', staleQuote(50));
+  await openOnHalves();
+  await press('Record 2 trades');
+  market.setStock('BRVO', staleQuote(55));
+  await confirm();
+  await screen.findByText('Buy 9 BRVO at $55.00');
+  expect(recorded()).toEqual([]);
+  await confirm();
+  expect(recorded()).toEqual(['sell 5 ALFA at 100', 'buy 9 BRVO at 55']);
+});
+
+test('old prices that cannot be refreshed need a second confirm', async () => {
+  market.setStock('BRVO', staleQuote(50));
+  await openOnHalves();
+  await press('Record 2 trades');
+  await screen.findByRole('button', { name: 'Confirm', disabled: false });
+  market.fault = 'offline';
+  await confirm();
+  expect(recorded()).toEqual([]);
+  await confirm('Confirm at these prices');
+  expect(recorded()).toHaveLength(2);
+});
+
+test('an asset quoted in another currency is excluded, and says so', async () => {
+  market.setStock('BRVO', { quote: { price: 50, currency: 'EUR' } });
+  await openOnHalves();
+  expect(screen.getByText('No price')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Record 1 trade' })).toBeEnabled();
+});

@@ -1,0 +1,67 @@
+import type { Quote } from '@stock-research/market/schemas';
+import type { MarketResult } from '@/hooks/queries/client';
+import { useQuotes } from '@/hooks/queries/quotes';
+import { useSourceInfo } from '@/hooks/queries/source';
+import { Decimal } from '@/lib/money';
+import { quoteFill, type Fill } from '@/lib/order/fill';
+import { planRebalance } from '@/lib/rebalance/plan';
+import type { RebalanceParams } from '@/lib/records/analysis';
+import type { Target } from '@/lib/records/target';
+import { symbolBook } from '@/lib/splits/symbolBook';
+import { today } from '@/services/clock';
+import { useRecords } from '@/store/records';
+import { useValuation } from '../portfolio/useValuation';
+import type { RebalanceRun } from './planTables';
+
+interface LiveRebalance {
+  /** Null without a target, while prices load, and for an empty portfolio. */
+  run: RebalanceRun | null;
+  /** What a trade in each symbol would be filled with. */
+  fills: ReadonlyMap<string, Fill>;
+  isEmpty: boolean;
+  isLoading: boolean;
+  results: MarketResult<ReadonlyMap<string, Quote>>[];
+}
+
+export function useRebalanceRun(params: RebalanceParams, target: Target | undefined): LiveRebalance {
+  const { valuation, quotes: heldQuotes, histories, isLoading: valuing } = useValuation();
+  const transactions = useRecords((records) => records.transactions);
+  const dismissals = useRecords((records) => records.dismissals);
+  const sample = useSourceInfo()?.sample ?? false;
+  const { currency, cash, holdings } = valuation;
+
+  const held = new Set(holdings.map((holding) => holding.symbol));
+  const newSymbols = (target?.items ?? []).map((item) => item.symbol).filter((symbol) => !held.has(symbol));
+  const newQuotes = useQuotes(newSymbols);
+  const priced = holdings
+    .filter((holding) => holding.pricing.status === 'priced')
+    .map((holding) => holding.symbol);
+
+  const fills = new Map<string, Fill>();
+  for (const symbol of [...priced, ...newSymbols]) {
+    const quotes = held.has(symbol) ? heldQuotes : newQuotes;
+    const filled = quoteFill(quotes.data.get(symbol), symbolBook({ transactions, dismissals }, symbol), {
+      currency,
+      date: today(),
+      sample,
+      cached: quotes.error !== null,
+      history: histories.data.get(symbol),
+    });
+    if (filled.ok) fills.set(symbol, filled.fill);
+  }
+
+  const isLoading = valuing || newQuotes.isLoading;
+  const prices = new Map([...fills].map(([symbol, fill]) => [symbol, new Decimal(fill.fields.price)]));
+  const plan =
+    target && !isLoading && planRebalance({ currency, cash, holdings, prices }, target.items, params);
+  const times = [heldQuotes.asOf, newQuotes.asOf].filter((time) => time !== undefined);
+  const asOf = times.length > 0 ? Math.min(...times) : null;
+
+  return {
+    run: plan ? { currency, targetName: target.name, asOf, params, plan } : null,
+    fills,
+    isEmpty: valuation.value.isZero(),
+    isLoading,
+    results: [heldQuotes, newQuotes],
+  };
+}

@@ -1,0 +1,124 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/screens/Screen';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Blank } from '@/components/ui/states';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/components/ui/theme';
+import { showToast } from '@/components/ui/toast';
+import type { ScreenProps } from '@/constants/routes';
+import { space } from '@/constants/tokens';
+import { useGo } from '@/hooks/useGo';
+import type { Report } from '@/lib/records/analysis';
+import { shareImage } from '@/services/capture';
+import { format } from '@/services/locale';
+import { sharePdf } from '@/services/print';
+import { useRecords } from '@/store/records';
+import { KINDS } from '../setups/kinds';
+import { openReport, type OpenedReport } from './openReport';
+import { printDocument, type ReportHeading } from './print/document';
+import { removeReport } from './removeReport';
+import { t } from './strings';
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  const go = useGo();
+  const report = useRecords((records) => records.reports.find(({ id }) => id === route.params.id));
+  const opened = report && openReport(report);
+  if (report && opened) return <FrozenReport report={report} opened={opened} />;
+
+  return (
+    <Screen title={t('report')}>
+      {report ? (
+        <Blank
+          icon="exclamation-triangle"
+          tone="warning"
+          title={t('damagedTitle')}
+          message={t('damagedMessage')}
+          action={{ label: t('delete'), onPress: () => removeReport(report) }}
+        />
+      ) : (
+        <Blank
+          icon="file-text-o"
+          title={t('goneTitle')}
+          action={{ label: t('seeReports'), onPress: () => go.popTo('Reports') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function FrozenReport({ report, opened }: { report: Report; opened: OpenedReport }): ReactElement {
+  const { page } = usePalette();
+  const picture = useRef<View>(null);
+  const heading: ReportHeading = {
+    title: report.name,
+    subtitle: t('subtitle', { kind: KINDS[report.kind].label, time: format.moment(report.createdAt) }),
+    mark: opened.sample ? t('sample') : null,
+  };
+  const printed = (): string =>
+    printDocument(heading, [
+      { kind: 'facts', title: t('inputs'), facts: opened.inputs },
+      ...opened.sections(),
+      { kind: 'note', text: t('simulated') },
+    ]);
+
+  return (
+    <Screen
+      title={t('report')}
+      footer={
+        <Inline>
+          <ShareButton kind="sharePdf" share={() => sharePdf(report.name, printed())} />
+          <ShareButton kind="shareImage" share={() => shareImage(report.name, picture)} />
+        </Inline>
+      }
+    >
+      <View ref={picture} collapsable={false} style={[styles.picture, { backgroundColor: page }]}>
+        <Stack gap="xs">
+          <Text variant="title" role="heading" aria-level={2}>
+            {heading.title}
+          </Text>
+          <Text variant="small" tone="quiet">
+            {heading.subtitle}
+          </Text>
+          <Inline wrap>
+            <Badge label={t('readOnly')} />
+            {heading.mark !== null && <Badge tone="warning" label={heading.mark} />}
+          </Inline>
+        </Stack>
+        {opened.results}
+        <Section title={t('inputs')}>
+          <Card>
+            <Facts facts={opened.inputs} />
+          </Card>
+        </Section>
+      </View>
+    </Screen>
+  );
+}
+
+function ShareButton(props: { kind: 'sharePdf' | 'shareImage'; share: () => Promise<void> }): ReactElement {
+  const { kind, share } = props;
+  const [busy, setBusy] = useState(false);
+
+  async function press(): Promise<void> {
+    setBusy(true);
+    try {
+      await share();
+    } catch {
+      showToast({ message: t('notShared'), important: true });
+    }
+    setBusy(false);
+  }
+
+  const icon = kind === 'sharePdf' ? 'file-pdf-o' : 'file-image-o';
+  return <Button grow busy={busy} icon={icon} label={t(kind)} onPress={press} />;
+}
+
+const styles = StyleSheet.create({
+  // The page's margin is moved inside the view, so that the captured image has it too.
+  picture: { margin: -space.md, padding: space.md, gap: space.md },
+});

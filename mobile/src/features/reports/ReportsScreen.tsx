@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ListScreen } from '@/components/screens/ListScreen';
+import { IconButton } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Blank } from '@/components/ui/states';
+import { useGo } from '@/hooks/useGo';
+import { useRecords } from '@/store/records';
+import { describeSaved, KINDS } from '../setups/kinds';
+import { removeReport } from './removeReport';
+import { t } from './strings';
+
+export function ReportsScreen(): ReactElement {
+  const go = useGo();
+  const reports = useRecords((records) => records.reports);
+  return (
+    <ListScreen
+      narrow
+      title={t('title')}
+      items={[...reports].sort((a, b) => b.createdAt.localeCompare(a.createdAt))}
+      keyOf={(report) => report.id}
+      renderItem={(report) => (
+        <ListRow
+          icon={KINDS[report.kind].icon}
+          title={report.name}
+          detail={describeSaved(report.kind, report.createdAt)}
+          onPress={() => go.navigate('Report', { id: report.id })}
+          trailing={
+            <IconButton
+              icon="trash-o"
+              tone="quiet"
+              label={t('deleteNamed', { name: report.name })}
+              onPress={() => removeReport(report)}
+            />
+          }
+        />
+      )}
+      empty={
+        <Blank
+          icon="file-text-o"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={{ label: t('startBacktest'), onPress: () => go.navigate('Backtest') }}
+        />
+      }
+    />
+  );
+}

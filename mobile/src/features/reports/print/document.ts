@@ -1,0 +1,99 @@
+import { LIGHT, tint } from '@/constants/palette';
+import type { GridSection, ReportSection } from '../sections';
+import { chartMarkup } from './chart';
+import { markup, type Markup } from './markup';
+
+const STRONGEST_HEAT = 0.45;
+
+const STYLE = markup`
+  @page { margin: 14mm; }
+  body { margin: 0; color: ${LIGHT.text}; font: 12px/1.45 system-ui, sans-serif; font-variant-numeric: tabular-nums;
+    overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  header { padding-bottom: 10px; border-bottom: 3px solid ${LIGHT.accent}; }
+  h1 { margin: 0; font-size: 22px; }
+  h2 { margin: 20px 0 6px; color: ${LIGHT.quiet}; font-size: 11px; letter-spacing: 0.8px; text-transform: uppercase; }
+  p { margin: 8px 0 0; color: ${LIGHT.quiet}; }
+  mark { margin-left: 8px; padding: 2px 8px; border: 1px solid; border-radius: 12px; background: none;
+    color: ${LIGHT.warning}; font-weight: 600; }
+  section, tr, dl div { break-inside: avoid; }
+  dl { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px; margin: 0; }
+  dl div { display: flex; justify-content: space-between; gap: 12px; }
+  dt, thead th { color: ${LIGHT.quiet}; font-weight: 400; }
+  dd { margin: 0; font-weight: 600; text-align: right; }
+  table { width: 100%; border-collapse: collapse; font-size: 11px; }
+  th, td, dl div { padding: 5px 6px; border-bottom: 1px solid ${LIGHT.border}; }
+  th, td { overflow-wrap: normal; text-align: right; }
+  th:first-child { text-align: left; }
+  .total { background: ${LIGHT.field}; font-weight: 700; }
+  .dense { font-size: 8px; }
+  .dense th, .dense td { padding: 5px 3px; }
+  .legend { text-align: center; }
+  .legend span { margin: 0 8px; }`;
+
+/** More characters than this in one line of a table would run off the page at the usual size. */
+const ROOMY_LINE_LENGTH = 84;
+
+function tableMarkup({ columns, rows, total, heat = [] }: GridSection): Markup {
+  const strongest = heat.flat().reduce((most, value) => Math.max(most, Math.abs(value) || 0), 0);
+  const shade = (value = 0): string =>
+    value
+      ? tint(value < 0 ? LIGHT.loss : LIGHT.gain, (STRONGEST_HEAT * Math.abs(value)) / strongest)
+      : 'none';
+  const cells = ([name = '', ...figures]: string[], values: number[] = []): Markup =>
+    markup`<th>${name}</th>${figures.map(
+      (figure, index) => markup`<td style="background: ${shade(values[index])}">${figure}</td>`,
+    )}`;
+  const dense = [...rows, total ?? []].some((row) => row.join('  ').length > ROOMY_LINE_LENGTH);
+
+  return markup`
+    <table class="${dense ? 'dense' : ''}">
+      <thead><tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr></thead>
+      <tbody>
+        ${rows.map((row, index) => markup`<tr>${cells(row, heat[index])}</tr>`)}
+        ${total ? markup`<tr class="total">${cells(total)}</tr>` : ''}
+      </tbody>
+    </table>`;
+}
+
+function contentOf(section: Exclude<ReportSection, { kind: 'note' }>): Markup {
+  switch (section.kind) {
+    case 'facts':
+      return markup`<dl>${section.facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+    case 'table':
+      return tableMarkup(section);
+    case 'lines':
+      return chartMarkup(section);
+  }
+}
+
+function sectionMarkup(section: ReportSection): Markup {
+  if (section.kind === 'note') return markup`<p>${section.text}</p>`;
+  return markup`<section><h2>${section.title}</h2>${contentOf(section)}</section>`;
+}
+
+export interface ReportHeading {
+  title: string;
+  subtitle: string;
+  /** A warning beside the subtitle, such as that the prices are samples. */
+  mark: string | null;
+}
+
+/** A whole page for a printer, always in the light colours. It loads nothing and runs no script. */
+export function printDocument(
+  { title, subtitle, mark }: ReportHeading,
+  sections: readonly ReportSection[],
+): string {
+  return markup`<!DOCTYPE html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${title}</title>
+        <style>${STYLE}</style>
+      </head>
+      <body>
+        <header><h1>${title}</h1><p>${subtitle}${mark === null ? '' : markup`<mark>${mark}</mark>`}</p></header>
+        ${sections.map(sectionMarkup)}
+      </body>
+    </html>`.markup;
+}

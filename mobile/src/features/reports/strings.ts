@@ -1,0 +1,27 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('reports', {
+  title: 'Reports',
+  report: 'Report',
+  emptyTitle: 'No reports',
+  emptyMessage: 'Choose Save report under a rebalance, a backtest or a scenario to keep its results here.',
+  startBacktest: 'Start a backtest',
+  subtitle: '{{kind}} report, saved {{time}}',
+  sample: 'Sample data',
+  readOnly: 'Read-only',
+  inputs: 'Inputs',
+  simulated: 'A simulation, not investment advice.',
+  sharePdf: 'Share PDF',
+  shareImage: 'Share image',
+  notShared: 'The report could not be shared. Try again.',
+  delete: 'Delete report',
+  deleteNamed: 'Delete {{name}}',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Its results cannot be worked out again once prices or holdings have changed.',
+  deleteYes: 'Delete',
+  deleted: 'Report deleted',
+  damagedTitle: 'This report cannot be read',
+  damagedMessage: 'Its stored copy is damaged. Your other reports and records are not affected.',
+  goneTitle: 'This report no longer exists',
+  seeReports: 'See reports',
+});

@@ -1,0 +1,98 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { Screen } from '@/components/screens/Screen';
+import { Segments } from '@/components/ui/Chips';
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/states';
+import { useGo } from '@/hooks/useGo';
+import type { Valuation } from '@/lib/ledger';
+import { HORIZONS, type ScenarioParams } from '@/lib/records/analysis';
+import type { Target } from '@/lib/records/target';
+import { runScenario, scenarioSymbols } from '@/lib/scenario/scenario';
+import { useRecords } from '@/store/records';
+import { EmptyPortfolio } from '../analytics/EmptyPortfolio';
+import { savedSetupsAction } from '../analytics/runs';
+import { TargetChoice } from '../analytics/TargetChoice';
+import { targetOf } from '../analytics/targets';
+import { MarketNotice } from '../market/MarketNotice';
+import { useValuation } from '../portfolio/useValuation';
+import { useLoadCount } from '../setups/openSetups';
+import { SetupActions } from '../setups/SetupActions';
+import { AssumptionsForm } from './AssumptionsForm';
+import { changeScenario, scenarioDraft } from './draft';
+import type { ScenarioRun } from './scenarioTables';
+import { ScenarioView } from './ScenarioView';
+import { t } from './strings';
+
+const HORIZON_OPTIONS = HORIZONS.map((value) => ({ value, label: t('years', { count: value }) }));
+
+function runOn(
+  valuation: Valuation,
+  asOf: number | null,
+  target: Target | undefined,
+  params: ScenarioParams,
+): ScenarioRun {
+  const { currency, cash, holdings } = valuation;
+  const portfolio = {
+    cash: cash.toNumber(),
+    holdings: holdings.map(({ symbol, value }) => ({ symbol, value: value.toNumber() })),
+  };
+  const result = runScenario(portfolio, target?.items ?? null, params);
+  const used = new Set(result.assets.map((asset) => asset.symbol));
+  return {
+    currency,
+    asOf,
+    targetName: target?.name ?? null,
+    params: { ...params, assumptions: params.assumptions.filter(({ symbol }) => used.has(symbol)) },
+    result,
+    atCost: holdings.filter(({ pricing }) => pricing.status !== 'priced').map(({ symbol }) => symbol),
+  };
+}
+
+export function ScenarioScreen(): ReactElement {
+  const go = useGo();
+  const params = scenarioDraft.useValue();
+  const target = useRecords((records) => targetOf(records.targets, params.targetId));
+  const { valuation, quotes, isLoading } = useValuation();
+  const loadCount = useLoadCount();
+  const [valid, setValid] = useState(true);
+  const symbols = scenarioSymbols(valuation.holdings, target?.items ?? []);
+  const run = runOn(valuation, quotes.asOf ?? null, target, params);
+  // Typing stays quick while the tables and the heatmap catch up.
+  const drawnRun = useDeferredValue(run);
+  const frame = { title: t('title'), narrow: true, actions: [savedSetupsAction(go, 'scenario')] };
+
+  if (valuation.value.isZero()) {
+    return (
+      <Screen {...frame}>
+        <EmptyPortfolio icon="flask" message={t('emptyMessage')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen {...frame}>
+      <MarketNotice results={[quotes]} />
+      <TargetChoice
+        optional
+        value={target?.id ?? null}
+        onChange={(targetId) => changeScenario({ targetId })}
+      />
+      {symbols.length === 0 ? (
+        <Notice message={t('noAssets')} />
+      ) : (
+        <>
+          <AssumptionsForm key={[loadCount, ...symbols].join()} symbols={symbols} onTyped={setValid} />
+          <Segments
+            label={t('horizon')}
+            options={HORIZON_OPTIONS}
+            value={params.years}
+            onChange={(years) => changeScenario({ years })}
+          />
+          {!valid && <Notice kind="warning" message={t('fixFields')} />}
+          {isLoading ? <Skeleton /> : <ScenarioView run={drawnRun} />}
+          <SetupActions kind="scenario" params={valid && !isLoading ? params : null} freeze={() => run} />
+        </>
+      )}
+    </Screen>
+  );
+}

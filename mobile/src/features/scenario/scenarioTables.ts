@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import type { Cell, Line } from '@/components/ui/Table';
+import { toneOf } from '@/components/ui/theme';
+import { Decimal, minorUnits, roundMoney } from '@/lib/money';
+import { scenarioParamsSchema } from '@/lib/records/analysis';
+import { roundToTotal } from '@/lib/rounding';
+import { scenarioResultSchema, type Cases } from '@/lib/scenario/scenario';
+import { format } from '@/services/locale';
+import { describeAsOf, printedGrid, runContextSchema, type Grid } from '../analytics/runs';
+import type { ReportSection } from '../reports/sections';
+import { t } from './strings';
+
+export const scenarioRunSchema = runContextSchema.extend({
+  params: scenarioParamsSchema,
+  result: scenarioResultSchema,
+  /** Holdings that had no usable price. */
+  atCost: z.array(z.string()),
+});
+export type ScenarioRun = z.infer<typeof scenarioRunSchema>;
+
+const CASES = ['current', 'target', 'noShock'] as const;
+
+export const horizonOf = ({ result }: ScenarioRun): { years: string } => ({
+  years: t('years', { count: result.years }),
+});
+
+/** Between two values as they are shown, so that the figures on screen add up. */
+export function shownChange(from: number, to: number, currency: string): Decimal {
+  return roundMoney(new Decimal(to), currency).minus(roundMoney(new Decimal(from), currency));
+}
+
+const shockText = (shockPct: number): string => format.percent(shockPct / 100, { signed: true, decimals: 0 });
+
+function casesGrid(run: ScenarioRun, label: string, heading: string, rows: [string, Cases][]): Grid {
+  const cases = CASES.filter((name) => run.result.outcome[name] !== null);
+  return {
+    label,
+    columns: [heading, ...cases.map((name) => t(name))],
+    lines: rows.map(([name, values]) => ({
+      cells: [name, ...cases.map((column) => format.money(values[column] ?? 0, run.currency))],
+    })),
+  };
+}
+
+export function horizonGrid(run: ScenarioRun): Grid {
+  const rows = run.result.byHorizon.map((row): [string, Cases] => [t('years', { count: row.years }), row]);
+  return casesGrid(run, t('byHorizon'), t('horizon'), rows);
+}
+
+export function shockGrid(run: ScenarioRun): Grid {
+  const rows = run.result.byShock.map((row): [string, Cases] => [shockText(row.shockPct), row]);
+  return casesGrid(run, t('byShock', horizonOf(run)), t('shock'), rows);
+}
+
+/** Each asset's contribution, rounded so that together they make the change in value that is shown. */
+function shownContributions({ result, currency }: ScenarioRun, parts: number[], value: number): number[] {
+  return roundToTotal(
+    parts,
+    minorUnits(currency),
+    shownChange(result.valueToday, value, currency).toNumber(),
+  );
+}
+
+export function contributionGrid(run: ScenarioRun): Grid {
+  const { result, currency } = run;
+  const cells = (name: string, start: number, change: Decimal | number): Cell[] => [
+    name,
+    format.money(start, currency),
+    { text: format.money(change, currency, { signed: true }), tone: toneOf(change) },
+    format.money(Decimal.add(start, change), currency),
+  ];
+  const parts = result.assets.map((asset) => asset.contribution);
+  const contributions = shownContributions(run, parts, result.outcome.current);
+  const change = shownChange(result.valueToday, result.outcome.current, currency);
+  return {
+    label: t('contributions', horizonOf(run)),
+    columns: [t('asset'), t('start'), t('contribution'), t('after')],
+    lines: [
+      ...result.assets.flatMap(({ symbol, valueToday }, index) =>
+        valueToday > 0 ? { cells: cells(symbol, valueToday, contributions[index]!) } : [],
+      ),
+      { cells: cells(t('cash'), result.cash.value, 0) },
+      { cells: cells(t('total'), result.valueToday, change), total: true },
+    ],
+  };
+}
+
+/** Null without a target. */
+export function gapGrid(run: ScenarioRun): Grid | null {
+  const { assets, cash, outcome } = run.result;
+  if (outcome.target === null) return null;
+  const rows = [...assets, { ...cash, symbol: t('cash') }];
+  const weights = roundToTotal(
+    rows.map((row) => row.weight),
+    4,
+  );
+  const lines = rows.map(({ symbol, weight, targetWeight, gap }, index): Line => {
+    const shownGap = (gap ?? 0) + weights[index]! - weight;
+    const figures = [weights[index]!, targetWeight ?? 0].map((share) => format.percent(share));
+    return { cells: [symbol, ...figures, format.percent(shownGap, { signed: true })] };
+  });
+  return {
+    label: t('gaps', horizonOf(run)),
+    columns: [t('asset'), t('weight'), t('targetWeight'), t('gap')],
+    lines,
+  };
+}
+
+interface Heat {
+  label: string;
+  shocks: string[];
+  /** The assets that are held, each with its contribution at every shock. */
+  rows: { symbol: string; valueToday: number; values: number[] }[];
+}
+
+export function heatOf(run: ScenarioRun): Heat {
+  const { assets, byShock } = run.result;
+  const columns = byShock.map(({ contributions, current }) =>
+    shownContributions(run, contributions, current),
+  );
+  return {
+    label: t('heatmap', horizonOf(run)),
+    shocks: byShock.map(({ shockPct }) => shockText(shockPct)),
+    rows: assets
+      .map((asset, index) => ({ ...asset, values: columns.map((column) => column[index] ?? 0) }))
+      .filter((asset) => asset.valueToday > 0),
+  };
+}
+
+export function scenarioSections(run: ScenarioRun): ReportSection[] {
+  const { result, currency, atCost } = run;
+  const heat = heatOf(run);
+  const outcomes = CASES.flatMap((name) => {
+    const value = result.outcome[name];
+    return value === null ? [] : { label: t(name), value: format.money(value, currency) };
+  });
+  const grids = [horizonGrid(run), contributionGrid(run), gapGrid(run), shockGrid(run)];
+  const notes = [
+    t('gridHint'),
+    atCost.length > 0 && t('atCost', { symbols: atCost.join(', ') }),
+    describeAsOf(run.asOf),
+  ];
+  return [
+    {
+      kind: 'facts',
+      title: t('outcome', horizonOf(run)),
+      facts: [{ label: t('valueToday'), value: format.money(result.valueToday, currency) }, ...outcomes],
+    },
+    ...grids.filter((grid) => grid !== null).map(printedGrid),
+    {
+      kind: 'table',
+      title: heat.label,
+      columns: [t('asset'), ...heat.shocks],
+      rows: heat.rows.map(({ symbol, values }) => [
+        symbol,
+        ...values.map((value) => format.number(value, 0, { signed: true })),
+      ]),
+      heat: heat.rows.map((row) => row.values),
+    },
+    ...notes.flatMap((text) => (text ? ({ kind: 'note', text } as const) : [])),
+  ];
+}
