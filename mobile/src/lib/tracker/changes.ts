@@ -3,22 +3,23 @@ import type { Change } from '../records/collections';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import type { Target } from '../records/target';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
+import { entriesOf } from './sequence';
 
 export function putStrategy(target: Target): Change {
   return { put: { targets: [target] } };
 }
 
 export function removeStrategy(targetId: string, entries: readonly TrackerEntry[]): Change {
-  const trackerEntries = entries.filter((entry) => entry.targetId === targetId).map((entry) => entry.id);
+  const trackerEntries = entriesOf(targetId, entries).map((entry) => entry.id);
   return { remove: { targets: [targetId], trackerEntries } };
 }
 
-export function putEntry(entry: TrackerEntry): Change {
-  return { put: { trackerEntries: [entry] } };
+export function putEntries(trackerEntries: readonly TrackerEntry[]): Change {
+  return { put: { trackerEntries } };
 }
 
-export function removeEntry(id: string): Change {
-  return { remove: { trackerEntries: [id] } };
+export function removeEntries(entries: readonly TrackerEntry[]): Change {
+  return { remove: { trackerEntries: entries.map((entry) => entry.id) } };
 }
 
 /** The tracker's only write to the ledger. It is one change, so both resets are saved or neither is. */

@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { Target } from '../records/target';
 import type { TrackerEntry } from '../records/trackerEntry';
-import { byLogOrder } from './sequence';
+import { byLogOrder, entriesOf } from './sequence';
 import { type Revision, revisionsOf } from './versions';
 
 export type LogEvent = TrackerEntry | Revision;
@@ -18,9 +18,7 @@ export interface Period {
 
 /** One strategy's entries and changes of weights in order, cut at each reset. There is always a period. */
 export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Period[] {
-  const events: LogEvent[] = entries.filter((entry) => entry.targetId === target.id);
-  events.push(...revisionsOf(target));
-  events.sort(byLogOrder);
+  const events = [...entriesOf(target.id, entries), ...revisionsOf(target)].sort(byLogOrder);
 
   const firstDate = events[0]?.date ?? target.startDate;
   const start = firstDate < target.startDate ? firstDate : target.startDate;
@@ -37,7 +35,13 @@ export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Per
   return periods;
 }
 
-export interface Pause {
+/** Today, unless a journey west or a restored backup has left the last event dated later. */
+export function lastDayOf(period: Period, today: Day): Day {
+  const lastDate = period.events.at(-1)?.date ?? period.start;
+  return lastDate > today ? lastDate : today;
+}
+
+interface Pause {
   from: Day;
   /** The day of the resume or reset that ended it; null while it lasts. */
   to: Day | null;

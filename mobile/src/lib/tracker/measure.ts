@@ -1,4 +1,4 @@
-import { Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
+import { type Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
 import type { Weight } from '../records/target';
 import type { MeasuredAsset, Measurement } from '../records/trackerEntry';
 import { roundToTotal } from '../rounding';
@@ -63,6 +63,9 @@ export function oldestPriceTime(measurement: Measurement): string | undefined {
   return times.sort((a, b) => new Date(a).getTime() - new Date(b).getTime())[0];
 }
 
-export function gapPct(asset: Pick<MeasuredAsset, 'currentPct' | 'targetPct'>): Decimal {
-  return Decimal.sub(asset.currentPct, asset.targetPct);
+/** The `count` assets that were furthest from their target, in their own order. */
+export function furthestFromTarget({ assets }: Measurement, count: number): MeasuredAsset[] {
+  const gap = (asset: MeasuredAsset): number => Math.abs(Number(asset.currentPct) - Number(asset.targetPct));
+  const furthest = new Set([...assets].sort((a, b) => gap(b) - gap(a)).slice(0, count));
+  return assets.filter((asset) => furthest.has(asset));
 }

@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween } from '@stock-research/market/day';
 import { Decimal, sum, ZERO } from '../money';
 import type { Target } from '../records/target';
-import { eventsOfType, pausesOf, type Period } from './log';
+import { eventsOfType, lastDayOf, pausesOf, type Period } from './log';
 import { isInsideBand } from './state';
 
 export interface PeriodReview {
@@ -28,9 +28,7 @@ const total = (amounts: string[]): Decimal => sum(amounts.map((amount) => new De
 
 /** Each day counts once, in the period and the state that it ended in. Today counts. */
 function countDays(period: Period, today: Day): Pick<PeriodReview, 'daysActive' | 'daysPaused'> {
-  // A journey west, or a restored backup, can leave the last entry dated after today.
-  const lastDate = period.events.at(-1)?.date ?? period.start;
-  const end = period.end ?? addDays(lastDate > today ? lastDate : today, 1);
+  const end = period.end ?? addDays(lastDayOf(period, today), 1);
   const daysPaused = pausesOf(period).reduce((days, { from, to }) => days + daysBetween(from, to ?? end), 0);
   return { daysActive: daysBetween(period.start, end) - daysPaused, daysPaused };
 }

@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
 
-export type StateEntry = EntryOf<'pause' | 'resume' | 'reset'>;
+type StateEntry = EntryOf<'pause' | 'resume' | 'reset'>;
 
 /** A place in a log. */
 export interface LogPosition {
@@ -14,7 +14,7 @@ export function byLogOrder(a: LogPosition, b: LogPosition): number {
   return a.date < b.date ? -1 : 1;
 }
 
-export function isStateEntry(entry: TrackerEntry): entry is StateEntry {
+function isStateEntry(entry: TrackerEntry): entry is StateEntry {
   return entry.type === 'pause' || entry.type === 'resume' || entry.type === 'reset';
 }
 
@@ -38,6 +38,10 @@ export function findSequenceBreak(entries: readonly TrackerEntry[]): SequenceBre
   return null;
 }
 
+export function entriesOf(targetId: string, entries: readonly TrackerEntry[]): TrackerEntry[] {
+  return entries.filter((entry) => entry.targetId === targetId);
+}
+
 /** Each strategy's entries, in the order given. */
 export function groupByTarget(entries: readonly TrackerEntry[]): Map<string, TrackerEntry[]> {
   const groups = new Map<string, TrackerEntry[]>();
@@ -47,4 +51,13 @@ export function groupByTarget(entries: readonly TrackerEntry[]): Map<string, Tra
     else groups.set(entry.targetId, [entry]);
   }
   return groups;
+}
+
+/** The resume that ends a pause, or the pause that a resume ends. Takes one strategy's entries. */
+export function partnerOf(entry: TrackerEntry, entries: readonly TrackerEntry[]): StateEntry | undefined {
+  const sequence = entries.filter(isStateEntry).sort(byLogOrder);
+  const index = sequence.findIndex(({ id }) => id === entry.id);
+  if (entry.type === 'resume') return sequence[index - 1];
+  const next = sequence[index + 1];
+  return entry.type === 'pause' && next?.type === 'resume' ? next : undefined;
 }

@@ -16,8 +16,7 @@ const sell: Trade = { ...buy, id: 'sell', seq: 2, type: 'sell' };
 const deposit: Transaction = { id: 'cash', seq: 0, date: '2024-01-01', type: 'deposit', amount: '5000' };
 const logged = entry('trade', '2024-02-01', { transactionId: 'buy' });
 
-const statusWith = (change: Partial<Trade>) =>
-  sourceOf(logged, new Map([['buy', { ...buy, ...change }]])).status;
+const statusWith = (change: Partial<Trade>) => sourceOf(logged, { ...buy, ...change }).status;
 
 test('only trades that this strategy has not logged are offered, newest first', () => {
   expect(unloggedTrades([deposit, buy, sell], [logged], 'core')).toEqual([sell]);
@@ -40,6 +39,6 @@ test.each([
 );
 
 test('a deleted source is told apart from a typed trade', () => {
-  expect(sourceOf(logged, new Map()).status).toBe('deleted');
-  expect(sourceOf(entry('trade', '2024-02-01'), new Map()).status).toBe('typed');
+  expect(sourceOf(logged, undefined).status).toBe('deleted');
+  expect(sourceOf(entry('trade', '2024-02-01'), undefined).status).toBe('typed');
 });

@@ -1,4 +1,4 @@
-import { Decimal } from '../money';
+import { Decimal, grossOf } from '../money';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
 import type { Trade, Transaction } from '../records/transaction';
 import { isTrade } from '../splits/symbolBook';
@@ -23,10 +23,9 @@ export function unloggedTrades(
 export type TradeSource =
   { status: 'typed' | 'deleted' } | { status: 'unchanged' | 'changed'; transaction: Trade };
 
-/** How a logged trade compares with the ledger's copy of it now. */
-export function sourceOf(entry: EntryOf<'trade'>, ledger: ReadonlyMap<string, Transaction>): TradeSource {
+/** How a logged trade compares with the transaction that it was copied from, as that is now. */
+export function sourceOf(entry: EntryOf<'trade'>, transaction: Transaction | undefined): TradeSource {
   if (entry.transactionId === undefined) return { status: 'typed' };
-  const transaction = ledger.get(entry.transactionId);
   if (!transaction || !isTrade(transaction)) return { status: 'deleted' };
   const unchanged =
     transaction.type === entry.side &&
@@ -34,4 +33,15 @@ export function sourceOf(entry: EntryOf<'trade'>, ledger: ReadonlyMap<string, Tr
     transaction.date === entry.date &&
     (['qty', 'price', 'fee'] as const).every((field) => new Decimal(transaction[field]).eq(entry[field]));
   return { status: unchanged ? 'unchanged' : 'changed', transaction };
+}
+
+export type TradeTerms = Pick<
+  EntryOf<'trade'>,
+  'date' | 'side' | 'symbol' | 'qty' | 'price' | 'fee' | 'amount' | 'transactionId'
+>;
+
+/** What an entry copies from a ledger trade. */
+export function copyTrade({ id, type, date, symbol, qty, price, fee }: Trade, currency: string): TradeTerms {
+  const amount = grossOf(qty, price, currency).toString();
+  return { date, side: type, symbol, qty, price, fee, amount, transactionId: id };
 }

@@ -5,12 +5,13 @@ import { diffWeights } from './versions';
 export interface TimelineFilter {
   /** None means all. */
   types: readonly LogEvent['type'][];
-  from: Day | null;
-  to: Day | null;
+  /** Empty for an open end. */
+  from: Day;
+  to: Day;
   search: string;
 }
 
-export const NO_FILTER: TimelineFilter = { types: [], from: null, to: null, search: '' };
+export const NO_FILTER: TimelineFilter = { types: [], from: '', to: '', search: '' };
 
 export type TimelineRow = { key: string } & (
   { kind: 'period'; period: Period } | { kind: 'month'; day: Day } | { kind: 'event'; event: LogEvent }
@@ -48,7 +49,7 @@ function matcherFor({ types, from, to, search }: TimelineFilter): (event: LogEve
   const words = search.toLowerCase().split(/\s+/).filter(Boolean);
   return (event) => {
     if (types.length > 0 && !types.includes(event.type)) return false;
-    if ((from !== null && event.date < from) || (to !== null && event.date > to)) return false;
+    if (event.date < from || (to !== '' && event.date > to)) return false;
     if (words.length === 0) return true;
     const text = `${event.type} ${searchableText(event)}`.toLowerCase();
     return words.every((word) => text.includes(word));

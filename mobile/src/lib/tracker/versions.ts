@@ -15,12 +15,22 @@ export interface WeightEdit {
   toPct: string | null;
 }
 
-export function diffWeights(before: readonly Weight[], after: readonly Weight[]): WeightEdit[] {
+export function pairWeights(before: readonly Weight[], after: readonly Weight[]): WeightEdit[] {
   const from = new Map(before.map((item) => [item.symbol, item.weightPct]));
   const to = new Map(after.map((item) => [item.symbol, item.weightPct]));
-  return [...new Set([...to.keys(), ...from.keys()])]
-    .map((symbol) => ({ symbol, fromPct: from.get(symbol) ?? null, toPct: to.get(symbol) ?? null }))
-    .filter(({ fromPct, toPct }) => fromPct === null || toPct === null || !new Decimal(fromPct).eq(toPct));
+  const symbols = [...new Set([...to.keys(), ...from.keys()])];
+  return symbols.map((symbol) => ({
+    symbol,
+    fromPct: from.get(symbol) ?? null,
+    toPct: to.get(symbol) ?? null,
+  }));
+}
+
+/** Only the assets that came, went or changed. */
+export function diffWeights(before: readonly Weight[], after: readonly Weight[]): WeightEdit[] {
+  return pairWeights(before, after).filter(
+    ({ fromPct, toPct }) => fromPct === null || toPct === null || !new Decimal(fromPct).eq(toPct),
+  );
 }
 
 /** Versions stay in order, so new weights cannot apply from before this day. */

@@ -1,0 +1,76 @@
+import { confirm } from '@/components/ui/confirm';
+import type { Change } from '@/lib/records/collections';
+import type { EntryOf, TrackerEntry } from '@/lib/records/trackerEntry';
+import { putEntries, putResetWithPortfolio, removeEntries } from '@/lib/tracker/changes';
+import { entriesOf, findSequenceBreak, partnerOf } from '@/lib/tracker/sequence';
+import { today } from '@/services/clock';
+import { refuseHaptic } from '@/services/haptics';
+import { newId } from '@/services/ids';
+import { format } from '@/services/locale';
+import { commit, getLedger, getRecords, nextSeq } from '@/store/records';
+import { describeRefusal } from '../../saving/describeRefusal';
+import { announceSave } from '../../saving/saveWithUndo';
+import { describeTrackerRefusal } from '../refusalText';
+import type { EntryDraft } from './entryForm';
+import { t } from './strings';
+
+export type Outcome = { status: 'done' | 'declined' } | { status: 'refused'; reason: string };
+
+/** A refusal goes back to the form, where it stays in view beside what was typed. */
+function attempt(change: () => Change, message: string): Outcome {
+  const result = commit(change);
+  if (!result.ok) {
+    refuseHaptic();
+    return { status: 'refused', reason: describeRefusal(result.refusal) };
+  }
+  announceSave(result, message);
+  return { status: 'done' };
+}
+
+function place(drafts: readonly EntryDraft[], targetId: string): TrackerEntry[] {
+  const firstSeq = nextSeq('trackerEntries');
+  return drafts.map((draft, index) => ({ ...draft, id: newId(), seq: firstSeq + index, targetId }));
+}
+
+export function addEntries(drafts: readonly EntryDraft[], targetId: string): Outcome {
+  return attempt(() => putEntries(place(drafts, targetId)), t('saved', { count: drafts.length }));
+}
+
+export function editEntry(entry: TrackerEntry, draft: EntryDraft): Outcome {
+  return attempt(() => putEntries([{ ...entry, ...draft }]), t('saved', { count: 1 }));
+}
+
+export async function resetWithPortfolio(draft: EntryDraft, targetId: string): Promise<Outcome> {
+  const { current, currency } = getLedger();
+  const agreed = await confirm({
+    title: t('resetTitle'),
+    message: t('resetMessage', { cash: format.money(current.cash, currency), count: current.positions.size }),
+    yes: t('resetBoth'),
+    danger: true,
+  });
+  if (!agreed) return { status: 'declined' };
+  return attempt(() => {
+    const entry = place([draft], targetId)[0] as EntryOf<'reset'>;
+    return putResetWithPortfolio(entry, { id: newId(), seq: nextSeq('transactions'), date: today() });
+  }, t('bothReset'));
+}
+
+/** A pause or resume that cannot go alone may go with its partner; otherwise neither could ever be deleted. */
+export async function deleteEntry(entry: TrackerEntry): Promise<Outcome> {
+  const log = entriesOf(entry.targetId, getRecords().trackerEntries);
+  const broken = findSequenceBreak(log.filter(({ id }) => id !== entry.id));
+  const partner = broken ? partnerOf(entry, log) : undefined;
+
+  let agreed = true;
+  if (broken && partner) {
+    const message = t('deletePairMessage', { reason: describeTrackerRefusal(broken) });
+    agreed = await confirm({ title: t('deletePairTitle'), message, yes: t('deletePair'), danger: true });
+  } else if (entry.type === 'reset' && !broken) {
+    const message = t(entry.transactionId ? 'deletePortfolioResetMessage' : 'deleteResetMessage');
+    agreed = await confirm({ title: t('deleteResetTitle'), message, yes: t('delete'), danger: true });
+  }
+  if (!agreed) return { status: 'declined' };
+
+  const going = partner ? [entry, partner] : [entry];
+  return attempt(() => removeEntries(going), t('deleted', { count: going.length }));
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { confirm } from '@/components/ui/confirm';
+import { Menu } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/toast';
+import { useGo } from '@/hooks/useGo';
+import type { Target } from '@/lib/records/target';
+import { copyStrategy, putStrategy, removeStrategy } from '@/lib/tracker/changes';
+import { logToCsv } from '@/lib/tracker/csv';
+import type { Period } from '@/lib/tracker/log';
+import { standingOf } from '@/lib/tracker/state';
+import { nowIso, today } from '@/services/clock';
+import { shareTextFile } from '@/services/files';
+import { newId } from '@/services/ids';
+import { getRecords } from '@/store/records';
+import { saveWithUndo } from '../../saving/saveWithUndo';
+import { t } from '../strings';
+import { counted } from '../wording';
+
+interface Props {
+  target: Target;
+  periods: readonly Period[];
+  currency: string;
+  onClose: () => void;
+}
+
+export function StrategyMenu({ target, periods, currency, onClose }: Props): ReactElement {
+  const go = useGo();
+
+  function duplicate(): void {
+    const fresh = { id: newId(), createdAt: nowIso(), startDate: today() };
+    const copy = copyStrategy(target, getRecords().targets, fresh);
+    if (saveWithUndo(putStrategy(copy), t('duplicated', { name: copy.name })).ok) {
+      go.push('Strategy', { id: copy.id });
+    }
+  }
+
+  function exportLog(): void {
+    const text = logToCsv(target, periods, currency);
+    shareTextFile({ name: `${target.name} log ${today()}.csv`, mimeType: 'text/csv', text }).catch(() =>
+      showToast({ message: t('exportFailed'), important: true }),
+    );
+  }
+
+  async function remove(): Promise<void> {
+    const { entryCount } = standingOf(periods);
+    const agreed = await confirm({
+      title: t('deleteTitle', { name: target.name }),
+      message: entryCount === 0 ? t('deleteEmpty') : t('deleteWith', counted(entryCount)),
+      yes: t('delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    const result = saveWithUndo(
+      (records) => removeStrategy(target.id, records.trackerEntries),
+      t('strategyDeleted'),
+    );
+    if (result.ok) go.popTo('Tabs', { screen: 'Tracker' });
+  }
+
+  return (
+    <Menu
+      title={target.name}
+      onClose={onClose}
+      items={[
+        { icon: 'copy', label: t('duplicate'), detail: t('duplicateDetail'), onPress: duplicate },
+        { icon: 'share-square-o', label: t('export'), detail: t('exportDetail'), onPress: exportLog },
+        { icon: 'trash-o', label: t('deleteStrategy'), danger: true, onPress: remove },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Day } from '@stock-research/market/day';
+import type { History } from '@stock-research/market/schemas';
+import { type Ledger, positionsOn, type Pricing } from '../ledger';
+import { Decimal } from '../money';
+import { checkSplit } from '../splits/checkSplit';
+import { closeInLedgerShares } from '../splits/ledgerShares';
+import { type SplitRecords, symbolBook } from '../splits/symbolBook';
+import type { PortfolioOnDay, Price } from './measure';
+
+export type MissingPrice = Exclude<Pricing, { status: 'priced' }>;
+export type DayPricing = ({ status: 'priced' } & Price) | MissingPrice;
+
+/** The portfolio at the end of `date`, or as it stands where no date is given. */
+export function portfolioOn(ledger: Ledger, date?: Day): PortfolioOnDay {
+  const { cash, positions } = date === undefined ? ledger.current : positionsOn(ledger, date);
+  return { cash, holdings: [...positions.values()], currency: ledger.currency };
+}
+
+/** Each holding's close on `date`, in the shares that the ledger held then. */
+export function priceAtClose(
+  { holdings, currency }: PortfolioOnDay,
+  date: Day,
+  records: SplitRecords,
+  histories: ReadonlyMap<string, History>,
+): Map<string, DayPricing> {
+  function pricingOf(symbol: string): DayPricing {
+    const history = histories.get(symbol);
+    if (!history) return { status: 'noPrice' };
+    if (history.currency !== currency) return { status: 'noPrice', currency: history.currency };
+    const book = symbolBook(records, symbol);
+    if (checkSplit(book, { history })) return { status: 'checkSplit' };
+    const found = closeInLedgerShares(history, book, date);
+    return found
+      ? { status: 'priced', price: new Decimal(found.close), asOf: found.day }
+      : { status: 'noPrice' };
+  }
+  return new Map(holdings.map(({ symbol }) => [symbol, pricingOf(symbol)]));
+}
+
+export function usablePrices(pricings: ReadonlyMap<string, DayPricing>): Map<string, Price> {
+  const prices = new Map<string, Price>();
+  for (const [symbol, pricing] of pricings) {
+    if (pricing.status === 'priced') prices.set(symbol, pricing);
+  }
+  return prices;
+}
