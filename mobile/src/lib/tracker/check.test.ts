@@ -29,6 +29,12 @@ test('within a day, entry order decides', () => {
   expect(check(entry('resume', '2024-02-01'), entry('pause', '2024-02-01'))?.code).toBe('notPaused');
 });
 
+test('entries with the same entry order give one answer, however they are stored', () => {
+  const pause = entry('pause', '2024-02-01', { id: 'a', seq: 1 });
+  const resume = entry('resume', '2024-02-01', { id: 'b', seq: 1 });
+  expect([check(pause, resume), check(resume, pause)]).toEqual([null, null]);
+});
+
 test('a reset ends a pause, so a resume after it is refused and a pause is not', () => {
   const log = [entry('pause', '2024-02-01'), entry('reset', '2024-03-01')];
   expect(check(...log, entry('resume', '2024-04-01'))?.code).toBe('notPaused');

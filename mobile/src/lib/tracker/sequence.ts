@@ -9,9 +9,10 @@ export interface LogPosition {
   seq: number;
 }
 
-export function byLogOrder(a: LogPosition, b: LogPosition): number {
-  if (a.date === b.date) return a.seq - b.seq;
-  return a.date < b.date ? -1 : 1;
+/** By date, then entry order. Two tabs can take the same entry order, so the id settles that for good. */
+export function byLogOrder(a: LogPosition & { id: string }, b: LogPosition & { id: string }): number {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return a.seq - b.seq || (a.id < b.id ? -1 : 1);
 }
 
 function isStateEntry(entry: TrackerEntry): entry is StateEntry {
