@@ -12,6 +12,8 @@ const untranspiledPackages = [
   'axios',
 ];
 
+const babel = ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }];
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
@@ -21,6 +23,7 @@ const phone = (platform) => ({
   ...shared,
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  transform: { '\\.mjs$': babel },
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
 });
@@ -33,7 +36,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      transform: { '\\.m?[jt]sx?$': babel },
     },
     phone('ios'),
     phone('android'),

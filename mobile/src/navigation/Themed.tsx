@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
+import { ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { PaletteContext } from '@/components/ui/theme';
 import { DARK, LIGHT, type Palette } from '@/constants/palette';
 import { useMotion } from '@/hooks/useMotion';
 import { useRecords } from '@/store/records';
 
-function paperTheme(palette: Palette, moves: boolean): MD3Theme {
-  const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
+function paperTheme(base: MD3Theme, palette: Palette, moves: boolean): MD3Theme {
   const colors = {
     primary: palette.accentFill,
     backdrop: palette.backdrop,
@@ -17,17 +16,24 @@ function paperTheme(palette: Palette, moves: boolean): MD3Theme {
     inverseOnSurface: palette.onAccent,
     inversePrimary: palette.onToastAccent,
   };
-  return { ...base, colors: { ...base.colors, ...colors }, animation: { scale: moves ? 1 : 0 } };
+  return {
+    ...base,
+    dark: palette.dark,
+    colors: { ...base.colors, ...colors },
+    animation: { scale: moves ? 1 : 0 },
+  };
 }
 
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const chosen = useRecords((records) => records.settings.theme);
   const system = useColorScheme();
   const moves = useMotion();
+  // Importing one of Paper's named themes would bundle the whole library.
+  const paperDefaults = useTheme();
   const palette = (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
   return (
     <PaletteContext value={palette}>
-      <ThemeProvider theme={paperTheme(palette, moves)}>
+      <ThemeProvider theme={paperTheme(paperDefaults, palette, moves)}>
         <StatusBar style={palette.dark ? 'light' : 'dark'} />
         <View style={[styles.root, { backgroundColor: palette.page }]}>{children}</View>
       </ThemeProvider>

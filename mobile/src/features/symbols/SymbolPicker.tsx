@@ -26,7 +26,7 @@ interface Group {
 /** What the user already deals with, then what the search found. A symbol stands in its first group only. */
 function useGroups(typed: string, matches: readonly { symbol: string; name: string }[]): Group[] {
   const { positions } = useLedger().current;
-  const recent = recentSymbols.use();
+  const recent = recentSymbols.useValue();
   const watched = useRecords((records) => records.watchItems);
   const names = new Map(matches.map(({ symbol, name }) => [symbol, name]));
   const listed = new Set<string>();
