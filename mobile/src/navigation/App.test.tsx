@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { press, renderApp } from './testing/renderApp';
+
+beforeEach(() => void plugInStandIn());
 
 test('the app opens on the portfolio, among five tabs', async () => {
   await renderApp();

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { findRow } from '@/lib/ledger';
-import { today } from '@/services/clock';
+import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
 import { nextSeq, useLedger } from '@/store/records';
 import { SymbolField } from '../symbols/SymbolField';
@@ -43,6 +43,7 @@ function titleOf(type: Entry['type'], editing: boolean): string {
 function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }): ReactElement {
   const go = useGo();
   const { currency } = useLedger();
+  const today = useToday();
   const editing = 'id' in source;
   const [newPlace] = useState(() => ({ id: newId(), seq: nextSeq('transactions') }));
   const schema = entrySchema(currency, editing ? source : newPlace);
@@ -79,7 +80,7 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
       {resetting && <Notice kind="warning" message={t('resetExplained')} />}
       <EntryFields control={control} type={values.type} currency={currency} onSubmit={submit} />
       {values.type !== 'reset' && (
-        <DateField control={control} name="date" label={t('date')} latest={today()} />
+        <DateField control={control} name="date" label={t('date')} latest={today} />
       )}
       <TextField control={control} name="note" label={t('optionalNote')} />
       {review && <ChangeReview {...review} ownId={entry?.id} />}

@@ -29,7 +29,7 @@ export function SymbolBox({ value, onPick, ...labels }: BoxProps): ReactElement 
         <Icon name="search" />
         <Stack grow>
           <Text variant={value ? 'symbol' : 'body'} tone={value ? 'text' : 'quiet'} numberOfLines={1}>
-            {value || t('choose')}
+            {value || t('chooseShort')}
           </Text>
         </Stack>
         <Icon name="angle-down" />

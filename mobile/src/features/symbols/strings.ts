@@ -2,6 +2,7 @@ import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('symbols', {
   choose: 'Choose a symbol',
+  chooseShort: 'Choose',
   search: 'Search by symbol or name',
   holdings: 'Holdings',
   recent: 'Recent',
