@@ -7,9 +7,9 @@ import { Card, Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chips';
 import { Inline } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
 import type { DayRange } from '@/lib/backtest/types';
 import { type BacktestParams, REBALANCE_PERIODS } from '@/lib/records/backtestParams';
-import { today } from '@/services/clock';
 import { SymbolField } from '../symbols/SymbolField';
 import { WeightsEditor } from '../weights/WeightsEditor';
 import { type Draft, lastYears } from './draft';
@@ -35,13 +35,14 @@ export function RangeFields(
   props: Bound & { onRange: (range: DayRange) => void; onLongest: () => void },
 ): ReactElement {
   const { control, onRange, onLongest } = props;
+  const today = useToday();
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   return (
     <Section title={t('range')}>
       <Card>
         <Inline wrap>
           {PRESET_YEARS.map((years) => {
-            const range = lastYears(years);
+            const range = lastYears(years, today);
             const chosen = range.startDate === startDate && range.endDate === endDate;
             return (
               <Chip
@@ -54,8 +55,8 @@ export function RangeFields(
           })}
           <Chip icon="arrows-h" label={t('longestCommon')} onPress={onLongest} />
         </Inline>
-        <DateField control={control} name="startDate" label={t('startDate')} latest={today()} />
-        <DateField control={control} name="endDate" label={t('endDate')} latest={today()} />
+        <DateField control={control} name="startDate" label={t('startDate')} latest={today} />
+        <DateField control={control} name="endDate" label={t('endDate')} latest={today} />
       </Card>
     </Section>
   );

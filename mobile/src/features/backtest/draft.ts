@@ -1,3 +1,4 @@
+import type { Day } from '@stock-research/market/day';
 import { z } from 'zod';
 import { dayRule, numberRule, typedDecimal } from '@/components/form/rules';
 import { getSourceInfo } from '@/hooks/queries/source';
@@ -38,15 +39,15 @@ export type Draft = z.infer<typeof draftSchema>;
 
 export const storedDraft = definePreference<Draft | null>('backtestDraft', draftSchema.nullable(), null);
 
-export function lastYears(years: number): Pick<Draft, 'startDate' | 'endDate'> {
-  return { startDate: shiftMonths(today(), -12 * years), endDate: today() };
+export function lastYears(years: number, endDate: Day): Pick<Draft, 'startDate' | 'endDate'> {
+  return { startDate: shiftMonths(endDate, -12 * years), endDate };
 }
 
 export function blankDraft(): Draft {
   const source = getSourceInfo();
   return {
     assets: [],
-    ...lastYears(DEFAULT_YEARS),
+    ...lastYears(DEFAULT_YEARS, today()),
     capital: '10000',
     benchmark: source ? defaultBenchmark(source) : '',
     feePct: format.editable('0.1'),
