@@ -4,16 +4,26 @@ import { choose, heroValue, runToResults, setUpBacktest } from '../support/backt
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const DAYS = weekdays(523, '2020-01-01');
-const priceFile = (days, priceOn) => ['Date,Close', ...days.map((day) => `${day},${priceOn(day)}`)].join('\n');
+const priceFile = (days, priceOn) =>
+  ['Date,Close', ...days.map((day) => `${day},${priceOn(day)}`)].join('\n');
 
 // SWING doubles in March 2020 and halves again in June 2021.
 const files = {
   'SPY.csv': priceFile(DAYS, (day) => (day < '2021' ? 100 : 110)),
   'FLAT.csv': priceFile(DAYS, () => 50),
   'SWING.csv': priceFile(DAYS, (day) => (day >= '2020-03' && day < '2021-06' ? 200 : 100)),
-  'LATE.csv': priceFile(DAYS.filter((day) => day >= '2021-02'), () => 10),
+  'LATE.csv': priceFile(
+    DAYS.filter((day) => day >= '2021-02'),
+    () => 10,
+  ),
 };
-const fields = { 'Start date': '2020-01-01', 'End date': '2021-12-31', 'Starting capital': '1000', 'Fee per trade': '0', Slippage: '0' };
+const fields = {
+  'Start date': '2020-01-01',
+  'End date': '2021-12-31',
+  'Starting capital': '1000',
+  'Fee per trade': '0',
+  Slippage: '0',
+};
 const swing = { assets: { FLAT: 50, SWING: 50 }, fields, rebalance: 'Monthly' };
 
 const rows = (scope, name) => scope.getByRole('table', { name, exact: true }).getByRole('row');
@@ -21,7 +31,9 @@ const rows = (scope, name) => scope.getByRole('table', { name, exact: true }).ge
 async function exported(page) {
   const download = page.waitForEvent('download');
   await button(page, 'Export CSV').click();
-  return readFileSync(await (await download).path(), 'utf8').trim().split('\r\n');
+  return readFileSync(await (await download).path(), 'utf8')
+    .trim()
+    .split('\r\n');
 }
 
 test.use({ market: { files } });
@@ -43,7 +55,12 @@ test('the value chart and a chosen day show the full data', async ({ page }) => 
   const detail = page.getByTestId('day-detail');
   await expect(detail).toContainText('Close of 28 Feb 2020');
   await button(page, 'Next trading day').click();
-  await expect(rows(detail, 'Holdings on this day')).toHaveText([/^Asset/, 'FLAT$750.0050.00%', 'SWING$750.0050.00%', /^Total\$1,500.00/]);
+  await expect(rows(detail, 'Holdings on this day')).toHaveText([
+    /^Asset/,
+    'FLAT$750.0050.00%',
+    'SWING$750.0050.00%',
+    /^Total\$1,500.00/,
+  ]);
   await expect(detail).toContainText(/Sell SWING.*1\.25 at \$200\.00.*\$250\.00.*Buy FLAT/s);
   await expectAccessible(page);
 
@@ -56,13 +73,25 @@ test('contributions add up overall, by year and in the worst drawdown', async ({
   await setUpBacktest(page, swing);
   await runToResults(page);
   await choose(page, 'Assets');
-  await expect(rows(page, 'Contributions')).toHaveText([/^Asset/, 'SWING+$125.00+12.50%0.00%', 'FLAT$0.000.00%0.00%', 'Total+$125.00+12.50%']);
+  await expect(rows(page, 'Contributions')).toHaveText([
+    /^Asset/,
+    'SWING+$125.00+12.50%0.00%',
+    'FLAT$0.000.00%0.00%',
+    'Total+$125.00+12.50%',
+  ]);
   await page.getByRole('img', { name: /^Each asset/ }).press('ArrowLeft');
-  await expect(page.getByTestId('chart-reading')).toHaveText('31 Dec 2021SWING+$125.00FLAT$0.00Profit+$125.00');
+  await expect(page.getByTestId('chart-reading')).toHaveText(
+    '31 Dec 2021SWING+$125.00FLAT$0.00Profit+$125.00',
+  );
   expect((await exported(page)).at(-1)).toMatch(/^Total,125.00,.*,500.00,-375.00$/);
 
   await choose(page, 'By year');
-  await expect(rows(page, 'Contributions by year')).toHaveText([/^Year/, /^2020\+\$500.00/, /^2021−\$375.00/, /^Total\+\$125.00/]);
+  await expect(rows(page, 'Contributions by year')).toHaveText([
+    /^Year/,
+    /^2020\+\$500.00/,
+    /^2021−\$375.00/,
+    /^Total\+\$125.00/,
+  ]);
   await expectAccessible(page);
   await choose(page, 'Worst drawdown');
   await expect(rows(page, 'Worst drawdown').last()).toHaveText('Total−$375.00');
@@ -80,7 +109,13 @@ test('effects, returns and trades answer whether rebalancing paid', async ({ pag
   await runToResults(page);
   await choose(page, 'Effects');
   await expect(page.getByText('rebalancing ended $125.00 ahead of never rebalancing')).toBeVisible();
-  await expect(rows(page, 'Under each rebalance period')).toHaveText([/^Period/, /^None\$1,000.00/, /^Monthly\$1,125.00/, /^Quarterly/, /^Yearly/]);
+  await expect(rows(page, 'Under each rebalance period')).toHaveText([
+    /^Period/,
+    /^None\$1,000.00/,
+    /^Monthly\$1,125.00/,
+    /^Quarterly/,
+    /^Yearly/,
+  ]);
   await expectAccessible(page);
 
   await choose(page, 'Returns');
@@ -135,7 +170,11 @@ test('loading shows progress and can be cancelled', async ({ page }) => {
 test('offline it runs on saved history, and is disabled without it', async ({ page }) => {
   await setUpBacktest(page, swing);
   await runToResults(page);
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('history')).length)).toBe(3);
+  await expect
+    .poll(() =>
+      page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('history')).length),
+    )
+    .toBe(3);
   await page.route('**/v1/**', (route) => route.abort());
   await page.reload();
   await expect(heroValue(page)).toHaveText('$1,125.00');

@@ -17,7 +17,7 @@ import { RunStatus } from './RunStatus';
 import { t } from './strings';
 import { useRunner } from './useRunner';
 
-function Results({ run: { result, sample, error } }: { run: Run }): ReactElement {
+function Results({ run: { result, error } }: { run: Run }): ReactElement {
   const go = useGo();
   const { params } = result;
   const weights = params.assets.map(({ symbol, weightPct }) => `${symbol}:${weightPct}`).join(',');
@@ -25,7 +25,6 @@ function Results({ run: { result, sample, error } }: { run: Run }): ReactElement
     <>
       {error && <Notice kind="warning" title={describeMarketError(error)} message={t('savedHistory')} />}
       <BacktestView result={result} />
-      <SetupActions kind="backtest" params={params} sample={sample} freeze={() => encodeBacktest(result)} />
       <Button
         variant="outline"
         icon="bullseye"
@@ -75,8 +74,20 @@ export function BacktestResultsScreen(): ReactElement {
     if (run) return <Results run={run} />;
     return focused ? <RunAgain params={params} onLeave={edit} /> : null;
   }
+  const footer = params && run && (
+    <SetupActions
+      kind="backtest"
+      params={run.result.params}
+      sample={run.sample}
+      freeze={() => encodeBacktest(run.result)}
+    />
+  );
   return (
-    <Screen title={t('resultsTitle')} actions={[{ icon: 'sliders', label: t('editSetup'), onPress: edit }]}>
+    <Screen
+      footer={footer}
+      title={t('resultsTitle')}
+      actions={[{ icon: 'sliders', label: t('editSetup'), onPress: edit }]}
+    >
       <MarketNotice />
       {content()}
     </Screen>

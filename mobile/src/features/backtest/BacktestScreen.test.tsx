@@ -33,7 +33,10 @@ test('flat prices and a typed 1% fee end at 990.10', async () => {
 });
 
 test('a loss with deposits reads sensibly in every part', async () => {
-  await openWith([flat, falling], { deposit: { amount: '100', period: 'yearly' }, rebalancePeriod: 'quarterly' });
+  await openWith([flat, falling], {
+    deposit: { amount: '100', period: 'yearly' },
+    rebalancePeriod: 'quarterly',
+  });
   await press('Run backtest');
   expect(await screen.findByText('−$100.00 (−9.09%)')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Money-weighted return, Portfolio −/)).toBeOnTheScreen();

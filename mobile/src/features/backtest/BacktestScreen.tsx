@@ -45,7 +45,8 @@ export function BacktestScreen(): ReactElement {
   const runner = useRunner();
   const { control, handleSubmit, setValue, getValues, trigger } = useDraftForm(currency, runner.stop);
   const scroll = useRef<ScrollView>(null);
-  const { status } = runner.state;
+  const { state } = runner;
+  const { status } = state;
 
   async function start(params: BacktestParams): Promise<void> {
     if (await runner.run(params)) go.navigate('BacktestResults');
@@ -69,6 +70,7 @@ export function BacktestScreen(): ReactElement {
     const range = await runner.findLongestRange({ assets, benchmark: getValues('benchmark') });
     if (range) setRange(range);
   }
+  const retry = state.status === 'missing' && state.purpose === 'range' ? takeLongestRange : run;
 
   const actions = [
     { icon: 'line-chart', label: t('lastResults'), onPress: () => go.navigate('BacktestResults') },
@@ -80,7 +82,7 @@ export function BacktestScreen(): ReactElement {
   ] as const;
   const footer = (
     <Stack gap="sm">
-      <RunStatus state={runner.state} onCancel={runner.stop} onRetry={run} onRange={runRange} />
+      <RunStatus state={state} onCancel={runner.stop} onRetry={retry} onRange={runRange} />
       <FormFault control={control} />
       {status !== 'loading' && (
         <Button icon="play" label={t('run')} disabled={status === 'missing'} onPress={run} />

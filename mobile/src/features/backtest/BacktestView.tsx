@@ -7,7 +7,7 @@ import { profitOf } from '@/lib/backtest/shown';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetsPart } from './results/AssetsPart';
 import { EffectsPart } from './results/EffectsPart';
-import { priceOnlySentence } from './results/sentences';
+import { priceOnlySentence, setupLine } from './results/sentences';
 import { t } from './results/strings';
 import { TradesPart } from './results/TradesPart';
 import { ValuePart } from './results/ValuePart';
@@ -33,6 +33,7 @@ export function BacktestView({ result }: { result: BacktestResult }): ReactEleme
   return (
     <Stack>
       <HeroCard
+        asOf={setupLine(result)}
         label={t('finalValue')}
         value={money.plain(result.metrics.portfolio.finalValue)}
         change={{

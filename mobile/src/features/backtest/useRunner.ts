@@ -8,10 +8,12 @@ import { getRecords } from '@/store/records';
 import { keepRun } from './lastRun';
 import { type LoadedHistories, loadHistories } from './loadHistories';
 
+type Purpose = 'run' | 'range';
+
 export type RunState =
   | { status: 'idle' }
   | { status: 'loading'; done: number; total: number }
-  | { status: 'missing'; symbols: string[]; error: MarketError }
+  | { status: 'missing'; symbols: string[]; error: MarketError; purpose: Purpose }
   | { status: 'refused'; problem: BacktestProblem };
 
 export interface Runner {
@@ -37,7 +39,7 @@ export function useRunner(): Runner {
     setState(IDLE);
   }
 
-  async function load(lineup: Lineup): Promise<LoadedHistories | null> {
+  async function load(lineup: Lineup, purpose: Purpose): Promise<LoadedHistories | null> {
     job.current?.abort();
     job.current = new AbortController();
     const { signal } = job.current;
@@ -49,12 +51,12 @@ export function useRunner(): Runner {
     const loaded = await loadHistories(symbols, signal, showProgress);
     if (signal.aborted) return null;
     const { missing, error } = loaded;
-    setState(error && missing.length > 0 ? { status: 'missing', symbols: missing, error } : IDLE);
+    setState(error && missing.length > 0 ? { status: 'missing', symbols: missing, error, purpose } : IDLE);
     return missing.length > 0 ? null : loaded;
   }
 
   async function run(params: BacktestParams): Promise<boolean> {
-    const loaded = await load(params);
+    const loaded = await load(params, 'run');
     if (!loaded) return false;
     const outcome = runBacktest(params, loaded.histories, baseCurrency());
     if (outcome.ok) keepRun(outcome.result, loaded.error);
@@ -63,7 +65,7 @@ export function useRunner(): Runner {
   }
 
   async function findLongestRange(lineup: Lineup): Promise<DayRange | null> {
-    const loaded = await load(lineup);
+    const loaded = await load(lineup, 'range');
     if (!loaded) return null;
     const found = longestCommonRange(lineup, loaded.histories, baseCurrency());
     if (!('code' in found)) return found;

@@ -43,7 +43,17 @@ export function contributionTable(result: BacktestResult): {
     profitOf(result) / paidIn,
   );
   const [weight, averageWeight] = [column('weight', RATIO_DECIMALS), column('averageWeight', RATIO_DECIMALS)];
-  const [fees, slippage, sales] = [column('fees', money), column('slippage', money), column('sales', money)];
+  const [fees, sales] = [column('fees', money), column('sales', money)];
+  // Fees and slippage together are the costs paid, as the table of periods shows them.
+  const costsPaid = sum(
+    assets.map((asset) => asset.fees + asset.slippage),
+    money,
+  );
+  const slippage = roundToTotal(
+    assets.map((asset) => asset.slippage),
+    money,
+    costsPaid - sum(fees, money),
+  );
   // Purchases take up the rounding, so that end value + sales − purchases − fees is the contribution as shown.
   const purchases = assets.map((_, at) =>
     roundTo(endValue[at]! + sales[at]! - fees[at]! - contribution[at]!, money),

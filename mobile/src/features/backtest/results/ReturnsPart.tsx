@@ -58,8 +58,13 @@ function WorstDrawdowns({ result: { drawdowns, days } }: Props): ReactElement {
             key={trough}
             icon="level-down"
             iconTone="loss"
-            title={recovery ? t('recovered', { day: format.day(recovery) }) : t('notRecovered')}
-            detail={t('peakToTrough', { peak: format.day(peak), trough: format.day(trough) })}
+            title={t('span', { from: format.day(peak, 'monthYear'), to: format.day(trough, 'monthYear') })}
+            detail={t('fallDates', {
+              peak: format.day(peak),
+              trough: format.day(trough),
+              recovery: recovery ? t('recovered', { day: format.day(recovery) }) : t('notRecovered'),
+            })}
+            detailLines={4}
             value={percentText(depth)}
             valueTone="loss"
             subvalue={t('daysDown', { count: length, days: format.quantity(length) })}

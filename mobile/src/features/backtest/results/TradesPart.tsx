@@ -6,6 +6,7 @@ import { contributionTable, turnoverOf } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { exportAction } from './exportCsv';
+import { Footnote } from './Footnote';
 import { t } from './strings';
 import { TradeLog } from './TradeLog';
 import { moneyWords, percentText } from './words';
@@ -35,6 +36,7 @@ export function TradesPart({ result }: { result: BacktestResult }): ReactElement
       </TileGrid>
       <Section title={t('tradeLog')} action={exportAction(result, 'trades')}>
         <TradeLog result={result} trades={trades} />
+        <Footnote>{t('adjustedNote')}</Footnote>
       </Section>
     </>
   );

@@ -19,13 +19,14 @@ import { moneyWords, percentText, percentTick, spanText, trackName } from './wor
 const GREEN = 4;
 const ORANGE = 3;
 
-function ValueChart({
-  result,
-  onInspect,
-}: {
+interface ChartProps {
   result: BacktestResult;
+  /** A day chosen away from the chart. */
+  marked: number | null;
   onInspect: (day: number) => void;
-}): ReactElement {
+}
+
+function ValueChart({ result, marked, onInspect }: ChartProps): ReactElement {
   const palette = usePalette();
   const [log, setLog] = useState(false);
   const { values, drawdown } = result;
@@ -59,6 +60,7 @@ function ValueChart({
     <LineChart
       summary={t('valueChart', { span: spanText(result) })}
       panels={panels}
+      markers={marked === null ? [] : [{ at: marked, color: palette.quiet, shape: 'rule' }]}
       onInspect={(day) => day !== null && onInspect(day)}
       {...chartDates(result.days)}
     >
@@ -69,13 +71,14 @@ function ValueChart({
 
 export function ValuePart({ result }: { result: BacktestResult }): ReactElement {
   // The day stays chosen when the pointer leaves the chart, so that its detail can be read and scrolled.
-  const [day, setDay] = useState<number | null>(null);
-  const settledDay = useDeferredValue(day);
+  const [chosen, setChosen] = useState<{ day: number; onChart: boolean } | null>(null);
+  const settledDay = useDeferredValue(chosen?.day ?? null);
+  const marked = chosen && !chosen.onChart ? chosen.day : null;
   return (
     <>
       <Section title={t('valueOverTime')} action={exportAction(result, 'values')}>
-        <ValueChart result={result} onInspect={setDay} />
-        <DayDetail result={result} day={settledDay} onChoose={setDay} />
+        <ValueChart result={result} marked={marked} onInspect={(day) => setChosen({ day, onChart: true })} />
+        <DayDetail result={result} day={settledDay} onChoose={(day) => setChosen({ day, onChart: false })} />
       </Section>
       <Highlights result={result} />
       <SideBySide result={result} />

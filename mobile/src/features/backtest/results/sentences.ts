@@ -1,3 +1,4 @@
+import { roundTo } from '@/lib/backtest/shown';
 import type { EffectsTable } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
@@ -68,4 +69,20 @@ export function worstDrawdownSentence({ drawdowns: [worst] }: BacktestResult): s
     from: format.day(worst.peak),
     to: format.day(worst.trough),
   });
+}
+
+const MOST_NAMED = 3;
+
+/** The allocation in one line, so that a result says what it is of. */
+export function setupLine(result: BacktestResult): string {
+  const {
+    assets,
+    params: { rebalancePeriod },
+  } = result;
+  const named = assets.length > MOST_NAMED + 1 ? assets.slice(0, MOST_NAMED) : assets;
+  const parts = named.map(({ symbol, weight }) => `${symbol} ${format.quantity(roundTo(weight * 100, 2))}%`);
+  if (named.length < assets.length) parts.push(t('moreAssets', { count: assets.length - named.length }));
+  if (rebalancePeriod !== 'none' && rebalanced(result))
+    parts.push(t('rebalanced', { period: t(rebalancePeriod) }));
+  return parts.join(' · ');
 }

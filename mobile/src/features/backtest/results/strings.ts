@@ -23,6 +23,8 @@ export const t = defineStrings('backtestResults', {
   span: '{{from}} to {{to}}',
   heroChange: '{{profit}} ({{percent}})',
   heroBreakdown: 'Paid in {{paidIn}}\n{{span}}',
+  moreAssets: '{{count}} more',
+  rebalanced: 'Rebalanced each {{period}}',
   exportCsv: 'Export CSV',
   exportFailed: 'The file could not be shared.',
 
@@ -40,7 +42,7 @@ export const t = defineStrings('backtestResults', {
   closeOf: 'Close of {{day}}',
   weight: 'Weight',
   deposit: 'Deposited this day',
-  holder: 'Line',
+  holder: 'Result',
   holdings: 'Holdings on this day',
   noTradesOnDay: 'No trades on this day.',
   costsOfDay: 'Costs of the day: fees {{fees}}, slippage {{slippage}}.',
@@ -154,7 +156,7 @@ export const t = defineStrings('backtestResults', {
   costsPaid: 'Costs paid',
   verdictAhead: 'After all costs, rebalancing ended {{amount}} ahead of never rebalancing.',
   verdictBehind: 'After all costs, rebalancing ended {{amount}} behind never rebalancing.',
-  verdictRisk: 'Its deepest fall was {{own}}, against {{other}}.',
+  verdictRisk: 'Its deepest fall was {{own}}, against {{other}} without it.',
   periodsNote: 'The same assets, range, deposits and costs. This run is the shaded row.',
 
   returnsInDetail: 'Returns in detail',
@@ -166,7 +168,7 @@ export const t = defineStrings('backtestResults', {
   monthlyReturns: 'Monthly returns',
   monthReturn: '{{month}}: {{percent}}',
   worstDrawdowns: 'Worst drawdowns',
-  peakToTrough: 'Peak {{peak}}\nTrough {{trough}}',
+  fallDates: 'Peak {{peak}}\nTrough {{trough}}\n{{recovery}}',
   recovered: 'Recovered {{day}}',
   notRecovered: 'Not recovered',
   peak: 'Peak',
@@ -196,5 +198,7 @@ export const t = defineStrings('backtestResults', {
   yearTrades_one: '{{year}}: 1 trade',
   yearTrades_other: '{{year}}: {{count}} trades',
   showMore: 'Show {{count}} more',
+  adjustedNote:
+    'Quantities and prices are adjusted for later splits, and for dividends where those are counted.',
   noTrades: 'No trade was as large as one minor unit.',
 });
