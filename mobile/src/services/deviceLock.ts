@@ -1,4 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
 
 export type OwnerCheck = 'passed' | 'failed' | 'noPasscode';
 
@@ -17,4 +19,14 @@ export async function checkOwner(promptMessage: string): Promise<OwnerCheck> {
   } catch {
     return 'failed';
   }
+}
+
+/**
+ * Android takes the app switcher's picture before a cover can be drawn, so its window is marked secure.
+ * That also blocks screenshots. Returns the function that ends it.
+ */
+export function hideFromAppSwitcher(): (() => void) | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  void preventScreenCaptureAsync();
+  return () => void allowScreenCaptureAsync();
 }

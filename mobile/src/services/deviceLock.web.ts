@@ -4,3 +4,5 @@ export const DEVICE_CAN_LOCK = false;
 export async function checkOwner(): Promise<'noPasscode'> {
   return 'noPasscode';
 }
+
+export function hideFromAppSwitcher(): undefined {}

@@ -4,7 +4,7 @@ export const t = defineStrings('backup', {
   title: 'Backup and restore',
   backUpTitle: 'Back up',
   backUpMessage:
-    'One file with all your records and settings. It is the only copy outside this device, and it is not encrypted, so keep it somewhere private.',
+    'One file with all your records and settings. Nothing else copies them off this device. The file is not encrypted, so keep it private.',
   backUp: 'Back up now',
   lastBackup: 'Last backup: {{when}}',
   neverBackedUp: 'No backup made yet',

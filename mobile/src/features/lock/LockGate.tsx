@@ -3,7 +3,7 @@ import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { StandaloneScreen } from '@/components/screens/StandaloneScreen';
 import { unreachable } from '@/components/ui/Overlay';
 import { Blank } from '@/components/ui/states';
-import { DEVICE_CAN_LOCK } from '@/services/deviceLock';
+import { DEVICE_CAN_LOCK, hideFromAppSwitcher } from '@/services/deviceLock';
 import { appLock, followAppState, unlock, useLock } from '@/store/lock';
 import { t } from './strings';
 
@@ -39,6 +39,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     if (useLock.getState().locked) askToUnlock();
     return () => changes.remove();
   }, []);
+  useEffect(() => (on ? hideFromAppSwitcher() : undefined), [on]);
 
   const covered = locked || (on && away);
   return (

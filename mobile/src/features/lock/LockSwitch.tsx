@@ -22,7 +22,12 @@ export function LockSwitch(): ReactElement {
   }
   return (
     <Card>
-      <Toggle label={t('appLock')} detail={t('appLockDetail')} value={on} onChange={change} />
+      <Toggle
+        label={t('appLock')}
+        detail={t('appLockDetail')}
+        value={on}
+        onChange={(wanted) => void change(wanted)}
+      />
       {problem && <Notice kind="warning" message={problem} />}
     </Card>
   );

@@ -41,11 +41,11 @@ function RemedyReview(props: { remedy: Remedy; onAgree: () => void; onCancel: ()
   return (
     <Card>
       <Text variant="title" role="heading">
-        {title}
+        {t('question', { action: title })}
       </Text>
       {records && <Contents records={records} />}
       <Notice kind="warning" message={warning} />
-      <Button variant="danger" label={t('goAhead')} onPress={props.onAgree} />
+      <Button variant="danger" label={title} onPress={props.onAgree} />
       <Button variant="plain" label={t('cancel')} onPress={props.onCancel} />
     </Card>
   );

@@ -25,7 +25,7 @@ export const t = defineStrings('recovery', {
   erase: 'Erase everything',
   eraseDetail: 'Start again with an empty app.',
   eraseWarning: 'Every record on this device is erased for good.',
-  goAhead: 'Yes, go ahead',
+  question: '{{action}}?',
   cancel: 'Cancel',
   noRoom: 'Not saved. Storage is full or blocked.',
 });
