@@ -68,7 +68,8 @@ function checkWatchlists({ watchlists, watchItems }: Records): RuleRefusal | nul
 function nextLedger(before: Checked, records: Records, change: Change): Result<{ ledger: Ledger }> {
   const currency = records.settings.baseCurrency;
   const sameCurrency = currency === before.ledger.currency;
-  if (!sameCurrency && before.records.transactions.length > 0) return refuse({ code: 'currencyFixed' });
+  const keepsTransactions = before.records.transactions.length > 0 && records.transactions.length > 0;
+  if (!sameCurrency && keepsTransactions) return refuse({ code: 'currencyFixed' });
   if (sameCurrency && records.transactions === before.records.transactions) return { ok: true, ...before };
   const result = sameCurrency
     ? applyChange(before.ledger, { put: change.put?.transactions, remove: change.remove?.transactions })

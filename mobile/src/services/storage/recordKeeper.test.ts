@@ -96,6 +96,12 @@ describe('undo', () => {
     expect(keeper.journal.readBody('report-1')).toBe('first body');
   });
 
+  test('of an import that chose the currency puts the currency back too', () => {
+    const { keeper } = start();
+    undo(keeper.commit({ ...add(deposit(DAY, 100)), settings: { baseCurrency: 'EUR' } }));
+    expect(keeper.read()).toMatchObject({ records: NO_RECORDS, ledger: { currency: 'USD' } });
+  });
+
   test('puts back only the settings that it changed', () => {
     const { keeper } = start();
     const themed = keeper.commit({ settings: { theme: 'dark' } });
