@@ -67,7 +67,7 @@ test.describe('on flat prices', () => {
     await choice(page, 'Halves').click();
     await field(page, 'ALFA shock').fill('-20');
     await choice(page, '1 year').click();
-    await expect(page.getByRole('row', { name: '1 year $800.00 $900.00 $1,000.00' })).toBeVisible();
+    await expect(page.getByRole('row', { name: '1 year 800.00 900.00 1,000.00' })).toBeVisible();
     await expect(page.getByRole('row', { name: 'BRVO 0.00% 50.00% −50.00%' })).toBeVisible();
     await button(page, /^ALFA at a −50% shock/).click();
     await expect(page.getByTestId('chart-reading')).toContainText('−$500.00');
@@ -125,8 +125,8 @@ test.describe('on flat prices', () => {
   });
 
   test('a report that will not fit is refused, and the draft stays', async ({ page }) => {
-    const big = { id: 'big', setupId: null, kind: 'backtest', name: 'Big', createdAt: SAVED_AT } as const;
-    await seedRecords(page, ALL_IN_ALFA, { put: { reports: [big] }, reportBodies: { big: 'x'.repeat(100) } });
+    const earlier = { id: 'old', setupId: null, kind: 'backtest', name: 'Old', createdAt: SAVED_AT } as const;
+    await seedRecords(page, ALL_IN_ALFA, { put: { reports: [earlier] }, reportBodies: { old: 'body' } });
     await page.goto('/scenario');
     await field(page, 'ALFA shock').fill('-20');
     await expect(heroValue(page)).toHaveText('$800.00');
@@ -183,7 +183,7 @@ test('a backtest report opens offline, can be inspected, and is shared marked as
   await expect(heroValue(page)).toHaveText(finalValue);
   await expect(page.getByText('Sample data').filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('slider').first().press('ArrowLeft');
+  await page.getByRole('img', { name: /value/i }).first().press('ArrowLeft');
   await expect(page.getByTestId('chart-reading')).toContainText('31 Dec 2024');
 
   const image = await download(page, button(page, 'Share image'));
@@ -192,12 +192,17 @@ test('a backtest report opens offline, can be inspected, and is shared marked as
     page.viewportSize()!.height,
   );
 
+  const complaints: string[] = [];
+  page.on('console', (message) => /print|sandbox/i.test(message.text()) && complaints.push(message.text()));
   const paper = await context.newPage();
   await paper.setContent(await printedDocument(page));
   await expect(paper.getByRole('heading', { level: 1 })).toHaveText('<b>60/40</b>');
   await expect(paper.locator('header')).toContainText('Sample data');
   await expect(paper.locator('body')).toContainText(finalValue);
   await expect(paper.locator('svg')).toHaveCount(3);
+  await expect(button(page, 'Share PDF')).toBeEnabled();
+  await expect(page.getByTestId('toast')).toBeHidden();
+  expect(complaints).toEqual([]);
 });
 
 test('twenty 30-year reports of ten assets fit in the browser beside 2,000 transactions', async ({

@@ -1,6 +1,6 @@
 let lastFrame: HTMLIFrameElement | undefined;
 
-/** Opens the browser's print dialog on the document, which can save it as a PDF named after its title. */
+/** Opens the browser's print dialog on the document, which can save it as a PDF. */
 export async function sharePdf(_name: string, html: string): Promise<void> {
   // Some browsers return from print() while their dialog is still open, so a frame stays until the next.
   lastFrame?.remove();

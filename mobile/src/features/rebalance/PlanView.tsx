@@ -38,7 +38,7 @@ export function PlanView({ run, editing }: Props): ReactElement {
     <>
       {!editing && (
         <Card>
-          <PlanOutcome run={run} />
+          <Facts facts={outcomeFacts(run)} />
         </Card>
       )}
       <Section title={t('proposal')} action={editing?.clear}>

@@ -1,3 +1,4 @@
+import type { Day } from '@stock-research/market/day';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Facts, type Fact } from '@/components/ui/Facts';
@@ -5,10 +6,10 @@ import { Divider } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
 import { Decimal, grossOf, roundMoney } from '@/lib/money';
 import type { Fill } from '@/lib/order/fill';
 import type { Trade } from '@/lib/records/transaction';
-import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { nextSeq } from '@/store/records';
@@ -29,12 +30,13 @@ interface Props {
 function transactionsOf(
   { plan, params, currency, targetName }: RebalanceRun,
   fills: Props['fills'],
+  date: Day,
 ): Trade[] {
   const firstSeq = nextSeq('transactions');
   return plan.trades.map(({ type, symbol, qty }, index) => ({
     id: newId(),
     seq: firstSeq + index,
-    date: today(),
+    date,
     type,
     symbol,
     qty,
@@ -56,7 +58,11 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
   const [moved, setMoved] = useState(false);
   const [refreshFailure, setRefreshFailure] = useState<string | null>(null);
   const { trades } = run.plan;
-  const change = useMemo(() => ({ put: { transactions: transactionsOf(run, fills) } }), [run, fills]);
+  const date = useToday();
+  const change = useMemo(
+    () => ({ put: { transactions: transactionsOf(run, fills, date) } }),
+    [run, fills, date],
+  );
   const { review, loading, blocked, save } = useReviewedChange(change);
 
   /** False when the user has something new to look at first. A failure is shown once, and can then be accepted. */

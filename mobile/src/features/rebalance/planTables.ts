@@ -21,7 +21,7 @@ const percent = (pct: number | string, signed = false): string =>
 export const isUnfunded = (plan: Plan): boolean => Number(plan.projectedCash) < 0;
 
 /** A line of the proposal in words. The last line is the cash, which has no row. */
-export interface ProposalLine {
+interface ProposalLine {
   row: PlanRow | undefined;
   name: string;
   status: string | undefined;

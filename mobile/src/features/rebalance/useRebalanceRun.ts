@@ -2,13 +2,13 @@ import type { Quote } from '@stock-research/market/schemas';
 import type { MarketResult } from '@/hooks/queries/client';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useSourceInfo } from '@/hooks/queries/source';
+import { useToday } from '@/hooks/useToday';
 import { Decimal } from '@/lib/money';
 import { quoteFill, type Fill } from '@/lib/order/fill';
 import { planRebalance } from '@/lib/rebalance/plan';
 import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { symbolBook } from '@/lib/splits/symbolBook';
-import { today } from '@/services/clock';
 import { useRecords } from '@/store/records';
 import { useValuation } from '../portfolio/useValuation';
 import type { RebalanceRun } from './planTables';
@@ -28,6 +28,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
   const sample = useSourceInfo()?.sample ?? false;
+  const date = useToday();
   const { currency, cash, holdings } = valuation;
 
   const held = new Set(holdings.map((holding) => holding.symbol));
@@ -42,7 +43,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
     const quotes = held.has(symbol) ? heldQuotes : newQuotes;
     const filled = quoteFill(quotes.data.get(symbol), symbolBook({ transactions, dismissals }, symbol), {
       currency,
-      date: today(),
+      date,
       sample,
       cached: quotes.error !== null,
       history: histories.data.get(symbol),

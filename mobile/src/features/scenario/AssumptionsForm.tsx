@@ -72,7 +72,6 @@ export function AssumptionsForm({ symbols, onTyped }: Props): ReactElement {
     hideLabel: true,
     numeric: 'signed',
     placeholder: '0',
-    unit: '%',
   } as const;
   return (
     <Section
@@ -81,7 +80,7 @@ export function AssumptionsForm({ symbols, onTyped }: Props): ReactElement {
     >
       <Card>
         <Inline aria-hidden>
-          {(['asset', 'shock', 'growth'] as const).map((heading) => (
+          {(['asset', 'shockPct', 'growthPct'] as const).map((heading) => (
             <Text
               key={heading}
               variant="smallStrong"

@@ -29,27 +29,39 @@ export function shownChange(from: number, to: number, currency: string): Decimal
   return roundMoney(new Decimal(to), currency).minus(roundMoney(new Decimal(from), currency));
 }
 
-const shockText = (shockPct: number): string => format.percent(shockPct / 100, { signed: true, decimals: 0 });
+const shockText = (shockPct: number): string => format.number(shockPct, 0, { signed: true });
 
-function casesGrid(run: ScenarioRun, label: string, heading: string, rows: [string, Cases][]): Grid {
-  const cases = CASES.filter((name) => run.result.outcome[name] !== null);
+/** From here on, cents would push a column off a phone's screen. */
+const WHOLE_AMOUNTS_FROM = 100_000;
+
+function casesGrid(
+  run: ScenarioRun,
+  heading: string,
+  wanted: readonly (keyof Cases)[],
+  rows: [string, Cases][],
+): Omit<Grid, 'label'> {
+  const cases = wanted.filter((name) => run.result.outcome[name] !== null);
+  const amountsOf = (values: Cases): number[] => cases.map((name) => values[name] ?? 0);
+  const large = rows.some(([, values]) => Math.max(...amountsOf(values)) >= WHOLE_AMOUNTS_FROM);
+  const decimals = large ? 0 : minorUnits(run.currency);
   return {
-    label,
     columns: [heading, ...cases.map((name) => t(name))],
     lines: rows.map(([name, values]) => ({
-      cells: [name, ...cases.map((column) => format.money(values[column] ?? 0, run.currency))],
+      cells: [name, ...amountsOf(values).map((amount) => format.number(amount, decimals))],
     })),
   };
 }
 
 export function horizonGrid(run: ScenarioRun): Grid {
   const rows = run.result.byHorizon.map((row): [string, Cases] => [t('years', { count: row.years }), row]);
-  return casesGrid(run, t('byHorizon'), t('horizon'), rows);
+  return { label: t('byHorizon', { currency: run.currency }), ...casesGrid(run, t('horizon'), CASES, rows) };
 }
 
+/** Its 0% line is the case without a shock. */
 export function shockGrid(run: ScenarioRun): Grid {
-  const rows = run.result.byShock.map((row): [string, Cases] => [shockText(row.shockPct), row]);
-  return casesGrid(run, t('byShock', horizonOf(run)), t('shock'), rows);
+  const rows = run.result.byShock.map((row): [string, Cases] => [`${shockText(row.shockPct)}%`, row]);
+  const label = t('byShock', { ...horizonOf(run), currency: run.currency });
+  return { label, ...casesGrid(run, t('shock'), ['current', 'target'], rows) };
 }
 
 /** Each asset's contribution, rounded so that together they make the change in value that is shown. */
@@ -67,14 +79,13 @@ export function contributionGrid(run: ScenarioRun): Grid {
     name,
     format.money(start, currency),
     { text: format.money(change, currency, { signed: true }), tone: toneOf(change) },
-    format.money(Decimal.add(start, change), currency),
   ];
   const parts = result.assets.map((asset) => asset.contribution);
   const contributions = shownContributions(run, parts, result.outcome.current);
   const change = shownChange(result.valueToday, result.outcome.current, currency);
   return {
     label: t('contributions', horizonOf(run)),
-    columns: [t('asset'), t('start'), t('contribution'), t('after')],
+    columns: [t('asset'), t('start'), t('contribution')],
     lines: [
       ...result.assets.flatMap(({ symbol, valueToday }, index) =>
         valueToday > 0 ? { cells: cells(symbol, valueToday, contributions[index]!) } : [],

@@ -7,6 +7,7 @@ import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
 import type { Holding } from '@/lib/ledger';
 import { taxCsv } from '@/lib/tax/csv';
 import type { TaxRow } from '@/lib/tax/rows';
@@ -42,7 +43,7 @@ export function TaxScreen(): ReactElement {
   const { ledger, valuation, quotes, isLoading } = useValuation();
   const settings = useRecords((records) => records.settings);
   const { currency } = ledger;
-  const { years, symbols, firstShown } = taxChoices(ledger, today());
+  const { years, symbols, firstShown } = taxChoices(ledger, useToday());
   const [filter, setFilter] = useState(() => startingFilter(firstShown));
   const [list, setList] = useState<'sells' | 'losses'>('sells');
   const change = (part: Partial<TaxFilter>): void => setFilter((before) => ({ ...before, ...part }));

@@ -1,7 +1,7 @@
 import { dayFromNumber, dayNumber } from '@stock-research/market/day';
 import { seriesPaths } from '@/components/charts/geometry';
 import { AXIS_FONT_SIZE, layOutChart } from '@/components/charts/layOutChart';
-import { LIGHT } from '@/constants/palette';
+import { LIGHT, seriesColor } from '@/constants/palette';
 import { space } from '@/constants/tokens';
 import { format } from '@/services/locale';
 import type { LinesSection } from '../sections';
@@ -13,7 +13,10 @@ const DATE_ANCHORS = ['start', 'middle', 'end'];
 /** The app's line chart as a still picture. */
 export function chartMarkup({ days, series, formatTick }: LinesSection): Markup {
   const panel = {
-    series: series.map((line, index) => ({ ...line, shape: index === 0 ? 'area' : 'line' }) as const),
+    series: series.map(
+      (line, index) =>
+        ({ ...line, color: seriesColor(LIGHT, index), shape: index === 0 ? 'area' : 'line' }) as const,
+    ),
     formatValue: formatTick,
     formatAxis: formatTick,
   };
@@ -47,5 +50,5 @@ export function chartMarkup({ days, series, formatTick }: LinesSection): Markup 
     <svg viewBox="0 0 ${WIDTH} ${height}" font-size="${AXIS_FONT_SIZE}" fill="${LIGHT.quiet}">
       ${grid}${dates}${lines.reverse()}
     </svg>
-    <p class="legend">${legend}</p>`;
+    <p class="legend">${series.length > 1 ? legend : []}</p>`;
 }

@@ -1,9 +1,10 @@
 import { LIGHT, tint } from '@/constants/palette';
-import type { GridSection, ReportSection } from '../sections';
+import type { Fact, GridSection, ReportSection } from '../sections';
 import { chartMarkup } from './chart';
 import { markup, type Markup } from './markup';
 
 const STRONGEST_HEAT = 0.45;
+const MOST_FACTS_IN_ONE_COLUMN = 6;
 
 const STYLE = markup`
   @page { margin: 14mm; }
@@ -16,7 +17,8 @@ const STYLE = markup`
   mark { margin-left: 8px; padding: 2px 8px; border: 1px solid; border-radius: 12px; background: none;
     color: ${LIGHT.warning}; font-weight: 600; }
   section, tr, dl div { break-inside: avoid; }
-  dl { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px; margin: 0; }
+  dl { margin: 0; }
+  .long { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px; }
   dl div { display: flex; justify-content: space-between; gap: 12px; }
   dt, thead th { color: ${LIGHT.quiet}; font-weight: 400; }
   dd { margin: 0; font-weight: 600; text-align: right; }
@@ -55,10 +57,15 @@ function tableMarkup({ columns, rows, total, heat = [] }: GridSection): Markup {
     </table>`;
 }
 
+function factsMarkup(facts: readonly Fact[]): Markup {
+  const pairs = facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`);
+  return markup`<dl class="${facts.length > MOST_FACTS_IN_ONE_COLUMN ? 'long' : ''}">${pairs}</dl>`;
+}
+
 function contentOf(section: Exclude<ReportSection, { kind: 'note' }>): Markup {
   switch (section.kind) {
     case 'facts':
-      return markup`<dl>${section.facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+      return factsMarkup(section.facts);
     case 'table':
       return tableMarkup(section);
     case 'lines':
