@@ -1,0 +1,56 @@
+import { normalizeSymbol } from '@stock-research/market/schemas';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/screens/Screen';
+import { Segments } from '@/components/ui/Chips';
+import { Blank, Skeleton } from '@/components/ui/states';
+import type { ScreenProps } from '@/constants/routes';
+import { size } from '@/constants/tokens';
+import { useQuotes } from '@/hooks/queries/quotes';
+import { useGo } from '@/hooks/useGo';
+import { MarketNotice } from '../../market/MarketNotice';
+import { AnalystsTab } from './AnalystsTab';
+import { FundamentalsTab } from './FundamentalsTab';
+import { NewsTab } from './NewsTab';
+import { OptionsTab } from './OptionsTab';
+import { PriceChart } from './PriceChart';
+import { QuoteHeader } from './QuoteHeader';
+import { t } from './strings';
+
+const TABS = { news: NewsTab, fundamentals: FundamentalsTab, analysts: AnalystsTab, options: OptionsTab };
+type TabName = keyof typeof TABS;
+const TAB_OPTIONS = (Object.keys(TABS) as TabName[]).map((value) => ({ value, label: t(value) }));
+
+export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
+  const go = useGo();
+  const symbol = normalizeSymbol(route.params.symbol);
+  const quotes = useQuotes([symbol]);
+  const quote = quotes.data.get(symbol);
+  const [tab, setTab] = useState<TabName>('news');
+  const Tab = TABS[tab];
+
+  function content(): ReactElement | null {
+    if (quote) {
+      return (
+        <>
+          <QuoteHeader quote={quote} />
+          <PriceChart quote={quote} />
+          <Segments label={t('details')} options={TAB_OPTIONS} value={tab} onChange={setTab} />
+          <Tab key={symbol} quote={quote} />
+        </>
+      );
+    }
+    if (quotes.isLoading) return <Skeleton rows={2} height={size.chart} />;
+    if (quotes.error) return null;
+    const action = { label: t('toSearch'), onPress: () => go.popTo('Tabs', { screen: 'Research' }) };
+    return (
+      <Blank icon="search" title={t('unknownTitle', { symbol })} message={t('unknownHelp')} action={action} />
+    );
+  }
+
+  return (
+    <Screen title={symbol} narrow>
+      <MarketNotice results={[quotes]} />
+      {content()}
+    </Screen>
+  );
+}
