@@ -20,17 +20,21 @@ interface Cases {
   expected: Record<string, Series | Record<string, Series>>;
 }
 
-const read = (...path: string[]): string => readFileSync(join(process.env.REFERENCE_DIR ?? '', ...path), 'utf8');
+const read = (...path: string[]): string =>
+  readFileSync(join(process.env.REFERENCE_DIR ?? '', ...path), 'utf8');
 
 const { symbol, firstDate, lastDate, expected } = JSON.parse(read('indicators.json')) as Cases;
 const prices = readPriceFile(read('market', `${symbol}.csv`), 'daily', today());
-const bars = prices.times.map((_, index) => barAt(prices, index)).filter(({ t }) => t >= firstDate && t <= lastDate);
+const bars = prices.times
+  .map((_, index) => barAt(prices, index))
+  .filter(({ t }) => t >= firstDate && t <= lastDate);
 
 function assertSameSeries(line: string, found: Series, wanted: Series): void {
   assert.equal(found.length, wanted.length, `the length of ${line}`);
   wanted.forEach((value, index) => {
     const actual = found[index] as number | null;
-    const matches = value === null || actual === null ? actual === value : Math.abs(actual - value) <= TOLERANCE;
+    const matches =
+      value === null || actual === null ? actual === value : Math.abs(actual - value) <= TOLERANCE;
     assert.ok(matches, `${line} on ${bars[index]!.t} is ${actual}, not ${value}`);
   });
 }

@@ -62,7 +62,10 @@ for (const [name, flaw] of Object.entries({
 })) {
   test(`a history with ${name} is refused`, async (context) => {
     const sound = await createStandIn().history({ symbol: 'ALFA', from: '2025-01-09' });
-    assert.deepEqual(await (await clientOf(context, replyWith(200, sound))).history({ symbol: 'ALFA' }), sound);
+    assert.deepEqual(
+      await (await clientOf(context, replyWith(200, sound))).history({ symbol: 'ALFA' }),
+      sound,
+    );
 
     const client = await clientOf(context, replyWith(200, { ...sound, ...flaw }));
     await assert.rejects(client.history({ symbol: 'ALFA' }), { code: 'badReply' });

@@ -17,7 +17,13 @@ const watched = () => itemsOf(getRecords().watchItems, 'tech').map(({ symbol }) 
 
 function saveTechList(...symbols: string[]) {
   const watchlists = [{ id: 'tech', name: 'Tech', order: 0, createdAt: '2025-01-10T00:00:00Z' }];
-  const watchItems = symbols.map((symbol, order) => ({ id: symbol, watchlistId: 'tech', symbol, order, favorite: false }));
+  const watchItems = symbols.map((symbol, order) => ({
+    id: symbol,
+    watchlistId: 'tech',
+    symbol,
+    order,
+    favorite: false,
+  }));
   commit({ put: { watchlists, watchItems } });
 }
 
@@ -139,12 +145,16 @@ describe('a stock', () => {
   test('opens only http and https news links', async () => {
     const urls = ['javascript:alert(1)', 'tel:123', 'file:///notes.txt', null, 'https://news.example/story'];
     const story = { summary: '', publisher: 'Wire', publishedAt: '2025-01-10T12:00:00Z' };
-    market.setStock('ALFA', { news: urls.map((url, index) => ({ ...story, id: `${index}`, title: `Story ${index}`, url })) });
+    market.setStock('ALFA', {
+      news: urls.map((url, index) => ({ ...story, id: `${index}`, title: `Story ${index}`, url })),
+    });
     await renderApp('Stock', { symbol: 'ALFA' });
     await press(/Story 4/, 'link');
 
     expect(screen.getAllByRole('link')).toHaveLength(1);
-    expect(jest.mocked(openBrowserAsync).mock.calls.map(([url]) => url)).toEqual(['https://news.example/story']);
+    expect(jest.mocked(openBrowserAsync).mock.calls.map(([url]) => url)).toEqual([
+      'https://news.example/story',
+    ]);
   });
 
   test('counts each analyst firm once, with its latest view', async () => {
@@ -171,13 +181,24 @@ describe('a stock', () => {
 
     await type('MACD Slow', '30');
     await press('Apply');
-    expect(screen.getByText('There is not enough history for MACD (12, 30, 9) on this chart.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('There is not enough history for MACD (12, 30, 9) on this chart.'),
+    ).toBeOnTheScreen();
   });
 });
 
 test('the calendars go by week, and a row opens its detail', async () => {
-  const event = { at: null, region: 'US', importance: 'high', previous: '4.2%', forecast: null, actual: null };
-  market.calendar.economic = [{ ...event, id: 'jobs', date: '2025-01-17', title: 'Jobs report', description: '' }];
+  const event = {
+    at: null,
+    region: 'US',
+    importance: 'high',
+    previous: '4.2%',
+    forecast: null,
+    actual: null,
+  };
+  market.calendar.economic = [
+    { ...event, id: 'jobs', date: '2025-01-17', title: 'Jobs report', description: '' },
+  ];
   await renderApp('Calendars');
   await press('Economic', 'radio');
   expect(await screen.findByText(/no economic events for this week/)).toBeOnTheScreen();
@@ -190,7 +211,8 @@ test('the calendars go by week, and a row opens its detail', async () => {
 
 test('Learn has an article on each indicator', async () => {
   await renderApp('Learn');
-  for (const name of [/^EMA/, /^Bollinger/, /^MACD/, /^RSI/]) expect(screen.getByText(name)).toBeOnTheScreen();
+  for (const name of [/^EMA/, /^Bollinger/, /^MACD/, /^RSI/])
+    expect(screen.getByText(name)).toBeOnTheScreen();
   await press(/KDJ/);
   expect(screen.getByText(/J is 3 × K − 2 × D/)).toBeOnTheScreen();
 });
