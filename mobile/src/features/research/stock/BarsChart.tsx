@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import type { IndicatorSettings } from '@/lib/indicators/settings';
 import { format } from '@/services/locale';
-import { priceText } from '../figures';
+import { decimalsAt, priceText } from '../figures';
 import { chartPanels } from './chartPanels';
 import { t } from './strings';
 
@@ -34,11 +34,11 @@ export function BarsChart({ quote: { symbol, currency }, bars, timeframe, indica
 
   function barReadings(index: number): Reading[] {
     const { o, h, l, v } = shown[index]!;
-    const { formatValue } = panels[0]!;
+    const decimals = decimalsAt(last.c);
     return [
-      { label: t('barOpen'), value: formatValue(o) },
-      { label: t('barHigh'), value: formatValue(h) },
-      { label: t('barLow'), value: formatValue(l) },
+      { label: t('barOpen'), value: format.number(o, decimals) },
+      { label: t('barHigh'), value: format.number(h, decimals) },
+      { label: t('barLow'), value: format.number(l, decimals) },
       { label: t('volume'), value: format.compact(v) },
     ];
   }
