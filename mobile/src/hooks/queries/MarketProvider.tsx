@@ -22,7 +22,7 @@ if (Platform.OS !== 'web') {
 
 /** Follows the backend address, and refreshes what is on screen when the app or the network comes back. */
 export function MarketProvider({ children }: { children: ReactNode }): ReactElement {
-  const address = backendAddress.use() || defaultBackendAddress;
+  const address = backendAddress.useValue() || defaultBackendAddress;
   useEffect(() => {
     if (address !== useConnection.getState().address) connect(address);
     // A failure is reported by the first screen that needs data.

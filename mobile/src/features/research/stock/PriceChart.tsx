@@ -18,8 +18,8 @@ const chartIndicators = definePreference('chartIndicators', indicatorSettingsSch
 const TIMEFRAMES = timeframeSchema.options.map((value) => ({ value, label: value }));
 
 export function PriceChart({ quote }: { quote: Quote }): ReactElement {
-  const timeframe = chartTimeframe.use();
-  const indicators = chartIndicators.use();
+  const timeframe = chartTimeframe.useValue();
+  const indicators = chartIndicators.useValue();
   const [editing, setEditing] = useState(false);
   const result = useBars(quote.symbol, timeframe);
 

@@ -21,7 +21,7 @@ interface ActiveWatchlist {
 export function useActiveWatchlist(): ActiveWatchlist {
   const watchlists = inOrder(useRecords((records) => records.watchlists));
   const items = useRecords((records) => records.watchItems);
-  const chosenId = activeWatchlistId.use();
+  const chosenId = activeWatchlistId.useValue();
   const favorites = favoriteSymbols(items);
   const hasFavorites = favorites.length > 0;
 
