@@ -167,10 +167,13 @@ export function readTable<Key extends string>(
   return { ok: false, problem: { code: 'missingColumns', columns: missing } };
 }
 
-/** As written, or empty where the row or the file has no such column. */
+/** As written, bar a space that follows every separator. Empty where there is no such cell. */
 export function rawCell<Key extends string>(table: Table<Key>, row: Row, key: Key): string {
   const column = table.columns[key];
-  return column === undefined ? '' : (row.cells[column] ?? '');
+  if (column === undefined) return '';
+  const text = row.cells[column] ?? '';
+  const isPadded = text.startsWith(' ') && table.headings[column]!.startsWith(' ');
+  return isPadded ? text.slice(1) : text;
 }
 
 export function cellOf<Key extends string>(table: Table<Key>, row: Row, key: Key): Cell {

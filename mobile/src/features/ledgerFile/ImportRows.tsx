@@ -64,7 +64,7 @@ export function PlannedRow(props: {
       symbol={'symbol' in tx}
       badge={markOf(entry, preview)}
       detail={[summary, place].filter(Boolean).join('\n')}
-      detailLines={3}
+      detailLines={4}
       {...figuresOf(tx, currency)}
     />
   );

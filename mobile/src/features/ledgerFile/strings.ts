@@ -78,7 +78,7 @@ export const t = defineStrings('ledgerFile', {
   hasReset: 'The file has a reset. It also clears the cash and holdings that you recorded before its date.',
   twins_one: '1 row is the same as an earlier one in the file. Both are imported.',
   twins_other: '{{number}} rows are the same as earlier ones in the file. All are imported.',
-  noPrices: 'No prices in {{currency}} for {{symbols}}. They will count at cost.',
+  noPrices: 'No prices in {{currency}}, so counted at cost: {{symbols}}.',
   splitsUnchecked: 'Reported splits could not be checked. They are recorded once prices can be fetched.',
   andMore: '{{items}} and {{number}} more',
   keepRepeats: 'Import repeats too',

@@ -122,7 +122,8 @@ export class RowReader {
     if (value.isNegative() && !outgoing) return this.refuse(column, 'negative');
     if (value.e >= MAX_WHOLE_DIGITS) return this.refuse(column, 'tooLarge', MAX_WHOLE_DIGITS);
     // A spreadsheet shortens a long number to 1.23457E+11, and the digits are gone.
-    if (/e[1-9]/.test(text) && value.precision() > 3) return this.refuse(column, 'rounded');
+    if (text.includes('e') && value.precision() > 3 && value.precision() <= value.e)
+      return this.refuse(column, 'rounded');
     if (value.decimalPlaces() > decimals) return this.refuse(column, 'tooPrecise', decimals);
     return value.abs().toString();
   }
