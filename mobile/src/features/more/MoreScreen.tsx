@@ -104,7 +104,7 @@ function DataSection(): ReactElement {
           iconTone="loss"
           title={t('erase')}
           detail={t('eraseDetail')}
-          onPress={erase}
+          onPress={() => void erase()}
         />
       </Card>
     </Section>

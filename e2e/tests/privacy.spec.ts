@@ -1,0 +1,101 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { seedRecords } from '../support/seed';
+import { SAVE_EVERY_KIND } from '../../mobile/src/services/storage/testing/everyKind';
+import { expect, test } from '../support/test';
+
+const SCREENS = {
+  Research: '/research',
+  Portfolio: '/portfolio',
+  Analytics: '/analytics',
+  Tracker: '/tracker',
+  More: '/more',
+  Stock: '/stock/ORCH.ZZ',
+  Watchlists: '/watchlists',
+  Learn: '/learn',
+  Article: '/learn/rsi',
+  Calendars: '/calendars',
+  Holdings: '/holdings',
+  Holding: '/holdings/ALFA',
+  History: '/history',
+  Transaction: '/history/tx-4',
+  LedgerImport: '/import',
+  Order: '/order?symbol=ALPN.ZZ',
+  LedgerEntry: '/entry/deposit',
+  Backtest: '/backtest',
+  BacktestResults: '/backtest/results',
+  Rebalance: '/rebalance',
+  Scenario: '/scenario',
+  Tax: '/tax',
+  Setups: '/setups',
+  CompareSetup: '/setups/backtest',
+  Reports: '/reports',
+  Report: '/reports/report-1',
+  Strategy: '/strategy/core',
+  StrategyEditor: '/strategy-editor?id=core',
+  TrackerEntry: '/strategy/core/entry',
+  Backup: '/backup',
+  Privacy: '/privacy-policy',
+};
+
+const MARKET_PARAMETERS = /^(symbols?|timeframe|leadIn|from|to|q|expiry|week)$/;
+/** What any browser sends by itself. The page's own address, which can hold a record's id, is not among them. */
+const BROWSER_HEADERS = /^(accept(-encoding|-language)?|connection|host|if-none-match|sec-.*|user-agent)$/;
+
+test('the walk below lists every screen', () => {
+  const links = readFileSync(path.join(__dirname, '../../mobile/src/navigation/links.ts'), 'utf8');
+  const linked = [...links.matchAll(/^ {2}([A-Z]\w+): '/gm)].map(([, name]) => name);
+  expect(Object.keys(SCREENS).sort()).toEqual(linked.sort());
+});
+
+test('no screen asks another host for anything, or sends an identifier', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const requests = [];
+  const elsewhere = [];
+  await context.route(
+    (url) => url.origin !== baseURL,
+    (route) => {
+      elsewhere.push(route.request().url());
+      return route.abort();
+    },
+  );
+  // The page's content security policy would stop some requests before they could be seen.
+  page.on(
+    'console',
+    (message) => /Content Security Policy/.test(message.text()) && elsewhere.push(message.text()),
+  );
+  context.on('requestfinished', (request) => {
+    const url = new URL(request.url());
+    if (!url.pathname.startsWith('/v1/')) return;
+    requests.push(request.allHeaders().then((headers) => ({ url, method: request.method(), headers })));
+  });
+
+  await seedRecords(page, SAVE_EVERY_KIND);
+  for (const link of Object.values(SCREENS)) {
+    await page.goto(link, { waitUntil: 'networkidle' });
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    for (const tab of await page
+      .getByRole('radio', { name: /^(News|Fundamentals|Analysts|Options)$/ })
+      .all()) {
+      await tab.click();
+    }
+    await Promise.all(requests);
+  }
+
+  expect(elsewhere).toEqual([]);
+  expect(await context.cookies()).toEqual([]);
+  expect(requests.length).toBeGreaterThan(30);
+  for (const { url, method, headers } of await Promise.all(requests)) {
+    const parameters = [...url.searchParams.keys()].filter((name) => !MARKET_PARAMETERS.test(name));
+    const extraHeaders = Object.keys(headers).filter((name) => !BROWSER_HEADERS.test(name));
+    expect({ url: url.href, method, parameters, extraHeaders }).toEqual({
+      url: url.href,
+      method: 'GET',
+      parameters: [],
+      extraHeaders: [],
+    });
+  }
+});
