@@ -38,7 +38,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
           tone="warning"
           title={t('damagedTitle')}
           message={t('damagedMessage')}
-          action={{ label: t('delete'), onPress: () => removeReport(report) }}
+          action={{ label: t('delete'), onPress: () => void removeReport(report) }}
         />
       ) : (
         <Blank

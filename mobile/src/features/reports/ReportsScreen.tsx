@@ -29,7 +29,7 @@ export function ReportsScreen(): ReactElement {
               icon="trash-o"
               tone="quiet"
               label={t('deleteNamed', { name: report.name })}
-              onPress={() => removeReport(report)}
+              onPress={() => void removeReport(report)}
             />
           }
         />

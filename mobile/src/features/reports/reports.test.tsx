@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { captureRef } from 'react-native-view-shot';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
@@ -71,7 +71,7 @@ test.each(['not JSON', '{"sample":false,"frozen":{"plan":1}}'])(
       name: 'Bad',
       createdAt: '2025-01-10T12:00:00.000Z',
     } as const;
-    act(() => void commit({ put: { reports: [report] }, reportBodies: { bad: body } }));
+    commit({ put: { reports: [report] }, reportBodies: { bad: body } });
     await renderApp('Report', { id: 'bad' });
     expect(screen.getByText('This report cannot be read')).toBeTruthy();
     await press('Delete report');

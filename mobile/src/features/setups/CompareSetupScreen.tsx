@@ -25,7 +25,7 @@ export function CompareSetupScreen({ route }: ScreenProps<'CompareSetup'>): Reac
     <Screen
       narrow
       title={t('compareTitle')}
-      footer={setup && <Button label={t('openSetup')} onPress={() => openSetup(setup, go)} />}
+      footer={setup && <Button label={t('openSetup')} onPress={() => void openSetup(setup, go)} />}
     >
       {setup ? (
         <SideBySide setup={setup} />

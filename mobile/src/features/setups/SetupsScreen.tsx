@@ -42,7 +42,7 @@ export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
   }
 
   const menuFor = (setup: Setup): MenuItem[] => [
-    { icon: 'folder-open-o', label: t('open'), onPress: () => openSetup(setup, go) },
+    { icon: 'folder-open-o', label: t('open'), onPress: () => void openSetup(setup, go) },
     { icon: 'columns', label: t('compare'), onPress: () => go.navigate('CompareSetup', { id: setup.id }) },
     { icon: 'clone', label: t('duplicate'), onPress: () => duplicate(setup) },
     { icon: 'pencil', label: t('rename'), onPress: () => setRenamed(setup) },
@@ -71,7 +71,7 @@ export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
             icon={KINDS[setup.kind].icon}
             title={setup.name}
             detail={describeSaved(setup.kind, setup.updatedAt)}
-            onPress={() => openSetup(setup, go)}
+            onPress={() => void openSetup(setup, go)}
             trailing={
               <IconButton
                 icon="ellipsis-v"

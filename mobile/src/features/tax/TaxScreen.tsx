@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ListScreen } from '@/components/screens/ListScreen';
 import { Screen } from '@/components/screens/Screen';
 import { Button } from '@/components/ui/Button';
@@ -48,8 +48,11 @@ export function TaxScreen(): ReactElement {
   const [list, setList] = useState<'sells' | 'losses'>('sells');
   const change = (part: Partial<TaxFilter>): void => setFilter((before) => ({ ...before, ...part }));
 
-  const selection = selectionOf(filter);
-  const statement = selection && taxStatement(ledger, selection, settings);
+  const selection = useMemo(() => selectionOf(filter), [filter]);
+  const statement = useMemo(
+    () => selection && taxStatement(ledger, selection, settings),
+    [ledger, selection, settings],
+  );
   const rows = statement?.rows ?? [];
   const holdings = valuation.holdings.filter(
     ({ symbol }) => filter.symbol === null || symbol === filter.symbol,

@@ -1,7 +1,7 @@
 import { buy, deposit } from '../../../lib/ledger/testing/build';
 import type { Target } from '../../../lib/records/target';
 
-export const HALVES: Target = {
+const HALVES: Target = {
   id: 'halves',
   name: 'Halves',
   items: [

@@ -1,7 +1,7 @@
 import { dayFromNumber, dayNumber } from '@stock-research/market/day';
 import { seriesPaths } from '@/components/charts/geometry';
 import { AXIS_FONT_SIZE, layOutChart } from '@/components/charts/layOutChart';
-import { LIGHT, seriesColor } from '@/constants/palette';
+import { LIGHT } from '@/constants/palette';
 import { space } from '@/constants/tokens';
 import { format } from '@/services/locale';
 import type { LinesSection } from '../sections';
@@ -10,12 +10,16 @@ import { markup, type Markup } from './markup';
 const WIDTH = 700;
 const DATE_ANCHORS = ['start', 'middle', 'end'];
 
+const [blue, violet, pink, orange, green, cyan] = LIGHT.series;
+/** Lines that run close together, as the first three often do, get hues far apart. */
+const INKS = [violet, green, orange, blue, pink, cyan];
+
 /** The app's line chart as a still picture. */
 export function chartMarkup({ days, series, formatTick }: LinesSection): Markup {
   const panel = {
     series: series.map(
       (line, index) =>
-        ({ ...line, color: seriesColor(LIGHT, index), shape: index === 0 ? 'area' : 'line' }) as const,
+        ({ ...line, color: INKS[index % INKS.length], shape: index === 0 ? 'area' : 'line' }) as const,
     ),
     formatValue: formatTick,
     formatAxis: formatTick,
