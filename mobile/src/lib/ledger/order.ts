@@ -2,18 +2,18 @@ import type { Day } from '@stock-research/market/day';
 import type { Transaction } from '../records/transaction';
 import type { Ledger, LedgerRow, Period } from './types';
 
-export type Slot = Pick<Transaction, 'date' | 'type' | 'seq'>;
+export type Slot = Pick<Transaction, 'date' | 'type' | 'seq' | 'id'>;
 
-/** By date; within a date splits first, then entry order. */
+/** By date; within a date splits first, then entry order. Two tabs can take the same `seq`, so the id has the last word. */
 export function compareReplayOrder(a: Slot, b: Slot): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
   if ((a.type === 'split') !== (b.type === 'split')) return a.type === 'split' ? -1 : 1;
-  return a.seq - b.seq;
+  return a.seq - b.seq || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 }
 
 /** The place of a row entered now and dated `date`: after all that the day already has. */
 export function endOfDay(date: Day): Slot {
-  return { date, type: 'buy', seq: Number.MAX_SAFE_INTEGER };
+  return { date, type: 'buy', seq: Number.MAX_SAFE_INTEGER, id: '' };
 }
 
 /** How many rows replay no later than `slot`. */

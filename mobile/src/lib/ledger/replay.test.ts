@@ -37,6 +37,13 @@ describe('buying and selling', () => {
     expect(ledger.current.positions.get('AAA')?.qty.toString()).toBe('6');
   });
 
+  it('orders rows that two tabs gave the same entry number alike, however they are stored', () => {
+    const paidIn = deposit(JAN, 500);
+    const rival = { ...deposit(JAN, 7), seq: paidIn.seq };
+    const idsOf = (...transactions) => ledgerOf(...transactions).rows.map(({ tx }) => tx.id);
+    expect(idsOf(rival, paidIn)).toEqual(idsOf(paidIn, rival));
+  });
+
   it('sells the oldest lot first', () => {
     const ledger = ledgerOf(
       deposit(JAN, 500),
