@@ -53,6 +53,18 @@ test('the sidebar stays beside a page, and leads back to a tab', async ({ page }
   await expect(page).toHaveURL('/analytics');
 });
 
+test('a screen that was never opened still opens once the connection has dropped', async ({
+  page,
+  context,
+}) => {
+  const laterScreens = page.waitForResponse(/laterScreens/);
+  await page.goto('/');
+  await (await laterScreens).finished();
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: 'Tracker' }).click();
+  await expect(page.getByRole('heading', { name: 'Tracker' })).toBeVisible();
+});
+
 test('a link to nowhere opens the portfolio', async ({ page }) => {
   await page.goto('/entry/nonsense');
   await expect(page.getByRole('heading', { name: 'Portfolio' })).toBeVisible();

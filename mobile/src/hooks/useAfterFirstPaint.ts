@@ -1,9 +1,10 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** False until the first frame is on screen, so that heavy work can wait for it. */
-export function useAfterFirstPaint(): boolean {
+/** False until the first frame in which `ready` holds is on screen, so that heavy work can wait for it. */
+export function useAfterFirstPaint(ready: boolean): boolean {
   const [painted, setPainted] = useState(false);
   useEffect(() => {
+    if (!ready) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     // A frame's callback runs just before it is painted, and a timer set there just after.
     const frame = requestAnimationFrame(() => {
@@ -13,6 +14,6 @@ export function useAfterFirstPaint(): boolean {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, []);
+  }, [ready]);
   return painted;
 }

@@ -18,19 +18,22 @@ function framed({ route }: Props, content: ReactNode): ReactElement {
   return <Frame title={t('app')}>{content}</Frame>;
 }
 
-function LaterScreen(props: Props): ReactElement {
-  const { table, retry } = useLaterScreens();
+/** The portfolio opens first, so it alone does not wait for the later screens. */
+function Content(props: Props): ReactElement {
+  const isFirst = props.route.name === 'Portfolio';
+  const { table, retry } = useLaterScreens(!isFirst);
+  if (isFirst) return <PortfolioScreen />;
   const screen = table?.[props.route.name]?.();
   if (screen) return createElement(screen as ComponentType<Props>, props);
   const failure = retry && <Failure title={t('notLoaded')} message={t('notLoadedHelp')} onRetry={retry} />;
   return framed(props, failure ?? <Skeleton />);
 }
 
-/** Draws the screen of any route. The portfolio opens first, so it alone does not wait for the later screens. */
+/** Draws the screen of any route. */
 export function RouteScreen({ route }: Props): ReactElement {
   return (
     <CrashBoundary frame={(failure) => framed({ route }, failure)}>
-      {route.name === 'Portfolio' ? <PortfolioScreen /> : <LaterScreen route={route} />}
+      <Content route={route} />
     </CrashBoundary>
   );
 }

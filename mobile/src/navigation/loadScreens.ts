@@ -1,4 +1,3 @@
-import { create } from 'zustand';
 import type { ScreenTable } from '@/constants/routes';
 import { laterScreens } from './laterScreens';
 
@@ -9,4 +8,6 @@ export interface LoadedScreens {
 }
 
 /** A phone has every screen in its one bundle. */
-export const useLaterScreens = create<LoadedScreens>(() => ({ table: laterScreens }));
+export function useLaterScreens(_needed: boolean): LoadedScreens {
+  return { table: laterScreens };
+}

@@ -15,12 +15,12 @@ function load(): void {
   );
 }
 
-// Fetched unasked, so that every screen still opens if the connection drops.
-setTimeout(load, PREFETCH_DELAY_MS);
-
-export function useLaterScreens(): LoadedScreens {
+/** Fetches the later screens even when none is `needed` yet, so that they open at once, and offline. */
+export function useLaterScreens(needed: boolean): LoadedScreens {
   useEffect(() => {
-    if (!useLoaded.getState().table) load();
-  }, []);
+    if (useLoaded.getState().table) return;
+    const timer = setTimeout(load, needed ? 0 : PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [needed]);
   return useLoaded();
 }

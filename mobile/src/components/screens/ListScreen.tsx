@@ -5,6 +5,8 @@ import { space } from '@/constants/tokens';
 import { Stack } from '../ui/layout';
 import { Frame, useContentStyle, type FrameProps } from './Screen';
 
+const DRAW_AHEAD = 200;
+
 interface Props<Item> extends FrameProps {
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -25,6 +27,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
       <View style={[styles.column, { maxWidth }]}>
         <FlashList
           data={items}
+          drawDistance={DRAW_AHEAD}
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

@@ -27,7 +27,9 @@ export function BenchmarkChip({ symbol }: { symbol: string | undefined }): React
           ]}
         />
       )}
-      {open === 'picker' && <SymbolPicker title={t('benchmark')} onPick={benchmarkChoice.set} onClose={close} />}
+      {open === 'picker' && (
+        <SymbolPicker title={t('benchmark')} onPick={benchmarkChoice.set} onClose={close} />
+      )}
     </Inline>
   );
 }

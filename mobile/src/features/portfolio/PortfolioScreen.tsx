@@ -67,17 +67,18 @@ function Start({ ledger }: { ledger: Ledger }): ReactElement {
 }
 
 function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
-  // What is below the tiles reads the whole ledger. It waits for the first frame, and rests while out of sight.
-  const painted = useAfterFirstPaint();
+  // What is below the tiles reads the whole ledger. It waits for the total, and rests while out of sight.
+  const painted = useAfterFirstPaint(!portfolio.quotes.isLoading);
   const inSight = useIsFocused() && painted;
   const [lastSeen, setLastSeen] = useState<ValuedPortfolio>();
   if (inSight && lastSeen !== portfolio) setLastSeen(portfolio);
   const details = useDeferredValue(lastSeen);
+  const awaitingPrices = portfolio.quotes.isLoading && !painted;
   return (
     <>
       <MarketNotice results={[portfolio.quotes]} />
-      <TotalHero {...portfolio} />
-      <TotalTiles {...portfolio} />
+      <TotalHero {...portfolio} awaitingPrices={awaitingPrices} />
+      {awaitingPrices ? <Skeleton /> : <TotalTiles {...portfolio} />}
       {details ? <PortfolioDetails {...details} /> : <Skeleton rows={1} height={size.chart} />}
     </>
   );

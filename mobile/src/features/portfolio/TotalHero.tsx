@@ -18,7 +18,12 @@ function asOfText({ isLoading, asOf }: ValuedPortfolio['quotes']): string | unde
   return asOf === undefined ? undefined : t('pricesAsOf', { moment: format.moment(asOf) });
 }
 
-export function TotalHero({ ledger, valuation, quotes }: ValuedPortfolio): ReactElement {
+interface Props extends ValuedPortfolio {
+  /** No total is shown yet, since one at cost would pass for the value. */
+  awaitingPrices: boolean;
+}
+
+export function TotalHero({ ledger, valuation, quotes, awaitingPrices }: Props): ReactElement {
   const go = useGo();
   const [explaining, setExplaining] = useState(false);
   const { currency, holdings, gain } = valuation;
@@ -26,18 +31,22 @@ export function TotalHero({ ledger, valuation, quotes }: ValuedPortfolio): React
     holdings.filter((holding) => holding.pricing.status === status).map((holding) => holding.symbol);
   const unpriced = quotes.isLoading ? [] : marked('noPrice');
   const doubted = marked('checkSplit');
+  const priced = (text: string): string => (awaitingPrices ? t('awaited') : text);
 
   return (
     <>
       <HeroCard
         label={t('totalValue')}
-        value={format.money(valuation.value, currency)}
-        change={{ text: gainWithRate(gain, ledger.current.deposits, currency), tone: toneOf(gain) }}
+        value={priced(format.money(valuation.value, currency))}
+        change={{
+          text: priced(gainWithRate(gain, ledger.current.deposits, currency)),
+          tone: awaitingPrices ? 'quiet' : toneOf(gain),
+        }}
         breakdown={t('breakdown', {
-          holdings: format.money(valuation.holdingsValue, currency),
+          holdings: priced(format.money(valuation.holdingsValue, currency)),
           cash: format.money(valuation.cash, currency),
         })}
-        asOf={asOfText(quotes)}
+        asOf={awaitingPrices ? t('fetchingFirstPrices') : asOfText(quotes)}
         onPress={() => setExplaining(true)}
         actions={[
           { label: t('buy'), icon: 'arrow-down', onPress: () => go.navigate('Order', { side: 'buy' }) },

@@ -27,6 +27,8 @@ export const t = defineStrings('portfolio', {
   breakdown: 'Holdings {{holdings}} · Cash {{cash}}',
   pricesAsOf: 'Prices as of {{moment}}',
   fetchingPrices: 'Fetching prices. Until then, holdings count at cost.',
+  fetchingFirstPrices: 'Fetching prices',
+  awaited: '…',
   noPrice: 'no price',
   checkSplit: 'check split',
   noPriceNotice_one: '{{symbols}} has no price, so the total counts it at cost.',

@@ -22,12 +22,11 @@ export interface ValuedPortfolio {
   isLoading: boolean;
 }
 
-/** The current period at the latest prices. The histories behind "check split" are read after the first frame. */
+/** The current period at the latest prices. The histories behind "check split" are read once the total is on screen. */
 export function useValuation(): ValuedPortfolio {
   const ledger = useLedger();
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
-  const painted = useAfterFirstPaint();
   const day = useToday();
 
   const symbols = useMemo(
@@ -35,6 +34,7 @@ export function useValuation(): ValuedPortfolio {
     [ledger, day],
   );
   const quotes = useQuotes(symbols);
+  const painted = useAfterFirstPaint(!quotes.isLoading);
   const histories = useHistories(painted ? symbols : []);
 
   const pricings = useMemo(() => {

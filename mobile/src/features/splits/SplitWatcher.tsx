@@ -47,13 +47,13 @@ function recordMissing(symbols: string[], factsOf: JoinContext['factsOf']): void
 /** Records the reported splits of held shares when they are first seen. */
 export function SplitWatcher(): null {
   const ledger = useLedger();
-  const painted = useAfterFirstPaint();
-  const held = useMemo(() => (painted ? [...ledger.current.positions.keys()] : []), [painted, ledger]);
+  const held = useMemo(() => [...ledger.current.positions.keys()], [ledger]);
+  const { data: quotes, isLoading } = useQuotes(held);
+  const painted = useAfterFirstPaint(!isLoading);
   const watched = useMemo(
     () => (painted ? [...new Set([...held, ...recentlyUnchecked(ledger)])] : []),
     [painted, held, ledger],
   );
-  const { data: quotes } = useQuotes(held);
   const { data: histories, isFetching } = useHistories(watched);
   const factsOf = useMemo(
     () =>

@@ -1,5 +1,5 @@
 import { MAX_SYMBOLS_PER_CALL, symbolSchema, type Quote } from '@stock-research/market/schemas';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { oldestOf, queryClient, type MarketResult } from './client';
 import { askMarket, useConnection } from './connection';
@@ -48,6 +48,23 @@ export function cachedQuote(symbol: string): { quote: Quote; fetchedAt: number }
   return entry?.quote ? { quote: entry.quote, fetchedAt: entry.fetchedAt } : undefined;
 }
 
+function refreshOptions(wanted: string[], era: number): UseQueryOptions<null> {
+  return {
+    queryKey: [era, 'quotes', wanted.join(',')],
+    queryFn: () => fetchQuotes(wanted).then(() => null),
+    // A query that has data keeps its error during the next try, so the banner does not blink.
+    initialData: null,
+    initialDataUpdatedAt: 0,
+    staleTime: FRESH_FOR_MS,
+  };
+}
+
+/** Starts the request that `useQuotes` would make, which also reports its failure. */
+export function prefetchQuotes(symbols: readonly string[]): void {
+  const options = refreshOptions(askable(symbols), useConnection.getState().era);
+  if (symbols.length > 0) queryClient.query(options).catch(() => undefined);
+}
+
 /**
  * The last known quotes, refreshed every 30 seconds. Call it once for a whole list: that makes one request.
  * `data` leaves out symbols with no quote, and stays the same object until a quote changes.
@@ -56,16 +73,7 @@ export function useQuotes(symbols: readonly string[]): MarketResult<Quotes> {
   const era = useConnection((connection) => connection.era);
   const wanted = askable(symbols);
   const refresh = useQuery(
-    {
-      queryKey: [era, 'quotes', wanted.join(',')],
-      queryFn: () => fetchQuotes(wanted).then(() => null),
-      enabled: wanted.length > 0,
-      // A query that has data keeps its error during the next try, so the banner does not blink.
-      initialData: null,
-      initialDataUpdatedAt: 0,
-      staleTime: FRESH_FOR_MS,
-      refetchInterval: POLL_MS,
-    },
+    { ...refreshOptions(wanted, era), enabled: wanted.length > 0, refetchInterval: POLL_MS },
     queryClient,
   );
   const { data: held } = useQuery(

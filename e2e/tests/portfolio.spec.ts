@@ -1,0 +1,97 @@
+import { buy, deposit, sell } from '../../mobile/src/lib/ledger/testing/build';
+import { seedRecords } from '../support/seed';
+import { button, expect, field, test } from '../support/test';
+
+test.use({
+  market: {
+    files: {
+      'AAA.csv': 'Date,Close\n2025-01-02,100\n2025-01-03,110\n2025-01-06,120\n',
+      'SPY.csv': 'Date,Close\n2025-01-02,500\n2025-01-03,505\n2025-01-06,510\n',
+    },
+  },
+});
+
+const seed = (page, ...transactions) => seedRecords(page, { put: { transactions } });
+const total = (page) => page.getByTestId('hero-value').filter({ visible: true });
+const fact = (page, name) => page.getByRole('group', { name });
+
+test('the total is cash plus holdings, and a tile shows its arithmetic', async ({ page }) => {
+  await seed(
+    page,
+    deposit('2025-01-02', 10_000),
+    buy('2025-01-02', 'AAA', 10, 100, 5),
+    sell('2025-01-06', 'AAA', 4, 120, 2),
+  );
+  await page.goto('/');
+  await expect(total(page)).toHaveText('$10,193.00');
+  await expect(button(page, /^Unrealized P&L, \+\$117\.00/)).toBeVisible();
+  await expect(button(page, /^Realized P&L, \+\$76\.00/)).toBeVisible();
+  await button(page, /^Cash, \$9,473\.00/).click();
+  await expect(fact(page.getByRole('dialog'), /\$10,000\.00/)).toBeVisible();
+  await expect(fact(page.getByRole('dialog'), /^Cash, \$9,473\.00/)).toBeVisible();
+});
+
+test('no total is shown at cost while the first prices are on their way', async ({ page }) => {
+  await seed(page, deposit('2025-01-02', 1000), buy('2025-01-02', 'AAA', 10, 100));
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/v1/quote?*', (route) => released.then(() => route.continue()));
+  await page.goto('/');
+  await expect(total(page)).toHaveText('…');
+  release();
+  await expect(total(page)).toHaveText('$1,200.00');
+});
+
+test('5 shares bought at 20 with no quote show 100 and "no price"', async ({ page }) => {
+  await seed(page, deposit('2025-01-02', 100), buy('2025-01-02', 'ZZZ', 5, 20));
+  await page.goto('/');
+  await expect(page.getByText('ZZZ has no price, so the total counts it at cost.')).toBeVisible();
+  await expect(total(page)).toHaveText('$100.00');
+  await expect(button(page, /ZZZ.*no price.*\$100\.00/s)).toBeVisible();
+});
+
+test('two deposits and no trades give a return of 0%', async ({ page }) => {
+  await seed(page, deposit('2025-01-02', 1000), deposit('2025-03-03', 5000));
+  await page.goto('/');
+  await expect(button(page, /^Time-weighted, 0\.00%/)).toBeVisible();
+  await expect(button(page, /^Money-weighted, 0\.00%/)).toBeVisible();
+});
+
+test('the value chart reads a day against paid-in money and the benchmark', async ({ page }) => {
+  await seed(page, deposit('2025-01-02', 1000), buy('2025-01-02', 'AAA', 10, 100));
+  await page.clock.setFixedTime(new Date('2025-01-06T22:00:00Z'));
+  await page.goto('/');
+  const chart = page.getByRole('img', { name: /^Portfolio value from/ });
+  await chart.press('ArrowLeft');
+  await chart.press('ArrowLeft');
+  await expect(page.getByTestId('chart-reading')).toHaveText(/Value\$1,100\.00/);
+  await expect(page.getByTestId('chart-reading')).toHaveText(/Paid in\$1,000\.00/);
+  await expect(page.getByTestId('chart-reading')).toHaveText(/SPY\$1,010\.00/);
+});
+
+test('a trade entered on 1 January in Sydney keeps its date and tax year in Los Angeles', async ({
+  browser,
+  baseURL,
+}) => {
+  const openIn = async (timezoneId, storageState?) => {
+    const page = await (await browser.newContext({ baseURL, timezoneId, storageState })).newPage();
+    await page.clock.setFixedTime(new Date('2024-12-31T14:00:00Z'));
+    return page;
+  };
+  const sydney = await openIn('Australia/Sydney');
+  await seed(sydney, deposit('2024-06-03', 1000), buy('2024-06-03', 'ZZZ', 10, 100));
+  await sydney.goto('/order?symbol=ZZZ&side=sell');
+  await expect(field(sydney, 'Date')).toHaveValue('2025-01-01');
+  await field(sydney, 'Quantity').fill('10');
+  await field(sydney, 'Price').fill('110');
+  await button(sydney, /^Confirm/).click();
+  await expect(total(sydney)).toHaveText('$1,100.00');
+
+  const losAngeles = await openIn('America/Los_Angeles', await sydney.context().storageState());
+  await losAngeles.goto('/history');
+  await expect(button(losAngeles, /Sell 10 at \$110\.00\s1 Jan 2025/)).toBeVisible();
+  await losAngeles.goto('/tax');
+  await losAngeles.getByRole('radio', { name: '2025' }).click();
+  await expect(losAngeles.getByLabel(/^Short-term.*\+\$100\.00/).first()).toBeVisible();
+  await Promise.all([sydney.context().close(), losAngeles.context().close()]);
+});
