@@ -7,7 +7,6 @@ import { seal, unseal } from '@/services/storage/seal';
 
 export interface Preference<Value> {
   useValue(): Value;
-  use(): Value;
   get(): Value;
   /** Takes effect at once. False when there was no room to keep it for the next launch. */
   set(value: Value): boolean;
@@ -54,7 +53,7 @@ export function definePreference<Value>(
     if (area.getString(key) !== storedText) load();
   });
   const useValue = (): Value => useCurrent((state) => state.value);
-  return { useValue, use: useValue, get: () => useCurrent.getState().value, set };
+  return { useValue, get: () => useCurrent.getState().value, set };
 }
 
 export function erasePreferences(areaName: AreaName = 'preferences'): void {

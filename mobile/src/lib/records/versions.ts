@@ -3,7 +3,7 @@ import type { Records } from './collections';
 export type Migration = (records: Records) => Records;
 
 /** The first entry turns version 1 into version 2, and so on. The store and backups both pass through them. */
-export const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [];
 
 export function schemaVersion(migrations = MIGRATIONS): number {
   return migrations.length + 1;
