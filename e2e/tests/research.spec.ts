@@ -128,3 +128,22 @@ test('Learn and the calendars open from the Research tab', async ({ page }) => {
   await expect(page.getByRole('dialog').getByText('Forecast', { exact: true })).toBeVisible();
   await expectAccessible(page);
 });
+
+test.describe('on a folder of daily files', () => {
+  test.use({
+    market: {
+      files: { 'GOOD.csv': 'Date,Close\n2025-01-09,49\n2025-01-10,50\n', 'BAD.csv': 'Date,Close\nsoon,1\n' },
+    },
+  });
+
+  test('what the folder lacks or cannot read is said plainly', async ({ page }) => {
+    await page.goto('/stock/GOOD');
+    await expect(page.getByText('The market source has no news for GOOD.')).toBeVisible();
+    await radio(page, '1D').click();
+    await expect(page.getByText(/no prices within the day/)).toBeVisible();
+    await expect(page.getByText('Sample data')).toHaveCount(0);
+
+    await page.goto('/stock/BAD');
+    await expect(page.getByText(/could not read a data file.*BAD\.csv/)).toBeVisible();
+  });
+});

@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 const DEVELOPMENT_PORT = 8080;
 
 function hostAddress(): string {
-  if (Platform.OS === 'web') return window.location.origin;
+  if (Platform.OS === 'web') {
+    // In development the page comes from the bundler, which has a port of its own.
+    return __DEV__ ? `http://${window.location.hostname}:${DEVELOPMENT_PORT}` : window.location.origin;
+  }
   // Set only in a development build, where it names the machine that serves the bundle.
   const bundler = Constants.expoConfig?.hostUri;
   return bundler ? `http://${bundler.replace(/:\d+$/, '')}:${DEVELOPMENT_PORT}` : '';

@@ -6,8 +6,8 @@ import { Segments } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useEconomicEvents, useIpos } from '@/hooks/queries/calendars';
+import { useToday } from '@/hooks/useToday';
 import { mondayOf } from '@/lib/calendar';
-import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { MarketContent } from '../market/MarketContent';
 import { MarketNotice } from '../market/MarketNotice';
@@ -35,7 +35,7 @@ function EconomicWeek({ monday }: { monday: Day }): ReactElement {
 
 export function CalendarsScreen(): ReactElement {
   const [kind, setKind] = useState<'ipos' | 'economic'>('ipos');
-  const [thisMonday] = useState(() => mondayOf(today()));
+  const thisMonday = mondayOf(useToday());
   const [monday, setMonday] = useState(thisMonday);
   return (
     <Screen title={t('title')} narrow>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useBackOffSeconds } from '@/hooks/queries/backOff';
 import { retryFailedCalls } from '@/hooks/queries/connection';
 import { t } from './strings';
@@ -11,13 +12,6 @@ export function RetryButton({ busy, onRetry }: { busy: boolean; onRetry: () => v
     onRetry();
     retryFailedCalls();
   }
-  return (
-    <Button
-      variant="outline"
-      label={seconds === null ? t('retry') : t('retryIn', { seconds })}
-      disabled={seconds !== null}
-      busy={busy}
-      onPress={retry}
-    />
-  );
+  if (seconds !== null) return <Text variant="smallStrong">{t('retryIn', { seconds })}</Text>;
+  return <Button variant="outline" label={t('retry')} busy={busy} onPress={retry} />;
 }

@@ -3,6 +3,7 @@ import type { OptionContract, Quote } from '@stock-research/market/schemas';
 import { useState, type ReactElement } from 'react';
 import { Chips, Segments } from '@/components/ui/Chips';
 import { Table, type Line } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
 import { useOptionChain } from '@/hooks/queries/company';
 import { format } from '@/services/locale';
 import { MarketContent } from '../../market/MarketContent';
@@ -11,7 +12,7 @@ import { t } from './strings';
 
 const TYPES = (['call', 'put'] as const).map((value) => ({ value, label: t(value) }));
 const COLUMNS = (
-  ['strike', 'bid', 'ask', 'last', 'volume', 'openInterest', 'impliedVolatility'] as const
+  ['strike', 'bid', 'ask', 'last', 'contractVolume', 'openInterest', 'impliedVolatility'] as const
 ).map((name) => t(name));
 
 function contractLine(contract: OptionContract): Line {
@@ -59,7 +60,14 @@ export function OptionsTab({ quote: { symbol } }: { quote: Quote }): ReactElemen
       >
         {({ contracts }) => (
           <Paged items={ofType(contracts)} pageSize={60}>
-            {(shown) => <Table label={t(type)} columns={COLUMNS} lines={shown.map(contractLine)} />}
+            {(shown) => (
+              <>
+                <Table label={t(type)} columns={COLUMNS} lines={shown.map(contractLine)} />
+                <Text variant="caption" tone="quiet">
+                  {t('optionsKey')}
+                </Text>
+              </>
+            )}
           </Paged>
         )}
       </MarketContent>

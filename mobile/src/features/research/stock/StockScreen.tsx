@@ -1,15 +1,14 @@
-import { normalizeSymbol } from '@stock-research/market/schemas';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/screens/Screen';
 import { Segments } from '@/components/ui/Chips';
-import { Blank, Skeleton } from '@/components/ui/states';
+import { Skeleton } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { size } from '@/constants/tokens';
 import { useQuotes } from '@/hooks/queries/quotes';
-import { useGo } from '@/hooks/useGo';
 import { MarketNotice } from '../../market/MarketNotice';
 import { AnalystsTab } from './AnalystsTab';
 import { FundamentalsTab } from './FundamentalsTab';
+import { MissingStock } from './MissingStock';
 import { NewsTab } from './NewsTab';
 import { OptionsTab } from './OptionsTab';
 import { PriceChart } from './PriceChart';
@@ -21,8 +20,7 @@ type TabName = keyof typeof TABS;
 const TAB_OPTIONS = (Object.keys(TABS) as TabName[]).map((value) => ({ value, label: t(value) }));
 
 export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
-  const go = useGo();
-  const symbol = normalizeSymbol(route.params.symbol);
+  const { symbol } = route.params;
   const quotes = useQuotes([symbol]);
   const quote = quotes.data.get(symbol);
   const [tab, setTab] = useState<TabName>('news');
@@ -40,11 +38,7 @@ export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
       );
     }
     if (quotes.isLoading) return <Skeleton rows={2} height={size.chart} />;
-    if (quotes.error) return null;
-    const action = { label: t('toSearch'), onPress: () => go.popTo('Tabs', { screen: 'Research' }) };
-    return (
-      <Blank icon="search" title={t('unknownTitle', { symbol })} message={t('unknownHelp')} action={action} />
-    );
+    return quotes.error ? null : <MissingStock symbol={symbol} onRetry={quotes.retry} />;
   }
 
   return (

@@ -3,6 +3,7 @@ import { defineStrings } from '@/services/strings';
 export const t = defineStrings('stock', {
   unknownTitle: 'The market source does not have {{symbol}}',
   unknownHelp: 'Check the spelling, or search by name.',
+  unreadableTitle: 'The prices of {{symbol}} could not be read',
   toSearch: 'Go to search',
   change: '{{amount}} ({{percent}})',
   asOf: 'As of {{time}}',
@@ -95,7 +96,9 @@ export const t = defineStrings('stock', {
   bid: 'Bid',
   ask: 'Ask',
   last: 'Last',
-  openInterest: 'Open interest',
-  impliedVolatility: 'Implied volatility',
+  contractVolume: 'Vol.',
+  openInterest: 'Open int.',
+  impliedVolatility: 'IV',
+  optionsKey: 'Vol. is the volume traded, Open int. the open interest and IV the implied volatility.',
   blankCell: '–',
 });
