@@ -75,7 +75,7 @@ export function TaxScreen(): ReactElement {
       header={
         <>
           <TaxFilters filter={filter} years={years} symbols={symbols} onChange={change} />
-          {statement && (
+          {selection && statement && (
             <TaxSummary
               statement={statement}
               selection={selection}
