@@ -3,39 +3,36 @@ import { Button } from '@/components/ui/Button';
 import { type Fact, Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import type { Decimal } from '@/lib/money';
 import type { OrderPlan } from '@/lib/order/plan';
 import { totalsOf } from '@/lib/order/review';
 import { format } from '@/services/locale';
 import { t } from './strings';
 import type { Order } from './useOrder';
 
-function headlineOf({ trade, preview }: OrderPlan, currency: string): Fact[] {
+function headlineOf({ plan, typed, context }: Order): Fact[] {
+  const money = (amount: Decimal | undefined): string =>
+    amount ? format.money(amount, context.ledger.currency) : t('unknown');
+  const preview = plan?.preview;
   const total = {
-    label: t(`total.${trade.type}`),
-    value: format.money(totalsOf(trade, currency).total, currency),
+    label: t(`total.${typed.type ?? 'buy'}`),
+    value: money(plan && totalsOf(plan.trade, context.ledger.currency).total),
   };
-  if (preview.ok)
-    return [total, { label: t('resultingCash'), value: format.money(preview.cash.after, currency) }];
-  if (preview.refusal.code !== 'notEnoughCash') return [total];
-  return [
-    total,
-    { label: t('shortBy'), value: format.money(preview.refusal.shortfall, currency), tone: 'loss' },
-  ];
+  if (preview?.ok === false && preview.refusal.code === 'notEnoughCash') {
+    return [total, { label: t('shortBy'), value: money(preview.refusal.shortfall), tone: 'loss' }];
+  }
+  return [total, { label: t('resultingCash'), value: money(preview?.ok ? preview.cash.after : undefined) }];
 }
 
 /** The reason is given in full further up, where the keyboard may hide it. */
-function obstacleOf({ preview, needsAnswer, foreignCurrency }: OrderPlan): string | undefined {
-  if (needsAnswer) return t('answerFirst');
-  const isUnexplained = !preview.ok && preview.refusal.code !== 'notEnoughCash';
-  return foreignCurrency || isUnexplained ? t('cannotSave') : undefined;
+function obstacleOf({ preview, obstacle }: OrderPlan): string | undefined {
+  if (obstacle) return t(`obstacle.${obstacle}`);
+  return preview.ok || preview.refusal.code === 'notEnoughCash' ? undefined : t('cannotSave');
 }
 
-/** Stays in view above the keyboard. */
-export function OrderFooter({
-  order: { plan, typed, context, confirmation },
-}: {
-  order: Order;
-}): ReactElement {
+/** Stays in view above the keyboard. Its figures keep their room while empty, so they never push a field away. */
+export function OrderFooter({ order }: { order: Order }): ReactElement {
+  const { plan, typed, confirmation } = order;
   const { confirm, busy, pause } = confirmation;
   const obstacle = plan && obstacleOf(plan);
   return (
@@ -43,7 +40,7 @@ export function OrderFooter({
       {pause && Number(pause.price) === Number(typed.price) && (
         <Notice kind="warning" message={pause.message} />
       )}
-      {plan && <Facts facts={headlineOf(plan, context.ledger.currency)} />}
+      <Facts facts={headlineOf(order)} />
       {obstacle && (
         <Text variant="small" tone="loss">
           {obstacle}

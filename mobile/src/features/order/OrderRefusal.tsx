@@ -9,7 +9,7 @@ import type { Order } from './useOrder';
 /** Why the ledger refuses the order, with the ways out: a smaller quantity, or an earlier first deposit. */
 export function OrderRefusal({ order }: { order: Order }): ReactElement | null {
   const { plan, shortcut, context } = order;
-  if (!plan || plan.foreignCurrency) return null;
+  if (!plan || plan.obstacle === 'otherCurrency') return null;
   const { trade, preview, depositMove } = plan;
 
   if (preview.ok) {
@@ -33,7 +33,7 @@ export function OrderRefusal({ order }: { order: Order }): ReactElement | null {
   if (most && Number(most) < Number(trade.qty)) {
     const qty = format.quantity(most);
     sentences.push(t(`most.${trade.type}`, { qty }));
-    actions.push({ label: t(`useMost.${trade.type}`, { qty }), onPress: () => order.setQuantity(most) });
+    actions.push({ label: t('useMost', { qty }), onPress: () => order.setQuantity(most) });
   } else if (!depositMove && preview.refusal.code === 'notEnoughCash' && trade.type === 'buy' && !most) {
     sentences.push(t('noneFits'));
   }

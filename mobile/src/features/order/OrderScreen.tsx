@@ -103,7 +103,7 @@ function OrderSheet({
           unit={t('shares')}
           numeric
           onChangeText={() => shortcut.choose(undefined)}
-          onSubmitEditing={confirmation.confirm}
+          onSubmitEditing={confirmation.onEnter}
         />
         <TextField
           control={control}
@@ -112,7 +112,7 @@ function OrderSheet({
           unit={currency}
           placeholder="0"
           numeric
-          onSubmitEditing={confirmation.confirm}
+          onSubmitEditing={confirmation.onEnter}
         />
       </FieldPair>
       <Shortcuts order={order} />

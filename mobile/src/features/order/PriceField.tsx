@@ -38,7 +38,7 @@ export function PriceField({ order }: { order: Order }): ReactElement {
             unit={context.ledger.currency}
             numeric
             onChangeText={quoteFill.release}
-            onSubmitEditing={confirmation.confirm}
+            onSubmitEditing={confirmation.onEnter}
           />
           <QuoteButton fills={fills} busy={quoteFill.attempt.status === 'loading'} onPress={fillPrice} />
         </FieldPair>

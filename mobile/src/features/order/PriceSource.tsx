@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/palette';
+import { typeScale } from '@/constants/tokens';
 import { keepsPrice } from '@/lib/order/plan';
 import type { PriceOrigin } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
@@ -58,7 +59,7 @@ function sourceOf({ typed, choices, quoteFill, priceCheck, context }: Order): So
 export function PriceSource({ order }: { order: Order }): ReactElement {
   const { origin, line, detail } = sourceOf(order);
   return (
-    <Stack gap="xs" testID="price-source" role="status" aria-live="polite">
+    <Stack gap="xs" testID="price-source" role="status" aria-live="polite" style={styles.room}>
       <Inline top>
         {origin && <Badge label={originLabel(origin)} tone={TONES[origin.kind]} />}
         {line ? (
@@ -76,4 +77,8 @@ export function PriceSource({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { flex: 1, paddingTop: 1 } });
+const styles = StyleSheet.create({
+  // Kept free, so that a late reply does not push the field being typed in under the keyboard.
+  room: { minHeight: typeScale.small.lineHeight * 2 + 1 },
+  line: { flex: 1, paddingTop: 1 },
+});

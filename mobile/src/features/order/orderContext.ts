@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useHistory } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { getSourceInfo, useSourceInfo } from '@/hooks/queries/source';
+import { useToday } from '@/hooks/useToday';
 import type { OrderContext } from '@/lib/order/plan';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
@@ -31,7 +32,7 @@ export function useOrderContext(symbol: string | undefined): WatchedContext {
   const quotes = useQuotes(symbol ? [symbol] : []);
   const { data: history, isLoading: historyLoading, error } = useHistory(symbol);
   const quote = quotes.data.get(symbol ?? '');
-  const day = today();
+  const day = useToday();
 
   const context = useMemo<OrderContext>(
     () => ({

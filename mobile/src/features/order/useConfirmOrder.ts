@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { loadHistory } from '@/hooks/queries/history';
 import { fetchQuotes } from '@/hooks/queries/quotes';
 import { useGo } from '@/hooks/useGo';
@@ -32,6 +33,8 @@ interface Sheet {
 
 export interface Confirmation {
   confirm(): Promise<void>;
+  /** For Enter in a field. A phone's Done key only puts the keypad away. */
+  onEnter: (() => void) | undefined;
   busy: boolean;
   /** Why the last Confirm stopped short of saving, for the price that it left in the field. */
   pause: { message: string; price: string } | undefined;
@@ -69,7 +72,8 @@ async function refreshed(
       ...fill.fields,
       origin: origin.kind === 'sample' ? origin : { ...origin, kind: 'cached' as const },
     };
-    const message = t('notRefreshed', { time: format.moment(fill.quote!.asOf) });
+    // Whoever chose the cached quote has been told already.
+    const message = fill.cached ? undefined : t('notRefreshed', { time: format.moment(fill.quote!.asOf) });
     return { fill: { ...fill, fields, cached: true }, message };
   }
   const [from, to] = [fill, outcome.fill].map(({ fields }) =>
@@ -97,12 +101,7 @@ export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sh
     let { fill } = choices;
 
     // A delayed feed is always over a minute old, so one refresh stands for a minute.
-    if (
-      fill?.quote &&
-      !fill.cached &&
-      needsRefresh(fill.quote) &&
-      isOverAMinuteAgo(refreshedAt.current, Date.now())
-    ) {
+    if (fill?.quote && needsRefresh(fill.quote) && isOverAMinuteAgo(refreshedAt.current, Date.now())) {
       const fresh = await refreshed(fill, terms);
       if (isOvertaken()) return;
       refreshedAt.current = Date.now();
@@ -121,7 +120,7 @@ export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sh
     if (isOvertaken()) return;
 
     const plan = planOrder(terms, { ...choices, fill }, currentOrderContext());
-    if (!plan.preview.ok || plan.foreignCurrency || plan.needsAnswer) return refuseHaptic();
+    if (!plan.preview.ok || plan.obstacle) return refuseHaptic();
     if (plan.joined.splits.length !== shown?.joined.splits.length) {
       return setPause({ message: t('splitsJoined'), price: terms.price });
     }
@@ -147,5 +146,5 @@ export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sh
       });
   }
 
-  return { confirm, busy, pause };
+  return { confirm, onEnter: Platform.OS === 'web' ? confirm : undefined, busy, pause };
 }

@@ -12,7 +12,7 @@ import { t } from './strings';
 /** Explains a holding's "check split" mark and offers the fix. It draws nothing for a holding without one. */
 export function SplitFix({ symbol }: { symbol: string }): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const { currency } = useLedger();
+  const { currency, current } = useLedger();
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
   const quote = useQuotes([symbol]).data.get(symbol);
@@ -28,7 +28,9 @@ export function SplitFix({ symbol }: { symbol: string }): ReactElement | null {
       <Notice
         kind="warning"
         title={t('title')}
-        message={`${describeDoubt(doubt, currency)} ${t('atCost')}`}
+        message={t(current.positions.has(symbol) ? 'atCost' : 'soldOut', {
+          doubt: describeDoubt(doubt, currency),
+        })}
         actions={[{ label: t('open'), onPress: () => setOpen(true) }]}
       />
       {open && <SplitFixSheet doubt={doubt} onClose={() => setOpen(false)} />}

@@ -7,7 +7,8 @@ export const t = defineStrings('splits', {
     'On {{date}} one share of {{symbol}} cost {{kept}}, but the source now gives {{close}} for that day. That looks like a {{ratio}} split.',
   differsUnpriced: 'Your {{symbol}} trades and the source’s prices differ by {{ratio}}, as after a split.',
   unfounded: 'The source’s prices show no {{ratio}} split of {{symbol}} on {{date}}.',
-  atCost: 'Until this is settled, the holding counts at cost.',
+  soldOut: '{{doubt}} Until this is settled, the realized P&L may be wrong.',
+  atCost: '{{doubt}} Until this is settled, the holding counts at cost.',
   open: 'Fix split',
 
   splitDate: 'Split date',

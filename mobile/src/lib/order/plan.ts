@@ -1,6 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import { applyChange, type Ledger, previewChange, type PreviewResult } from '../ledger';
 import type { Trade } from '../records/transaction';
+import { checkSplit } from '../splits/checkSplit';
 import { type JoinContext, type JoinedChange, joinSplits, recordableSplits } from '../splits/joinSplits';
 import { priceAfterSplit } from '../splits/resolveDoubt';
 import { symbolBook } from '../splits/symbolBook';
@@ -28,14 +29,19 @@ export interface OrderChoices {
   movesDeposit: boolean;
 }
 
+/** What keeps an order that replay may accept from being saved. */
+type Obstacle =
+  | 'otherCurrency'
+  /** A backdated price may be in other shares, and the user has not said. */
+  | 'needsAnswer'
+  /** Selling a holding marked "check split" would realize the split as a gain or a loss. */
+  | 'checkSplit';
+
 export interface OrderPlan {
   trade: Trade;
   joined: JoinedChange;
   preview: PreviewResult;
-  /** Set where the symbol is quoted in another currency than the portfolio's. */
-  foreignCurrency?: string;
-  /** A backdated price that may be in other shares needs an answer before it is saved. */
-  needsAnswer: boolean;
+  obstacle?: Obstacle;
   /** Part of the change where the user chose it, else on offer. */
   depositMove?: DepositMove;
 }
@@ -131,7 +137,7 @@ export function ledgerWithSplits(symbol: string, context: JoinContext): Ledger {
 
 /** The order as it would be saved, and what that would do. */
 export function planOrder(terms: OrderTerms, choices: OrderChoices, context: OrderContext): OrderPlan {
-  const { id, editing, answer, movesDeposit } = choices;
+  const { id, editing, movesDeposit } = choices;
   const { ledger } = context;
   const { note, ...figures } = terms;
   const check = checkTypedPrice(terms, choices, context);
@@ -154,13 +160,20 @@ export function planOrder(terms: OrderTerms, choices: OrderChoices, context: Ord
     preview = previewChange(ledger, { put: transactions });
   }
 
-  const isSplitLike = check?.doubt?.kind === 'beforeSplit' || check?.doubt?.kind === 'todaysShares';
-  return {
-    trade,
-    joined,
-    preview,
-    foreignCurrency: foreignCurrencyOf(trade.symbol, editing, context),
-    needsAnswer: isSplitLike && !answer && trade.date < context.today,
-    depositMove,
-  };
+  return { trade, joined, preview, depositMove, obstacle: obstacleTo(trade, choices, check, context) };
+}
+
+function obstacleTo(
+  { type, symbol, date }: Trade,
+  { editing, answer }: OrderChoices,
+  check: TypedPriceCheck | undefined,
+  context: OrderContext,
+): Obstacle | undefined {
+  if (foreignCurrencyOf(symbol, editing, context)) return 'otherCurrency';
+  if (type === 'sell' && !editing && context.ledger.current.positions.has(symbol)) {
+    const doubt = checkSplit(symbolBook(context.records, symbol), context.factsOf(symbol));
+    if (doubt && recordableSplits([symbol], context).length === 0) return 'checkSplit';
+  }
+  const isSplitLike = check?.doubt && check.doubt.kind !== 'far';
+  return isSplitLike && !answer && date < context.today ? 'needsAnswer' : undefined;
 }

@@ -66,6 +66,11 @@ describe('a history that was silently re-adjusted', () => {
     expect(doubtOf(holding([buy('2024-02-01', SYMBOL, 10, 395)], silent))?.ratio).toBe('4:1');
   });
 
+  test('is doubted still when the old count of shares was sold at the new price', () => {
+    const context = holding([tenAt400, sell('2024-04-02', SYMBOL, 10, 100)], silent);
+    expect(fixed(context).ledger.current.realizedPnL.toString()).toBe('0');
+  });
+
   test('puts the split no later than the first trade in the new shares', () => {
     const context = holding([tenAt400, atMarket(buy('2024-04-02', SYMBOL, 1, 100))], silent);
     expect(doubtOf(context)?.remedy).toMatchObject({ latest: '2024-04-02' });

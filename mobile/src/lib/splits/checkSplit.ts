@@ -3,7 +3,7 @@ import type { ReportedSplit } from '@stock-research/market/schemas';
 import { ratioFactor, ratioOfFactor, relativeGap } from '@stock-research/market/splitRatio';
 import type { Split, Trade } from '../records/transaction';
 import { type Agreement, agreementOf } from './agreement';
-import { judgeSplits, presentHolding } from './followShares';
+import { judgeSplits, latestHolding } from './followShares';
 import { isSameSplit, lastDayOf, type MarketFacts } from './reported';
 import { isTrade, type SymbolBook } from './symbolBook';
 
@@ -38,7 +38,7 @@ export function checkSplit(book: SymbolBook, facts: MarketFacts): SplitDoubt | n
   const { toRecord } = judgeSplits(book, facts);
   if (allAgree && toRecord.length === 0) return null;
 
-  const { openBuys, trades: holdingTrades } = presentHolding(book);
+  const { openBuys, trades: holdingTrades } = latestHolding(book);
   const checked = holdingTrades.map((trade) => ({ trade, ...agreement(trade) }));
   const reported = toRecord.find((split) => checked.some(({ trade }) => trade.date < split.date));
   if (reported) {
@@ -48,7 +48,14 @@ export function checkSplit(book: SymbolBook, facts: MarketFacts): SplitDoubt | n
     return { symbol: book.symbol, ratio, reported, trades, remedy };
   }
 
-  const witness = openBuys.filter(disagrees).at(-1);
+  // Old shares that were sold as if they were new ones have left a false gain or loss behind.
+  const lastAgreeingSell = checked
+    .map(({ trade, close }) => trade.type === 'sell' && close !== undefined && !disagrees(trade))
+    .lastIndexOf(true);
+  const misSold = holdingTrades.slice(0, lastAgreeingSell + 1);
+  const witness = [...misSold, ...openBuys]
+    .filter((trade) => trade.type === 'buy' && disagrees(trade))
+    .at(-1);
   return witness ? doubtFrom(agreement(witness), checked, book, facts) : null;
 }
 

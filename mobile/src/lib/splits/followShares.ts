@@ -10,7 +10,7 @@ import type { BookRow, SymbolBook } from './symbolBook';
 class OpenBuys {
   private lots: { buy: Trade; qty: Decimal }[] = [];
   private first = 0;
-  /** Every trade since nothing was held. */
+  /** The trades of the latest holding, open or sold out. */
   trades: Trade[] = [];
 
   buys(): Trade[] {
@@ -23,7 +23,8 @@ class OpenBuys {
 
   post(row: BookRow): void {
     if (row.type === 'split') return this.split(row.ratio);
-    if (row.type === 'reset') return this.clear();
+    if (row.type === 'reset' || (row.type === 'buy' && this.first === this.lots.length)) this.clear();
+    if (row.type === 'reset') return;
     this.trades.push(row);
     if (row.type === 'buy') this.lots.push({ buy: row, qty: new Decimal(row.qty) });
     else this.sell(new Decimal(row.qty));
@@ -36,7 +37,6 @@ class OpenBuys {
       if (lot.qty.greaterThan(0)) return;
       owed = lot.qty.negated();
     }
-    this.clear();
   }
 
   private clear(): void {
@@ -82,8 +82,8 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
   return verdicts;
 }
 
-/** The buys that are still held as the ledger stands, and every trade since nothing was. */
-export function presentHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
+/** The buys that are still held as the ledger stands, and the trades of the latest holding, open or sold out. */
+export function latestHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
   const open = new OpenBuys();
   for (const row of book.rows) open.post(row);
   return { openBuys: open.buys(), trades: open.trades };
