@@ -1,7 +1,7 @@
 import etag from '@fastify/etag';
 import type { MarketData } from '@stock-research/market/marketData';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { marketApi } from './http/api';
+import { serveMarketRoutes } from './http/api';
 import { replyToError, sendError } from './http/errors';
 import { privacyPage } from './http/privacyPage';
 import { CONTENT_SECURITY_POLICY, isAppLink, sendApp, serveWebFiles } from './http/webApp';
@@ -35,7 +35,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   // Weak, because one tag stands for the plain and the compressed forms of a reply.
   await app.register(etag, { weak: true });
-  await app.register(marketApi, { prefix: '/v1', source, requestsPerMinute });
+  await app.register(serveMarketRoutes, { prefix: '/v1', source, requestsPerMinute });
 
   app.get('/privacy', async (_request, reply) => {
     reply.type('text/html; charset=utf-8');

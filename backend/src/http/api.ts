@@ -23,7 +23,15 @@ function cacheControl(name: RouteName): string {
   return FRESH_SECONDS[name] === 0 ? 'no-cache' : `public, max-age=0, s-maxage=${FRESH_SECONDS[name]}`;
 }
 
-export async function marketApi(
+const written = new WeakMap<object, string>();
+
+/** Writing 30 years of prices as text is most of the cost of sending them. */
+function toJsonOnce(reply: object): string {
+  if (!written.has(reply)) written.set(reply, JSON.stringify(reply));
+  return written.get(reply)!;
+}
+
+export async function serveMarketRoutes(
   app: FastifyInstance,
   { source, requestsPerMinute }: ApiOptions,
 ): Promise<void> {
@@ -57,7 +65,7 @@ export async function marketApi(
   });
   app.setValidatorCompiler(validatorCompiler);
   // Sources check what they read, so checking each reply again would only cost time.
-  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setSerializerCompiler(({ url }) => (url.endsWith('/history') ? toJsonOnce : JSON.stringify));
 
   for (const name of Object.keys(ROUTES) as RouteName[]) {
     const { summary, query, reply: replySchema } = ROUTES[name];

@@ -43,7 +43,7 @@ export function barsReply(series: PriceSeries, timeframe: Timeframe, leadIn = 0)
 }
 
 /** Splits and dividends run past `to`: a close cannot be put in its day's shares without the later splits. */
-export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
+function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
   const onOrBefore = from ? indexOnOrBefore(daily.times, from) : -1;
   const start = from && daily.times[onOrBefore] === from ? onOrBefore : onOrBefore + 1;
   const end = to ? indexOnOrBefore(daily.times, to) + 1 : daily.times.length;
@@ -57,6 +57,17 @@ export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Da
     splits: daily.splits,
     dividends: daily.dividends?.filter(isInRange) ?? null,
   };
+}
+
+const latestHistories = new WeakMap<DailyPrices, { key: string; history: History }>();
+
+/** The same object for the same question, so that its JSON can be written once. */
+export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
+  const key = [listing.symbol, listing.currency, from, to].join();
+  if (latestHistories.get(daily)?.key !== key) {
+    latestHistories.set(daily, { key, history: sliceHistory(listing, daily, from, to) });
+  }
+  return latestHistories.get(daily)!.history;
 }
 
 export function changeFrom(previousClose: number, price: number): Pick<Quote, 'change' | 'changePct'> {

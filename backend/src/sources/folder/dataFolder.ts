@@ -1,15 +1,8 @@
 import type { Day } from '@stock-research/market/day';
-import { realpathSync, statSync } from 'node:fs';
+import { realpathSync } from 'node:fs';
 import type { DailyPrices } from '../../prices/series';
 import { listDirectory, type Directory } from './directory';
-import {
-  asFileError,
-  cachedReader,
-  unreadable,
-  versionOf,
-  type CacheLimit,
-  type FileReader,
-} from './fileCache';
+import { asFileError, cachedReader, unreadable, lookAt, type CacheLimit, type FileReader } from './fileCache';
 import { JSON_READERS } from './jsonFiles';
 import { lastCloseOf, type LastClose } from './lastClose';
 import { readPriceFile } from './priceFile';
@@ -53,7 +46,7 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
   let listed: { version: string; directory: Directory } | undefined;
   function directory(): Directory {
     try {
-      const version = versionOf(statSync(path));
+      const { version } = lookAt(path);
       if (listed?.version !== version) listed = { version, directory: listDirectory(path) };
       return listed.directory;
     } catch (error) {

@@ -8,10 +8,22 @@ export const MAX_FILE_BYTES = 16 * 1024 * 1024;
 /** File times are coarse, so a second write this soon after the first could leave them as they were. */
 const SETTLING_MS = 25;
 
-/** Equal for as long as the file or folder is unchanged. */
-export function versionOf({ ino, size, mtimeMs, ctimeMs }: Stats): string {
-  const isSettled = Math.abs(Date.now() - ctimeMs) > SETTLING_MS;
-  return `${ino} ${size} ${mtimeMs} ${ctimeMs} ${isSettled ? '' : performance.now()}`;
+const seenThisTurn = new Map<string, { stats: Stats; version: string }>();
+
+/**
+ * `version` is equal for as long as the file or folder is unchanged. Requests that arrive together share one
+ * look at the disk, which would otherwise be half the cost of a quote.
+ */
+export function lookAt(path: string): { stats: Stats; version: string } {
+  if (!seenThisTurn.has(path)) {
+    const stats = statSync(path);
+    const { ino, size, mtimeMs, ctimeMs } = stats;
+    const isSettled = Math.abs(Date.now() - ctimeMs) > SETTLING_MS;
+    const version = `${ino} ${size} ${mtimeMs} ${ctimeMs} ${isSettled ? '' : performance.now()}`;
+    if (seenThisTurn.size === 0) setImmediate(() => seenThisTurn.clear());
+    seenThisTurn.set(path, { stats, version });
+  }
+  return seenThisTurn.get(path)!;
 }
 
 export function unreadable(name: string, { message, line }: FileError): MarketError {
@@ -56,8 +68,7 @@ export function cachedReader<Value>(
   });
 
   function entryOf(name: string): Entry<Value> {
-    const stats = statSync(`${folder}${sep}${name}`);
-    const version = versionOf(stats);
+    const { stats, version } = lookAt(`${folder}${sep}${name}`);
     let entry = cache.get(name);
     if (entry?.version === version) return entry;
     try {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { rmSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { createServer } from '../../server';
 import { folderWith, tempFolder } from '../../testing/fixtures';
 import { checkFolder } from './checkFolder';
@@ -56,7 +57,10 @@ test('what the folder lacks is empty', async (t) => {
 
 test('changed, added and removed files are picked up', async (t) => {
   const { path, source } = folderWith(t, { 'ABC.csv': PRICES });
-  const prices = async () => (await source.quote({ symbols: ['ABC', 'DEF'] })).map(({ price }) => price);
+  const prices = async () => {
+    await setImmediate();
+    return (await source.quote({ symbols: ['ABC', 'DEF'] })).map(({ price }) => price);
+  };
   assert.deepEqual(await prices(), [55]);
   writeFileSync(join(path, 'ABC.csv'), PRICES.replace('55', '54'));
   writeFileSync(join(path, 'DEF.txt'), PRICES);

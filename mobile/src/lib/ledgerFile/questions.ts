@@ -11,7 +11,7 @@ export interface Answers {
 }
 
 /** A cell that the file leaves open, and what it means under each answer: a day, a number, or nothing. */
-export interface Question<Answer> {
+interface Question<Answer> {
   cell: Cell;
   choices: { answer: Answer; reading: string | null }[];
 }
