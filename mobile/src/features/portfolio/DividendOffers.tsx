@@ -72,6 +72,7 @@ export function DividendOffers({ offers, currency }: Props): ReactElement {
             perShare: format.price(offer.perShare, currency),
           })}
           value={format.money(offer.amount, currency)}
+          detailLines={4}
           subvalue={t('notAdded')}
           onPress={() => setChosen(offer)}
         />

@@ -8,7 +8,7 @@ import type { Decimal } from '@/lib/money';
 import type { Glyph } from '@/components/ui/Icon';
 import { format } from '@/services/locale';
 import { t } from './strings';
-import { averageText, gainWithRate, markOf, sharesText, weightText } from './wording';
+import { averageText, gainOverRate, markOf, sharesText, weightText } from './wording';
 
 interface Props {
   holding: Holding;
@@ -39,9 +39,9 @@ export function HoldingCard({ holding, weight, currency, awaitingPrice }: Props)
         weight: weightText(weight),
         average: averageText(averageCost, currency),
       })}
-      detailLines={4}
+      detailLines={6}
       value={format.money(value, currency)}
-      subvalue={mark ? t('atCost') : gainWithRate(unrealizedPnL, cost, currency)}
+      subvalue={mark ? t('atCost') : gainOverRate(unrealizedPnL, cost, currency)}
       subvalueTone={mark ? 'quiet' : toneOf(unrealizedPnL)}
       onPress={() => go.navigate('Holding', { symbol })}
     />

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Section } from '@/components/ui/Card';
+import { Inline, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { size } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
 import { shownWeights } from '@/lib/ledger/holdingOrder';
 import { AllocationRing } from './AllocationRing';
@@ -15,19 +18,28 @@ export function LargestHoldings({ valuation, quotes }: ValuedPortfolio): ReactEl
   const { holdings, currency } = valuation;
   const weights = shownWeights(valuation).bySymbol;
   const label = holdings.length > HOLDINGS_SHOWN ? t('seeAllCount', { count: holdings.length }) : t('seeAll');
+  const cards = holdings
+    .slice(0, HOLDINGS_SHOWN)
+    .map((holding) => (
+      <HoldingCard
+        key={holding.symbol}
+        holding={holding}
+        weight={weights.get(holding.symbol)!}
+        currency={currency}
+        awaitingPrice={quotes.isLoading}
+      />
+    ));
   return (
     <Section title={t('holdings')} action={{ label, onPress: () => go.navigate('Holdings') }}>
-      {holdings.slice(0, HOLDINGS_SHOWN).map((holding) => (
-        <HoldingCard
-          key={holding.symbol}
-          holding={holding}
-          weight={weights.get(holding.symbol)!}
-          currency={currency}
-          awaitingPrice={quotes.isLoading}
-        />
-      ))}
       {holdings.length > 0 ? (
-        <AllocationRing valuation={valuation} />
+        <Inline wrap top>
+          <Stack gap="sm" style={styles.column}>
+            {cards}
+          </Stack>
+          <Stack style={styles.column}>
+            <AllocationRing valuation={valuation} />
+          </Stack>
+        </Inline>
       ) : (
         <ListRow
           icon="pie-chart"
@@ -39,3 +51,6 @@ export function LargestHoldings({ valuation, quotes }: ValuedPortfolio): ReactEl
     </Section>
   );
 }
+
+// Side by side where there is room for both.
+const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1, flexBasis: size.form / 2 } });

@@ -10,7 +10,7 @@ import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { p } from './positionStrings';
 import { t } from './strings';
-import { averageText, gainWithRate, sharesText } from './wording';
+import { averageText, gainOverRate, sharesText } from './wording';
 
 interface Props extends ValuedLot {
   priced: boolean;
@@ -38,7 +38,7 @@ export function LotCard({ lot, value, unrealizedPnL, priced, currency }: Props):
       detail={lines.join('\n')}
       detailLines={6}
       value={format.money(value, currency)}
-      subvalue={priced ? gainWithRate(unrealizedPnL, cost, currency) : t('atCost')}
+      subvalue={priced ? gainOverRate(unrealizedPnL, cost, currency) : t('atCost')}
       subvalueTone={priced ? toneOf(unrealizedPnL) : 'quiet'}
       onPress={() => go.navigate('Transaction', { id: openTxId })}
     />

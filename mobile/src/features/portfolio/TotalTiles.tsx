@@ -3,8 +3,6 @@ import { TileGrid } from '@/components/ui/FigureTile';
 import { toneOf, usePalette } from '@/components/ui/theme';
 import { shownWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
-import { todaysChange, type TodaysChange } from '@/lib/ledger/todaysChange';
-import { useToday } from '@/hooks/useToday';
 import { format } from '@/services/locale';
 import { ExplainedTile } from './Explanation';
 import {
@@ -12,23 +10,16 @@ import {
   explainDividends,
   explainFees,
   explainRealized,
-  explainToday,
   explainUnrealized,
 } from './explainTotals';
 import { t } from './strings';
+import { TodayTile } from './TodayTile';
 import type { ValuedPortfolio } from './useValuation';
 import { gainText, rateText, weightText } from './wording';
-
-function todayDetail({ fraction, leftOut }: TodaysChange): string {
-  if (fraction === null) return t(leftOut.length > 0 ? 'todayNoQuotes' : 'nothingHeld');
-  const percent = rateText(fraction);
-  return leftOut.length > 0 ? t('todayPartial', { percent, count: leftOut.length }) : percent;
-}
 
 export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): ReactElement {
   const [blue, violet, pink, orange] = usePalette().series;
   const { current, currency } = ledger;
-  const change = todaysChange(ledger, pricings, useToday());
   const onCost = gainFraction(valuation.unrealizedPnL, valuation.holdingsCost);
   return (
     <TileGrid>
@@ -40,14 +31,7 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
         detail={t('cashShare', { percent: weightText(shownWeights(valuation).cash) })}
         explain={() => explainCash(ledger)}
       />
-      <ExplainedTile
-        label={t('today')}
-        icon="area-chart"
-        value={change.counted.length > 0 ? gainText(change.change, currency) : t('none')}
-        tone={toneOf(change.change)}
-        detail={todayDetail(change)}
-        explain={() => explainToday(change, currency)}
-      />
+      <TodayTile ledger={ledger} pricings={pricings} />
       <ExplainedTile
         label={t('unrealized')}
         icon="line-chart"

@@ -20,21 +20,26 @@ function rateFact(label: string, rate: number | null, note?: string): Fact {
   return { label, value: rateText(rate), tone: rateTone(rate), note };
 }
 
-function latestDay(
+/** The latest day on which the value moved, worked out in full. */
+function exampleDay(
   { days, value, deposits, withdrawals }: ValueHistory,
   currency: string,
 ): string | undefined {
-  const previous = value.at(-2) ?? 0;
-  const atWork = previous + deposits.at(-1)!;
-  if (!(atWork > 0)) return undefined;
-  return e('lastDay', {
-    date: format.day(days.at(-1)!),
-    value: format.money(value.at(-1)!, currency),
-    withdrawals: format.money(withdrawals.at(-1)!, currency),
-    previous: format.money(previous, currency),
-    deposits: format.money(deposits.at(-1)!, currency),
-    factor: format.number((value.at(-1)! + withdrawals.at(-1)!) / atWork, FACTOR_DECIMALS),
-  });
+  const money = (amount: number | undefined): string => format.money(amount ?? 0, currency);
+  for (let index = days.length - 1; index >= 0; index -= 1) {
+    const atWork = (value[index - 1] ?? 0) + deposits[index]!;
+    const result = value[index]! + withdrawals[index]!;
+    if (money(atWork) === money(result) || money(atWork) === money(0)) continue;
+    return e('lastDay', {
+      date: format.day(days[index]!),
+      value: money(value[index]),
+      withdrawals: money(withdrawals[index]),
+      previous: money(value[index - 1]),
+      deposits: money(deposits[index]),
+      factor: format.number(result / atWork, FACTOR_DECIMALS),
+    });
+  }
+  return undefined;
 }
 
 export function atCostNote({ atCost }: ValueHistory): string | undefined {
@@ -48,7 +53,7 @@ export function explainTimeWeighted(history: ValueHistory, currency: string): Ex
     ...returnsByYear(history).map(({ year, rate }) => withFactor(year, rate)),
     { ...withFactor(e('allTogether'), timeWeightedReturn(history)), total: true },
   ];
-  const notes = [latestDay(history, currency), atCostNote(history)].flatMap((words) =>
+  const notes = [exampleDay(history, currency), atCostNote(history)].flatMap((words) =>
     words ? { words } : [],
   );
   return { title: e('timeWeightedTitle'), steps: [{ words: e('timeWeightedIntro'), facts }, ...notes] };
@@ -79,7 +84,7 @@ export function explainMoneyWeighted(
   const span = e(annual && days < DAYS_PER_YEAR - 1 ? 'underAYear' : 'overDays', { count: days });
   const facts = [
     ...flowFacts(history, currency),
-    { label: e('valueToday'), value: format.money(history.value.at(-1) ?? 0, currency), total: true },
+    { label: e('valueToday'), value: format.money(history.value.at(-1) ?? 0, currency) },
     { ...rateFact(t(annual ? 'returnPerYear' : 'returnSoFar'), rate, span), total: true },
   ];
   const words = annual ? e('yearlyIntro') : e('soFarIntro', { days: MIN_DAYS_TO_ANNUALISE });

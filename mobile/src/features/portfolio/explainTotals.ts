@@ -2,13 +2,12 @@ import type { Fact } from '@/components/ui/Facts';
 import { toneOf } from '@/components/ui/theme';
 import { type Ledger, paidInOf, rowsOf, type Valuation } from '@/lib/ledger';
 import { gainFraction, resultsBySymbol, type SymbolResult } from '@/lib/ledger/results';
-import type { SymbolChange, TodaysChange } from '@/lib/ledger/todaysChange';
 import { type Decimal, sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import type { Explanation } from './Explanation';
 import { e } from './explanationStrings';
 import { t } from './strings';
-import { gainText, markOf, rateText, symbolList } from './wording';
+import { gainText, markOf, rateText } from './wording';
 
 const SYMBOLS_LISTED = 25;
 
@@ -39,7 +38,7 @@ export function addUp(parts: Part[], total: Part, currency: string, factOf = mon
 }
 
 /** The largest first, and past a readable number the rest as one. */
-function largest(parts: Part[]): Part[] {
+export function largest(parts: Part[]): Part[] {
   const ordered = parts.slice().sort((a, b) => b.amount.abs().comparedTo(a.amount.abs()));
   if (ordered.length <= SYMBOLS_LISTED + 1) return ordered;
   const rest = ordered.splice(SYMBOLS_LISTED);
@@ -168,33 +167,4 @@ export function explainFees(ledger: Ledger): Explanation {
   ];
   const total = { label: t('fees'), amount: ledger.current.fees };
   return single(total.label, e('feesIntro'), addUp(parts, total, ledger.currency));
-}
-
-function changeNote({ value, sold, bought, opening }: SymbolChange, currency: string): string {
-  const terms = [
-    ['now', value],
-    ['soldToday', sold],
-    ['boughtToday', bought],
-    ['atPreviousClose', opening],
-  ] as const;
-  return terms
-    .filter(([key, amount]) => key === 'now' || !amount.isZero())
-    .map(([key, amount]) => e(key, { amount: format.money(amount, currency) }))
-    .join(' ');
-}
-
-export function explainToday(
-  { counted, change, fraction, leftOut }: TodaysChange,
-  currency: string,
-): Explanation {
-  const parts = counted.map((line) => ({
-    label: line.symbol,
-    amount: line.change,
-    note: changeNote(line, currency),
-  }));
-  const note = fraction === null ? undefined : e('todayNote', { percent: rateText(fraction) });
-  const facts = addUp(largest(parts), { label: t('today'), amount: change, note }, currency, gainFact);
-  const explanation = single(t('today'), e('todayIntro'), facts);
-  if (leftOut.length > 0) explanation.steps.push({ words: e('leftOut', { symbols: symbolList(leftOut) }) });
-  return explanation;
 }

@@ -32,14 +32,16 @@ export const e = defineStrings('explanations', {
   boughtToday: '− {{amount}} bought',
   atPreviousClose: '− {{amount}} at the previous close',
   todayNote: '{{percent}} of the previous closes plus today’s buys',
-  leftOut: 'Left out, for want of a price from today: {{symbols}}.',
+  leftOut: 'Left out, for want of that day’s price: {{symbols}}.',
+
+  lastSession: 'There is no price from today yet. This is the last trading day, {{date}}.',
 
   timeWeightedTitle: 'Time-weighted return',
   timeWeightedIntro:
     'How your choices did, whatever the size or timing of your deposits. Each day’s growth is (value + withdrawals) ÷ (previous value + deposits). The days are multiplied together, skipping any with nothing in the account.',
   growth: '× {{factor}}',
   lastDay:
-    'The latest day, {{date}}: ({{value}} + {{withdrawals}}) ÷ ({{previous}} + {{deposits}}) = {{factor}}.',
+    'For example, {{date}}: ({{value}} + {{withdrawals}}) ÷ ({{previous}} + {{deposits}}) = {{factor}}.',
   allTogether: 'All together',
   moneyWeightedTitle: 'Money-weighted return',
   yearlyIntro:

@@ -24,7 +24,7 @@ export const t = defineStrings('portfolio', {
   resetDetail: 'Start again from nothing. The history stays.',
 
   totalValue: 'Total value',
-  breakdown: 'Holdings {{holdings}} · Cash {{cash}}',
+  breakdown: 'Holdings\u00a0{{holdings}} · Cash\u00a0{{cash}}',
   pricesAsOf: 'Prices as of {{moment}}',
   fetchingPrices: 'Fetching prices. Until then, holdings count at cost.',
   fetchingFirstPrices: 'Fetching prices',
@@ -45,6 +45,7 @@ export const t = defineStrings('portfolio', {
   today: 'Today',
   todayPartial: '{{percent}} · {{count}} left out',
   todayNoQuotes: 'No price from today',
+  lastSession: '{{date}}: {{change}}',
   nothingHeld: 'Nothing held',
   unrealized: 'Unrealized P&L',
   unrealizedOnCost: '{{percent}} on cost',
@@ -58,8 +59,8 @@ export const t = defineStrings('portfolio', {
   paidInDetail: '{{deposits}} deposited · {{withdrawals}} withdrawn',
   timeWeighted: 'Time-weighted',
   moneyWeighted: 'Money-weighted',
-  returnSince: 'Return since {{date}}',
-  returnPerYear: 'Return a year',
+  returnSince: 'Since {{date}}',
+  returnPerYear: 'Yearly return',
   returnSoFar: 'Return so far, not yearly',
   noRateFits: 'No rate fits',
 
@@ -103,7 +104,7 @@ export const t = defineStrings('portfolio', {
   others: '{{count}} others',
 
   offers: 'Reported dividends',
-  offersNote: 'Paid on shares that you held. None is added unless you say so.',
+  offersNote: 'Paid on shares that you held. You choose which to add.',
   offerDetail: '{{date}} · {{qty}} × {{perShare}}',
   offerTitle: '{{symbol}} dividend of {{date}}',
   addOffer: 'Add {{amount}}',

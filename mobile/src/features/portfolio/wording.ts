@@ -32,6 +32,11 @@ export function gainWithRate(gain: Decimal, base: Decimal, currency: string): st
   return rate === null ? gainText(gain, currency) : `${gainText(gain, currency)} (${rateText(rate)})`;
 }
 
+/** The same on two lines, which leaves a narrow row room for its words. */
+export function gainOverRate(gain: Decimal, base: Decimal, currency: string): string {
+  return `${gainText(gain, currency)}\n${rateText(gainFraction(gain, base))}`;
+}
+
 export function sharesText(qty: Decimal): string {
   return t('shares', { count: qty.equals(1) ? 1 : 2, qty: format.quantity(qty) });
 }

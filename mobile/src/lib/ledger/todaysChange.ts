@@ -1,4 +1,4 @@
-import type { Day } from '@stock-research/market/day';
+import { type Day, weekdaysBetween } from '@stock-research/market/day';
 import { localDay } from '../calendar';
 import { Decimal, grossOf, sum, ZERO } from '../money';
 import type { Trade } from '../records/transaction';
@@ -72,6 +72,26 @@ export function todaysChange(
   const change = sum(counted.map((line) => line.change));
   const atWork = sum(counted.map((line) => line.opening.plus(line.bought)));
   return { change, fraction: atWork.isZero() ? null : change.div(atWork).toNumber(), counted, leftOut };
+}
+
+export interface Session extends TodaysChange {
+  day: Day;
+}
+
+/** A holiday can come between the last trading day and today. */
+const MAX_WEEKDAYS_SINCE_SESSION = 2;
+
+/** The change on the last trading day, for the hours before the next. Undefined once later trades would blur it. */
+export function lastSession(
+  ledger: Ledger,
+  pricings: ReadonlyMap<string, Pricing>,
+  today: Day,
+): Session | undefined {
+  const days = [...pricings.values()].flatMap((pricing) => (pricing.status === 'priced' ? pricing.day : []));
+  const day = days.sort().at(-1);
+  if (!day || weekdaysBetween(day, today) > MAX_WEEKDAYS_SINCE_SESSION) return undefined;
+  const tradedSince = [...tradesSince(ledger, day).values()].flat().some((trade) => trade.date > day);
+  return tradedSince ? undefined : { ...todaysChange(ledger, pricings, day), day };
 }
 
 function totalOf(

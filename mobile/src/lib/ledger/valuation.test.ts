@@ -1,7 +1,7 @@
 import { closedPositions } from './results';
 import { buy, deposit, dividend, ledgerOf, plain, sell, split } from './testing/build';
 import { appraise, historyOf, quoteOf } from './testing/market';
-import { todaysChange } from './todaysChange';
+import { lastSession, todaysChange } from './todaysChange';
 
 const [MON, TUE, WED, THU] = ['2025-03-03', '2025-03-04', '2025-03-05', '2025-03-06'];
 
@@ -91,6 +91,13 @@ describe('today’s change', () => {
 
   it('counts shares sold today up to their price', () => {
     expect(changeOf(ledgerOf(...opening, sell(TUE, 'AAA', 10, 102)))).toMatchObject({ change: '20' });
+  });
+
+  it('has the last trading day to show until there is a later trade', () => {
+    const sessionOf = (ledger: ReturnType<typeof ledgerOf>) =>
+      lastSession(ledger, appraise(ledger, WED, [upFive]).pricings, WED);
+    expect(plain(sessionOf(ledgerOf(...opening)))).toMatchObject({ day: TUE, change: '50' });
+    expect(sessionOf(ledgerOf(...opening, buy(WED, 'AAA', 1, 105)))).toBeUndefined();
   });
 
   it('leaves out a quote from an earlier trading day', () => {
