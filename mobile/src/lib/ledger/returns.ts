@@ -11,7 +11,7 @@ const NOTHING = 1e-5;
 export const MIN_DAYS_TO_ANNUALISE = 30;
 
 /** For each day, what 1 had grown to, chaining (value + withdrawals) ÷ (previous value + deposits). */
-export function chainedGrowth({ value, deposits, withdrawals }: Flows): number[] {
+function chainedGrowth({ value, deposits, withdrawals }: Flows): number[] {
   let growth = 1;
   return value.map((dayValue, index) => {
     const atWork = (value[index - 1] ?? 0) + deposits[index]!;
