@@ -104,7 +104,7 @@ test('a holding shows its lots, and when each becomes long-term', async () => {
     buy('2024-01-11', 'ALFA', 1, 90),
   ]);
   await renderApp('Holding', { symbol: 'ALFA' });
-  await shown('+$95.00 (+9.45%)');
+  await shown('+$95.00 +9.45%');
   expect(screen.getByText(/10 shares at \$100\.50.*Held 366 days · long-term$/)).toBeOnTheScreen();
   expect(screen.getByText(/1 share at \$90\.00.*Held 365 days · long-term in 1 day$/)).toBeOnTheScreen();
 });
