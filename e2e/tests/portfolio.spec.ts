@@ -50,6 +50,20 @@ test('5 shares bought at 20 with no quote show 100 and "no price"', async ({ pag
   await expect(button(page, /ZZZ.*no price.*\$100\.00/s)).toBeVisible();
 });
 
+test('holdings sort by value and by gain', async ({ page }) => {
+  await seed(
+    page,
+    deposit('2025-01-02', 9000),
+    buy('2025-01-02', 'AAA', 10, 100),
+    buy('2025-01-02', 'SPY', 10, 500),
+  );
+  await page.goto('/holdings');
+  const topOf = async (symbol) => (await button(page, new RegExp(`${symbol}.*shares`, 's')).boundingBox()).y;
+  await expect.poll(async () => (await topOf('SPY')) < (await topOf('AAA'))).toBe(true);
+  await page.getByLabel(/^P&L(,|$)/).click();
+  await expect.poll(async () => (await topOf('AAA')) < (await topOf('SPY'))).toBe(true);
+});
+
 test('two deposits and no trades give a return of 0%', async ({ page }) => {
   await seed(page, deposit('2025-01-02', 1000), deposit('2025-03-03', 5000));
   await page.goto('/');

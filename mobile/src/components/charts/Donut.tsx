@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 import { usePalette } from '../ui/theme';
 import { Dot } from './Legend';
 
-export interface Slice {
+interface Slice {
   label: string;
   value: number;
   /** Its share, as the legend shows it. */

@@ -52,12 +52,12 @@ export function Plot({ layout, formatPosition, ...marks }: Props): ReactElement 
   );
 }
 
-interface PanelProps {
+interface PlacedPanel {
   layout: ChartLayout;
   placed: PanelLayout;
 }
 
-function Backdrop({ layout, placed, shades = [], markers = [] }: PanelProps & ChartMarks): ReactElement {
+function Backdrop({ layout, placed, shades = [], markers = [] }: PlacedPanel & ChartMarks): ReactElement {
   const { border, quiet, text } = usePalette();
   const { left, right, across } = layout;
   const { panel, top, floor, up, tickLabels } = placed;
@@ -127,7 +127,7 @@ function Backdrop({ layout, placed, shades = [], markers = [] }: PanelProps & Ch
   );
 }
 
-function SeriesShape({ layout, placed, index }: PanelProps & { index: number }): ReactElement {
+function SeriesShape({ layout, placed, index }: PlacedPanel & { index: number }): ReactElement {
   const [blue] = usePalette().series;
   const id = useId().replace(/\W/g, '');
   const { left, right, across } = layout;

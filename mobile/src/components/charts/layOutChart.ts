@@ -27,7 +27,7 @@ export interface ChartLayout {
   panels: PanelLayout[];
 }
 
-export function panelColors(panel: ChartPanel, palette: Palette): string[] {
+function panelColors(panel: ChartPanel, palette: Palette): string[] {
   return panel.series.map(
     (series, index) => series.color ?? seriesColor(palette, series.shape === 'area' ? 1 : index + 2),
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/tokens';
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -57,9 +57,10 @@ export function Chip({
   );
 }
 
-/** One choice among several, as pills that wrap. */
-export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
-  return (
+/** One choice among several, as pills that wrap, or with `oneLine` scroll sideways. */
+export function Chips<Value>(props: ChoiceProps<Value> & { oneLine?: boolean }): ReactElement {
+  const { label, options, value, onChange, oneLine } = props;
+  const group = (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
@@ -72,6 +73,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
       ))}
     </View>
   );
+  return oneLine ? <ScrollView horizontal>{group}</ScrollView> : group;
 }
 
 /** One choice among a few, side by side on a track. */

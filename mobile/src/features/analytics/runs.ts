@@ -44,5 +44,5 @@ export function printedGrid({ label, columns, lines }: Grid): GridSection {
 }
 
 export function savedSetupsAction(go: Go, kind: AnalysisKind): Action & { icon: Glyph } {
-  return { icon: 'folder-open-o', label: t('setups'), onPress: () => go.navigate('Setups', { kind }) };
+  return { icon: 'bookmark-o', label: t('setups'), onPress: () => go.navigate('Setups', { kind }) };
 }

@@ -43,6 +43,7 @@ export function TaxFilters({ filter, years, symbols, onChange }: Props): ReactEl
       />
       {by === 'year' ? (
         <Chips
+          oneLine
           label={t('year')}
           options={years.map(asOption)}
           value={year}

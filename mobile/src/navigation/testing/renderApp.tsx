@@ -13,7 +13,7 @@ export async function renderApp(name = 'Portfolio', params?) {
 
 export async function press(name, role = 'button') {
   const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
+  await act(async () => void fireEvent.press(target));
 }
 
 export async function type(label, text) {
