@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
+import { buy, deposit, split } from '@/lib/ledger/testing/build';
+import { entry, strategy, weights } from '@/lib/tracker/testing/builders';
+import { reviseWeights } from '@/lib/tracker/versions';
+import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
+import { getRecords } from '@/store/records';
+import { resetStore } from '@/store/testing/resetStore';
+
+const SEVENTY_TWENTY = [
+  deposit('2025-01-10', 10_000),
+  buy('2025-01-10', 'ALFA', 70, 100),
+  buy('2025-01-10', 'BRVO', 40, 50),
+];
+
+function seed(put = {}) {
+  resetStore({ put: { targets: [strategy()], transactions: SEVENTY_TWENTY, ...put } });
+  return plugInStandIn();
+}
+
+const openForm = (params) => renderApp('TrackerEntry', { targetId: 'core', ...params });
+const driftField = () => screen.getByLabelText('Drift').props.value;
+
+test('weights of 90% are not saved, and 33.33 three times is', async () => {
+  seed({ targets: [] });
+  await renderApp('StrategyEditor', { weights: 'ALFA:30,BRVO:30,CHRL:30,not a symbol:5' });
+  await type('Name', 'Thirds');
+  await press('Save');
+  expect(await screen.findByText(/90%, which is 10% short/)).toBeTruthy();
+  expect(getRecords().targets).toEqual([]);
+
+  for (const symbol of ['ALFA', 'BRVO', 'CHRL']) await type(`${symbol} weight`, '33.33');
+  await press('Save');
+  expect(getRecords().targets).toMatchObject([{ name: 'Thirds', items: { length: 3 } }]);
+});
+
+test('leaving the editor asks before it drops what was typed', async () => {
+  seed();
+  await renderApp('StrategyEditor', { id: 'core' });
+  await type('Name', 'Renamed');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name').props.value).toBe('Renamed');
+});
+
+test('Measure now saves 20% with the weights, prices and their time', async () => {
+  seed();
+  await openForm({ type: 'drift' });
+  await press('Measure now');
+  await screen.findByDisplayValue('20');
+  await press('Save');
+  const [{ driftPct, measurement }] = getRecords().trackerEntries;
+  expect([driftPct, measurement.cashPct]).toEqual(['20', '10']);
+  expect(measurement.assets[0].holding).toEqual({ qty: '70', price: '100', asOf: '2025-01-10T21:00:00Z' });
+});
+
+test('a past day is measured in that day’s shares, against that day’s target', async () => {
+  const market = seed({
+    targets: [reviseWeights(strategy(), weights({ ALFA: 100 }), { date: '2025-01-08', seq: 0 })],
+    transactions: [
+      deposit('2025-01-06', 1000),
+      buy('2025-01-06', 'ALFA', 3, 200),
+      split('2025-01-09', 'ALFA', '2:1'),
+    ],
+  });
+  market.setStock('ALFA', {
+    history: { close: Array(9).fill(100), splits: [{ date: '2025-01-09', ratio: '2:1' }] },
+  });
+  await openForm({ type: 'drift' });
+  await pickDate('Date', '2025-01-07');
+  await press('Measure on 7 Jan 2025');
+  expect(await screen.findByText('3 at $200.00 · close of 7 Jan 2025')).toBeTruthy();
+  expect(screen.getByText('60.00% vs 60% (0.00)')).toBeTruthy();
+});
+
+test('a missing price is named, and can be typed', async () => {
+  seed({ transactions: [deposit('2025-01-10', 1000), buy('2025-01-10', 'CHRL', 1, 500)] });
+  await openForm({ type: 'drift' });
+  await press('Measure now');
+  expect(await screen.findByText('No price for CHRL')).toBeTruthy();
+  expect(driftField()).toBe('');
+  await type('CHRL price', '500');
+  await press('Measure with these prices');
+  expect(driftField()).toBe('100');
+});
+
+test('a late measurement does not overwrite a typed drift', async () => {
+  seed().delayMs = 200;
+  await openForm({ type: 'drift' });
+  await press('Measure now');
+  await type('Drift', '7');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  expect(driftField()).toBe('7');
+});
+
+test('a paused strategy is offered a resume and no pause', async () => {
+  seed({ trackerEntries: [entry('pause', '2024-02-01')] });
+  await openForm({});
+  expect(await screen.findByText('Resume')).toBeTruthy();
+  expect(screen.queryByText('Pause')).toBeNull();
+});
+
+test('a logged trade stays as recorded when its source has gone', async () => {
+  const logged = entry('trade', '2024-02-01', { transactionId: 'gone' });
+  seed({ trackerEntries: [logged] });
+  await openForm({ editId: logged.id });
+  expect(await screen.findByText('Its source was deleted')).toBeTruthy();
+  await type('Note (optional)', 'Kept');
+  await press('Save');
+  expect(getRecords().trackerEntries).toEqual([{ ...logged, text: 'Kept' }]);
+});
