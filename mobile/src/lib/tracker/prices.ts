@@ -7,7 +7,7 @@ import { closeInLedgerShares } from '../splits/ledgerShares';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { PortfolioOnDay, Price } from './measure';
 
-export type MissingPrice = Exclude<Pricing, { status: 'priced' }>;
+type MissingPrice = Exclude<Pricing, { status: 'priced' }>;
 export type DayPricing = ({ status: 'priced' } & Price) | MissingPrice;
 
 /** The portfolio at the end of `date`, or as it stands where no date is given. */

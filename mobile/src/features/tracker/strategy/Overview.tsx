@@ -4,6 +4,7 @@ import { Section } from '@/components/ui/Card';
 import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useToday';
 import type { Period } from '@/lib/tracker/log';
 import { reviewPeriod } from '@/lib/tracker/review';
@@ -54,7 +55,9 @@ export function Overview({ periods, context }: Props): ReactElement {
 
 function Summary({ periods, context: { target, currency }, today }: Props & { today: Day }): ReactElement {
   const palette = usePalette();
-  const [blue, violet, pink] = palette.series;
+  const [blue, violet, pink, orange, , cyan] = palette.series;
+  // Two full rows of tiles: four on a phone, six on a wide screen.
+  const wide = useIsWide();
   const { state, since, period, latestDrift } = standingOf(periods);
   const review = reviewPeriod(periods.at(-1)!, target, today);
   const driftDetail = latestDrift
@@ -94,6 +97,26 @@ function Summary({ periods, context: { target, currency }, today }: Props & { to
         value={format.money(review.traded, currency)}
         detail={t('tradesAndFees', { ...counted(review.trades), fees: format.money(review.fees, currency) })}
       />
+      {wide && (
+        <FigureTile
+          tinted
+          icon={EVENT_LOOK.fee.icon}
+          color={orange}
+          label={t('fees')}
+          value={format.money(review.fees, currency)}
+          detail={t('thisPeriod')}
+        />
+      )}
+      {wide && (
+        <FigureTile
+          tinted
+          icon="line-chart"
+          color={cyan}
+          label={t('averageDrift')}
+          value={review.averageDriftPct ? percentText(review.averageDriftPct) : t('none')}
+          detail={t('thisPeriod')}
+        />
+      )}
     </TileGrid>
   );
 }

@@ -18,6 +18,7 @@ export const t = defineStrings('strategy', {
   days_other: '{{shown}} days active',
   daysPausedDetail: '{{shown}} paused',
   traded: 'Amount traded',
+  thisPeriod: 'This period',
   tradedInPeriod: 'Traded',
   tradesAndFees_one: '1 trade and {{fees}} in fees this period',
   tradesAndFees_other: '{{shown}} trades and {{fees}} in fees this period',
