@@ -210,7 +210,10 @@ test.describe('saving', () => {
   }) => {
     await page.setViewportSize({ width: 320, height: 330 });
     await openOrder(page, 'symbol=AAA', cash(1000));
-    await fillOrder(page, { Price: '100', Quantity: '2' });
+    await fillOrder(page, { Price: '100' });
+    await field(page, 'Quantity').click();
+    await page.keyboard.type('2');
+    await expect(fact(page, 'Total cost', '$200.00')).toBeVisible();
     await expect(field(page, 'Quantity')).toBeInViewport({ ratio: 0.9 });
     await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });
   });

@@ -14,7 +14,7 @@ type Outcome =
   | { status: 'failed'; error: MarketError; cached: Fill | undefined };
 
 /** How the last tap on "Use quote" stands. `cleared`: its price went when the symbol or date changed. */
-export type FillAttempt = Exclude<Outcome, { status: 'filled' }> | { status: 'idle' | 'loading' | 'cleared' };
+type FillAttempt = Exclude<Outcome, { status: 'filled' }> | { status: 'idle' | 'loading' | 'cleared' };
 
 export async function fetchFill(symbol: string, date: Day): Promise<Outcome> {
   const wantsQuote = date >= today();

@@ -47,7 +47,8 @@ function recordMissing(symbols: string[], factsOf: JoinContext['factsOf']): void
 /** Records the reported splits of held shares when they are first seen. */
 export function SplitWatcher(): null {
   const ledger = useLedger();
-  const held = useMemo(() => [...ledger.current.positions.keys()], [ledger]);
+  const { positions } = ledger.current;
+  const held = useMemo(() => [...positions.keys()], [positions]);
   const { data: quotes, isLoading } = useQuotes(held);
   const painted = useAfterFirstPaint(!isLoading);
   const watched = useMemo(

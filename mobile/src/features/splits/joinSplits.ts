@@ -1,29 +1,17 @@
 import { useMemo } from 'react';
-import { cachedHistory, loadHistory, useHistories } from '@/hooks/queries/history';
+import { cachedHistory, useHistories } from '@/hooks/queries/history';
 import { cachedQuote } from '@/hooks/queries/quotes';
 import type { Change } from '@/lib/records/collections';
 import { type JoinedChange, joinSplits, symbolsTouched } from '@/lib/splits/joinSplits';
 import type { MarketFacts } from '@/lib/splits/reported';
 import { newId } from '@/services/ids';
-import { getLedger, getRecords, useLedger, useRecords } from '@/store/records';
+import { useLedger, useRecords } from '@/store/records';
 
 export function cachedFacts(symbol: string): MarketFacts {
   return { quote: cachedQuote(symbol)?.quote, history: cachedHistory(symbol) };
 }
 
-/** Joins reported splits to a change that is about to be saved. Offline, it goes by what is cached. */
-export async function joinReportedSplits(change: Change): Promise<JoinedChange> {
-  const symbols = symbolsTouched(getRecords().transactions, change);
-  const loaded = await Promise.all(symbols.map((symbol) => loadHistory(symbol).catch(() => undefined)));
-  const histories = new Map(symbols.map((symbol, index) => [symbol, loaded[index]]));
-  const factsOf = (symbol: string): MarketFacts => ({
-    quote: cachedQuote(symbol)?.quote,
-    history: histories.get(symbol),
-  });
-  return joinSplits(change, { records: getRecords(), ledger: getLedger(), factsOf, newId });
-}
-
-/** The same for a live preview. While `loading`, more splits may still join. */
+/** A change with its reported splits joined; offline, the cached ones. While `loading`, more splits may still join. */
 export function useJoinedChange(change: Change | null): (JoinedChange & { loading: boolean }) | null {
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);

@@ -21,8 +21,7 @@ export interface FillContext {
 }
 
 /** What a trade keeps of its fill. */
-export type FilledFields = Required<Pick<Trade, 'price' | 'origin' | 'marketPrice'>> &
-  Pick<Trade, 'marketDay'>;
+type FilledFields = Required<Pick<Trade, 'price' | 'origin' | 'marketPrice'>> & Pick<Trade, 'marketDay'>;
 
 export interface Fill {
   fields: FilledFields;

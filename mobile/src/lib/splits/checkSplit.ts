@@ -7,7 +7,7 @@ import { judgeSplits, latestHolding } from './followShares';
 import { isSameSplit, lastDayOf, type MarketFacts } from './reported';
 import { isTrade, type SymbolBook } from './symbolBook';
 
-export type SplitRemedy =
+type SplitRemedy =
   /** `moves` is the same split, already recorded but dated after the source's last price. */
   | { kind: 'record'; date: Day; earliest: Day; latest: Day; moves?: Split }
   /** The source's prices show no sign of this recorded split. */

@@ -66,7 +66,7 @@ function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context:
 }
 
 /** The reported splits that shares of `symbols` lived through and the records lack, as new rows. */
-export function missingSplits(
+function missingSplits(
   symbols: readonly string[],
   { records, factsOf, newId }: Omit<JoinContext, 'ledger'>,
   trustReports = false,
