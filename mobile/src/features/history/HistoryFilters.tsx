@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { DateBox } from '@/components/form/DateBox';
-import { TextBox } from '@/components/form/TextField';
+import { DaySpanBoxes, DaySpanChips } from '@/components/form/DaySpan';
+import { SearchBox } from '@/components/form/TextBox';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LedgerRow } from '@/lib/ledger';
-import { format } from '@/services/locale';
 import { SymbolBox } from '../symbols/SymbolField';
 import type { HistoryFilter } from './filterRows';
 import { t } from './strings';
@@ -31,12 +30,8 @@ export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement 
   const { symbol, from, to } = filter;
   return (
     <Stack gap="xs">
-      <TextBox
-        hideLabel
-        icon="search"
+      <SearchBox
         label={t('search')}
-        placeholder={t('search')}
-        autoCorrect={false}
         value={filter.text}
         onChangeText={(text) => set({ text })}
         trailing={
@@ -52,22 +47,7 @@ export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement 
       {Boolean(symbol || from || to) && (
         <Inline wrap>
           {symbol ? <Chip chosen icon="close" label={symbol} onPress={() => set({ symbol: '' })} /> : null}
-          {from ? (
-            <Chip
-              chosen
-              icon="close"
-              label={t('fromChip', { date: format.day(from) })}
-              onPress={() => set({ from: '' })}
-            />
-          ) : null}
-          {to ? (
-            <Chip
-              chosen
-              icon="close"
-              label={t('toChip', { date: format.day(to) })}
-              onPress={() => set({ to: '' })}
-            />
-          ) : null}
+          <DaySpanChips span={filter} onChange={set} />
         </Inline>
       )}
       {open && (
@@ -77,13 +57,7 @@ export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement 
           footer={<Button label={t('done')} onPress={close} />}
         >
           <SymbolBox label={t('symbol')} value={symbol} onPick={(picked) => set({ symbol: picked })} />
-          <DateBox label={t('from')} value={from} onChange={(day) => set({ from: day })} />
-          <DateBox
-            label={t('to')}
-            value={to}
-            error={to && to < from ? t('backwards') : undefined}
-            onChange={(day) => set({ to: day })}
-          />
+          <DaySpanBoxes span={filter} onChange={set} />
         </Sheet>
       )}
     </Stack>

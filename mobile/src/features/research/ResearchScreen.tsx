@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@stock-research/market/schemas';
 import { useState, type ReactElement } from 'react';
-import { TextBox } from '@/components/form/TextField';
+import { SearchBox } from '@/components/form/TextBox';
 import { ListScreen } from '@/components/screens/ListScreen';
 import { IconButton } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/states';
@@ -37,16 +37,13 @@ export function ResearchScreen(): ReactElement {
 
   const header = (
     <>
-      <TextBox
+      <SearchBox
         label={t('search')}
-        hideLabel
-        icon="search"
         placeholder={t('searchPlaceholder')}
         value={text}
         onChangeText={setText}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="off"
         returnKeyType="search"
         trailing={

@@ -1,6 +1,6 @@
 import { MAX_SEARCH_LENGTH, normalizeSymbol, symbolSchema } from '@stock-research/market/schemas';
 import { useState, type ReactElement } from 'react';
-import { TextBox } from '@/components/form/TextField';
+import { SearchBox } from '@/components/form/TextBox';
 import { Card, Section } from '@/components/ui/Card';
 import type { Glyph } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -87,14 +87,10 @@ export function SymbolPicker({ title = t('choose'), onPick, onClose }: Props): R
     : t(sample ? 'startTypingSample' : 'startTyping');
   return (
     <Sheet title={title} onClose={onClose} tall>
-      <TextBox
+      <SearchBox
         label={t('search')}
-        placeholder={t('search')}
-        hideLabel
-        icon="search"
         autoFocus
         autoCapitalize="characters"
-        autoCorrect={false}
         maxLength={MAX_SEARCH_LENGTH}
         submitBehavior="submit"
         blurOnSubmit={false}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typedDecimal } from '@/components/form/rules';
-import { TextBox } from '@/components/form/TextField';
+import { TextBox } from '@/components/form/TextBox';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chips';

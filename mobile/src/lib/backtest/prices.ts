@@ -10,7 +10,7 @@ export interface PriceSeries {
 }
 
 /** Indexes of the first and last of a run of trading days without a price. */
-export interface Gap {
+interface Gap {
   from: number;
   to: number;
 }

@@ -57,7 +57,7 @@ export interface ShownTrade {
 }
 
 /** Sells first, as they fund the buys. A trade of less than a minor unit is left out. */
-export function tradesAt(result: BacktestResult, step: number): ShownTrade[] {
+function tradesAt(result: BacktestResult, step: number): ShownTrade[] {
   const decimals = minorUnits(result.currency);
   const { day, rebalances } = result.steps[step]!;
   const reason = step === 0 ? 'start' : rebalances ? 'rebalance' : 'deposit';

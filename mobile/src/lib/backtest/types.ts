@@ -57,7 +57,6 @@ const drawdownSchema = z.object({
   trough: daySchema,
   recovery: daySchema.nullable(),
 });
-export type Drawdown = z.infer<typeof drawdownSchema>;
 
 const periodSchema = z.object({
   period: z.enum(REBALANCE_PERIODS),
@@ -67,7 +66,6 @@ const periodSchema = z.object({
   maxDrawdown: z.number(),
   costsPaid: z.number(),
 });
-export type PeriodOutcome = z.infer<typeof periodSchema>;
 
 export const summarySchema = z.object({
   params: backtestParamsSchema,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { numberRule } from '@/components/form/rules';
-import { TextBox } from '@/components/form/TextField';
+import { TextBox } from '@/components/form/TextBox';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Decimal } from '@/lib/money';

@@ -2,7 +2,7 @@ import { normalizeSymbol } from '@stock-research/market/schemas';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Field } from '@/components/form/Field';
-import { TextBox } from '@/components/form/TextField';
+import { SearchBox } from '@/components/form/TextBox';
 import { Toggle } from '@/components/form/Toggle';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -39,15 +39,7 @@ export function TradePicker({ control, target, currency }: FieldsProps): ReactEl
   return (
     <Field hideLabel label={t('fromLedger')} error={fieldState.error?.message}>
       {trades.length > FIRST_SHOWN && (
-        <TextBox
-          hideLabel
-          icon="search"
-          label={t('searchTrades')}
-          placeholder={t('searchTrades')}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchBox label={t('searchTrades')} value={search} onChangeText={setSearch} />
       )}
       {matches.length === 0 && (
         <Text tone="quiet">{t(trades.length === 0 ? 'allLogged' : 'noTradeMatches')}</Text>

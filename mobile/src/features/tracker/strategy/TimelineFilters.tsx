@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { DateBox } from '@/components/form/DateBox';
-import { TextBox } from '@/components/form/TextField';
+import { DaySpanBoxes, DaySpanChips } from '@/components/form/DaySpan';
+import { SearchBox } from '@/components/form/TextBox';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
@@ -8,12 +8,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { LogEvent } from '@/lib/tracker/log';
 import type { TimelineFilter } from '@/lib/tracker/timeline';
-import { format } from '@/services/locale';
 import { counted, EVENT_LOOK, nameOfEvent } from '../wording';
 import { t } from './strings';
 
 const TYPES = Object.keys(EVENT_LOOK) as LogEvent['type'][];
-const ENDS = ['from', 'to'] as const;
 
 interface Props {
   filter: TimelineFilter;
@@ -36,12 +34,8 @@ export function TimelineFilters({ filter, matches, onChange }: Props): ReactElem
 
   return (
     <Stack gap="xs">
-      <TextBox
-        hideLabel
-        icon="search"
+      <SearchBox
         label={t('search')}
-        placeholder={t('search')}
-        autoCorrect={false}
         value={search}
         onChangeText={(text) => onChange({ ...filter, search: text })}
         trailing={
@@ -64,15 +58,7 @@ export function TimelineFilters({ filter, matches, onChange }: Props): ReactElem
             onPress={() => toggle(type)}
           />
         ))}
-        {ENDS.filter((end) => filter[end]).map((end) => (
-          <Chip
-            key={end}
-            chosen
-            icon="close"
-            label={t(`${end}Chip`, { date: format.day(filter[end]) })}
-            onPress={() => onChange({ ...filter, [end]: '' })}
-          />
-        ))}
+        <DaySpanChips span={filter} onChange={(end) => onChange({ ...filter, ...end })} />
       </Inline>
       {narrowed && (
         <Text variant="caption" tone="quiet" aria-live="polite">
@@ -85,15 +71,7 @@ export function TimelineFilters({ filter, matches, onChange }: Props): ReactElem
           onClose={closeDates}
           footer={<Button label={t('done')} onPress={closeDates} />}
         >
-          {ENDS.map((end) => (
-            <DateBox
-              key={end}
-              label={t(end)}
-              value={filter[end]}
-              error={end === 'to' && to && to < from ? t('backwards') : undefined}
-              onChange={(day) => onChange({ ...filter, [end]: day })}
-            />
-          ))}
+          <DaySpanBoxes span={filter} onChange={(end) => onChange({ ...filter, ...end })} />
         </Sheet>
       )}
     </Stack>
