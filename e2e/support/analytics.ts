@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { button, expect, field } from './test';
 
 const flatPrices = (price: number) => `Date,Close\n2025-01-02,${price}\n2025-01-03,${price}\n`;
@@ -7,9 +6,7 @@ const flatPrices = (price: number) => `Date,Close\n2025-01-02,${price}\n2025-01-
 /** ALFA at 100 and BRVO at 50. */
 export const FLAT_MARKET = { files: { 'ALFA.csv': flatPrices(100), 'BRVO.csv': flatPrices(50) } };
 
-export const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 export const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true }).last();
-export const heroValue = (page: Page) => page.getByTestId('hero-value').filter({ visible: true });
 
 export async function saveAs(page: Page, action: 'Save setup' | 'Save report', name: string) {
   await button(page, action).click();
@@ -17,11 +14,6 @@ export async function saveAs(page: Page, action: 'Save setup' | 'Save report', n
   await field(sheet, 'Name').fill(name);
   await button(sheet, /^(Save|Replace)$/).click();
   await expect(sheet).toBeHidden();
-}
-
-export async function download(page: Page, trigger: Locator) {
-  const [file] = await Promise.all([page.waitForEvent('download'), trigger.click()]);
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
 
 /** The document that Share PDF hands to the browser's print dialog. */

@@ -1,21 +1,6 @@
 import type { Page } from '@playwright/test';
+import { sheet } from './controls';
 import { button, expect, field } from './test';
-
-export const sheet = (page: Page) => page.getByRole('dialog').last();
-export const view = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-
-export async function pickSymbol(page: Page, symbol: string): Promise<void> {
-  await field(page, 'Search by symbol or name').fill(symbol);
-  await button(sheet(page), new RegExp(`^${symbol}`)).click();
-}
-
-export async function typeWeights(page: Page, weights: Record<string, string>): Promise<void> {
-  for (const [symbol, weight] of Object.entries(weights)) {
-    await button(page, 'Add asset').click();
-    await pickSymbol(page, symbol);
-    await field(page, `${symbol} weight`).fill(weight);
-  }
-}
 
 /** Opens the form of one type of entry and fills its fields by label. */
 export async function startEntry(

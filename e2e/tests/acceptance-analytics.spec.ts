@@ -1,6 +1,7 @@
 import { ALL_IN_ALFA } from '../../mobile/src/features/analytics/testing/portfolio';
 import { sell } from '../../mobile/src/lib/ledger/testing/build';
-import { choice, download, figure, FLAT_MARKET, heroValue, saveAs } from '../support/analytics';
+import { figure, FLAT_MARKET, saveAs } from '../support/analytics';
+import { download, heroValue, radio } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, field, test } from '../support/test';
 
@@ -9,11 +10,11 @@ test.use({ market: FLAT_MARKET });
 test('check 6: with no selling, no amount is negative and the funding gap is shown', async ({ page }) => {
   await seedRecords(page, ALL_IN_ALFA);
   await page.goto('/rebalance');
-  await choice(page, 'Halves').click();
+  await radio(page, 'Halves').click();
   const proposal = page.getByRole('table', { name: 'Proposal' });
   await expect(proposal).toContainText('−$500.00');
 
-  await choice(page, 'No selling').click();
+  await radio(page, 'No selling').click();
   await expect(figure(page, 'Funding gap, $500.00')).toBeVisible();
   await expect(proposal).toContainText('+$500.00');
   await expect(proposal).not.toContainText(/−\$|Sell/);
@@ -24,7 +25,7 @@ test('check 9: a report keeps its values after its setup is edited', async ({ pa
   await page.goto('/scenario');
   await field(page, 'ALFA shock').fill('-20');
   await field(page, 'ALFA growth').fill('5');
-  await choice(page, '3 years').click();
+  await radio(page, '3 years').click();
   await expect(heroValue(page)).toHaveText('$926.10');
   await saveAs(page, 'Save setup', 'Crash');
   await saveAs(page, 'Save report', 'Before');

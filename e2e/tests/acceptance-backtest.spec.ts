@@ -1,4 +1,5 @@
-import { choose, heroValue, runToResults, setUpBacktest } from '../support/backtest';
+import { runToResults, setUpBacktest } from '../support/backtest';
+import { choose, heroValue } from '../support/controls';
 import { expect, test } from '../support/test';
 
 test('check 8: with no fees and no slippage the cost effect is 0', async ({ page }) => {

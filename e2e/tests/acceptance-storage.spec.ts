@@ -1,5 +1,6 @@
 import { EVERY_KIND, SAVE_EVERY_KIND } from '../../mobile/src/services/storage/testing/everyKind';
-import { chooseFile, downloadedBy, storedRecords } from '../support/backup';
+import { storedRecords } from '../support/backup';
+import { chooseFile, downloadedBy } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, test } from '../support/test';
 

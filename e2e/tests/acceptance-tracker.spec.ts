@@ -1,5 +1,5 @@
+import { typeWeights } from '../support/controls';
 import { button, expect, field, test } from '../support/test';
-import { typeWeights } from '../support/tracker';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/tracker');

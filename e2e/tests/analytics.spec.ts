@@ -4,15 +4,8 @@ import { encodeBacktest } from '../../mobile/src/lib/backtest/frozen';
 import { resultOf, wanderingHistory, weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { busyLedger } from '../../mobile/src/lib/ledger/testing/busyLedger';
 import { buy, deposit, sell } from '../../mobile/src/lib/ledger/testing/build';
-import {
-  choice,
-  download,
-  figure,
-  FLAT_MARKET,
-  heroValue,
-  printedDocument,
-  saveAs,
-} from '../support/analytics';
+import { figure, FLAT_MARKET, printedDocument, saveAs } from '../support/analytics';
+import { download, heroValue, radio } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
@@ -43,9 +36,9 @@ test.describe('on flat prices', () => {
   }) => {
     await seedRecords(page, ALL_IN_ALFA);
     await page.goto('/rebalance');
-    await choice(page, 'Halves').click();
+    await radio(page, 'Halves').click();
     await button(page, 'ALFA').click();
-    await choice(page, 'Exclude').click();
+    await radio(page, 'Exclude').click();
     await expectAccessible(page);
     await button(page, 'Apply').click();
     await expect(figure(page, 'Funding gap, $500.00')).toBeVisible();
@@ -64,9 +57,9 @@ test.describe('on flat prices', () => {
   test('a scenario compares three cases, and a heatmap cell can be inspected', async ({ page }) => {
     await seedRecords(page, ALL_IN_ALFA);
     await page.goto('/scenario');
-    await choice(page, 'Halves').click();
+    await radio(page, 'Halves').click();
     await field(page, 'ALFA shock').fill('-20');
-    await choice(page, '1 year').click();
+    await radio(page, '1 year').click();
     await expect(page.getByRole('row', { name: '1 year 800.00 900.00 1,000.00' })).toBeVisible();
     await expect(page.getByRole('row', { name: 'BRVO 0.00% 50.00% −50.00%' })).toBeVisible();
     await button(page, /^ALFA at a −50% shock/).click();
@@ -92,10 +85,10 @@ test.describe('on flat prices', () => {
     await button(page, 'Save').click();
     await expect(heroValue(page)).toHaveText('$140.00');
 
-    await choice(page, 'Date range').click();
+    await radio(page, 'Date range').click();
     await field(page, 'To').fill('2024-07-31');
     await expect(heroValue(page)).toHaveText('$200.00');
-    await choice(page, 'Unrealized losses').click();
+    await radio(page, 'Unrealized losses').click();
     await expect(figure(page, 'Total at the latest prices, −$20.00')).toBeVisible();
   });
 
@@ -104,7 +97,7 @@ test.describe('on flat prices', () => {
   }) => {
     await seedRecords(page, ALL_IN_ALFA);
     await page.goto('/rebalance');
-    await choice(page, 'Halves').click();
+    await radio(page, 'Halves').click();
     await field(page, 'Fee per trade').fill('2');
     await saveAs(page, 'Save setup', 'Cheap');
     await field(page, 'Fee per trade').fill('9');

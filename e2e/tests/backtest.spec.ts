@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { weekdays } from '../../mobile/src/lib/backtest/testing/market';
-import { choose, heroValue, runToResults, setUpBacktest } from '../support/backtest';
+import { runToResults, setUpBacktest } from '../support/backtest';
+import { choose, downloadedBy, heroValue } from '../support/controls';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const DAYS = weekdays(523, '2020-01-01');
@@ -29,11 +29,7 @@ const swing = { assets: { FLAT: 50, SWING: 50 }, fields, rebalance: 'Monthly' };
 const rows = (scope, name) => scope.getByRole('table', { name, exact: true }).getByRole('row');
 
 async function exported(page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
-  return readFileSync(await (await download).path(), 'utf8')
-    .trim()
-    .split('\r\n');
+  return (await downloadedBy(page, 'Export CSV')).trim().split('\r\n');
 }
 
 test.use({ market: { files } });

@@ -1,4 +1,5 @@
 import { buy, deposit, reset, sell } from '../../mobile/src/lib/ledger/testing/build';
+import { sheet } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
@@ -8,7 +9,6 @@ const sold = sell('2025-02-03', 'AAA', 10, 120, 2);
 
 const seed = (page, ...transactions) => seedRecords(page, { put: { transactions } });
 const fact = (scope, name) => scope.getByRole('group', { name, exact: true });
-const sheet = (page) => page.getByRole('dialog');
 
 test('rows show running cash, and filter by type, note, symbol and dates', async ({ page }) => {
   await seed(page, paidIn, bought, sold);

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { buy, deposit, dividend, sell } from '../../mobile/src/lib/ledger/testing/build';
+import { chooseFile, downloadedBy } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, expectAccessible, test } from '../support/test';
 
@@ -11,23 +11,17 @@ const sheet = (...rows: string[]) => ['date,type,symbol,qty,price,fee,amount', .
 const DEPOSIT = '2024-01-02,deposit,,,,,10000';
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-async function choose(page, text: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose (a|another) file/).click();
-  await (await chooser).setFiles({ name: 'trades.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
+const chooseCsv = (page, text) => chooseFile(page, /^Choose (a|another) file/, text, 'trades.csv');
 
 async function openImport(page, text: string) {
   await page.goto('/import');
-  await choose(page, text);
+  await chooseCsv(page, text);
 }
 
 async function exported(page): Promise<string> {
   await page.goto('/history');
-  const download = page.waitForEvent('download');
   await button(page, 'Export or import').click();
-  await button(page, /^Export as CSV/).click();
-  return readFileSync(await (await download).path(), 'utf8');
+  return downloadedBy(page, /^Export as CSV/);
 }
 
 test('an export imported on another device exports the same file', async ({ page, browser, baseURL }) => {
@@ -72,7 +66,7 @@ test('bad cells are named by row, and nothing can be imported until they are fix
   await expect(button(page, /^Import \d/)).toHaveCount(0);
   await expectAccessible(page);
 
-  await choose(page, sheet(DEPOSIT));
+  await chooseCsv(page, sheet(DEPOSIT));
   await expect(button(page, 'Import 1 transaction')).toBeEnabled();
 });
 

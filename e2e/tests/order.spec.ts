@@ -12,13 +12,12 @@ import {
   toast,
 } from '../support/orderSheet';
 import { flatPriceFile } from '../support/priceFiles';
+import { choose } from '../support/controls';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 test.use({ market: { files: { 'AAA.csv': flatPriceFile(100), 'BBB.csv': flatPriceFile(50) } } });
 
 const cash = (amount: number) => deposit('2024-01-02', amount);
-const choose = (page: Page, name: string) =>
-  orderSheet(page).getByRole('radio', { name, exact: true }).click();
 
 async function expectTransactions(page: Page, count: number) {
   await page.goto('/history');

@@ -1,4 +1,5 @@
 import { buy, deposit, sell } from '../../mobile/src/lib/ledger/testing/build';
+import { heroValue } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, field, test } from '../support/test';
 
@@ -12,7 +13,6 @@ test.use({
 });
 
 const seed = (page, ...transactions) => seedRecords(page, { put: { transactions } });
-const total = (page) => page.getByTestId('hero-value').filter({ visible: true });
 const fact = (page, name) => page.getByRole('group', { name });
 
 test('the total is cash plus holdings, and a tile shows its arithmetic', async ({ page }) => {
@@ -23,7 +23,7 @@ test('the total is cash plus holdings, and a tile shows its arithmetic', async (
     sell('2025-01-06', 'AAA', 4, 120, 2),
   );
   await page.goto('/');
-  await expect(total(page)).toHaveText('$10,193.00');
+  await expect(heroValue(page)).toHaveText('$10,193.00');
   await expect(button(page, /^Unrealized P&L, \+\$117\.00/)).toBeVisible();
   await expect(button(page, /^Realized P&L, \+\$76\.00/)).toBeVisible();
   await button(page, /^Cash, \$9,473\.00/).click();
@@ -37,16 +37,16 @@ test('no total is shown at cost while the first prices are on their way', async 
   const released = new Promise((resolve) => (release = resolve));
   await page.route('**/v1/quote?*', (route) => released.then(() => route.continue()));
   await page.goto('/');
-  await expect(total(page)).toHaveText('…');
+  await expect(heroValue(page)).toHaveText('…');
   release();
-  await expect(total(page)).toHaveText('$1,200.00');
+  await expect(heroValue(page)).toHaveText('$1,200.00');
 });
 
 test('5 shares bought at 20 with no quote show 100 and "no price"', async ({ page }) => {
   await seed(page, deposit('2025-01-02', 100), buy('2025-01-02', 'ZZZ', 5, 20));
   await page.goto('/');
   await expect(page.getByText('ZZZ has no price, so the total counts it at cost.')).toBeVisible();
-  await expect(total(page)).toHaveText('$100.00');
+  await expect(heroValue(page)).toHaveText('$100.00');
   await expect(button(page, /ZZZ.*no price.*\$100\.00/s)).toBeVisible();
 });
 
@@ -99,7 +99,7 @@ test('a trade entered on 1 January in Sydney keeps its date and tax year in Los 
   await field(sydney, 'Quantity').fill('10');
   await field(sydney, 'Price').fill('110');
   await button(sydney, /^Confirm/).click();
-  await expect(total(sydney)).toHaveText('$1,100.00');
+  await expect(heroValue(sydney)).toHaveText('$1,100.00');
 
   const losAngeles = await openIn('America/Los_Angeles', await sydney.context().storageState());
   await losAngeles.goto('/history');

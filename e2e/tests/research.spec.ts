@@ -1,7 +1,6 @@
+import { radio } from '../support/controls';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 import { seedWatchlist } from '../support/watchlist';
-
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 /** A real finger: the browser decides between scrolling and the gesture, as it does on a phone. */
 async function touch(page, target, { dx = 0, dy = 0, holdMs = 100 }) {

@@ -3,7 +3,8 @@ import { deposit } from '../../mobile/src/lib/ledger/testing/build';
 import { NO_RECORDS } from '../../mobile/src/lib/records/changes';
 import { writeBackup } from '../../mobile/src/services/backup';
 import { fullSizeLedger } from '../../mobile/src/services/storage/testing/largeRecords';
-import { chooseFile, downloadedBy, storedRecords } from '../support/backup';
+import { storedRecords } from '../support/backup';
+import { chooseFile, downloadedBy } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 

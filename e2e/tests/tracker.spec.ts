@@ -1,12 +1,12 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { addDays } from '@stock-research/market/day';
 import { buy, deposit, sell } from '../../mobile/src/lib/ledger/testing/build';
 import { entry, strategy } from '../../mobile/src/lib/tracker/testing/builders';
 import { longLog } from '../../mobile/src/lib/tracker/testing/longLog';
+import { choose, downloadedBy, searchAndPick, sheet, typeWeights } from '../support/controls';
 import { seedRecords } from '../support/seed';
 import { button, expect, expectAccessible, field, test } from '../support/test';
-import { logEntry, pickSymbol, saveEntry, sheet, startEntry, typeWeights, view } from '../support/tracker';
+import { logEntry, saveEntry, startEntry } from '../support/tracker';
 
 const YEAR = Array.from({ length: 366 }, (_, day) => addDays('2024-01-01', day));
 const WEEKDAYS = YEAR.filter((day) => new Date(day).getUTCDay() % 6 !== 0);
@@ -74,9 +74,9 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
 
     await startEntry(page, 'Trade');
     await expect(page.getByRole('checkbox')).toHaveText([/BRVO/, /BRVO/]);
-    await view(page, 'Type it');
+    await choose(page, 'Type it');
     await button(page, /^Symbol/).click();
-    await pickSymbol(page, 'BRVO');
+    await searchAndPick(page, 'BRVO');
     for (const [label, text] of Object.entries({
       Quantity: '2,5',
       Price: '50',
@@ -128,7 +128,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
   });
 
   await test.step('the review has both periods side by side', async () => {
-    await view(page, 'Review');
+    await choose(page, 'Review');
     const expected = {
       'Days active': ['214', '122'],
       'Days paused': ['30', '0'],
@@ -146,7 +146,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
   });
 
   await test.step('the timeline shows the change of weights, and filters', async () => {
-    await view(page, 'Timeline');
+    await choose(page, 'Timeline');
     await expect(button(page, /^Weights changed/)).toContainText('ALFA 60% → 65% · BRVO 40% → 35%');
     await expectAccessible(page);
     await page.getByRole('checkbox', { name: 'Drift' }).click();
@@ -163,11 +163,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
 
   await test.step('the export has every entry, and typed text stays text', async () => {
     await button(page, 'More actions').click();
-    const download = page.waitForEvent('download');
-    await button(page, /^Export/).click();
-    const lines = readFileSync(await (await download).path(), 'utf8')
-      .trim()
-      .split('\r\n');
+    const lines = (await downloadedBy(page, /^Export/)).trim().split('\r\n');
     expect(lines.map((line) => line.split(',')[2]).join(' ')).toBe(
       'type weights trade observation drift trade fee drift pause resume reset weights trade drift',
     );
@@ -232,7 +228,7 @@ test('deleting a strategy says how many entries go with it, and can be undone', 
 test('a timeline of 5,000 entries draws only the rows in view, down to its first entry', async ({ page }) => {
   await seedRecords(page, { put: { targets: [strategy()], trackerEntries: longLog(5000) } });
   await page.goto('/strategy/core');
-  await view(page, 'Timeline');
+  await choose(page, 'Timeline');
   await expect(page.getByRole('heading', { name: 'Period 6' })).toBeVisible();
   await page.mouse.move(200, 600);
   await expect(async () => {
