@@ -46,6 +46,8 @@ export const t = defineStrings('strategy', {
   allTypes: 'All',
   dates: 'Filter by dates',
   done: 'Done',
+  from: 'From',
+  to: 'To',
   matches_one: '1 match',
   matches_other: '{{shown}} matches',
   clearFilters: 'Clear filters',
