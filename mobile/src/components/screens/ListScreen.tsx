@@ -6,6 +6,8 @@ import { Stack } from '../ui/layout';
 import { Frame, useContentStyle, type FrameProps } from './Screen';
 
 const DRAW_AHEAD = 200;
+/** The list measures after each batch, so its default of two rows takes several passes to fill a screen. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 interface Props<Item> extends FrameProps {
   items: readonly Item[];
@@ -28,6 +30,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         <FlashList
           data={items}
           drawDistance={DRAW_AHEAD}
+          overrideProps={FIRST_BATCH}
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

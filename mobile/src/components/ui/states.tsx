@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import type { Tone } from '@/constants/palette';
 import { radius, size, space } from '@/constants/tokens';
 import { t } from '../strings';
@@ -56,19 +55,6 @@ export function Failure(props: { title: string; message?: string; onRetry: () =>
   return <Blank icon="exclamation-triangle" tone="warning" action={retry} {...words} />;
 }
 
-export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
-  return (
-    <Stack gap="sm">
-      <Text variant="small" tone="quiet" aria-live="polite">
-        {label}
-      </Text>
-      <View aria-hidden style={styles.progress}>
-        <ProgressBar animatedValue={fraction} color={usePalette().accentFill} />
-      </View>
-    </Stack>
-  );
-}
-
 const styles = StyleSheet.create({
   block: { borderRadius: radius.card, opacity: 0.6 },
   blank: {
@@ -78,5 +64,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
     paddingHorizontal: space.sm,
   },
-  progress: { height: space.xs },
 });

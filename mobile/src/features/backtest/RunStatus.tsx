@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Progress } from '@/components/ui/states';
+import { Progress } from '@/components/ui/Progress';
 import type { DayRange } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';

@@ -1,13 +1,11 @@
-import { COLLECTION_SCHEMAS, type Change, type CollectionName, type Records } from './collections';
+import type { Change, CollectionName, Collections, Records } from './collections';
 import { DEFAULT_SETTINGS } from './settings';
 
 export interface Identified {
   id: string;
 }
 
-export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as CollectionName[];
-
-export const NO_RECORDS: Records = {
+const NO_COLLECTIONS: Collections = {
   watchlists: [],
   watchItems: [],
   transactions: [],
@@ -16,8 +14,10 @@ export const NO_RECORDS: Records = {
   trackerEntries: [],
   setups: [],
   reports: [],
-  settings: DEFAULT_SETTINGS,
 };
+
+export const COLLECTION_NAMES = Object.keys(NO_COLLECTIONS) as CollectionName[];
+export const NO_RECORDS: Records = { ...NO_COLLECTIONS, settings: DEFAULT_SETTINGS };
 
 function applyToCollection(
   before: readonly Identified[],
