@@ -47,7 +47,8 @@ for (const { width, colorScheme, records } of VISITS) {
 
 test('the sidebar stays beside a page, and leads back to a tab', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 844 });
-  await page.goto('/history');
+  await page.goto('/learn');
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Research');
   await page.getByRole('tab', { name: 'Analytics' }).click();
   await expect(page.getByRole('heading', { name: 'Analytics' })).toBeVisible();
   await expect(page).toHaveURL('/analytics');

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { unreachable } from '@/components/ui/Overlay';
 
 // Not `display: none`: that loses the scroll position, and makes a list measure its rows as empty and draw them all.
-const UNSEEN = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+const UNSEEN = Platform.select({ web: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle });
 
 /** A screen that keeps its state while another is in front of it. */
 export function Covered({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {

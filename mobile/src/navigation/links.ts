@@ -11,43 +11,43 @@ const TAB_PATHS: Record<TabName, string> = {
   More: 'more',
 };
 
-const PAGE_PATHS: Record<PageName, string> = {
-  Stock: 'stock/:symbol',
-  Watchlists: 'watchlists',
-  Learn: 'learn',
-  Article: 'learn/:slug',
-  Calendars: 'calendars',
-  Holdings: 'holdings',
-  Holding: 'holdings/:symbol',
-  History: 'history',
-  Transaction: 'history/:id',
-  LedgerImport: 'import',
-  Order: 'order',
-  LedgerEntry: 'entry/:type(deposit|withdraw|dividend|split|reset)',
-  Backtest: 'backtest',
-  BacktestResults: 'backtest/results',
-  Rebalance: 'rebalance',
-  Scenario: 'scenario',
-  Tax: 'tax',
-  Setups: 'setups',
-  CompareSetup: 'setups/:id',
-  Reports: 'reports',
-  Report: 'reports/:id',
-  Strategy: 'strategy/:id',
-  StrategyEditor: 'strategy-editor',
-  TrackerEntry: 'strategy/:targetId/entry',
-  Backup: 'backup',
-  Privacy: 'privacy-policy',
+export const PAGES: Record<PageName, { tab: TabName; path: string }> = {
+  Stock: { tab: 'Research', path: 'stock/:symbol' },
+  Watchlists: { tab: 'Research', path: 'watchlists' },
+  Learn: { tab: 'Research', path: 'learn' },
+  Article: { tab: 'Research', path: 'learn/:slug' },
+  Calendars: { tab: 'Research', path: 'calendars' },
+  Holdings: { tab: 'Portfolio', path: 'holdings' },
+  Holding: { tab: 'Portfolio', path: 'holdings/:symbol' },
+  History: { tab: 'Portfolio', path: 'history' },
+  Transaction: { tab: 'Portfolio', path: 'history/:id' },
+  LedgerImport: { tab: 'Portfolio', path: 'import' },
+  Order: { tab: 'Portfolio', path: 'order' },
+  LedgerEntry: { tab: 'Portfolio', path: 'entry/:type(deposit|withdraw|dividend|split|reset)' },
+  Backtest: { tab: 'Analytics', path: 'backtest' },
+  BacktestResults: { tab: 'Analytics', path: 'backtest/results' },
+  Rebalance: { tab: 'Analytics', path: 'rebalance' },
+  Scenario: { tab: 'Analytics', path: 'scenario' },
+  Tax: { tab: 'Analytics', path: 'tax' },
+  Setups: { tab: 'Analytics', path: 'setups' },
+  CompareSetup: { tab: 'Analytics', path: 'setups/:id' },
+  Reports: { tab: 'Analytics', path: 'reports' },
+  Report: { tab: 'Analytics', path: 'reports/:id' },
+  Strategy: { tab: 'Tracker', path: 'strategy/:id' },
+  StrategyEditor: { tab: 'Tracker', path: 'strategy-editor' },
+  TrackerEntry: { tab: 'Tracker', path: 'strategy/:targetId/entry' },
+  Backup: { tab: 'More', path: 'backup' },
+  Privacy: { tab: 'More', path: 'privacy-policy' },
 };
 
-export const PAGE_NAMES = Object.keys(PAGE_PATHS) as PageName[];
+export const PAGE_NAMES = Object.keys(PAGES) as PageName[];
 
 /** These open over the page that was showing. */
 export const SHEET_NAMES: readonly string[] = ['Order', 'LedgerEntry', 'TrackerEntry'] satisfies PageName[];
 
 const pages = PAGE_NAMES.map((name) => [
   name,
-  { path: PAGE_PATHS[name], parse: { symbol: normalizeSymbol } },
+  { path: PAGES[name].path, parse: { symbol: normalizeSymbol } },
 ]);
 
 export const linking: LinkingOptions<RouteParams> = {

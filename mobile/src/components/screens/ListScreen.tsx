@@ -2,12 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { Stack } from '../ui/layout';
 import { Frame, useContentStyle, type FrameProps } from './Screen';
 
 const DRAW_AHEAD = 200;
+const FIRST_SCREENFUL = 30;
 /** The list measures after each batch, so its default of two rows takes several passes to fill a screen. */
-const FIRST_BATCH = { initialDrawBatchSize: 6 };
+const FIRST_BATCH = { initialDrawBatchSize: 5 };
 
 interface Props<Item> extends FrameProps {
   items: readonly Item[];
@@ -23,12 +25,14 @@ interface Props<Item> extends FrameProps {
 /** A page for a list of any length: only the rows in view are drawn. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, kindOf, renderItem, header, empty, ...frame } = props;
+  // The list works out a place for every item on each measuring pass, so the rest wait for the first frame.
+  const painted = useAfterFirstPaint(true);
   const { maxWidth, padding, paddingBottom } = useContentStyle(frame);
   return (
     <Frame {...frame}>
       <View style={[styles.column, { maxWidth }]}>
         <FlashList
-          data={items}
+          data={painted ? items : items.slice(0, FIRST_SCREENFUL)}
           drawDistance={DRAW_AHEAD}
           overrideProps={FIRST_BATCH}
           keyExtractor={keyOf}
