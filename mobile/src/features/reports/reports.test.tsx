@@ -12,7 +12,7 @@ jest.mock('@/services/files');
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/out.pdf' })),
 }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/tmp/out.png') }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/cache/out.png') }));
 
 let market: ReturnType<typeof plugInStandIn>;
 
@@ -57,7 +57,7 @@ test('shares a PDF and an image, both marked where the prices were samples', asy
   expect(captureRef).toHaveBeenCalledTimes(1);
   expect(jest.mocked(shareFile).mock.calls.flat()).toMatchObject([
     { mimeType: 'application/pdf', uri: 'file:///cache/out.pdf' },
-    { mimeType: 'image/png', uri: 'file:///tmp/out.png' },
+    { mimeType: 'image/png', uri: 'file:///cache/out.png' },
   ]);
 });
 
