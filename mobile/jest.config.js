@@ -32,6 +32,8 @@ const phone = (platform) => ({
 module.exports = {
   // On a cold cache a file's first test also waits for Babel to compile React Native.
   testTimeout: 240_000,
+  // Toasts and the market cache leave timers running, which would hold a single-process run open.
+  forceExit: true,
   projects: [
     {
       ...shared,
