@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center' },
   legend: {
     flexGrow: 1,
-    flexBasis: 240,
+    flexBasis: 280,
     maxWidth: 420,
     flexDirection: 'row',
     flexWrap: 'wrap',

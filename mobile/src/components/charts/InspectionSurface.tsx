@@ -30,7 +30,11 @@ export function InspectionSurface({
     'worklet';
     fingerX.set(null);
   }
-  const hold = Gesture.Pan().activateAfterLongPress(duration.longPress).onStart(follow).onUpdate(follow);
+  const hold = Gesture.Pan()
+    .withTestId('chart-hold')
+    .activateAfterLongPress(duration.longPress)
+    .onStart(follow)
+    .onUpdate(follow);
   const tap = Gesture.Tap().maxDuration(duration.longPress).onStart(release);
 
   return (
