@@ -2,11 +2,22 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { folderImports } from './scripts/folderImports.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 /** A layer may import only from the layers after it. */
-const LAYERS = ['navigation', 'features', 'components', 'hooks', 'store', 'services', 'constants', 'lib'];
+const LAYERS = [
+  'navigation',
+  'features',
+  'kits',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'constants',
+  'lib',
+];
 
 const wholePackages = ['date-fns', '@expo/vector-icons'].map((name) => ({
   name,
@@ -51,6 +62,12 @@ export default defineConfig(
   { files: ['mobile/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   layerRules,
   {
+    files: ['mobile/src/**'],
+    ignores: TESTS,
+    plugins: { project: { rules: { 'folder-imports': folderImports } } },
+    rules: { 'project/folder-imports': 'error' },
+  },
+  {
     files: ['market/**'],
     rules: restrictImports(ban(['@/*', '@stock-research/backend'], 'market/ depends on no other workspace.')),
   },
@@ -59,7 +76,7 @@ export default defineConfig(
     rules: restrictImports(ban(['@/*'], 'The backend shares only market/ with the app.')),
   },
   {
-    files: ['mobile/src/{navigation,features,components}/**'],
+    files: ['mobile/src/{navigation,features,kits,components}/**'],
     ignores: TESTS,
     rules: restrictSyntax('Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', 'Colours live in constants/.'),
   },

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import path from 'node:path';
 import { ROOT } from './run.js';
 
-const TEST_CODE = /\.test\.|[\\/](testing|fixtures)[\\/]/;
+export const TEST_CODE = /\.test\.|[\\/](testing|fixtures)[\\/]/;
 
 /** Every file at or under `relative`, as paths from the project's root. */
 export function filesUnder(relative) {

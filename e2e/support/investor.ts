@@ -1,5 +1,7 @@
+import assert from 'node:assert';
 import { createSampleSource } from '@stock-research/backend/sources/sample/sampleSource';
 import { indexOnOrBefore } from '@stock-research/market/day';
+import { PAGE_NAMES, PAGES, type PageName, TAB_NAMES, tabPath } from '../../mobile/src/constants/routes';
 import { busyLedger } from '../../mobile/src/lib/ledger/testing/busyLedger';
 import { strategy, weights } from '../../mobile/src/lib/tracker/testing/builders';
 import { longLog } from '../../mobile/src/lib/tracker/testing/longLog';
@@ -53,37 +55,28 @@ export async function investorRecords({ transactions = 50, entries = 50, scale =
   };
 }
 
-/** A link to every screen. The ids are those of `investorRecords`. */
-export const SCREEN_PATHS = [
-  '/portfolio',
-  '/holdings',
-  '/holdings/WIDE.ZZ',
-  '/history',
-  '/history/busy-1',
-  '/import',
-  '/order?symbol=WIDE.ZZ&side=sell',
-  '/entry/dividend',
-  '/research',
-  '/watchlists',
-  '/stock/ORCH.ZZ',
-  '/learn',
-  '/learn/macd',
-  '/calendars',
-  '/analytics',
-  '/backtest',
-  '/backtest/results',
-  '/rebalance',
-  '/scenario',
-  '/tax',
-  '/setups',
-  '/setups/setup',
-  '/reports',
-  '/reports/report',
-  '/tracker',
-  '/strategy/core',
-  '/strategy-editor?id=core',
-  '/strategy/core/entry?type=drift',
-  '/more',
-  '/backup',
-  '/privacy-policy',
-];
+/** What fills a page's path, in order, and its query. The ids are those of `investorRecords`. */
+const LINK_PARTS: Partial<Record<PageName, string[]>> = {
+  Stock: ['ORCH.ZZ'],
+  Article: ['macd'],
+  Holding: ['WIDE.ZZ'],
+  Transaction: ['busy-1'],
+  Order: ['?symbol=WIDE.ZZ&side=sell'],
+  LedgerEntry: ['dividend'],
+  CompareSetup: ['setup'],
+  Report: ['report'],
+  Strategy: ['core'],
+  StrategyEditor: ['?id=core'],
+  TrackerEntry: ['core', '?type=drift'],
+};
+
+function linkTo(name: PageName) {
+  const parts = [...(LINK_PARTS[name] ?? [])];
+  const path = PAGES[name].path.replace(
+    /:[^/]+/g,
+    (param) => parts.shift() ?? assert.fail(`${name} needs ${param}`),
+  );
+  return `/${path}${parts.join('')}`;
+}
+
+export const SCREEN_PATHS = [...TAB_NAMES.map((tab) => `/${tabPath(tab)}`), ...PAGE_NAMES.map(linkTo)];

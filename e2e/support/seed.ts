@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { Change } from '../../mobile/src/lib/records/collections';
-import { MemoryDisk, openKeeper } from '../../mobile/src/services/storage/testing/memoryStore';
+import { MemoryDisk, openRecordStore } from '../../mobile/src/services/storage/testing/memoryStore';
 
 /** What localStorage holds after the app's own write path has saved `changes`. */
 export function storedItems(...changes: Change[]): [key: string, value: string][] {
   const disk = new MemoryDisk();
-  const keeper = openKeeper(disk);
+  const recordStore = openRecordStore(disk);
   for (const change of changes) {
-    const result = keeper.commit(change);
+    const result = recordStore.commit(change);
     if (!result.ok) throw new Error(`The seed was refused: ${JSON.stringify(result.refusal)}`);
   }
   return [...disk.items];

@@ -1,4 +1,4 @@
-import { ALL_IN_ALFA } from '../../mobile/src/features/analytics/testing/portfolio';
+import { ALL_IN_ALFA } from '../../mobile/src/kits/analysis/testing/portfolio';
 import { sell } from '../../mobile/src/lib/ledger/testing/build';
 import { figure, FLAT_MARKET, saveAs } from '../support/analytics';
 import { download, heroValue, radio } from '../support/controls';

@@ -1,5 +1,5 @@
-import { ALL_IN_ALFA } from '../../mobile/src/features/analytics/testing/portfolio';
-import { writeBody } from '../../mobile/src/features/reports/body';
+import { ALL_IN_ALFA } from '../../mobile/src/kits/analysis/testing/portfolio';
+import { writeBody } from '../../mobile/src/kits/analysis/reportBody';
 import { encodeBacktest } from '../../mobile/src/lib/backtest/frozen';
 import { resultOf, wanderingHistory, weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { busyLedger } from '../../mobile/src/lib/ledger/testing/busyLedger';

@@ -1,69 +1,86 @@
 import type { Day } from '@stock-research/market/day';
-import type { ComponentType } from 'react';
-import type { Setup } from '@/lib/records/analysis';
+import type { AnalysisKind } from '@/lib/records/analysis';
 import type { TrackerEntry } from '@/lib/records/trackerEntry';
 
 export const TAB_NAMES = ['Research', 'Portfolio', 'Analytics', 'Tracker', 'More'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 
+export const tabPath = (tab: TabName): string => tab.toLowerCase();
+
+interface Page<Params> {
+  tab: TabName;
+  path: string;
+  /** A sheet opens over the page that was showing. */
+  kind: 'page' | 'sheet';
+  /** Never set: it carries the type. */
+  params?: [Params];
+}
+
+function page<Params = undefined>(tab: TabName, path: string, kind: 'page' | 'sheet' = 'page'): Page<Params> {
+  return { tab, path, kind };
+}
+
+interface EntryParams {
+  type: 'deposit' | 'withdraw' | 'dividend' | 'split' | 'reset';
+  editId?: string;
+  symbol?: string;
+  date?: Day;
+  amount?: string;
+  ratio?: string;
+}
+
 /** Every screen above the tabs. Parameters are plain text, so that each screen can be a link. */
-export type RouteParams = {
-  Tabs: { screen: TabName } | undefined;
+export const PAGES = {
+  Stock: page<{ symbol: string }>('Research', 'stock/:symbol'),
+  Watchlists: page<{ id?: string } | undefined>('Research', 'watchlists'),
+  Learn: page('Research', 'learn'),
+  Article: page<{ slug: string }>('Research', 'learn/:slug'),
+  Calendars: page('Research', 'calendars'),
 
-  // Research
-  Stock: { symbol: string };
-  Watchlists: { id?: string } | undefined;
-  Learn: undefined;
-  Article: { slug: string };
-  Calendars: undefined;
+  Holdings: page('Portfolio', 'holdings'),
+  Holding: page<{ symbol: string }>('Portfolio', 'holdings/:symbol'),
+  History: page<{ symbol?: string } | undefined>('Portfolio', 'history'),
+  Transaction: page<{ id: string }>('Portfolio', 'history/:id'),
+  LedgerImport: page('Portfolio', 'import'),
+  Order: page<{ symbol?: string; side?: 'buy' | 'sell'; editId?: string } | undefined>(
+    'Portfolio',
+    'order',
+    'sheet',
+  ),
+  LedgerEntry: page<EntryParams>('Portfolio', 'entry/:type(deposit|withdraw|dividend|split|reset)', 'sheet'),
 
-  // Portfolio
-  Holdings: undefined;
-  Holding: { symbol: string };
-  History: { symbol?: string } | undefined;
-  Transaction: { id: string };
-  LedgerImport: undefined;
-  Order: { symbol?: string; side?: 'buy' | 'sell'; editId?: string } | undefined;
-  LedgerEntry: {
-    type: 'deposit' | 'withdraw' | 'dividend' | 'split' | 'reset';
-    editId?: string;
-    symbol?: string;
-    date?: Day;
-    amount?: string;
-    ratio?: string;
-  };
+  Backtest: page('Analytics', 'backtest'),
+  BacktestResults: page('Analytics', 'backtest/results'),
+  Rebalance: page('Analytics', 'rebalance'),
+  Scenario: page('Analytics', 'scenario'),
+  Tax: page('Analytics', 'tax'),
+  Setups: page<{ kind?: AnalysisKind } | undefined>('Analytics', 'setups'),
+  CompareSetup: page<{ id: string }>('Analytics', 'setups/:id'),
+  Reports: page('Analytics', 'reports'),
+  Report: page<{ id: string }>('Analytics', 'reports/:id'),
 
-  // Backtest
-  Backtest: undefined;
-  BacktestResults: undefined;
-
-  // Other analytics
-  Rebalance: undefined;
-  Scenario: undefined;
-  Tax: undefined;
-  Setups: { kind?: Setup['kind'] } | undefined;
-  CompareSetup: { id: string };
-  Reports: undefined;
-  Report: { id: string };
-
-  // Tracker
-  Strategy: { id: string };
+  Strategy: page<{ id: string }>('Tracker', 'strategy/:id'),
   /** `weights` prefills a new strategy, as `SPY:60,AGG:40`. */
-  StrategyEditor: { id?: string; weights?: string } | undefined;
-  TrackerEntry: { targetId: string; type?: TrackerEntry['type']; editId?: string };
+  StrategyEditor: page<{ id?: string; weights?: string } | undefined>('Tracker', 'strategy-editor'),
+  TrackerEntry: page<{ targetId: string; type?: TrackerEntry['type']; editId?: string }>(
+    'Tracker',
+    'strategy/:targetId/entry',
+    'sheet',
+  ),
 
-  // More
-  Backup: undefined;
-  Privacy: undefined;
+  Backup: page('More', 'backup'),
+  Privacy: page('More', 'privacy-policy'),
 };
 
-export interface ScreenProps<Name extends keyof RouteParams> {
+export type PageName = keyof typeof PAGES;
+export const PAGE_NAMES = Object.keys(PAGES) as PageName[];
+
+export type RouteParams = { Tabs: { screen: TabName } | undefined } & {
+  [Name in PageName]: NonNullable<(typeof PAGES)[Name]['params']>[0];
+};
+
+export interface ScreenProps<Name extends PageName> {
   route: { params: RouteParams[Name] };
 }
 
-export type PageName = Exclude<keyof RouteParams, 'Tabs'>;
-
-/** A feature's screens. Each is a getter, so that its code runs when it is first opened. */
-export type ScreenTable = { [Name in TabName]?: () => ComponentType } & {
-  [Name in PageName]?: () => ComponentType<ScreenProps<Name>>;
-};
+export const isSheet = (name: string): boolean => PAGES[name as PageName]?.kind === 'sheet';

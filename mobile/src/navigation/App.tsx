@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { MONO_FONT } from '@/constants/tokens';
 import { LockGate } from '@/features/lock/LockGate';
 import { RecoveryGate } from '@/features/recovery/RecoveryGate';
-import { SplitWatcher } from '@/features/splits/SplitWatcher';
+import { SplitWatcher } from '@/kits/ledgerChange/splits/SplitWatcher';
 import { MarketProvider } from '@/hooks/queries/MarketProvider';
 import { Navigation } from './Navigation';
 import { Themed } from './Themed';

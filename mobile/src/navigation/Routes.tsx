@@ -8,11 +8,10 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { TAB_NAMES, type PageName, type TabName } from '@/constants/routes';
+import { isSheet, PAGE_NAMES, PAGES, TAB_NAMES, type PageName, type TabName } from '@/constants/routes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMotion } from '@/hooks/useMotion';
 import { Covered } from './Covered';
-import { PAGE_NAMES, PAGES, SHEET_NAMES } from './links';
 import { RouteScreen } from './RouteScreen';
 import { Sidebar } from './Sidebar';
 import { RootStack } from './stackWithSheets';
@@ -48,7 +47,7 @@ function TabScreens(): ReactElement {
 function Shell({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const tabs = state.routes[0]?.state;
-  const page = state.routes.findLast(({ name }) => name in PAGES && !SHEET_NAMES.includes(name));
+  const page = state.routes.findLast(({ name }) => name in PAGES && !isSheet(name));
   const showingTab = (tabs?.routes[tabs.index ?? 0]?.name ?? FIRST_TAB) as TabName;
   const active = page ? PAGES[page.name as PageName].tab : showingTab;
 

@@ -1,5 +1,4 @@
-import type { ScreenTable } from '@/constants/routes';
-import { laterScreens } from './laterScreens';
+import { laterScreens, type ScreenTable } from './laterScreens';
 
 export interface LoadedScreens {
   table?: ScreenTable;

@@ -14,8 +14,7 @@ import type {
   NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import { Fragment, type ReactElement } from 'react';
-import type { RouteParams } from '@/constants/routes';
-import { SHEET_NAMES } from './links';
+import { isSheet, type RouteParams } from '@/constants/routes';
 import { Pages } from './Pages';
 
 /**
@@ -30,7 +29,7 @@ function StackWithSheets(props: NativeStackNavigatorProps): ReactElement {
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
   >(StackRouter, props);
-  const sheets = state.routes.filter(({ name }) => SHEET_NAMES.includes(name));
+  const sheets = state.routes.filter(({ name }) => isSheet(name));
   const routes = state.routes.filter((route) => !sheets.includes(route));
   return (
     <NavigationContent>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { busyLedger } from '@/lib/ledger/testing/busyLedger';
 import { readBackup, writeBackup, type Backup } from './backup';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './storage/testing/everyKind';
-import { MemoryDisk, openKeeper } from './storage/testing/memoryStore';
+import { MemoryDisk, openRecordStore } from './storage/testing/memoryStore';
 
 const BACKUP: Backup = {
   createdAt: '2025-01-10T12:00:00.000Z',
@@ -15,11 +15,12 @@ const edited = (fields: object) => JSON.stringify({ ...JSON.parse(FILE), ...fiel
 /** Restores `text` over other records, relaunches, and gives what the store then holds. */
 function restoreAndRelaunch(text: string) {
   const disk = new MemoryDisk();
-  const keeper = openKeeper(disk);
-  keeper.commit(SAVE_EVERY_KIND);
+  const recordStore = openRecordStore(disk);
+  recordStore.commit(SAVE_EVERY_KIND);
   const result = readBackup(text);
-  if (result.ok) keeper.journal.restore(result.backup.records, result.backup.reportBodies, BACKUP.createdAt);
-  const relaunched = openKeeper(disk);
+  if (result.ok)
+    recordStore.journal.restore(result.backup.records, result.backup.reportBodies, BACKUP.createdAt);
+  const relaunched = openRecordStore(disk);
   const { records, fault } = relaunched.read();
   const reportBodies = Object.fromEntries(
     records.reports.map(({ id }) => [id, relaunched.journal.readBody(id)]),

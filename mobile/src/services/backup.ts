@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { COLLECTION_NAMES } from '@/lib/records/changes';
-import { checkChange, type RuleRefusal } from '@/lib/records/check';
+import { checkChange, type RuleRefusal } from '@/lib/rules/checkChange';
 import type { Records } from '@/lib/records/collections';
 import { instantSchema } from '@/lib/records/fields';
 import { settingsSchema } from '@/lib/records/settings';
 import { migrate, schemaVersion } from '@/lib/records/versions';
-import { NOTHING_KEPT } from './storage/recordKeeper';
+import { NOTHING_KEPT } from './storage/recordStore';
 import { checksum } from './storage/seal';
 
 const FORMAT = 'stock-research-backup';

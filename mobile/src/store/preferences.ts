@@ -8,6 +8,7 @@ import { seal, unseal } from '@/services/storage/seal';
 export interface Preference<Value> {
   useValue(): Value;
   get(): Value;
+  subscribe(listener: () => void): () => void;
   /** Takes effect at once. False when there was no room to keep it for the next launch. */
   set(value: Value): boolean;
 }
@@ -53,7 +54,7 @@ export function definePreference<Value>(
     if (area.getString(key) !== storedText) load();
   });
   const useValue = (): Value => useCurrent((state) => state.value);
-  return { useValue, get: () => useCurrent.getState().value, set };
+  return { useValue, get: () => useCurrent.getState().value, subscribe: useCurrent.subscribe, set };
 }
 
 export function erasePreferences(areaName: AreaName = 'preferences'): void {

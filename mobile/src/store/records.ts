@@ -1,22 +1,22 @@
 import { create } from 'zustand';
 import type { Ledger } from '@/lib/ledger';
 import type { Change, Records } from '@/lib/records/collections';
-import { keeper, RECORDS_AREA } from '@/services/storage';
+import { recordStore, RECORDS_AREA } from '@/services/storage';
 import { onOutsideWrite } from '@/services/storage/platform';
-import type { KeptState, SaveResult } from '@/services/storage/recordKeeper';
+import type { StoreState, SaveResult } from '@/services/storage/recordStore';
 
-export type { Refusal, SaveResult } from '@/services/storage/recordKeeper';
+export type { Refusal, SaveResult } from '@/services/storage/recordStore';
 
 /** Long enough for the save that made it due to have been drawn. */
 const CHECKPOINT_DELAY_MS = 2000;
 
-export const useKeptState = create<KeptState>(() => keeper.read());
+export const useStoreState = create<StoreState>(() => recordStore.read());
 
 /** Runs `action` on the latest stored records, then shows what it left. */
 export function publishAfter<Result>(action: () => Result): Result {
-  keeper.journal.refresh();
+  recordStore.journal.refresh();
   const result = action();
-  useKeptState.setState(keeper.read());
+  useStoreState.setState(recordStore.read());
   return result;
 }
 
@@ -29,10 +29,10 @@ onOutsideWrite(RECORDS_AREA, catchUp);
 let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
 
 function scheduleCheckpoint(): void {
-  if (!keeper.journal.checkpointDue) return;
+  if (!recordStore.journal.checkpointDue) return;
   checkpointTimer ??= setTimeout(() => {
     checkpointTimer = undefined;
-    publishAfter(() => keeper.journal.checkpointDue && keeper.journal.checkpoint());
+    publishAfter(() => recordStore.journal.checkpointDue && recordStore.journal.checkpoint());
   }, CHECKPOINT_DELAY_MS);
 }
 
@@ -48,24 +48,24 @@ function save(attempt: () => SaveResult): SaveResult {
  */
 export function commit(change: Change | ((records: Records) => Change)): SaveResult {
   catchUp();
-  return save(() => keeper.commit(change));
+  return save(() => recordStore.commit(change));
 }
 
 /** The selector must return something already in the records, not a new array or object. */
 export function useRecords<Selected>(selector: (records: Records) => Selected): Selected {
-  return useKeptState((state) => selector(state.records));
+  return useStoreState((state) => selector(state.records));
 }
 
 export function getRecords(): Records {
-  return useKeptState.getState().records;
+  return useStoreState.getState().records;
 }
 
 export function useLedger(): Ledger {
-  return useKeptState((state) => state.ledger);
+  return useStoreState((state) => state.ledger);
 }
 
 export function getLedger(): Ledger {
-  return useKeptState.getState().ledger;
+  return useStoreState.getState().ledger;
 }
 
 /** The entry order for a new record. For several, count up from it. */
@@ -76,5 +76,5 @@ export function nextSeq(collection: 'transactions' | 'trackerEntries'): number {
 
 /** Null when the body is missing or damaged. */
 export function readReportBody(id: string): string | null {
-  return keeper.journal.readBody(id) ?? null;
+  return recordStore.journal.readBody(id) ?? null;
 }

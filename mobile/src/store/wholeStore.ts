@@ -4,7 +4,7 @@ import { instantSchema } from '@/lib/records/fields';
 import type { Backup } from '@/services/backup';
 import { nowIso } from '@/services/clock';
 import { removeSharedFiles } from '@/services/files';
-import { cacheStore, keeper, recordsArea } from '@/services/storage';
+import { cacheStore, recordStore, recordsArea } from '@/services/storage';
 import { definePreference, erasePreferences } from './preferences';
 import { publishAfter, readReportBody } from './records';
 
@@ -12,7 +12,7 @@ export const lastBackupAt = definePreference('lastBackupAt', instantSchema.or(z.
 
 /** Everything as it is now. A report whose body is damaged cannot be restored, so it is left out and counted. */
 export function collectBackup(): { backup: Backup; damagedReports: number } {
-  const records = publishAfter(() => keeper.read().records);
+  const records = publishAfter(() => recordStore.read().records);
   const bodies = new Map(records.reports.map(({ id }) => [id, readReportBody(id)]));
   const reports = records.reports.filter(({ id }) => bodies.get(id) !== null);
   const reportBodies = Object.fromEntries(reports.map(({ id }) => [id, bodies.get(id)!]));
@@ -24,19 +24,19 @@ export function collectBackup(): { backup: Backup; damagedReports: number } {
 
 /** Each of these four is false when there was no room, and then has changed nothing. */
 export function replaceWithBackup({ records, reportBodies }: Backup): boolean {
-  return publishAfter(() => keeper.journal.restore(records, reportBodies, nowIso()));
+  return publishAfter(() => recordStore.journal.restore(records, reportBodies, nowIso()));
 }
 
 export function undoRestore(): boolean {
-  return publishAfter(() => keeper.journal.undoRestore());
+  return publishAfter(() => recordStore.journal.undoRestore());
 }
 
 export function returnToLastGoodCopy(): boolean {
-  return publishAfter(() => keeper.recover());
+  return publishAfter(() => recordStore.recover());
 }
 
 export function eraseEverything(): boolean {
-  if (!publishAfter(() => keeper.journal.erase())) return false;
+  if (!publishAfter(() => recordStore.journal.erase())) return false;
   erasePreferences();
   cacheStore.clear();
   removeSharedFiles();
@@ -44,7 +44,7 @@ export function eraseEverything(): boolean {
 }
 
 export function lastGoodRecords(): Records | undefined {
-  return keeper.journal.lastGoodCopy()?.records;
+  return recordStore.journal.lastGoodCopy()?.records;
 }
 
 /** Every stored key and value as it is, damage included. */

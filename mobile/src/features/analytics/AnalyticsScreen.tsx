@@ -6,31 +6,28 @@ import { usePalette } from '@/components/ui/theme';
 import { seriesColor } from '@/constants/palette';
 import { useGo } from '@/hooks/useGo';
 import { useRecords } from '@/store/records';
-import { KINDS } from '../setups/kinds';
+import type { Analyses } from '@/kits/analysis/analysis';
 import { t } from './strings';
 
-const TOOLS = [
-  { ...KINDS.rebalance, name: 'rebalance' },
-  { ...KINDS.backtest, name: 'backtest' },
-  { ...KINDS.scenario, name: 'scenario' },
-  { icon: 'calculator', route: 'Tax', name: 'tax' },
-] as const;
-
-export function AnalyticsScreen(): ReactElement {
+export function AnalyticsScreen({ analyses }: { analyses: Analyses }): ReactElement {
   const go = useGo();
   const palette = usePalette();
   const setups = useRecords((records) => records.setups.length);
   const reports = useRecords((records) => records.reports.length);
+  const tools = [
+    ...Object.values(analyses).map(({ icon, tool }) => ({ icon, ...tool })),
+    { icon: 'calculator', title: t('tax'), purpose: t('taxDetail'), route: 'Tax' } as const,
+  ];
   return (
     <Screen narrow title={t('title')}>
       <Section title={t('tools')}>
-        {TOOLS.map(({ name, icon, route }, index) => (
+        {tools.map(({ title, purpose, icon, route }, index) => (
           <ListRow
-            key={name}
+            key={route}
             icon={icon}
             iconColor={seriesColor(palette, index)}
-            title={t(name)}
-            detail={t(`${name}Detail`)}
+            title={title}
+            detail={purpose}
             onPress={() => go.navigate(route)}
           />
         ))}

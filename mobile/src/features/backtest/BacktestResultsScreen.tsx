@@ -8,9 +8,10 @@ import { size } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
 import { encodeBacktest } from '@/lib/backtest/frozen';
 import type { BacktestParams } from '@/lib/records/backtestParams';
-import { describeMarketError } from '../market/describeMarketError';
-import { MarketNotice } from '../market/MarketNotice';
-import { SetupActions } from '../setups/SetupActions';
+import { describeMarketError } from '@/kits/market/describeMarketError';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SetupActions } from '@/kits/analysis/SetupActions';
+import { backtestAnalysis } from './analysis';
 import { BacktestView } from './BacktestView';
 import { lastParams, type Run, useLastRun } from './lastRun';
 import { RunStatus } from './RunStatus';
@@ -76,7 +77,7 @@ export function BacktestResultsScreen(): ReactElement {
   }
   const footer = params && run && (
     <SetupActions
-      kind="backtest"
+      analysis={backtestAnalysis}
       params={run.result.params}
       sample={run.sample}
       freeze={() => encodeBacktest(run.result)}

@@ -9,8 +9,9 @@ import { useGo } from '@/hooks/useGo';
 import type { DayRange } from '@/lib/backtest/types';
 import type { BacktestParams } from '@/lib/records/backtestParams';
 import { useRecords } from '@/store/records';
-import { MarketNotice } from '../market/MarketNotice';
-import { SetupActions } from '../setups/SetupActions';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SetupActions } from '@/kits/analysis/SetupActions';
+import { backtestAnalysis } from './analysis';
 import { type Draft, draftRule } from './draft';
 import { AssetFields, MoneyFields, RangeFields, TradingFields } from './DraftFields';
 import { lastParams } from './lastRun';
@@ -25,7 +26,7 @@ interface Bound {
 
 function SaveSetup({ control, currency }: Bound & { currency: string }): ReactElement {
   const params = draftRule(currency).safeParse(useWatch({ control })).data ?? null;
-  return <SetupActions kind="backtest" params={params} />;
+  return <SetupActions analysis={backtestAnalysis} params={params} />;
 }
 
 function FormFault({ control }: Bound): ReactElement | null {

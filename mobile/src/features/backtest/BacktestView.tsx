@@ -3,7 +3,7 @@ import { Segments } from '@/components/ui/Chips';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { profitOf } from '@/lib/backtest/shown';
+import { profitOf } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetsPart } from './results/AssetsPart';
 import { EffectsPart } from './results/EffectsPart';

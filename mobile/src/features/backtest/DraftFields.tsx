@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import type { DayRange } from '@/lib/backtest/types';
 import { type BacktestParams, REBALANCE_PERIODS } from '@/lib/records/backtestParams';
-import { SymbolField } from '../symbols/SymbolField';
-import { WeightsEditor } from '../weights/WeightsEditor';
+import { SymbolField } from '@/kits/symbols/SymbolField';
+import { WeightsEditor } from '@/kits/weights/WeightsEditor';
 import { type Draft, lastYears } from './draft';
 import { t } from './strings';
 

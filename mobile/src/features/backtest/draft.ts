@@ -14,9 +14,9 @@ import {
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import type { Fact } from '../reports/sections';
-import { symbolRule } from '../symbols/SymbolField';
-import { typedWeights, weightsRule } from '../weights/typedWeights';
+import type { Fact } from '@/kits/analysis/sections';
+import { symbolRule } from '@/kits/symbols/SymbolField';
+import { typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { describeBacktestParams } from './describeParams';
 import { t } from './strings';
 
@@ -97,9 +97,9 @@ export function setBacktestDraft({ assets, deposit, ...params }: BacktestParams)
   });
 }
 
-/** The draft as far as it can be read, with a field that holds no number left empty. Null until it has an asset. */
-function describeDraft(stored: Draft | null, currency: string): Fact[] | null {
-  if (!stored?.assets.length) return null;
+/** The draft as far as it can be read, with a field that holds no number left empty. Nothing until it has an asset. */
+export function describeDraft(stored: Draft | null, currency: string): Fact[] {
+  if (!stored?.assets.length) return [];
   const { depositPeriod: period, depositAmount, ...draft } = stored;
   const plain = (text: string): string => typedDecimal(text)?.toString() ?? '';
   const params = {
@@ -111,12 +111,4 @@ function describeDraft(stored: Draft | null, currency: string): Fact[] | null {
     deposit: period === 'none' ? null : { amount: plain(depositAmount), period },
   };
   return describeBacktestParams(params, currency);
-}
-
-export function getBacktestDraftFacts(currency: string): Fact[] | null {
-  return describeDraft(storedDraft.get(), currency);
-}
-
-export function useBacktestDraftFacts(currency: string): Fact[] | null {
-  return describeDraft(storedDraft.useValue(), currency);
 }

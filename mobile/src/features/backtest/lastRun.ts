@@ -14,20 +14,20 @@ export interface Run {
   sample: boolean;
   /** Why saved history stood in, if it did. */
   error: MarketError | null;
-  era: number;
+  sourceEpoch: number;
 }
 
 const useLatest = create<Run | null>(() => null);
 
 export function keepRun(result: BacktestResult, error: MarketError | null): void {
   const sample = getSourceInfo()?.sample ?? false;
-  useLatest.setState({ result, error, sample, era: useConnection.getState().era }, true);
+  useLatest.setState({ result, error, sample, sourceEpoch: useConnection.getState().sourceEpoch }, true);
   lastParams.set(result.params);
 }
 
 /** Null after a restart, and once the market source has changed or the data was erased. */
 export function useLastRun(): Run | null {
   const run = useLatest();
-  const era = useConnection((connection) => connection.era);
-  return run?.era === era ? run : null;
+  const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
+  return run?.sourceEpoch === sourceEpoch ? run : null;
 }

@@ -1,9 +1,9 @@
 import { cumulativeLines } from '@/lib/backtest/cumulative';
-import { profitOf } from '@/lib/backtest/shown';
+import { profitOf } from '@/lib/backtest/roundedFigures';
 import { effectsTable, turnoverOf, worstDrawdownContributions } from '@/lib/backtest/tables';
 import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
-import type { GridSection, ReportSection } from '../reports/sections';
+import type { GridSection, ReportSection } from '@/kits/analysis/sections';
 import {
   contributionGrids,
   costFacts,

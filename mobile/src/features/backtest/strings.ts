@@ -1,6 +1,7 @@
 import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('backtest', {
+  purpose: 'Run an allocation through past prices',
   title: 'Backtest',
   resultsTitle: 'Backtest results',
   run: 'Run backtest',

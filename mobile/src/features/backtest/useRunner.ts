@@ -1,12 +1,12 @@
 import type { MarketError } from '@stock-research/market/marketData';
 import { useEffect, useRef, useState } from 'react';
+import { type LoadedHistories, loadHistories } from '@/hooks/queries/history';
 import { type Lineup, longestCommonRange, symbolsNeeded } from '@/lib/backtest/prepare';
 import { runBacktest } from '@/lib/backtest/run';
 import type { BacktestProblem, DayRange } from '@/lib/backtest/types';
 import type { BacktestParams } from '@/lib/records/backtestParams';
 import { getRecords } from '@/store/records';
 import { keepRun } from './lastRun';
-import { type LoadedHistories, loadHistories } from './loadHistories';
 
 type Purpose = 'run' | 'range';
 
@@ -48,7 +48,7 @@ export function useRunner(): Runner {
       if (!signal.aborted) setState({ status: 'loading', done, total: symbols.length });
     }
     showProgress(0);
-    const loaded = await loadHistories(symbols, signal, showProgress);
+    const loaded = await loadHistories(symbols, showProgress);
     if (signal.aborted) return null;
     const { missing, error } = loaded;
     setState(error && missing.length > 0 ? { status: 'missing', symbols: missing, error, purpose } : IDLE);

@@ -16,11 +16,11 @@ import { today } from '@/services/clock';
 import { shareTextFile } from '@/services/files';
 import { confirmHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
-import { useKeptState, useRecords } from '@/store/records';
+import { useStoreState, useRecords } from '@/store/records';
 import { collectBackup, lastBackupAt, replaceWithBackup, undoRestore } from '@/store/wholeStore';
-import { chooseBackup, type BackupChoice } from './chooseBackup';
-import { Contents } from './Contents';
-import { useLastBackupText } from './useLastBackupText';
+import { chooseBackup, type BackupChoice } from '@/kits/backup/chooseBackup';
+import { BackupContents } from '@/kits/backup/BackupContents';
+import { useLastBackupText } from '@/kits/backup/useLastBackupText';
 import { t } from './strings';
 
 function ActionCard(props: {
@@ -95,7 +95,7 @@ function RestoreReview(props: { backup: Backup; onAgree: () => void; onClose: ()
   return (
     <Sheet title={t('reviewTitle')} onClose={onClose} footer={footer}>
       <Text tone="quiet">{t('made', { when: format.moment(backup.createdAt) })}</Text>
-      <Contents records={backup.records} replacing={current} />
+      <BackupContents records={backup.records} replacing={current} />
       <Notice kind="warning" message={t('replaceWarning')} />
     </Sheet>
   );
@@ -103,7 +103,7 @@ function RestoreReview(props: { backup: Backup; onAgree: () => void; onClose: ()
 
 function RestoreCard(): ReactElement {
   const [{ backup, problem }, setChoice] = useState<BackupChoice>({});
-  const restoredAt = useKeptState((state) => state.restoredAt);
+  const restoredAt = useStoreState((state) => state.restoredAt);
 
   function restore(chosen: Backup): void {
     if (!replaceWithBackup(chosen)) return setChoice({ problem: t('noRoom') });

@@ -6,8 +6,6 @@ export const t = defineStrings('backup', {
   backUpMessage:
     'One file with all your records and settings. Nothing else copies them off this device. The file is not encrypted, so keep it private.',
   backUp: 'Back up now',
-  lastBackup: 'Last backup: {{when}}',
-  neverBackedUp: 'No backup made yet',
   backedUp: 'Backup file made',
   backupFailed: 'The backup file could not be written. Free some space on the device and try again.',
   damagedLeftOut_one: '{{count}} damaged report was left out. Everything else is in the file.',
@@ -32,22 +30,4 @@ export const t = defineStrings('backup', {
   notRestored: 'Not restored. Nothing was changed.',
   noRoom:
     'There is not enough storage for this backup beside the data it replaces. Delete some reports first.',
-  tooLarge: 'The file is larger than {{megabytes}} MB, which no backup is.',
-  unreadable: 'The file could not be opened.',
-  cutOff: 'The file is cut off or damaged. Copy it again, or use another backup.',
-  foreign: 'This is not a Stock Research backup.',
-  newer: 'This backup was made by a newer version of the app (format {{version}}). Update the app first.',
-  badSection: 'The part “{{section}}” of the file is missing or damaged.',
-  damagedReport: 'The report {{name}} is missing or damaged in the file.',
-  inconsistent: 'The file’s records do not add up. {{reason}}',
-
-  besideNow: '{{value}} (now {{now}})',
-  transactions: 'Transactions',
-  watchlists: 'Watchlists',
-  watchItems: 'Watched symbols',
-  targets: 'Strategies',
-  trackerEntries: 'Tracker entries',
-  setups: 'Saved setups',
-  reports: 'Reports',
-  currency: 'Base currency',
 });

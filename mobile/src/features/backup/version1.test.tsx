@@ -1,5 +1,5 @@
 import { readBackup } from '@/services/backup';
-import { MemoryDisk, openKeeper } from '@/services/storage/testing/memoryStore';
+import { MemoryDisk, openRecordStore } from '@/services/storage/testing/memoryStore';
 import backupFile from '@/services/storage/testing/version1/backup.json';
 import storedItems from '@/services/storage/testing/version1/store.json';
 import { getLedger, getRecords } from '@/store/records';
@@ -37,9 +37,11 @@ test('a version 1 backup restores with its figures, and its reports open', () =>
 });
 
 test('a version 1 store opens with the same records and reports', () => {
-  const keeper = openKeeper(new MemoryDisk(new Map(Object.entries(storedItems))));
-  const { records, fault } = keeper.read();
-  const reportBodies = Object.fromEntries(records.reports.map(({ id }) => [id, keeper.journal.readBody(id)]));
+  const recordStore = openRecordStore(new MemoryDisk(new Map(Object.entries(storedItems))));
+  const { records, fault } = recordStore.read();
+  const reportBodies = Object.fromEntries(
+    records.reports.map(({ id }) => [id, recordStore.journal.readBody(id)]),
+  );
   const { createdAt, ...backedUp } = version1Backup();
   expect({ fault, records, reportBodies }).toEqual({ fault: null, ...backedUp });
 });

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { format } from '@/services/locale';
-import { MarketNotice } from '../market/MarketNotice';
+import { MarketNotice } from '@/kits/market/MarketNotice';
 import { entriesByDay, type CalendarEntry } from './entries';
 
 export function WeekEntries({ entries }: { entries: readonly CalendarEntry[] }): ReactElement {

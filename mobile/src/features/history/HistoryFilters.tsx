@@ -6,7 +6,7 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LedgerRow } from '@/lib/ledger';
-import { SymbolBox } from '../symbols/SymbolField';
+import { SymbolBox } from '@/kits/symbols/SymbolField';
 import type { HistoryFilter } from './filterRows';
 import { t } from './strings';
 

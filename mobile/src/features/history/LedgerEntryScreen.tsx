@@ -15,13 +15,13 @@ import { findRow } from '@/lib/ledger';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
 import { nextSeq, useLedger } from '@/store/records';
-import { SymbolField } from '../symbols/SymbolField';
-import { ChangeReview } from './ChangeReview';
-import { nameOfType } from './describeTransaction';
+import { SymbolField } from '@/kits/symbols/SymbolField';
+import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
+import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
 import { entrySchema, startingValues, type Entry, type EntryValues } from './entryForm';
-import { Gone } from './Gone';
+import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { t } from './strings';
-import { useReviewedChange } from './useReviewedChange';
+import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 
 export function LedgerEntryScreen({ route: { params } }: ScreenProps<'LedgerEntry'>): ReactElement {
   const ledger = useLedger();
@@ -30,7 +30,7 @@ export function LedgerEntryScreen({ route: { params } }: ScreenProps<'LedgerEntr
   if (tx && !('qty' in tx)) return <EntrySheet source={tx} />;
   return (
     <SheetScreen title={t('edit')}>
-      <Gone />
+      <MissingTransaction />
     </SheetScreen>
   );
 }

@@ -3,7 +3,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Ledger, LedgerRow } from '@/lib/ledger';
 import { format } from '@/services/locale';
-import { describeTransaction, TRANSACTION_LOOK } from './describeTransaction';
+import { describeTransaction, TRANSACTION_LOOK } from '@/kits/ledgerChange/describeTransaction';
 import { t } from './strings';
 
 interface Props {

@@ -10,14 +10,14 @@ import type { ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { findRow, type LedgerRow } from '@/lib/ledger';
 import { useLedger } from '@/store/records';
-import { ChangeReview } from './ChangeReview';
-import { nameOfType } from './describeTransaction';
-import { Gone } from './Gone';
+import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
+import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
+import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { SaleWorking } from './SaleWorking';
 import { t } from './strings';
 import { cashFacts, detailFacts } from './transactionFacts';
 import { TransactionRow } from './TransactionRow';
-import { useReviewedChange } from './useReviewedChange';
+import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactElement {
   const go = useGo();
@@ -27,7 +27,7 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
   if (!row) {
     return (
       <Screen title={t('title')}>
-        <Gone />
+        <MissingTransaction />
       </Screen>
     );
   }

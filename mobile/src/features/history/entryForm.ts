@@ -6,7 +6,7 @@ import { minorUnits } from '@/lib/money';
 import type { Trade, Transaction } from '@/lib/records/transaction';
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
-import { symbolRule } from '../symbols/SymbolField';
+import { symbolRule } from '@/kits/symbols/SymbolField';
 import { t } from './strings';
 
 /** Any transaction but a trade, which has the order sheet. */

@@ -5,7 +5,6 @@ export const t = defineStrings('history', {
   sell: 'Sell',
   deposit: 'Deposit',
   withdraw: 'Withdraw',
-  withdrawal: 'Withdrawal',
   dividend: 'Dividend',
   split: 'Split',
   reset: 'Reset',
@@ -34,13 +33,7 @@ export const t = defineStrings('history', {
   noMatchMessage: 'No transaction fits these filters.',
   cashAfterRow: 'Cash {{cash}}',
   earlierPeriod: 'Earlier period',
-  tradeLine: '{{type}} {{qty}} at {{price}}',
-  splitLine: '{{ratio}} split',
-  resetLine: 'A new period starts',
 
-  goneTitle: 'This transaction no longer exists',
-  goneMessage: 'It was deleted, or the link is wrong.',
-  openHistory: 'Open the history',
   edit: 'Edit',
   delete: 'Delete',
   deleteTitle: 'Delete this transaction?',
@@ -83,19 +76,4 @@ export const t = defineStrings('history', {
   confirm: 'Confirm',
   saved: '{{type}} saved',
   portfolioReset: 'Portfolio reset',
-
-  review: 'What changes',
-  cash: 'Cash',
-  shares: '{{symbol}} shares',
-  beforeAfter: '{{before}} → {{after}}',
-  inEarlierPeriod: '{{label}}, earlier period',
-  joinedSplit: 'Also records',
-  joinedSplitValue: '{{symbol}} {{ratio}} split on {{date}}',
-  repeatedSplit:
-    'The {{ratio}} split of {{symbol}} is already recorded within ten trading days, so it is not added again.',
-  openRow: 'Open that transaction',
-  earlierTitle: 'Change an earlier period?',
-  earlierMessage:
-    'This falls before a reset. It changes that period’s history, and may change its tax figures.',
-  earlierYes: 'Change it',
 });

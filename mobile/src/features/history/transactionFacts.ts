@@ -2,8 +2,8 @@ import type { Fact } from '@/components/ui/Facts';
 import type { Ledger, LedgerRow } from '@/lib/ledger';
 import { Decimal, grossOf } from '@/lib/money';
 import { format } from '@/services/locale';
-import { describeOrigin } from '../order/describeOrigin';
-import { nameOfType } from './describeTransaction';
+import { describeOrigin } from '@/kits/ledgerChange/describeOrigin';
+import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
 import { t } from './strings';
 
 /** From the cash before the row to the cash after it. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeTransaction, TRANSACTION_LOOK } from '@/features/history/describeTransaction';
+import { describeTransaction, TRANSACTION_LOOK } from '@/kits/ledgerChange/describeTransaction';
 import type { PlannedEntry } from '@/lib/ledgerFile/planImport';
 import type { BadRow, FileContents } from '@/lib/ledgerFile/readLedgerFile';
 import { grossOf } from '@/lib/money';

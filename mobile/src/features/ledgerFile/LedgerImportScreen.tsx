@@ -11,7 +11,7 @@ import { MAX_FILE_BYTES, openLedgerFile, type LedgerFile } from '@/lib/ledgerFil
 import { today } from '@/services/clock';
 import { pickTextFile } from '@/services/files';
 import { newId } from '@/services/ids';
-import { exportEmptySheet } from './exportLedger';
+import { exportEmptySheet } from '@/kits/ledgerChange/exportLedger';
 import { FilePreview } from './FilePreview';
 import { t } from './strings';
 import { describeProblem } from './wording';

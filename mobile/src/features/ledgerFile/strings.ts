@@ -20,7 +20,6 @@ export const t = defineStrings('ledgerFile', {
   splitColumns: 'symbol, ratio',
   optionalColumns: 'Fee, note and currency are optional. Columns can be in any order.',
   template: 'Export an empty sheet',
-  exportFailed: 'The file could not be written. Free some space and try again.',
 
   cannotRead: 'This file cannot be imported',
   unreadable: 'The file could not be opened.',

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useJoinedChange } from '@/features/splits/joinSplits';
+import { useJoinedChange } from '@/kits/ledgerChange/splits/joinSplits';
 import { emptyLedger, previewChange, type PreviewResult } from '@/lib/ledger';
 import { planImport, type PlannedEntry } from '@/lib/ledgerFile/planImport';
 import type { FileContents } from '@/lib/ledgerFile/readLedgerFile';

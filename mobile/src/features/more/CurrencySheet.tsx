@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Sheet } from '@/components/ui/Sheet';
-import { saveWithUndo } from '../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { t } from './strings';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'JPY', 'INR'].map((value) => ({

@@ -13,13 +13,13 @@ import { settingsSchema } from '@/lib/records/settings';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { eraseEverything } from '@/store/wholeStore';
-import { useLastBackupText } from '../backup/useLastBackupText';
-import { LockSwitch } from '../lock/LockSwitch';
-import { saveQuietly } from '../saving/saveWithUndo';
+import { useLastBackupText } from '@/kits/backup/useLastBackupText';
+import { LockSwitch } from './LockSwitch';
+import { saveQuietly } from '@/kits/saving/saveWithUndo';
 import { CurrencySheet } from './CurrencySheet';
 import { ServerSheet } from './ServerSheet';
 import { t } from './strings';
-import { TaxRatesSheet } from './TaxRatesSheet';
+import { TaxRatesSheet } from '@/kits/taxRates/TaxRatesSheet';
 
 const THEMES = settingsSchema.shape.theme.options.map((value) => ({ value, label: t(value) }));
 

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { defaultBackendAddress } from '@/services/marketAddress';
 import { backendAddress } from '@/store/preferences';
-import { describeMarketError } from '../market/describeMarketError';
+import { describeMarketError } from '@/kits/market/describeMarketError';
 import { t } from './strings';
 
 /** No user name or password, query or fragment: any of them would ride along on every request. */

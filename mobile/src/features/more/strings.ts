@@ -27,13 +27,6 @@ export const t = defineStrings('more', {
   taxDetail: '{{short}}% short-term, {{long}}% long-term after {{days}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
-  shortRate: 'Short-term rate',
-  longRate: 'Long-term rate',
-  longTermDays: 'Long-term after',
-  daysUnit: 'days',
-  longTermHint: 'A gain is long-term when the shares were held longer than this.',
-  taxNote: 'These rates feed the tax estimate only. It is not tax advice.',
-  taxSaved: 'Tax rates saved',
 
   server: 'Market server',
   noServer: 'Not set',
@@ -61,4 +54,14 @@ export const t = defineStrings('more', {
   privacyDetail: 'The app collects no data about you.',
   noBrowser: 'No browser could open the page.',
   openPolicy: 'Open in the browser',
+
+  appLock: 'App Lock',
+  appLockDetail: 'Asks for your face, fingerprint or passcode on launch and after a minute away.',
+  turnOnPrompt: 'Turn on App Lock',
+  turnOffPrompt: 'Turn off App Lock',
+  notInBrowser:
+    'A browser cannot ask for your fingerprint or passcode, so App Lock works only in the phone app. Anyone who uses this browser profile can see your records.',
+  noPasscode: 'Set a passcode in your device’s settings first. App Lock relies on it.',
+  failed: 'App Lock was not changed, because the device did not confirm it was you.',
+  notSaved: 'Not saved. Storage is full.',
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { format } from '@/services/locale';
-import { RefusalNotice } from '../history/ChangeReview';
+import { RefusalNotice } from '@/kits/ledgerChange/ChangeReview';
 import { t } from './strings';
 import type { Order } from './useOrder';
 

@@ -5,15 +5,15 @@ import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { toneOf } from '@/components/ui/theme';
 import type { ChangePreview } from '@/lib/ledger';
-import { priceSymbols } from '@/lib/ledger/pricing';
+import { priceSymbols } from '@/lib/valuation/pricing';
 import { roundFill } from '@/lib/order/fill';
 import type { OrderContext, OrderPlan } from '@/lib/order/plan';
 import { type OrderOutcome, outcomeOf, totalsOf } from '@/lib/order/review';
 import type { Trade } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
-import { effectFacts, splitFacts } from '../history/ChangeReview';
-import { useValuation } from '../portfolio/useValuation';
+import { effectFacts, splitFacts } from '@/kits/ledgerChange/ChangeReview';
+import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
 import type { Order } from './useOrder';
 

@@ -9,10 +9,10 @@ import type { RouteParams, ScreenProps } from '@/constants/routes';
 import type { Trade } from '@/lib/records/transaction';
 import { isTrade } from '@/lib/splits/symbolBook';
 import { getRecords } from '@/store/records';
-import { Gone } from '../history/Gone';
-import { MarketNotice } from '../market/MarketNotice';
-import { SplitFix } from '../splits/SplitFix';
-import { SymbolField } from '../symbols/SymbolField';
+import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitFix } from '@/kits/ledgerChange/splits/SplitFix';
+import { SymbolField } from '@/kits/symbols/SymbolField';
 import { FieldPair } from './FieldPair';
 import { OrderFooter } from './OrderFooter';
 import { OrderRefusal } from './OrderRefusal';
@@ -37,7 +37,7 @@ function OrderRoute({ params }: { params: RouteParams['Order'] }): ReactElement 
   if (params?.editId === undefined || editing) return <OrderSheet params={params} editing={editing} />;
   return (
     <SheetScreen title={t('editTitle')}>
-      <Gone />
+      <MissingTransaction />
     </SheetScreen>
   );
 }

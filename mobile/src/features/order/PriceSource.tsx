@@ -9,7 +9,7 @@ import { keepsPrice } from '@/lib/order/plan';
 import type { PriceOrigin } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
 import { describeFillChanges, describeFillTime } from './describeFill';
-import { originLabel, originTime } from './describeOrigin';
+import { originLabel, originTime } from '@/kits/ledgerChange/describeOrigin';
 import { t } from './strings';
 import type { Order } from './useOrder';
 

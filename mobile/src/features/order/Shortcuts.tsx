@@ -4,7 +4,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { SHORTCUT_PERCENTS } from '@/lib/order/shortcuts';
 import { format } from '@/services/locale';
-import { describeLedgerRefusal } from '../saving/describeRefusal';
+import { describeLedgerRefusal } from '@/kits/saving/describeRefusal';
 import { fractionalShares } from './orderForm';
 import { t } from './strings';
 import type { Order } from './useOrder';

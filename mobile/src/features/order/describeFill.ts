@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { Fill, NoFill } from '@/lib/order/fill';
 import { format } from '@/services/locale';
-import { originTime } from './describeOrigin';
+import { originTime } from '@/kits/ledgerChange/describeOrigin';
 import { t } from './strings';
 
 /** When a fill is from: `Close of Monday, 4 May 2026 · Market closed · 12 days old`. */

@@ -7,7 +7,7 @@ import type { OrderContext } from '@/lib/order/plan';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { getLedger, getRecords, useLedger, useRecords } from '@/store/records';
-import { cachedFacts } from '../splits/joinSplits';
+import { cachedFacts } from '@/kits/ledgerChange/splits/joinSplits';
 
 /** The records and market data of this moment, for use after a wait. */
 export function currentOrderContext(): OrderContext {

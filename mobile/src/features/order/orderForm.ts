@@ -9,7 +9,7 @@ import type { Trade } from '@/lib/records/transaction';
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import { symbolRule } from '../symbols/SymbolField';
+import { symbolRule } from '@/kits/symbols/SymbolField';
 
 export const lastFee = definePreference('lastFee', decimalSchema, '0');
 export const fractionalShares = definePreference('fractionalShares', z.boolean(), false);

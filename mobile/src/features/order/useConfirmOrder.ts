@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { loadHistory } from '@/hooks/queries/history';
+import { loadHistories } from '@/hooks/queries/history';
 import { fetchQuotes } from '@/hooks/queries/quotes';
 import { useGo } from '@/hooks/useGo';
 import { type Fill, isOverAMinuteAgo } from '@/lib/order/fill';
@@ -10,9 +10,9 @@ import type { Trade } from '@/lib/records/transaction';
 import { refuseHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
 import { getLedger } from '@/store/records';
-import { confirmEarlierPeriod } from '../history/ChangeReview';
-import { saveWithUndo } from '../saving/saveWithUndo';
-import { needsRefresh } from './freshQuotes';
+import { confirmEarlierPeriod } from '@/kits/ledgerChange/ChangeReview';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
+import { needsRefresh } from '@/kits/valuation/freshQuotes';
 import { currentOrderContext } from './orderContext';
 import { lastFee, type OrderForm } from './orderForm';
 import { t } from './strings';
@@ -43,7 +43,7 @@ export interface Confirmation {
 function awaitMarket(symbol: string, awaited: Sheet['awaited']): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, MARKET_PATIENCE_MS);
-    const answers = [awaited.quote && fetchQuotes([symbol]), awaited.history && loadHistory(symbol)];
+    const answers = [awaited.quote && fetchQuotes([symbol]), awaited.history && loadHistories([symbol])];
     void Promise.allSettled(answers).then(() => {
       clearTimeout(timer);
       resolve();

@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import type { MarketError } from '@stock-research/market/marketData';
 import { useEffect, useRef, useState } from 'react';
-import { fetchHistory } from '@/hooks/queries/history';
-import { fetchQuotes } from '@/hooks/queries/quotes';
+import { loadHistories } from '@/hooks/queries/history';
+import { loadQuotes } from '@/hooks/queries/quotes';
 import type { Fill, NoFill } from '@/lib/order/fill';
 import { marketFill } from '@/lib/order/plan';
 import { today } from '@/services/clock';
@@ -19,11 +19,8 @@ type FillAttempt = Exclude<Outcome, { status: 'filled' }> | { status: 'idle' | '
 export async function fetchFill(symbol: string, date: Day): Promise<Outcome> {
   const wantsQuote = date >= today();
   const none: Outcome = { status: 'none', reason: { code: wantsQuote ? 'noQuote' : 'noHistory' } };
-  try {
-    await (wantsQuote ? fetchQuotes([symbol]) : fetchHistory(symbol));
-  } catch (caught) {
-    const error = caught as MarketError;
-    if (error.code === 'unknownSymbol') return none;
+  const { error } = await (wantsQuote ? loadQuotes([symbol]) : loadHistories([symbol]));
+  if (error) {
     const cached = marketFill(symbol, date, currentOrderContext(), true);
     return { status: 'failed', error, cached: cached?.ok ? cached.fill : undefined };
   }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Donut } from '@/components/charts/Donut';
 import { usePalette } from '@/components/ui/theme';
 import type { Valuation } from '@/lib/ledger';
-import { shownWeights } from '@/lib/ledger/holdingOrder';
+import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { t } from './strings';
 import { weightText } from './wording';
 
 export function AllocationRing({ valuation }: { valuation: Valuation }): ReactElement {
   const palette = usePalette();
-  const weights = shownWeights(valuation);
+  const weights = roundedWeights(valuation);
   const parts = [...weights.bySymbol].map(([label, value]) => ({ label, value }));
   if (parts.length > palette.series.length) {
     const smallest = parts.splice(palette.series.length - 1);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chips';
 import { Inline } from '@/components/ui/layout';
 import { Menu } from '@/components/ui/Sheet';
-import { SymbolPicker } from '@/features/symbols/SymbolPicker';
+import { SymbolPicker } from '@/kits/symbols/SymbolPicker';
 import { t } from './strings';
 import { benchmarkChoice } from './useBenchmark';
 

@@ -6,7 +6,7 @@ import { Inline } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Menu } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { saveWithUndo } from '@/features/saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { useGo } from '@/hooks/useGo';
 import type { DividendOffer } from '@/lib/ledger/dividendOffers';
 import { sum } from '@/lib/money';

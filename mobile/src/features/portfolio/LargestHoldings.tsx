@@ -5,18 +5,18 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { size } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
-import { shownWeights } from '@/lib/ledger/holdingOrder';
+import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { AllocationRing } from './AllocationRing';
 import { HoldingCard } from './HoldingCard';
 import { t } from './strings';
-import type { ValuedPortfolio } from './useValuation';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 
 const HOLDINGS_SHOWN = 5;
 
 export function LargestHoldings({ valuation, quotes }: ValuedPortfolio): ReactElement {
   const go = useGo();
   const { holdings, currency } = valuation;
-  const weights = shownWeights(valuation).bySymbol;
+  const weights = roundedWeights(valuation).bySymbol;
   const label = holdings.length > HOLDINGS_SHOWN ? t('seeAllCount', { count: holdings.length }) : t('seeAll');
   const cards = holdings
     .slice(0, HOLDINGS_SHOWN)

@@ -8,7 +8,7 @@ import { termOf } from '@/lib/tax/term';
 import { useToday } from '@/hooks/useToday';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
-import { p } from './positionStrings';
+import { positionText } from './positionStrings';
 import { t } from './strings';
 import { averageText, gainOverRate, sharesText } from './wording';
 
@@ -25,12 +25,12 @@ export function LotCard({ lot, value, unrealizedPnL, priced, currency }: Props):
   const daysHeld = daysBetween(openDate, today);
   const term =
     termOf(openDate, today, longTermDays) === 'long'
-      ? p('longTerm')
-      : p('untilLongTerm', { count: longTermDays + 1 - daysHeld });
+      ? positionText('longTerm')
+      : positionText('untilLongTerm', { count: longTermDays + 1 - daysHeld });
   const lines = [
-    p('sharesAt', { shares: sharesText(qty), price: averageText(cost.div(qty), currency) }),
-    p('lotCost', { cost: format.money(cost, currency) }),
-    p('held', { count: Math.max(0, daysHeld), term }),
+    positionText('sharesAt', { shares: sharesText(qty), price: averageText(cost.div(qty), currency) }),
+    positionText('lotCost', { cost: format.money(cost, currency) }),
+    positionText('held', { count: Math.max(0, daysHeld), term }),
   ];
   return (
     <ListRow

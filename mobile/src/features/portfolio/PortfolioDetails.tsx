@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/states';
 import { size } from '@/constants/tokens';
-import { ConnectionBanner } from '@/features/market/ConnectionBanner';
+import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
 import { DividendOffers } from './DividendOffers';
 import { LargestHoldings } from './LargestHoldings';
 import { ReturnTiles } from './ReturnTiles';
 import { t } from './strings';
-import { usePast } from './usePast';
-import type { ValuedPortfolio } from './useValuation';
+import { usePortfolioHistory } from '@/kits/valuation/usePortfolioHistory';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { ValueChart } from './ValueChart';
 
 /** All of the Portfolio tab that needs daily closes or draws a chart. */
 export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
   const { ledger, quotes } = portfolio;
-  const { history, offers, closes } = usePast(portfolio);
+  const { history, offers, closes } = usePortfolioHistory(portfolio);
   return (
     <>
       <LargestHoldings {...portfolio} />

@@ -3,18 +3,18 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/screens/Screen';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { size } from '@/constants/tokens';
-import { MarketNotice } from '@/features/market/MarketNotice';
+import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useGo } from '@/hooks/useGo';
 import type { Ledger } from '@/lib/ledger';
 import { format } from '@/services/locale';
-import { AddMenu } from './AddMenu';
+import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { PortfolioDetails } from './PortfolioDetails';
 import { RecordLinks } from './RecordLinks';
 import { t } from './strings';
 import { TotalHero } from './TotalHero';
 import { TotalTiles } from './TotalTiles';
-import { useValuation, type ValuedPortfolio } from './useValuation';
+import { useValuation, type ValuedPortfolio } from '@/kits/valuation/useValuation';
 
 export function PortfolioScreen(): ReactElement {
   const go = useGo();

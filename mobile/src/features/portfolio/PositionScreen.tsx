@@ -9,9 +9,9 @@ import { useGo } from '@/hooks/useGo';
 import { rowsOf } from '@/lib/ledger';
 import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
 import { LotCard } from './LotCard';
-import { p } from './positionStrings';
+import { positionText } from './positionStrings';
 import { ClosedSummary, OpenSummary, ResultsSoFar } from './PositionSummary';
-import { useValuation } from './useValuation';
+import { useValuation } from '@/kits/valuation/useValuation';
 
 export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement {
   const { symbol } = route.params;
@@ -25,15 +25,15 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
 
   if (!result) {
     const buy = {
-      label: p('buySymbol', { symbol }),
+      label: positionText('buySymbol', { symbol }),
       onPress: () => go.navigate('Order', { symbol, side: 'buy' }),
     };
     return (
       <Screen title={symbol}>
         <Blank
           icon="pie-chart"
-          title={p('notHeldTitle', { symbol })}
-          message={p('notHeldMessage')}
+          title={positionText('notHeldTitle', { symbol })}
+          message={positionText('notHeldMessage')}
           action={buy}
         />
       </Screen>
@@ -48,7 +48,7 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
         <ClosedSummary result={result} currency={currency} />
       )}
       <ResultsSoFar result={result} holding={holding} currency={currency} />
-      {holding && <Section title={p('lots')}>{null}</Section>}
+      {holding && <Section title={positionText('lots')}>{null}</Section>}
     </>
   );
   return (
@@ -58,11 +58,11 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
         narrow
         actions={[
           {
-            label: p('transactions', { symbol }),
+            label: positionText('transactions', { symbol }),
             icon: 'history',
             onPress: () => go.navigate('History', { symbol }),
           },
-          { label: p('more', { symbol }), icon: 'ellipsis-v', onPress: () => setMenuOpen(true) },
+          { label: positionText('more', { symbol }), icon: 'ellipsis-v', onPress: () => setMenuOpen(true) },
         ]}
         header={header}
         items={holding ? valueLots(holding, currency) : []}
@@ -84,9 +84,13 @@ function SymbolMenu({ symbol, onClose }: { symbol: string; onClose: () => void }
       title={symbol}
       onClose={onClose}
       items={[
-        { label: p('research', { symbol }), icon: 'search', onPress: () => go.navigate('Stock', { symbol }) },
-        { label: p('recordDividend'), icon: 'gift', onPress: enter('dividend') },
-        { label: p('recordSplit'), icon: 'code-fork', onPress: enter('split') },
+        {
+          label: positionText('research', { symbol }),
+          icon: 'search',
+          onPress: () => go.navigate('Stock', { symbol }),
+        },
+        { label: positionText('recordDividend'), icon: 'gift', onPress: enter('dividend') },
+        { label: positionText('recordSplit'), icon: 'code-fork', onPress: enter('split') },
       ]}
     />
   );

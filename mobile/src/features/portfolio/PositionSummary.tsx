@@ -5,18 +5,18 @@ import { Facts } from '@/components/ui/Facts';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
-import { MarketNotice } from '@/features/market/MarketNotice';
-import { SplitFix } from '@/features/splits/SplitFix';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitFix } from '@/kits/ledgerChange/splits/SplitFix';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
-import { shownWeights } from '@/lib/ledger/holdingOrder';
+import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import type { SymbolResult } from '@/lib/ledger/results';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import { addUp, gainFact, realizedNote } from './explainTotals';
-import { p } from './positionStrings';
+import { positionText } from './positionStrings';
 import { t } from './strings';
-import type { ValuedPortfolio } from './useValuation';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { averageText, gainText, gainWithRate, markOf, sharesText, spanText, weightText } from './wording';
 
 function useTradeActions(symbol: string): { buy: Action; sell: Action } {
@@ -51,15 +51,15 @@ export function OpenSummary({
     pricing.status === 'priced'
       ? {
           change: { text: gainWithRate(unrealizedPnL, cost, currency), tone: toneOf(unrealizedPnL) },
-          breakdown: p('sharesAt', { shares, price: format.price(pricing.price, currency) }),
+          breakdown: positionText('sharesAt', { shares, price: format.price(pricing.price, currency) }),
           asOf: t('pricesAsOf', { moment: format.moment(pricing.asOf) }),
         }
-      : { breakdown: p('sharesAtCost', { shares, mark: markOf(pricing)! }) };
+      : { breakdown: positionText('sharesAtCost', { shares, mark: markOf(pricing)! }) };
   const facts = [
-    { label: p('quantity'), value: format.quantity(qty) },
-    { label: p('averageCost'), value: averageText(averageCost, currency) },
-    { label: p('cost'), value: format.money(cost, currency) },
-    { label: p('weight'), value: weightText(shownWeights(valuation).bySymbol.get(symbol)!) },
+    { label: positionText('quantity'), value: format.quantity(qty) },
+    { label: positionText('averageCost'), value: averageText(averageCost, currency) },
+    { label: positionText('cost'), value: format.money(cost, currency) },
+    { label: positionText('weight'), value: weightText(roundedWeights(valuation).bySymbol.get(symbol)!) },
   ];
   return (
     <>
@@ -75,13 +75,13 @@ export function OpenSummary({
           kind="warning"
           message={
             pricing.currency
-              ? p('otherCurrency', { symbol, currency, quoted: pricing.currency })
-              : p('noQuote', { symbol })
+              ? positionText('otherCurrency', { symbol, currency, quoted: pricing.currency })
+              : positionText('noQuote', { symbol })
           }
         />
       )}
       <SplitFix symbol={symbol} />
-      <Section title={p('position')}>
+      <Section title={positionText('position')}>
         <Card>
           <Facts facts={facts} />
         </Card>
@@ -99,7 +99,7 @@ export function ClosedSummary({ result, currency }: ResultProps): ReactElement {
   const { buy } = useTradeActions(result.symbol);
   return (
     <HeroCard
-      label={p('closedLabel')}
+      label={positionText('closedLabel')}
       value={gainText(result.realizedPnL, currency)}
       breakdown={spanText(result.firstDate, result.lastTradeDate ?? result.firstDate)}
       actions={[buy]}
@@ -121,10 +121,12 @@ export function ResultsSoFar({
     },
     { label: t('dividends'), amount: result.dividends },
   ];
-  const note = p('feesNote', { fees: format.money(result.buyFees.plus(result.sellFees), currency) });
-  const total = { label: p('totalResult'), amount: sum(parts.map((part) => part.amount)), note };
+  const note = positionText('feesNote', {
+    fees: format.money(result.buyFees.plus(result.sellFees), currency),
+  });
+  const total = { label: positionText('totalResult'), amount: sum(parts.map((part) => part.amount)), note };
   return (
-    <Section title={p('results')}>
+    <Section title={positionText('results')}>
       <Card>
         <Facts facts={addUp(parts, total, currency, gainFact)} />
       </Card>

@@ -6,18 +6,18 @@ import { Inline } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
 import { toneOf } from '@/components/ui/theme';
-import { MarketNotice } from '@/features/market/MarketNotice';
+import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
-import { HOLDING_ORDERS, orderHoldings, shownWeights } from '@/lib/ledger/holdingOrder';
+import { HOLDING_ORDERS, orderHoldings, roundedWeights } from '@/lib/ledger/holdingOrder';
 import { closedPositions, gainFraction, type SymbolResult } from '@/lib/ledger/results';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
 import { AllocationRing } from './AllocationRing';
 import { HoldingCard, trendIcon } from './HoldingCard';
-import { p } from './positionStrings';
+import { positionText } from './positionStrings';
 import { t } from './strings';
-import { useValuation } from './useValuation';
+import { useValuation } from '@/kits/valuation/useValuation';
 import { gainText, rateText, spanText } from './wording';
 
 const sortSchema = z.object({ order: z.enum(HOLDING_ORDERS), reversed: z.boolean() });
@@ -33,18 +33,18 @@ export function PositionsScreen(): ReactElement {
   const [showing, setShowing] = useState<'open' | 'closed'>('open');
   const { holdings, currency } = valuation;
   const closed = closedPositions(ledger);
-  const weights = shownWeights(valuation).bySymbol;
+  const weights = roundedWeights(valuation).bySymbol;
   const isOpen = showing === 'open';
 
   const header = (
     <>
       <Segments
-        label={p('show')}
+        label={positionText('show')}
         value={showing}
         onChange={setShowing}
         options={[
-          { value: 'open', label: p('open', { count: holdings.length }) },
-          { value: 'closed', label: p('closed', { count: closed.length }) },
+          { value: 'open', label: positionText('open', { count: holdings.length }) },
+          { value: 'closed', label: positionText('closed', { count: closed.length }) },
         ]}
       />
       {isOpen && holdings.length > 0 && (
@@ -66,9 +66,9 @@ export function PositionsScreen(): ReactElement {
   ) : (
     <Blank
       icon="archive"
-      title={p('noClosedTitle')}
-      message={p('noClosedMessage')}
-      action={{ label: p('showOpen'), onPress: () => setShowing('open') }}
+      title={positionText('noClosedTitle')}
+      message={positionText('noClosedMessage')}
+      action={{ label: positionText('showOpen'), onPress: () => setShowing('open') }}
     />
   );
   return (
@@ -101,14 +101,14 @@ function SortChips(): ReactElement {
   const ascending = current.reversed !== (current.order === 'symbol');
   const arrow = ascending ? 'sort-amount-asc' : 'sort-amount-desc';
   return (
-    <Inline wrap role="radiogroup" aria-label={p('sortBy')}>
+    <Inline wrap role="radiogroup" aria-label={positionText('sortBy')}>
       {HOLDING_ORDERS.map((order) => {
         const chosen = order === current.order;
         return (
           <Chip
             key={order}
             role="radio"
-            label={p(order)}
+            label={positionText(order)}
             icon={chosen ? arrow : undefined}
             chosen={chosen}
             onPress={() => holdingSort.set({ order, reversed: chosen && !current.reversed })}
@@ -123,7 +123,8 @@ function ClosedCard({ result, currency }: { result: SymbolResult; currency: stri
   const go = useGo();
   const { symbol, firstDate, lastTradeDate, realizedPnL, costSold, dividends } = result;
   const lines = [spanText(firstDate, lastTradeDate!)];
-  if (!dividends.isZero()) lines.push(p('plusDividends', { amount: format.money(dividends, currency) }));
+  if (!dividends.isZero())
+    lines.push(positionText('plusDividends', { amount: format.money(dividends, currency) }));
   return (
     <ListRow
       symbol

@@ -3,7 +3,7 @@ import { Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
-import { type Ledger, paidInOf, type Period } from '@/lib/ledger';
+import { type Ledger, paidInOf, type LedgerPeriod } from '@/lib/ledger';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import { ExplanationSheet, type Explanation } from './Explanation';
@@ -13,13 +13,13 @@ import { gainText, sharesText, spanText } from './wording';
 
 const PERIODS_SHOWN = 5;
 
-const nameOf = (period: Period): string => t('earlierPeriod', { number: period.index + 1 });
+const nameOf = (period: LedgerPeriod): string => t('earlierPeriod', { number: period.index + 1 });
 
-function spanOf({ rows }: Ledger, period: Period): string {
+function spanOf({ rows }: Ledger, period: LedgerPeriod): string {
   return spanText(rows[period.firstRow]!.tx.date, rows[period.endRow]!.tx.date);
 }
 
-function explainPeriod(ledger: Ledger, period: Period): Explanation {
+function explainPeriod(ledger: Ledger, period: LedgerPeriod): Explanation {
   const { currency } = ledger;
   const totals = [
     moneyFact({ label: t('paidIn'), amount: paidInOf(period) }, currency),

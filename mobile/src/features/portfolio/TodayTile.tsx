@@ -12,9 +12,9 @@ import {
 import { format } from '@/services/locale';
 import { ExplainedTile, type Explanation } from './Explanation';
 import { addUp, gainFact, largest } from './explainTotals';
-import { e } from './explanationStrings';
+import { explanationText } from './explanationStrings';
 import { t } from './strings';
-import type { ValuedPortfolio } from './useValuation';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { gainText, rateText, symbolList } from './wording';
 
 function changeNote({ value, sold, bought, opening }: SymbolChange, currency: string): string {
@@ -26,7 +26,7 @@ function changeNote({ value, sold, bought, opening }: SymbolChange, currency: st
   ] as const;
   return terms
     .filter(([key, amount]) => key === 'now' || !amount.isZero())
-    .map(([key, amount]) => e(key, { amount: format.money(amount, currency) }))
+    .map(([key, amount]) => explanationText(key, { amount: format.money(amount, currency) }))
     .join(' ');
 }
 
@@ -36,20 +36,23 @@ function changeFacts(label: string, { counted, change, fraction }: TodaysChange,
     amount: line.change,
     note: changeNote(line, currency),
   }));
-  const note = fraction === null ? undefined : e('todayNote', { percent: rateText(fraction) });
+  const note = fraction === null ? undefined : explanationText('todayNote', { percent: rateText(fraction) });
   return addUp(largest(parts), { label, amount: change, note }, currency, gainFact);
 }
 
 function explain(change: TodaysChange, session: Session | undefined, currency: string): Explanation {
-  const steps: Explanation['steps'] = [{ words: e('todayIntro') }];
+  const steps: Explanation['steps'] = [{ words: explanationText('todayIntro') }];
   if (session) {
     const date = format.day(session.day);
-    steps.push({ words: e('lastSession', { date }), facts: changeFacts(date, session, currency) });
+    steps.push({
+      words: explanationText('lastSession', { date }),
+      facts: changeFacts(date, session, currency),
+    });
   } else {
     steps[0]!.facts = changeFacts(t('today'), change, currency);
   }
   const { leftOut } = session ?? change;
-  if (leftOut.length > 0) steps.push({ words: e('leftOut', { symbols: symbolList(leftOut) }) });
+  if (leftOut.length > 0) steps.push({ words: explanationText('leftOut', { symbols: symbolList(leftOut) }) });
   return { title: t('today'), steps };
 }
 

@@ -8,7 +8,7 @@ import { format } from '@/services/locale';
 import { ExplanationSheet } from './Explanation';
 import { explainValue } from './explainTotals';
 import { t } from './strings';
-import type { ValuedPortfolio } from './useValuation';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { gainWithRate, symbolList } from './wording';
 
 const CHECKS_OFFERED = 3;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TileGrid } from '@/components/ui/FigureTile';
 import { toneOf, usePalette } from '@/components/ui/theme';
-import { shownWeights } from '@/lib/ledger/holdingOrder';
+import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
 import { format } from '@/services/locale';
 import { ExplainedTile } from './Explanation';
@@ -14,7 +14,7 @@ import {
 } from './explainTotals';
 import { t } from './strings';
 import { TodayTile } from './TodayTile';
-import type { ValuedPortfolio } from './useValuation';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { gainText, rateText, weightText } from './wording';
 
 export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): ReactElement {
@@ -28,7 +28,7 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
         icon="money"
         color={blue}
         value={format.money(current.cash, currency)}
-        detail={t('cashShare', { percent: weightText(shownWeights(valuation).cash) })}
+        detail={t('cashShare', { percent: weightText(roundedWeights(valuation).cash) })}
         explain={() => explainCash(ledger)}
       />
       <TodayTile ledger={ledger} pricings={pricings} />

@@ -9,7 +9,7 @@ import {
 import type { ValueHistory } from '@/lib/ledger/valueHistory';
 import { format } from '@/services/locale';
 import type { Explanation } from './Explanation';
-import { e } from './explanationStrings';
+import { explanationText } from './explanationStrings';
 import { t } from './strings';
 import { gainText, rateText, rateTone, symbolList } from './wording';
 
@@ -30,7 +30,7 @@ function exampleDay(
     const atWork = (value[index - 1] ?? 0) + deposits[index]!;
     const result = value[index]! + withdrawals[index]!;
     if (money(atWork) === money(result) || money(atWork) === money(0)) continue;
-    return e('lastDay', {
+    return explanationText('lastDay', {
       date: format.day(days[index]!),
       value: money(value[index]),
       withdrawals: money(withdrawals[index]),
@@ -48,15 +48,18 @@ export function atCostNote({ atCost }: ValueHistory): string | undefined {
 
 export function explainTimeWeighted(history: ValueHistory, currency: string): Explanation {
   const withFactor = (label: string, rate: number): Fact =>
-    rateFact(label, rate, e('growth', { factor: format.number(1 + rate, FACTOR_DECIMALS) }));
+    rateFact(label, rate, explanationText('growth', { factor: format.number(1 + rate, FACTOR_DECIMALS) }));
   const facts = [
     ...returnsByYear(history).map(({ year, rate }) => withFactor(year, rate)),
-    { ...withFactor(e('allTogether'), timeWeightedReturn(history)), total: true },
+    { ...withFactor(explanationText('allTogether'), timeWeightedReturn(history)), total: true },
   ];
   const notes = [exampleDay(history, currency), atCostNote(history)].flatMap((words) =>
     words ? { words } : [],
   );
-  return { title: e('timeWeightedTitle'), steps: [{ words: e('timeWeightedIntro'), facts }, ...notes] };
+  return {
+    title: explanationText('timeWeightedTitle'),
+    steps: [{ words: explanationText('timeWeightedIntro'), facts }, ...notes],
+  };
 }
 
 function flowFacts({ days, deposits, withdrawals }: ValueHistory, currency: string): Fact[] {
@@ -71,7 +74,10 @@ function flowFacts({ days, deposits, withdrawals }: ValueHistory, currency: stri
   if (earlier.length === 0) return facts;
   const together = earlier.reduce((total, flow) => total + flow.amount, 0);
   return [
-    { label: e('earlierFlows', { count: earlier.length }), value: gainText(together, currency) },
+    {
+      label: explanationText('earlierFlows', { count: earlier.length }),
+      value: gainText(together, currency),
+    },
     ...facts,
   ];
 }
@@ -81,12 +87,16 @@ export function explainMoneyWeighted(
   { rate, annual, days }: MoneyWeightedReturn,
   currency: string,
 ): Explanation {
-  const span = e(annual && days < DAYS_PER_YEAR - 1 ? 'underAYear' : 'overDays', { count: days });
+  const span = explanationText(annual && days < DAYS_PER_YEAR - 1 ? 'underAYear' : 'overDays', {
+    count: days,
+  });
   const facts = [
     ...flowFacts(history, currency),
-    { label: e('valueToday'), value: format.money(history.value.at(-1) ?? 0, currency) },
+    { label: explanationText('valueToday'), value: format.money(history.value.at(-1) ?? 0, currency) },
     { ...rateFact(t(annual ? 'returnPerYear' : 'returnSoFar'), rate, span), total: true },
   ];
-  const words = annual ? e('yearlyIntro') : e('soFarIntro', { days: MIN_DAYS_TO_ANNUALISE });
-  return { title: e('moneyWeightedTitle'), steps: [{ words, facts }] };
+  const words = annual
+    ? explanationText('yearlyIntro')
+    : explanationText('soFarIntro', { days: MIN_DAYS_TO_ANNUALISE });
+  return { title: explanationText('moneyWeightedTitle'), steps: [{ words, facts }] };
 }

@@ -5,7 +5,7 @@ import { gainFraction, resultsBySymbol, type SymbolResult } from '@/lib/ledger/r
 import { type Decimal, sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import type { Explanation } from './Explanation';
-import { e } from './explanationStrings';
+import { explanationText } from './explanationStrings';
 import { t } from './strings';
 import { gainText, markOf, rateText } from './wording';
 
@@ -62,8 +62,11 @@ export function explainValue({ current, currency }: Ledger, valuation: Valuation
     amount: value,
     note:
       pricing.status === 'priced'
-        ? e('valueOfHolding', { qty: format.quantity(qty), price: format.price(pricing.price, currency) })
-        : e('atCost', { mark: markOf(pricing)! }),
+        ? explanationText('valueOfHolding', {
+            qty: format.quantity(qty),
+            price: format.price(pricing.price, currency),
+          })
+        : explanationText('atCost', { mark: markOf(pricing)! }),
   }));
   const valueParts = [...largest(holdings), { label: t('cash'), amount: valuation.cash }];
   const gainParts = [
@@ -73,16 +76,16 @@ export function explainValue({ current, currency }: Ledger, valuation: Valuation
   ];
   const rate = gainFraction(valuation.gain, current.deposits);
   const deposits = format.money(current.deposits, currency);
-  const note = rate === null ? undefined : e('gainNote', { percent: rateText(rate), deposits });
+  const note = rate === null ? undefined : explanationText('gainNote', { percent: rateText(rate), deposits });
   return {
     title: t('totalValue'),
     steps: [
       {
-        words: e('valueIntro'),
+        words: explanationText('valueIntro'),
         facts: addUp(valueParts, { label: t('totalValue'), amount: valuation.value }, currency),
       },
       {
-        words: e('gainIntro', { paidIn: format.money(valuation.paidIn, currency) }),
+        words: explanationText('gainIntro', { paidIn: format.money(valuation.paidIn, currency) }),
         facts: addUp(gainParts, { label: t('gain'), amount: valuation.gain, note }, currency, gainFact),
       },
     ],
@@ -91,8 +94,8 @@ export function explainValue({ current, currency }: Ledger, valuation: Valuation
 
 function transfers({ current }: Ledger): Part[] {
   return [
-    { label: e('deposits'), amount: current.deposits },
-    { label: e('withdrawals'), amount: current.withdrawals.negated() },
+    { label: explanationText('deposits'), amount: current.deposits },
+    { label: explanationText('withdrawals'), amount: current.withdrawals.negated() },
   ];
 }
 
@@ -103,34 +106,46 @@ export function explainCash(ledger: Ledger): Explanation {
     sum(rows.filter((row) => row.tx.type === type).map((row) => row.cashChange));
   const parts = [
     ...transfers(ledger),
-    { label: e('buys'), amount: movedBy('buy') },
-    { label: e('sells'), amount: movedBy('sell') },
+    { label: explanationText('buys'), amount: movedBy('buy') },
+    { label: explanationText('sells'), amount: movedBy('sell') },
     { label: t('dividends'), amount: current.dividends },
   ];
   return single(
     t('cash'),
-    e('cashIntro'),
+    explanationText('cashIntro'),
     addUp(parts, { label: t('cash'), amount: current.cash }, currency),
   );
 }
 
 export function explainPaidIn(ledger: Ledger): Explanation {
   const total = { label: t('paidIn'), amount: paidInOf(ledger.current) };
-  return single(t('paidIn'), e('paidInIntro'), addUp(transfers(ledger), total, ledger.currency));
+  return single(
+    t('paidIn'),
+    explanationText('paidInIntro'),
+    addUp(transfers(ledger), total, ledger.currency),
+  );
 }
 
 export function explainUnrealized({ holdings, unrealizedPnL, currency }: Valuation): Explanation {
   const parts = holdings.map(({ symbol, value, cost, unrealizedPnL: amount, pricing }) => {
     const mark = markOf(pricing);
     const sides = { value: format.money(value, currency), cost: format.money(cost, currency) };
-    return { label: symbol, amount, note: mark ? e('atCost', { mark }) : e('worthLessCost', sides) };
+    return {
+      label: symbol,
+      amount,
+      note: mark ? explanationText('atCost', { mark }) : explanationText('worthLessCost', sides),
+    };
   });
   const total = { label: t('unrealized'), amount: unrealizedPnL };
-  return single(total.label, e('unrealizedIntro'), addUp(largest(parts), total, currency, gainFact));
+  return single(
+    total.label,
+    explanationText('unrealizedIntro'),
+    addUp(largest(parts), total, currency, gainFact),
+  );
 }
 
 export function realizedNote({ proceeds, sellFees, costSold }: SymbolResult, currency: string): string {
-  return e('realizedOfSymbol', {
+  return explanationText('realizedOfSymbol', {
     proceeds: format.money(proceeds, currency),
     fees: format.money(sellFees, currency),
     cost: format.money(costSold, currency),
@@ -147,7 +162,11 @@ export function explainRealized(ledger: Ledger): Explanation {
       note: realizedNote(result, currency),
     }));
   const total = { label: t('realized'), amount: current.realizedPnL };
-  return single(total.label, e('realizedIntro'), addUp(largest(parts), total, currency, gainFact));
+  return single(
+    total.label,
+    explanationText('realizedIntro'),
+    addUp(largest(parts), total, currency, gainFact),
+  );
 }
 
 export function explainDividends(ledger: Ledger): Explanation {
@@ -156,15 +175,19 @@ export function explainDividends(ledger: Ledger): Explanation {
     amount: result.dividends,
   }));
   const total = { label: t('dividends'), amount: ledger.current.dividends };
-  return single(total.label, e('dividendsIntro'), addUp(largest(parts), total, ledger.currency));
+  return single(
+    total.label,
+    explanationText('dividendsIntro'),
+    addUp(largest(parts), total, ledger.currency),
+  );
 }
 
 export function explainFees(ledger: Ledger): Explanation {
   const results = resultsBySymbol(rowsOf(ledger));
   const parts = [
-    { label: e('buyFees'), amount: totalOf(results, (result) => result.buyFees) },
-    { label: e('sellFees'), amount: totalOf(results, (result) => result.sellFees) },
+    { label: explanationText('buyFees'), amount: totalOf(results, (result) => result.buyFees) },
+    { label: explanationText('sellFees'), amount: totalOf(results, (result) => result.sellFees) },
   ];
   const total = { label: t('fees'), amount: ledger.current.fees };
-  return single(total.label, e('feesIntro'), addUp(parts, total, ledger.currency));
+  return single(total.label, explanationText('feesIntro'), addUp(parts, total, ledger.currency));
 }

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/services/strings';
 
-export const e = defineStrings('explanations', {
+export const explanationText = defineStrings('explanations', {
   valueIntro: 'Each holding’s quantity × its latest price, plus cash.',
   valueOfHolding: '{{qty}} × {{price}}',
   atCost: 'At cost: {{mark}}',

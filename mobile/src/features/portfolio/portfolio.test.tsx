@@ -33,7 +33,7 @@ function seed(transactions: Transaction[]) {
 }
 
 const labelled = (label: string | RegExp) => screen.findByLabelText(label, {}, SLOWLY);
-const shown = (text: string | RegExp) => screen.findByText(text, {}, SLOWLY);
+const expectText = (text: string | RegExp) => screen.findByText(text, {}, SLOWLY);
 
 test('an empty portfolio asks for starting cash', async () => {
   seed([]);
@@ -44,7 +44,7 @@ test('an empty portfolio asks for starting cash', async () => {
 test('the totals add up, and a tile shows its arithmetic', async () => {
   seed(trading());
   await renderApp();
-  await shown('$10,103.00');
+  await expectText('$10,103.00');
   await labelled(/^Today, \+\$12\.00/);
   await labelled(/^Time-weighted, \+1\.03%/);
   await press(/^Realized P&L, \+\$76\.00/);
@@ -54,7 +54,7 @@ test('the totals add up, and a tile shows its arithmetic', async () => {
 test('without a connection the holdings count at cost, and the total says so', async () => {
   seed(trading()).fault = 'offline';
   await renderApp();
-  await shown('BRVO, ALFA have no price, so the total counts them at cost.');
+  await expectText('BRVO, ALFA have no price, so the total counts them at cost.');
   expect(screen.getByTestId('hero-value')).toHaveTextContent('$10,076.00');
 });
 
@@ -65,7 +65,7 @@ test('a reported dividend is added only when asked, and a declined one goes away
     history: { close: [100, 120, 105, 108, 110], dividends },
   });
   await renderApp();
-  await shown('8 Jan 2025 · 6 × $0.50');
+  await expectText('8 Jan 2025 · 6 × $0.50');
   expect(getLedger().current.dividends.toString()).toBe('0');
 
   await press(/7 Jan 2025 · 10 × \$0\.50/);
@@ -88,7 +88,7 @@ test('after a reset the earlier period stays readable', async () => {
 test('holdings can be sorted, and closed positions keep their results', async () => {
   seed([...trading(), buy(MON, 'GONE', 2, 10), sell(WED, 'GONE', 2, 15), dividend(WED, 'GONE', 1)]);
   await renderApp('Holdings');
-  await shown('$1,470.00');
+  await expectText('$1,470.00');
   await press('P&L', 'radio');
   expect(screen.getByRole('radio', { name: 'P&L' })).toBeChecked();
   await press('Closed (1)', 'radio');
@@ -102,7 +102,7 @@ test('a holding shows its lots, and when each becomes long-term', async () => {
     buy('2024-01-11', 'ALFA', 1, 90),
   ]);
   await renderApp('Holding', { symbol: 'ALFA' });
-  await shown('+$95.00 +9.45%');
+  await expectText('+$95.00 +9.45%');
   expect(screen.getByText(/10 shares at \$100\.50.*Held 366 days · long-term$/)).toBeOnTheScreen();
   expect(screen.getByText(/1 share at \$90\.00.*Held 365 days · long-term in 1 day$/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/services/strings';
 
-export const p = defineStrings('positions', {
+export const positionText = defineStrings('positions', {
   show: 'Positions',
   open: 'Open ({{count}})',
   closed: 'Closed ({{count}})',

@@ -16,12 +16,8 @@ export const t = defineStrings('portfolio', {
   buy: 'Buy',
   sell: 'Sell',
   deposit: 'Deposit',
-  withdraw: 'Withdraw',
   dividend: 'Dividend',
   split: 'Split',
-  import: 'Import a CSV file',
-  reset: 'Reset the portfolio',
-  resetDetail: 'Start again from nothing. The history stays.',
 
   totalValue: 'Total value',
   breakdown: 'Holdings\u00a0{{holdings}} · Cash\u00a0{{cash}}',

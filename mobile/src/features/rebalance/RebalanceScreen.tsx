@@ -6,13 +6,14 @@ import { Blank, Skeleton } from '@/components/ui/states';
 import { useGo } from '@/hooks/useGo';
 import type { Plan } from '@/lib/rebalance/types';
 import { useRecords } from '@/store/records';
-import { EmptyPortfolio } from '../analytics/EmptyPortfolio';
-import { savedSetupsAction } from '../analytics/runs';
-import { TargetChoice } from '../analytics/TargetChoice';
-import { targetOf } from '../analytics/targets';
-import { MarketNotice } from '../market/MarketNotice';
-import { useLoadCount } from '../setups/openSetups';
-import { SetupActions } from '../setups/SetupActions';
+import { EmptyPortfolio } from '@/kits/analysis/EmptyPortfolio';
+import { savedSetupsAction } from '@/kits/analysis/runs';
+import { TargetChoice } from '@/kits/analysis/TargetChoice';
+import { targetOf } from '@/kits/analysis/targets';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { useLoadCount } from '@/kits/analysis/openSetups';
+import { SetupActions } from '@/kits/analysis/SetupActions';
+import { rebalanceAnalysis } from './analysis';
 import { AdjustSheet } from './AdjustSheet';
 import { changeRebalance, dropTypedQuantities, rebalanceDraft } from './draft';
 import { isUnfunded } from './planTables';
@@ -91,7 +92,7 @@ function Rebalancer(): ReactElement {
             run={run}
             editing={{ onEdit: setEditedSymbol, clear: params.adjustments.length > 0 ? clear : undefined }}
           />
-          <SetupActions kind="rebalance" params={valid ? params : null} freeze={() => run} />
+          <SetupActions analysis={rebalanceAnalysis} params={valid ? params : null} freeze={() => run} />
         </>
       )}
       {run && editedRow?.price && (

@@ -5,8 +5,8 @@ import { planSchema, type Plan, type PlanRow } from '@/lib/rebalance/types';
 import { rebalanceParamsSchema } from '@/lib/records/analysis';
 import { roundToTotal } from '@/lib/rounding';
 import { format } from '@/services/locale';
-import { describeAsOf, runContextSchema } from '../analytics/runs';
-import type { ReportSection } from '../reports/sections';
+import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
+import type { ReportSection } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 export const rebalanceRunSchema = runContextSchema.extend({

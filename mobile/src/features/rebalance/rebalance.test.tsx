@@ -3,7 +3,7 @@ import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
-import { ALL_IN_ALFA } from '../analytics/testing/portfolio';
+import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
 import { rebalanceDraft } from './draft';
 
 let market: ReturnType<typeof plugInStandIn>;

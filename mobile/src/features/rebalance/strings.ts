@@ -1,6 +1,7 @@
 import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('rebalance', {
+  purpose: 'See your drift and the trades that would close it',
   title: 'Rebalance',
   noTargetsTitle: 'No target allocation yet',
   noTargetsMessage: 'A target gives each asset the share of your portfolio that it should have.',

@@ -10,7 +10,7 @@ import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { symbolBook } from '@/lib/splits/symbolBook';
 import { useRecords } from '@/store/records';
-import { useValuation } from '../portfolio/useValuation';
+import { useValuation } from '@/kits/valuation/useValuation';
 import type { RebalanceRun } from './planTables';
 
 interface LiveRebalance {

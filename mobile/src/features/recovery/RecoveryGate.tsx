@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useKeptState } from '@/store/records';
+import { useStoreState } from '@/store/records';
 import { RecoveryScreen } from './RecoveryScreen';
 
 /** Records that cannot be read never open as an empty app. */
 export function RecoveryGate({ children }: { children: ReactNode }): ReactNode {
-  const fault = useKeptState((state) => state.fault);
+  const fault = useStoreState((state) => state.fault);
   return fault ? <RecoveryScreen fault={fault} /> : children;
 }

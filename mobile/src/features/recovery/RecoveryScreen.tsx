@@ -19,8 +19,8 @@ import {
   replaceWithBackup,
   returnToLastGoodCopy,
 } from '@/store/wholeStore';
-import { chooseBackup } from '../backup/chooseBackup';
-import { Contents } from '../backup/Contents';
+import { chooseBackup } from '@/kits/backup/chooseBackup';
+import { BackupContents } from '@/kits/backup/BackupContents';
 import { t } from './strings';
 
 /** A way out that replaces what is stored, and so waits for a confirm. */
@@ -43,7 +43,7 @@ function RemedyReview(props: { remedy: Remedy; onAgree: () => void; onCancel: ()
       <Text variant="title" role="heading">
         {t('question', { action: title })}
       </Text>
-      {records && <Contents records={records} />}
+      {records && <BackupContents records={records} />}
       <Notice kind="warning" message={warning} />
       <Button variant="danger" label={title} onPress={props.onAgree} />
       <Button variant="plain" label={t('cancel')} onPress={props.onCancel} />

@@ -18,16 +18,19 @@ import { shareImage } from '@/services/capture';
 import { format } from '@/services/locale';
 import { sharePdf } from '@/services/print';
 import { useRecords } from '@/store/records';
-import { KINDS } from '../setups/kinds';
+import type { Analyses } from '@/kits/analysis/analysis';
 import { openReport, type OpenedReport } from './openReport';
 import { printDocument, type ReportHeading } from './print/document';
 import { removeReport } from './removeReport';
 import { t } from './strings';
 
-export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+export function ReportScreen({
+  route,
+  analyses,
+}: ScreenProps<'Report'> & { analyses: Analyses }): ReactElement {
   const go = useGo();
   const report = useRecords((records) => records.reports.find(({ id }) => id === route.params.id));
-  const opened = report && openReport(report);
+  const opened = report && openReport(analyses[report.kind], report.id);
   if (report && opened) return <FrozenReport report={report} opened={opened} />;
 
   return (
@@ -56,7 +59,7 @@ function FrozenReport({ report, opened }: { report: Report; opened: OpenedReport
   const picture = useRef<View>(null);
   const heading: ReportHeading = {
     title: report.name,
-    subtitle: t('subtitle', { kind: KINDS[report.kind].label, time: format.moment(report.createdAt) }),
+    subtitle: t('subtitle', { kind: opened.label, time: format.moment(report.createdAt) }),
     mark: opened.sample ? t('sample') : null,
   };
   const printed = (): string =>

@@ -5,11 +5,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
 import { useGo } from '@/hooks/useGo';
 import { useRecords } from '@/store/records';
-import { describeSaved, KINDS } from '../setups/kinds';
+import { type Analyses, describeSaved } from '@/kits/analysis/analysis';
 import { removeReport } from './removeReport';
 import { t } from './strings';
 
-export function ReportsScreen(): ReactElement {
+export function ReportsScreen({ analyses }: { analyses: Analyses }): ReactElement {
   const go = useGo();
   const reports = useRecords((records) => records.reports);
   return (
@@ -20,9 +20,9 @@ export function ReportsScreen(): ReactElement {
       keyOf={(report) => report.id}
       renderItem={(report) => (
         <ListRow
-          icon={KINDS[report.kind].icon}
+          icon={analyses[report.kind].icon}
           title={report.name}
-          detail={describeSaved(report.kind, report.createdAt)}
+          detail={describeSaved(analyses[report.kind], report.createdAt)}
           onPress={() => go.navigate('Report', { id: report.id })}
           trailing={
             <IconButton

@@ -1,6 +1,6 @@
 import { confirm } from '@/components/ui/confirm';
 import type { Report } from '@/lib/records/analysis';
-import { saveWithUndo } from '../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { t } from './strings';
 
 /** Resolves to whether the user agreed and the report is gone. */

@@ -6,7 +6,7 @@ import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { shareFile } from '@/services/files';
 import { commit, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
-import { ALL_IN_ALFA } from '../analytics/testing/portfolio';
+import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
 
 jest.mock('@/services/files');
 jest.mock('expo-print', () => ({

@@ -9,13 +9,13 @@ import { useQuotes } from '@/hooks/queries/quotes';
 import { useSymbolSearch } from '@/hooks/queries/search';
 import { useGo } from '@/hooks/useGo';
 import { format } from '@/services/locale';
-import { MarketNotice } from '../market/MarketNotice';
-import { NoMatches, Welcome } from './blanks';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { NoMatches, Welcome } from './emptyStates';
 import { QuoteRow, type Listed } from './QuoteRow';
 import { t } from './strings';
 import { useActiveWatchlist } from './watchlists/activeWatchlist';
 import { AddSymbolSheet } from './watchlists/AddSymbolSheet';
-import { NoSymbols } from './watchlists/blanks';
+import { NoSymbols } from './watchlists/emptyStates';
 import { WatchlistChips } from './watchlists/WatchlistChips';
 
 export function ResearchScreen(): ReactElement {

@@ -9,14 +9,15 @@ import { HORIZONS, type ScenarioParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { runScenario, scenarioSymbols } from '@/lib/scenario/scenario';
 import { useRecords } from '@/store/records';
-import { EmptyPortfolio } from '../analytics/EmptyPortfolio';
-import { savedSetupsAction } from '../analytics/runs';
-import { TargetChoice } from '../analytics/TargetChoice';
-import { targetOf } from '../analytics/targets';
-import { MarketNotice } from '../market/MarketNotice';
-import { useValuation } from '../portfolio/useValuation';
-import { useLoadCount } from '../setups/openSetups';
-import { SetupActions } from '../setups/SetupActions';
+import { EmptyPortfolio } from '@/kits/analysis/EmptyPortfolio';
+import { savedSetupsAction } from '@/kits/analysis/runs';
+import { TargetChoice } from '@/kits/analysis/TargetChoice';
+import { targetOf } from '@/kits/analysis/targets';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { useValuation } from '@/kits/valuation/useValuation';
+import { useLoadCount } from '@/kits/analysis/openSetups';
+import { SetupActions } from '@/kits/analysis/SetupActions';
+import { scenarioAnalysis } from './analysis';
 import { AssumptionsForm } from './AssumptionsForm';
 import { changeScenario, scenarioDraft } from './draft';
 import type { ScenarioRun } from './scenarioTables';
@@ -90,7 +91,11 @@ export function ScenarioScreen(): ReactElement {
           />
           {!valid && <Notice kind="warning" message={t('fixFields')} />}
           {isLoading ? <Skeleton /> : <ScenarioView run={drawnRun} />}
-          <SetupActions kind="scenario" params={valid && !isLoading ? params : null} freeze={() => run} />
+          <SetupActions
+            analysis={scenarioAnalysis}
+            params={valid && !isLoading ? params : null}
+            freeze={() => run}
+          />
         </>
       )}
     </Screen>

@@ -8,7 +8,7 @@ import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { toneOf, usePalette } from '@/components/ui/theme';
 import { format } from '@/services/locale';
-import { describeAsOf, type Grid } from '../analytics/runs';
+import { describeAsOf, type Grid } from '@/kits/analysis/runs';
 import {
   contributionGrid,
   gapGrid,
@@ -16,7 +16,7 @@ import {
   horizonGrid,
   horizonOf,
   shockGrid,
-  shownChange,
+  roundedChange,
   type ScenarioRun,
 } from './scenarioTables';
 import { t } from './strings';
@@ -42,11 +42,11 @@ function Outcome({ run }: { run: ScenarioRun }): ReactElement {
   const [blue, , pink] = usePalette().series;
   const { currency } = run;
   const { valueToday, outcome } = run.result;
-  const change = shownChange(valueToday, outcome.current, currency);
+  const change = roundedChange(valueToday, outcome.current, currency);
   const beside = (value: number): { value: string; detail: string } => ({
     value: format.money(value, currency),
     detail: t('versusCurrent', {
-      amount: format.money(shownChange(outcome.current, value, currency), currency, { signed: true }),
+      amount: format.money(roundedChange(outcome.current, value, currency), currency, { signed: true }),
     }),
   });
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { resetStore } from '@/store/testing/resetStore';
-import { ALL_IN_ALFA } from '../analytics/testing/portfolio';
+import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
 
 beforeEach(async () => {
   resetStore(ALL_IN_ALFA);

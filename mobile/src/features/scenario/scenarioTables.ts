@@ -6,8 +6,8 @@ import { scenarioParamsSchema } from '@/lib/records/analysis';
 import { roundToTotal } from '@/lib/rounding';
 import { scenarioResultSchema, type Cases } from '@/lib/scenario/scenario';
 import { format } from '@/services/locale';
-import { describeAsOf, printedGrid, runContextSchema, type Grid } from '../analytics/runs';
-import type { ReportSection } from '../reports/sections';
+import { describeAsOf, printedGrid, runContextSchema, type Grid } from '@/kits/analysis/runs';
+import type { ReportSection } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 export const scenarioRunSchema = runContextSchema.extend({
@@ -25,7 +25,7 @@ export const horizonOf = ({ result }: ScenarioRun): { years: string } => ({
 });
 
 /** Between two values as they are shown, so that the figures on screen add up. */
-export function shownChange(from: number, to: number, currency: string): Decimal {
+export function roundedChange(from: number, to: number, currency: string): Decimal {
   return roundMoney(new Decimal(to), currency).minus(roundMoney(new Decimal(from), currency));
 }
 
@@ -65,11 +65,11 @@ export function shockGrid(run: ScenarioRun): Grid {
 }
 
 /** Each asset's contribution, rounded so that together they make the change in value that is shown. */
-function shownContributions({ result, currency }: ScenarioRun, parts: number[], value: number): number[] {
+function roundedContributions({ result, currency }: ScenarioRun, parts: number[], value: number): number[] {
   return roundToTotal(
     parts,
     minorUnits(currency),
-    shownChange(result.valueToday, value, currency).toNumber(),
+    roundedChange(result.valueToday, value, currency).toNumber(),
   );
 }
 
@@ -81,8 +81,8 @@ export function contributionGrid(run: ScenarioRun): Grid {
     { text: format.money(change, currency, { signed: true }), tone: toneOf(change) },
   ];
   const parts = result.assets.map((asset) => asset.contribution);
-  const contributions = shownContributions(run, parts, result.outcome.current);
-  const change = shownChange(result.valueToday, result.outcome.current, currency);
+  const contributions = roundedContributions(run, parts, result.outcome.current);
+  const change = roundedChange(result.valueToday, result.outcome.current, currency);
   return {
     label: t('contributions', horizonOf(run)),
     columns: [t('asset'), t('start'), t('contribution')],
@@ -106,9 +106,9 @@ export function gapGrid(run: ScenarioRun): Grid | null {
     4,
   );
   const lines = rows.map(({ symbol, weight, targetWeight, gap }, index): Line => {
-    const shownGap = (gap ?? 0) + weights[index]! - weight;
+    const roundedGap = (gap ?? 0) + weights[index]! - weight;
     const figures = [weights[index]!, targetWeight ?? 0].map((share) => format.percent(share));
-    return { cells: [symbol, ...figures, format.percent(shownGap, { signed: true })] };
+    return { cells: [symbol, ...figures, format.percent(roundedGap, { signed: true })] };
   });
   return {
     label: t('gaps', horizonOf(run)),
@@ -127,7 +127,7 @@ interface Heat {
 export function heatOf(run: ScenarioRun): Heat {
   const { assets, byShock } = run.result;
   const columns = byShock.map(({ contributions, current }) =>
-    shownContributions(run, contributions, current),
+    roundedContributions(run, contributions, current),
   );
   return {
     label: t('heatmap', horizonOf(run)),

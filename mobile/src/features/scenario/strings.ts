@@ -1,6 +1,8 @@
 import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('scenario', {
+  kind: 'Scenario',
+  purpose: 'Try shocks and growth on your holdings',
   title: 'Scenario Lab',
   emptyMessage: 'A scenario applies your shocks and growth rates to what you hold.',
   noAssets: 'You hold only cash, which stays flat. Buy an asset or pick a target to try a scenario.',

@@ -12,23 +12,31 @@ import { usePalette } from '@/components/ui/theme';
 import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
+import type { Analyses, Analysis } from '@/kits/analysis/analysis';
 import type { Setup } from '@/lib/records/analysis';
 import { useRecords } from '@/store/records';
 import type { Comparison } from './compare';
 import { openSetup, useDraftComparison } from './drafts';
 import { t } from './strings';
 
-export function CompareSetupScreen({ route }: ScreenProps<'CompareSetup'>): ReactElement {
+export function CompareSetupScreen({
+  route,
+  analyses,
+}: ScreenProps<'CompareSetup'> & { analyses: Analyses }): ReactElement {
   const go = useGo();
   const setup = useRecords((records) => records.setups.find(({ id }) => id === route.params.id));
   return (
     <Screen
       narrow
       title={t('compareTitle')}
-      footer={setup && <Button label={t('openSetup')} onPress={() => void openSetup(setup, go)} />}
+      footer={
+        setup && (
+          <Button label={t('openSetup')} onPress={() => void openSetup(analyses[setup.kind], setup, go)} />
+        )
+      }
     >
       {setup ? (
-        <SideBySide setup={setup} />
+        <SideBySide analysis={analyses[setup.kind]} setup={setup} />
       ) : (
         <Blank
           icon="bookmark-o"
@@ -40,10 +48,10 @@ export function CompareSetupScreen({ route }: ScreenProps<'CompareSetup'>): Reac
   );
 }
 
-function SideBySide({ setup }: { setup: Setup }): ReactElement {
+function SideBySide({ analysis, setup }: { analysis: Analysis; setup: Setup }): ReactElement {
   const { field } = usePalette();
   const [differencesOnly, setDifferencesOnly] = useState(false);
-  const lines = useDraftComparison(setup);
+  const lines = useDraftComparison(analysis, setup);
   const differing = lines.filter((line) => line.differs);
   return (
     <>

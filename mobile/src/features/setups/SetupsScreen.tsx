@@ -11,30 +11,32 @@ import { reportSchema, type AnalysisKind, type Setup } from '@/lib/records/analy
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { commit, useRecords } from '@/store/records';
-import { saveWithUndo } from '../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { openSetup } from './drafts';
-import { describeSaved, KINDS } from './kinds';
-import { nameOfCopy, setupNamed } from './names';
-import { NameSheet } from './NameSheet';
+import { type Analyses, describeSaved } from '@/kits/analysis/analysis';
+import { nameOfCopy, setupNamed } from '@/kits/analysis/setupNames';
+import { NameSheet } from '@/kits/analysis/NameSheet';
 import { t } from './strings';
 
 const kindSchema = reportSchema.shape.kind;
 
-const FILTERS: Option<AnalysisKind | null>[] = [
-  { value: null, label: t('all') },
-  ...kindSchema.options.map((kind) => ({ value: kind, label: KINDS[kind].label })),
-];
-
-export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
+export function SetupsScreen({
+  route,
+  analyses,
+}: ScreenProps<'Setups'> & { analyses: Analyses }): ReactElement {
   const go = useGo();
   const setups = useRecords((records) => records.setups);
   const [kind, setKind] = useState(kindSchema.safeParse(route.params?.kind).data ?? null);
   const [chosen, setChosen] = useState<Setup | null>(null);
   const [renamed, setRenamed] = useState<Setup | null>(null);
-  const shown = setups
+  const listed = setups
     .filter((setup) => kind === null || setup.kind === kind)
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
-  const toStart = KINDS[kind ?? 'backtest'];
+  const filters: Option<AnalysisKind | null>[] = [
+    { value: null, label: t('all') },
+    ...Object.values(analyses).map(({ kind: value, label }) => ({ value, label })),
+  ];
+  const toStart = analyses[kind ?? 'backtest'];
 
   function duplicate(setup: Setup): void {
     const copy = { ...setup, id: newId(), name: nameOfCopy(setups, setup, t('copy')), updatedAt: nowIso() };
@@ -42,7 +44,11 @@ export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
   }
 
   const menuFor = (setup: Setup): MenuItem[] => [
-    { icon: 'folder-open-o', label: t('open'), onPress: () => void openSetup(setup, go) },
+    {
+      icon: 'folder-open-o',
+      label: t('open'),
+      onPress: () => void openSetup(analyses[setup.kind], setup, go),
+    },
     { icon: 'columns', label: t('compare'), onPress: () => go.navigate('CompareSetup', { id: setup.id }) },
     { icon: 'clone', label: t('duplicate'), onPress: () => duplicate(setup) },
     { icon: 'pencil', label: t('rename'), onPress: () => setRenamed(setup) },
@@ -61,17 +67,17 @@ export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
         title={t('title')}
         header={
           setups.length > 0 && (
-            <Chips label={t('kindFilter')} options={FILTERS} value={kind} onChange={setKind} />
+            <Chips label={t('kindFilter')} options={filters} value={kind} onChange={setKind} />
           )
         }
-        items={shown}
+        items={listed}
         keyOf={(setup) => setup.id}
         renderItem={(setup) => (
           <ListRow
-            icon={KINDS[setup.kind].icon}
+            icon={analyses[setup.kind].icon}
             title={setup.name}
-            detail={describeSaved(setup.kind, setup.updatedAt)}
-            onPress={() => void openSetup(setup, go)}
+            detail={describeSaved(analyses[setup.kind], setup.updatedAt)}
+            onPress={() => void openSetup(analyses[setup.kind], setup, go)}
             trailing={
               <IconButton
                 icon="ellipsis-v"
@@ -89,7 +95,7 @@ export function SetupsScreen({ route }: ScreenProps<'Setups'>): ReactElement {
             message={t('emptyMessage')}
             action={{
               label: t('start', { kind: toStart.label.toLowerCase() }),
-              onPress: () => go.navigate(toStart.route, undefined, { pop: true }),
+              onPress: () => go.navigate(toStart.tool.route, undefined, { pop: true }),
             }}
           />
         }

@@ -1,4 +1,4 @@
-import type { Fact } from '../reports/sections';
+import type { Fact } from '@/kits/analysis/sections';
 
 export interface Comparison {
   label: string;

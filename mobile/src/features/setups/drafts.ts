@@ -1,74 +1,38 @@
+import { useSyncExternalStore } from 'react';
 import { confirm } from '@/components/ui/confirm';
 import type { Go } from '@/hooks/useGo';
-import type { AnalysisKind, RebalanceParams, ScenarioParams, Setup } from '@/lib/records/analysis';
-import type { Records } from '@/lib/records/collections';
+import type { Analysis } from '@/kits/analysis/analysis';
+import { rememberOpen, useLoadCount } from '@/kits/analysis/openSetups';
+import type { Setup } from '@/lib/records/analysis';
 import { getRecords, useRecords } from '@/store/records';
-import { targetOf } from '../analytics/targets';
-import { describeBacktestParams } from '../backtest/describeParams';
-import { getBacktestDraftFacts, setBacktestDraft, useBacktestDraftFacts } from '../backtest/draft';
-import { describeRebalance, NEW_REBALANCE, rebalanceDraft } from '../rebalance/draft';
-import type { Fact } from '../reports/sections';
-import { describeScenario, NEW_SCENARIO, scenarioDraft } from '../scenario/draft';
 import { compareFacts, type Comparison } from './compare';
-import { KINDS } from './kinds';
-import { rememberOpen, useLoadCount } from './openSetups';
 import { t } from './strings';
 
-const targetName = (records: Records, id: string | null): string | null =>
-  targetOf(records.targets, id)?.name ?? null;
-
-function rebalanceFacts(params: RebalanceParams, records: Records): Fact[] {
-  return describeRebalance(params, targetName(records, params.targetId), records.settings.baseCurrency);
-}
-
-function scenarioFacts(params: ScenarioParams, records: Records): Fact[] {
-  return describeScenario(params, targetName(records, params.targetId));
-}
-
-function setupFacts(setup: Setup, records: Records): Fact[] {
-  if (setup.kind === 'rebalance') return rebalanceFacts(setup.params, records);
-  if (setup.kind === 'scenario') return scenarioFacts(setup.params, records);
-  return describeBacktestParams(setup.params, records.settings.baseCurrency);
-}
-
-export function useDraftComparison(setup: Setup): Comparison[] {
+export function useDraftComparison(analysis: Analysis, setup: Setup): Comparison[] {
   const records = useRecords((all) => all);
-  const drafts: Record<AnalysisKind, Fact[]> = {
-    rebalance: rebalanceFacts(rebalanceDraft.useValue(), records),
-    scenario: scenarioFacts(scenarioDraft.useValue(), records),
-    backtest: useBacktestDraftFacts(records.settings.baseCurrency) ?? [],
-  };
-  return compareFacts(setupFacts(setup, records), drafts[setup.kind]);
+  const draft = useSyncExternalStore(analysis.draft.subscribe, analysis.draft.get);
+  return compareFacts(analysis.describeParams(setup.params, records), analysis.describeDraft(draft, records));
 }
 
 /** Whether the draft holds work that neither a fresh start nor a saved setup would give back. */
-function hasUnsavedDraft(kind: AnalysisKind, records: Records): boolean {
-  const { draft, fresh } = {
-    rebalance: {
-      draft: rebalanceFacts(rebalanceDraft.get(), records),
-      fresh: rebalanceFacts(NEW_REBALANCE, records),
-    },
-    scenario: {
-      draft: scenarioFacts(scenarioDraft.get(), records),
-      fresh: scenarioFacts(NEW_SCENARIO, records),
-    },
-    backtest: { draft: getBacktestDraftFacts(records.settings.baseCurrency) ?? [], fresh: [] },
-  }[kind];
+function hasUnsavedDraft(analysis: Analysis): boolean {
+  const records = getRecords();
+  const draft = analysis.describeDraft(analysis.draft.get(), records);
   const saved = records.setups
-    .filter((setup) => setup.kind === kind)
-    .map((setup) => setupFacts(setup, records));
-  return [fresh, ...saved].every((facts) => compareFacts(facts, draft).some((line) => line.differs));
+    .filter(({ kind }) => kind === analysis.kind)
+    .map(({ params }) => analysis.describeParams(params, records));
+  return [analysis.describeDraft(analysis.freshDraft, records), ...saved].every((facts) =>
+    compareFacts(facts, draft).some((line) => line.differs),
+  );
 }
 
 /** Makes the setup the draft and shows it. */
-export async function openSetup(setup: Setup, go: Go): Promise<void> {
+export async function openSetup(analysis: Analysis, setup: Setup, go: Go): Promise<void> {
   const question = { title: t('replaceDraftTitle'), message: t('replaceDraftMessage'), yes: t('replace') };
-  if (hasUnsavedDraft(setup.kind, getRecords()) && !(await confirm(question))) return;
+  if (hasUnsavedDraft(analysis) && !(await confirm(question))) return;
 
-  if (setup.kind === 'rebalance') rebalanceDraft.set(setup.params);
-  else if (setup.kind === 'scenario') scenarioDraft.set(setup.params);
-  else setBacktestDraft(setup.params);
+  analysis.loadDraft(setup.params);
   rememberOpen(setup);
   useLoadCount.setState((count) => count + 1, true);
-  go.navigate(KINDS[setup.kind].route, undefined, { pop: true });
+  go.navigate(analysis.tool.route, undefined, { pop: true });
 }

@@ -4,7 +4,7 @@ import type { Setup } from '@/lib/records/analysis';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
-import { ALL_IN_ALFA } from '../analytics/testing/portfolio';
+import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
 import { changeScenario, scenarioDraft } from '../scenario/draft';
 
 const crash = {

@@ -10,7 +10,7 @@ import type { Decimal } from '@/lib/money';
 import type { TaxSelection, TaxStatement } from '@/lib/tax/statement';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
-import { TaxRatesSheet } from '../more/TaxRatesSheet';
+import { TaxRatesSheet } from '@/kits/taxRates/TaxRatesSheet';
 import { t } from './strings';
 
 interface Props {

@@ -15,9 +15,9 @@ import { useToday } from '@/hooks/useToday';
 import type { Target } from '@/lib/records/target';
 import { putStrategy } from '@/lib/tracker/changes';
 import { diffWeights } from '@/lib/tracker/versions';
-import { saveWithUndo } from '../saving/saveWithUndo';
-import { weightsRule } from '../weights/typedWeights';
-import { WeightsEditor } from '../weights/WeightsEditor';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
+import { weightsRule } from '@/kits/weights/typedWeights';
+import { WeightsEditor } from '@/kits/weights/WeightsEditor';
 import {
   type StrategyDraft,
   strategyFrom,

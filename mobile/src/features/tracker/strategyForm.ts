@@ -10,7 +10,7 @@ import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { getRecords, nextSeq } from '@/store/records';
-import { type TypedWeight, typedWeights, weightsRule } from '../weights/typedWeights';
+import { type TypedWeight, typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { t } from './strings';
 
 export interface StrategyValues {

@@ -14,7 +14,7 @@ interface Connection {
   address: string;
   market: MarketData;
   /** Part of every query's key. It rises with each new address or data set, which leaves the old replies behind. */
-  era: number;
+  sourceEpoch: number;
   /** After a 429, the time before which nothing is sent. */
   blockedUntil: number | null;
 }
@@ -25,7 +25,7 @@ openOfflineCopy(firstAddress);
 export const useConnection = create<Connection>(() => ({
   address: firstAddress,
   market: createHttpClient({ address: firstAddress }),
-  era: 0,
+  sourceEpoch: 0,
   blockedUntil: null,
 }));
 
@@ -36,13 +36,18 @@ export function connect(address: string, market: MarketData = createHttpClient({
   clearTimeout(backOffTimer);
   sourceCheck = undefined;
   openOfflineCopy(address);
-  useConnection.setState(({ era }) => ({ address, market, era: era + 1, blockedUntil: null }));
+  useConnection.setState(({ sourceEpoch }) => ({
+    address,
+    market,
+    sourceEpoch: sourceEpoch + 1,
+    blockedUntil: null,
+  }));
 }
 
 /** Empties the cache, in memory and on the device. What is on screen is asked for again. */
 export function forgetMarketData(): void {
   discardOfflineCopy();
-  useConnection.setState(({ era }) => ({ era: era + 1 }));
+  useConnection.setState(({ sourceEpoch }) => ({ sourceEpoch: sourceEpoch + 1 }));
 }
 
 const isCurrent = (market: MarketData): boolean => market === useConnection.getState().market;

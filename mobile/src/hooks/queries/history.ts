@@ -1,4 +1,3 @@
-import type { Day } from '@stock-research/market/day';
 import type { MarketError } from '@stock-research/market/marketData';
 import type { History } from '@stock-research/market/schemas';
 import { useQueries, type QueryObserverResult, type UseQueryOptions } from '@tanstack/react-query';
@@ -6,26 +5,26 @@ import { useMemo } from 'react';
 import { MINUTE, oldestOf, queryClient, type MarketResult } from './client';
 import { useConnection } from './connection';
 import { resourceOptions, useResource, type Resource } from './resource';
-import { takeTurns } from './turns';
+import { limitConcurrency } from './limitConcurrency';
 
-const schedule = takeTurns(4);
+const schedule = limitConcurrency(4);
 
-function historyResource(symbol: string, from?: Day): Resource<History> {
+function historyResource(symbol: string): Resource<History> {
   return {
-    name: `history ${symbol} ${from ?? ''}`,
-    call: (market) => market.history({ symbol, from }),
+    name: `history ${symbol} `,
+    call: (market) => market.history({ symbol }),
     freshForMs: 10 * MINUTE,
     schedule,
   };
 }
 
-function currentOptions(symbol: string, from?: Day): UseQueryOptions<History> {
-  return resourceOptions(historyResource(symbol, from), useConnection.getState().era);
+function currentOptions(symbol: string): UseQueryOptions<History> {
+  return resourceOptions(historyResource(symbol), useConnection.getState().sourceEpoch);
 }
 
-/** Daily closes from `from`, or all there are. Nothing is asked until there is a symbol. */
-export function useHistory(symbol: string | undefined, from?: Day): MarketResult<History | undefined> {
-  return useResource(historyResource(symbol ?? '', from), { enabled: Boolean(symbol) });
+/** All the daily closes there are. Nothing is asked until there is a symbol. */
+export function useHistory(symbol: string | undefined): MarketResult<History | undefined> {
+  return useResource(historyResource(symbol ?? ''), { enabled: Boolean(symbol) });
 }
 
 interface Histories extends MarketResult<ReadonlyMap<string, History>> {
@@ -57,12 +56,12 @@ function bySymbol<Value>(symbols: string, values: (Value | null | undefined)[]):
 }
 
 /** `data` holds the histories that have arrived, and stays the same object until one changes. */
-export function useHistories(symbols: readonly string[], from?: Day): Histories {
-  const era = useConnection((connection) => connection.era);
+export function useHistories(symbols: readonly string[]): Histories {
+  const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
   const distinct = [...new Set(symbols)];
   const list = distinct.join(',');
   const queries = distinct.map((symbol) => ({
-    ...resourceOptions(historyResource(symbol, from), era),
+    ...resourceOptions(historyResource(symbol), sourceEpoch),
     // Spares a tracking proxy per history on each update of any of them.
     notifyOnChangeProps: 'all' as const,
   }));
@@ -82,28 +81,46 @@ export function useHistories(symbols: readonly string[], from?: Day): Histories 
   return { ...progress, data, errors, error: error ?? null, retry };
 }
 
-/** Asks unless the history was fetched in the last ten minutes. Rejects with a `MarketError`. */
-export function fetchHistory(symbol: string, from?: Day): Promise<History> {
-  return queryClient.query(currentOptions(symbol, from));
-}
-
 /** Ends the ten minutes early: the whole history is asked for again now if it is on screen, or else at its next use. */
 export function refreshHistory(symbol: string): void {
   void queryClient.invalidateQueries({ queryKey: currentOptions(symbol).queryKey, exact: true });
 }
 
-export function cachedHistory(symbol: string, from?: Day): History | undefined {
-  const options = queryClient.defaultQueryOptions(currentOptions(symbol, from));
+export function cachedHistory(symbol: string): History | undefined {
+  const options = queryClient.defaultQueryOptions(currentOptions(symbol));
   return queryClient.getQueryCache().build(queryClient, options).state.data;
 }
 
-/** Like `fetchHistory`, but falls back on the cached copy. */
-export async function loadHistory(symbol: string, from?: Day): Promise<History> {
-  try {
-    return await fetchHistory(symbol, from);
-  } catch (error) {
-    const cached = cachedHistory(symbol, from);
-    if (cached) return cached;
-    throw error;
-  }
+export interface LoadedHistories {
+  histories: Map<string, History>;
+  /** Symbols that could not be fetched and have no saved copy. One that the source does not know is not among them. */
+  missing: string[];
+  /** Why a symbol is missing, or else why a saved copy stands in. */
+  error: MarketError | null;
+}
+
+/**
+ * Asks for each history not fetched in the last ten minutes. Whatever the failure, a saved copy stands in,
+ * as it does in `useHistories`. It never rejects.
+ */
+export async function loadHistories(
+  symbols: readonly string[],
+  onProgress?: (done: number) => void,
+): Promise<LoadedHistories> {
+  const errors = new Map<string, MarketError>();
+  let done = 0;
+  await Promise.all(
+    symbols.map(async (symbol) => {
+      await queryClient
+        .query(currentOptions(symbol))
+        .catch((error: MarketError) => errors.set(symbol, error));
+      onProgress?.(++done);
+    }),
+  );
+  const histories = bySymbol(symbols.join(','), symbols.map(cachedHistory));
+  const failed = symbols.filter(
+    (symbol) => errors.has(symbol) && errors.get(symbol)!.code !== 'unknownSymbol',
+  );
+  const missing = failed.filter((symbol) => !histories.has(symbol));
+  return { histories, missing, error: errors.get(missing[0] ?? failed[0] ?? '') ?? null };
 }

@@ -1,7 +1,7 @@
 import type { StandIn } from '@stock-research/market/standIn';
 import { act, renderHook } from '@testing-library/react-native';
 import { cacheStore } from '@/services/storage';
-import { cachedHistory, fetchHistory, loadHistory, useHistories, useHistory } from './history';
+import { cachedHistory, loadHistories, useHistories, useHistory } from './history';
 import { cachedQuote, fetchQuotes, useQuotes } from './quotes';
 import { useSymbolSearch } from './search';
 import { getSourceInfo } from './source';
@@ -120,13 +120,14 @@ describe('failure', () => {
 
   test('a saved history is there offline, with the time it was fetched', async () => {
     const fetchedAt = Date.now();
-    await fetchHistory('ALFA');
+    await loadHistories(['ALFA']);
     await settle();
     market.fault = 'offline';
     restartOn(market);
 
-    expect((await loadHistory('ALFA')).close).toHaveLength(300);
-    await expect(loadHistory('BRVO')).rejects.toMatchObject({ code: 'unreachable' });
+    const { histories, ...failure } = await loadHistories(['ALFA', 'BRVO']);
+    expect(histories.get('ALFA').close).toHaveLength(300);
+    expect(failure).toMatchObject({ missing: ['BRVO'], error: { code: 'unreachable' } });
     const { result } = renderHook(() => useHistories(['ALFA', 'BRVO']));
     await settle();
     expect([[...result.current.data.keys()], result.current.asOf]).toEqual([['ALFA'], fetchedAt]);
@@ -142,7 +143,7 @@ describe('failure', () => {
 
 describe('the offline copy', () => {
   beforeEach(async () => {
-    await Promise.all([fetchQuotes(['ALFA']), fetchHistory('ALFA')]);
+    await Promise.all([fetchQuotes(['ALFA']), loadHistories(['ALFA'])]);
     await settle();
   });
 

@@ -1,3 +1,4 @@
+import type { MarketError } from '@stock-research/market/marketData';
 import { MAX_SYMBOLS_PER_CALL, symbolSchema, type Quote } from '@stock-research/market/schemas';
 import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -48,9 +49,20 @@ export function cachedQuote(symbol: string): { quote: Quote; fetchedAt: number }
   return entry?.quote ? { quote: entry.quote, fetchedAt: entry.fetchedAt } : undefined;
 }
 
-function refreshOptions(wanted: string[], era: number): UseQueryOptions<null> {
+/** Always asks. Whatever the failure, the saved quotes stand in. It never rejects. */
+export async function loadQuotes(
+  symbols: readonly string[],
+): Promise<{ quotes: Quotes; error: MarketError | null }> {
+  const error = await fetchQuotes(symbols).then(
+    () => null,
+    (failure: MarketError) => failure,
+  );
+  return { quotes: bySymbol(symbols.flatMap((symbol) => cachedQuote(symbol)?.quote ?? [])), error };
+}
+
+function refreshOptions(wanted: string[], sourceEpoch: number): UseQueryOptions<null> {
   return {
-    queryKey: [era, 'quotes', wanted.join(',')],
+    queryKey: [sourceEpoch, 'quotes', wanted.join(',')],
     queryFn: () => fetchQuotes(wanted).then(() => null),
     // A query that has data keeps its error during the next try, so the banner does not blink.
     initialData: null,
@@ -61,7 +73,7 @@ function refreshOptions(wanted: string[], era: number): UseQueryOptions<null> {
 
 /** Starts the request that `useQuotes` would make, which also reports its failure. */
 export function prefetchQuotes(symbols: readonly string[]): void {
-  const options = refreshOptions(askable(symbols), useConnection.getState().era);
+  const options = refreshOptions(askable(symbols), useConnection.getState().sourceEpoch);
   if (symbols.length > 0) queryClient.query(options).catch(() => undefined);
 }
 
@@ -70,10 +82,10 @@ export function prefetchQuotes(symbols: readonly string[]): void {
  * `data` leaves out symbols with no quote, and stays the same object until a quote changes.
  */
 export function useQuotes(symbols: readonly string[]): MarketResult<Quotes> {
-  const era = useConnection((connection) => connection.era);
+  const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
   const wanted = askable(symbols);
   const refresh = useQuery(
-    { ...refreshOptions(wanted, era), enabled: wanted.length > 0, refetchInterval: POLL_MS },
+    { ...refreshOptions(wanted, sourceEpoch), enabled: wanted.length > 0, refetchInterval: POLL_MS },
     queryClient,
   );
   const { data: held } = useQuery(

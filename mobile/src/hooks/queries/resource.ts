@@ -14,11 +14,11 @@ export interface Resource<Data> {
   schedule?(request: () => Promise<Data>): Promise<Data>;
 }
 
-export function resourceOptions<Data>(resource: Resource<Data>, era: number): UseQueryOptions<Data> {
+export function resourceOptions<Data>(resource: Resource<Data>, sourceEpoch: number): UseQueryOptions<Data> {
   const { name, call, freshForMs, schedule = (request) => request() } = resource;
   let savedAt: number | undefined;
   return {
-    queryKey: [era, name],
+    queryKey: [sourceEpoch, name],
     async queryFn() {
       const data = await schedule(() => askMarket(call));
       saveReply(name, data);
@@ -50,6 +50,6 @@ export function useResource<Data>(
   resource: Resource<Data>,
   options?: { enabled?: boolean; refetchInterval?: number | false },
 ): MarketResult<Data | undefined> {
-  const era = useConnection((connection) => connection.era);
-  return toMarketResult(useQuery({ ...resourceOptions(resource, era), ...options }, queryClient));
+  const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
+  return toMarketResult(useQuery({ ...resourceOptions(resource, sourceEpoch), ...options }, queryClient));
 }

@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 300;
  * Searches are not written to the device.
  */
 export function useSymbolSearch(text: string): MarketResult<SymbolMatch[] | undefined> {
-  const era = useConnection((connection) => connection.era);
+  const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
   const q = text.trim().slice(0, MAX_SEARCH_LENGTH);
   const [settled, setSettled] = useState('');
   useEffect(() => {
@@ -22,7 +22,7 @@ export function useSymbolSearch(text: string): MarketResult<SymbolMatch[] | unde
 
   const query = useQuery(
     {
-      queryKey: [era, 'search', q.toUpperCase()],
+      queryKey: [sourceEpoch, 'search', q.toUpperCase()],
       queryFn: () => askMarket((market) => market.search({ q })),
       enabled: q !== '' && q === settled,
       staleTime: MINUTE,

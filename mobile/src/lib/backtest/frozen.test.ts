@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { decodeBacktest, encodeBacktest } from './frozen';
-import { allTrades, contributionsOn, inspectDay } from './shown';
+import { allTrades, contributionsOn, inspectDay } from './roundedFigures';
 import { contributionsByYear, contributionTable, effectsTable } from './tables';
 import { anySetup, SEEDED } from './testing/arbitrary';
 import { resultOf, wanderingHistory, weekdays } from './testing/market';

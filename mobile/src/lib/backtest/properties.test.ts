@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { contributionsOn, inspectDay, profitOf } from './shown';
+import { contributionsOn, inspectDay, profitOf } from './roundedFigures';
 import {
   contributionsByYear,
   contributionTable,

@@ -1,4 +1,4 @@
-import { allTrades, inspectDay } from './shown';
+import { allTrades, inspectDay } from './roundedFigures';
 import { contributionTable, effectsTable, extremeYears, worstDrawdownContributions } from './tables';
 import { historyOf, problemOf, resultOf, weekdays } from './testing/market';
 

@@ -1,5 +1,5 @@
 import { minorUnits } from '../money';
-import { allTrades, assetValuesOn, RATIO_DECIMALS, roundTo, SHARE_DECIMALS } from './shown';
+import { allTrades, assetValuesOn, RATIO_DECIMALS, roundTo, SHARE_DECIMALS } from './roundedFigures';
 import { contributionsByYear, contributionTable } from './tables';
 import { type BacktestResult, TRACKS } from './types';
 

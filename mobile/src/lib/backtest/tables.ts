@@ -1,7 +1,7 @@
 import { minorUnits } from '../money';
 import { roundToTotal } from '../rounding';
 import { yearsSpanned } from './metrics';
-import { assetValuesOn, contributionsOn, profitOf, RATIO_DECIMALS, roundTo } from './shown';
+import { assetValuesOn, contributionsOn, profitOf, RATIO_DECIMALS, roundTo } from './roundedFigures';
 import type { AssetOutcome, BacktestResult, Standing, Track, YearOutcome } from './types';
 
 // Each table is rounded so that its parts add up to its total, and every total is the same profit.

@@ -2,14 +2,14 @@ import { type Decimal, MAX_WHOLE_DIGITS, minorUnits, ZERO } from '../money';
 import type { Split, Trade, Transaction } from '../records/transaction';
 import { Account } from './account';
 import { LedgerRow, type Position, Sale } from './rows';
-import type { Ledger, LedgerRefusal, Period } from './types';
+import type { Ledger, LedgerRefusal, LedgerPeriod } from './types';
 import { ONE, proportion, toDecimal, toUnits, type Units } from './units';
 
 type CashEntry = Extract<Transaction, { amount: string }>;
 
 const TOO_LARGE = toUnits(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
 
-export function emptyPeriod(index: number, firstRow: number): Period {
+export function emptyPeriod(index: number, firstRow: number): LedgerPeriod {
   const totals = { deposits: ZERO, withdrawals: ZERO, realizedPnL: ZERO, fees: ZERO, dividends: ZERO };
   return { index, firstRow, endRow: firstRow, cash: ZERO, ...totals, positions: new Map() };
 }
@@ -27,10 +27,10 @@ export class Book {
   private readonly currency: string;
   private readonly minorUnit: Units;
   private readonly rows: LedgerRow[];
-  private readonly earlier: Period[];
+  private readonly earlier: LedgerPeriod[];
   private cash: Units;
   /** The running period as this replay found it. `added` and `accounts` hold what has happened since. */
-  private start: Period;
+  private start: LedgerPeriod;
   private added = nothingAdded();
   private accounts = new Map<string, Account>();
 
@@ -134,7 +134,7 @@ export class Book {
     return account;
   }
 
-  private period(): Period {
+  private period(): LedgerPeriod {
     const { start, added } = this;
     const positions = new Map(start.positions);
     for (const [symbol, account] of this.accounts) {

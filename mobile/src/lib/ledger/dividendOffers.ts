@@ -2,7 +2,7 @@ import { addDays, type Day, daysBetween, indexOnOrBefore } from '@stock-research
 import type { ReportedDividend } from '@stock-research/market/schemas';
 import { Decimal, grossOf } from '../money';
 import type { Dismissal } from '../records/transaction';
-import { rowsOf } from './order';
+import { rowsOf } from './replayOrder';
 import type { Ledger } from './types';
 import { rowsByHolding } from './valueHistory';
 

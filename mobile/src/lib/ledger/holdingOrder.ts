@@ -26,7 +26,7 @@ export function orderHoldings(
 export const WEIGHT_DECIMALS = 1;
 
 /** Weights as fractions, rounded for display so that holdings and cash add up to exactly 100%. */
-export function shownWeights({ holdings, cash, value }: Valuation): {
+export function roundedWeights({ holdings, cash, value }: Valuation): {
   bySymbol: Map<string, number>;
   cash: number;
 } {

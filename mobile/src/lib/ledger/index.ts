@@ -1,5 +1,5 @@
 export { positionsOn, sellableQty, spendableCash } from './onDate';
-export { compareReplayOrder, findRow, rowsOf } from './order';
+export { compareReplayOrder, findRow, rowsOf } from './replayOrder';
 export { previewChange, type ChangePreview, type PreviewResult } from './preview';
 export { applyChange, emptyLedger, MAX_TRANSACTIONS, replay } from './replay';
 export type * from './types';

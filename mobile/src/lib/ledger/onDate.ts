@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import { type Decimal, ZERO } from '../money';
 import type { Transaction } from '../records/transaction';
 import { Account } from './account';
-import { endOfDay, findRow, periodAfter, rowsUpTo } from './order';
+import { endOfDay, findRow, periodAfter, rowsUpTo } from './replayOrder';
 import type { Ledger, LedgerRow, Position } from './types';
 import { toDecimal, toUnits, type Units } from './units';
 

@@ -1,7 +1,7 @@
 import type { Decimal } from '../money';
-import { periodAfter, rowsUpTo } from './order';
+import { periodAfter, rowsUpTo } from './replayOrder';
 import { applyChange } from './replay';
-import type { Ledger, LedgerChange, LedgerRefusal, Period } from './types';
+import type { Ledger, LedgerChange, LedgerRefusal, LedgerPeriod } from './types';
 
 export interface BeforeAfter {
   before: Decimal;
@@ -35,7 +35,7 @@ export function previewChange(ledger: Ledger, change: LedgerChange): PreviewResu
   return { ok: true, ledger: next, ...effect(ledger.current, next.current), earlierPeriod };
 }
 
-function effect(before: Period, after: Period): PeriodEffect {
+function effect(before: LedgerPeriod, after: LedgerPeriod): PeriodEffect {
   return {
     cash: { before: before.cash, after: after.cash },
     realizedPnL: { before: before.realizedPnL, after: after.realizedPnL },

@@ -1,6 +1,6 @@
 import type { Transaction } from '../records/transaction';
 import { Book, emptyPeriod } from './book';
-import { compareReplayOrder } from './order';
+import { compareReplayOrder } from './replayOrder';
 import type { Ledger, LedgerChange, ReplayResult } from './types';
 
 export const MAX_TRANSACTIONS = 200_000;

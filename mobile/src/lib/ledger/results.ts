@@ -1,7 +1,7 @@
 import { type Day, daysBetween } from '@stock-research/market/day';
 import { type Decimal, grossOf, ZERO } from '../money';
 import type { Ledger, LedgerRow, Lot } from './types';
-import { rowsOf } from './order';
+import { rowsOf } from './replayOrder';
 import type { Holding } from './valuation';
 
 /** What one symbol has brought so far, whether or not it is still held. */

@@ -13,7 +13,7 @@ export interface OpenPosition {
 }
 
 /** The stretch between two resets, with its totals after its last row. */
-export interface Period {
+export interface LedgerPeriod {
   readonly index: number;
   /** Its rows are `rows.slice(firstRow, endRow)`. */
   readonly firstRow: number;
@@ -33,9 +33,9 @@ export interface Ledger {
   readonly currency: string;
   /** In replay order. */
   readonly rows: readonly LedgerRow[];
-  readonly periods: readonly Period[];
+  readonly periods: readonly LedgerPeriod[];
   /** The last of `periods`. */
-  readonly current: Period;
+  readonly current: LedgerPeriod;
 }
 
 export type LedgerRefusal =

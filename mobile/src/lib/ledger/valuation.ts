@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { type Decimal, grossOf, sum, ZERO } from '../money';
-import type { Ledger, OpenPosition, Period } from './types';
+import type { Ledger, OpenPosition, LedgerPeriod } from './types';
 
 /** A quote in the ledger's shares and currency. */
 export interface MarketPrice {
@@ -40,7 +40,7 @@ export interface Valuation {
   gain: Decimal;
 }
 
-export function paidInOf(period: Period): Decimal {
+export function paidInOf(period: LedgerPeriod): Decimal {
   return period.deposits.minus(period.withdrawals);
 }
 

@@ -1,5 +1,5 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
-import { rowsOf } from './order';
+import { rowsOf } from './replayOrder';
 import type { Ledger, LedgerRow } from './types';
 import { toFloat } from './units';
 

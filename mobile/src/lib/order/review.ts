@@ -9,7 +9,7 @@ import {
   rowsOf,
   valueLedger,
 } from '../ledger';
-import { periodAfter, rowsUpTo } from '../ledger/order';
+import { periodAfter, rowsUpTo } from '../ledger/replayOrder';
 import { type Decimal, grossOf, ZERO } from '../money';
 import type { Trade, Transaction } from '../records/transaction';
 import { taxRowsOf } from '../tax/rows';

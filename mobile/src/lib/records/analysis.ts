@@ -50,7 +50,6 @@ export const setupSchema = z.discriminatedUnion('kind', [
 ]);
 export type Setup = z.infer<typeof setupSchema>;
 export type AnalysisKind = Setup['kind'];
-export type ParamsOf<Kind extends AnalysisKind> = Extract<Setup, { kind: Kind }>['params'];
 
 /** What the list of reports needs. The frozen inputs and results are the report's body, stored apart. */
 export const reportSchema = z.object({

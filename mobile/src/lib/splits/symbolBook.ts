@@ -1,4 +1,4 @@
-import { compareReplayOrder } from '../ledger/order';
+import { compareReplayOrder } from '../ledger/replayOrder';
 import type { Records } from '../records/collections';
 import type { Dismissal, Split, Trade, Transaction } from '../records/transaction';
 

@@ -2,7 +2,7 @@ import { writeCsv } from '@stock-research/market/csv';
 import { Decimal, minorUnits } from '../money';
 import type { Target, Weight } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
-import type { LogEvent, Period } from './log';
+import type { LogEvent, StrategyPeriod } from './log';
 
 const COLUMNS = [
   'date',
@@ -63,7 +63,7 @@ function cellsOf(event: LogEvent, currency: string): Cells {
 }
 
 /** The whole log, oldest first, after one row with the weights that the strategy started with. */
-export function logToCsv(target: Target, periods: readonly Period[], currency: string): string {
+export function logToCsv(target: Target, periods: readonly StrategyPeriod[], currency: string): string {
   const { start } = periods[0]!;
   const firstWeights = target.earlierVersions[0]?.items ?? target.items;
   const opening: Cells = { date: start, period: '1', type: 'weights', target_pct: listWeights(firstWeights) };

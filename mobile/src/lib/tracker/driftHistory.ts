@@ -1,6 +1,6 @@
 import { type Day, dayNumber } from '@stock-research/market/day';
 import type { EntryOf } from '../records/trackerEntry';
-import { eventsOfType, lastDayOf, pausesOf, type Period } from './log';
+import { eventsOfType, lastDayOf, pausesOf, type StrategyPeriod } from './log';
 
 /** The readings, and what happened around them, on an axis of day numbers. */
 export interface DriftHistory {
@@ -11,7 +11,7 @@ export interface DriftHistory {
   tradeDays: number[];
 }
 
-export function driftHistory(periods: readonly Period[], today: Day): DriftHistory {
+export function driftHistory(periods: readonly StrategyPeriod[], today: Day): DriftHistory {
   const lastDay = lastDayOf(periods.at(-1)!, today);
   const daysWith = (type: 'reset' | 'trade'): number[] =>
     [...new Set(eventsOfType(periods, type).map((event) => event.date))].map(dayNumber);

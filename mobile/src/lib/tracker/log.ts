@@ -6,7 +6,7 @@ import { type Revision, revisionsOf } from './versions';
 
 export type LogEvent = TrackerEntry | Revision;
 
-export interface Period {
+export interface StrategyPeriod {
   /** From 1. */
   number: number;
   start: Day;
@@ -17,12 +17,12 @@ export interface Period {
 }
 
 /** One strategy's entries and changes of weights in order, cut at each reset. There is always a period. */
-export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Period[] {
+export function periodsOf(target: Target, entries: readonly TrackerEntry[]): StrategyPeriod[] {
   const events = [...entriesOf(target.id, entries), ...revisionsOf(target)].sort(byLogOrder);
 
   const firstDate = events[0]?.date ?? target.startDate;
   const start = firstDate < target.startDate ? firstDate : target.startDate;
-  let current: Period = { number: 1, start, end: null, events: [] };
+  let current: StrategyPeriod = { number: 1, start, end: null, events: [] };
   const periods = [current];
   for (const event of events) {
     if (event.type === 'reset') {
@@ -36,7 +36,7 @@ export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Per
 }
 
 /** Today, unless a journey west or a restored backup has left the last event dated later. */
-export function lastDayOf(period: Period, today: Day): Day {
+export function lastDayOf(period: StrategyPeriod, today: Day): Day {
   const lastDate = period.events.at(-1)?.date ?? period.start;
   return lastDate > today ? lastDate : today;
 }
@@ -47,7 +47,7 @@ interface Pause {
   to: Day | null;
 }
 
-export function pausesOf(period: Period): Pause[] {
+export function pausesOf(period: StrategyPeriod): Pause[] {
   const pauses: Pause[] = [];
   for (const event of period.events) {
     if (event.type === 'pause') pauses.push({ from: event.date, to: period.end });
@@ -57,7 +57,7 @@ export function pausesOf(period: Period): Pause[] {
 }
 
 export function eventsOfType<Type extends LogEvent['type']>(
-  periods: readonly Period[],
+  periods: readonly StrategyPeriod[],
   type: Type,
 ): Extract<LogEvent, { type: Type }>[] {
   const isWanted = (event: LogEvent): event is Extract<LogEvent, { type: Type }> => event.type === type;

@@ -1,11 +1,11 @@
 import { addDays, type Day, daysBetween } from '@stock-research/market/day';
 import { Decimal, sum, ZERO } from '../money';
 import type { Target } from '../records/target';
-import { eventsOfType, lastDayOf, pausesOf, type Period } from './log';
+import { eventsOfType, lastDayOf, pausesOf, type StrategyPeriod } from './log';
 import { isInsideBand } from './state';
 
 export interface PeriodReview {
-  period: Period;
+  period: StrategyPeriod;
   daysActive: number;
   daysPaused: number;
   trades: number;
@@ -27,13 +27,13 @@ export interface PeriodReview {
 const total = (amounts: string[]): Decimal => sum(amounts.map((amount) => new Decimal(amount)));
 
 /** Each day counts once, in the period and the state that it ended in. Today counts. */
-function countDays(period: Period, today: Day): Pick<PeriodReview, 'daysActive' | 'daysPaused'> {
+function countDays(period: StrategyPeriod, today: Day): Pick<PeriodReview, 'daysActive' | 'daysPaused'> {
   const end = period.end ?? addDays(lastDayOf(period, today), 1);
   const daysPaused = pausesOf(period).reduce((days, { from, to }) => days + daysBetween(from, to ?? end), 0);
   return { daysActive: daysBetween(period.start, end) - daysPaused, daysPaused };
 }
 
-export function reviewPeriod(period: Period, target: Target, today: Day): PeriodReview {
+export function reviewPeriod(period: StrategyPeriod, target: Target, today: Day): PeriodReview {
   const trades = eventsOfType([period], 'trade');
   const bought = total(trades.filter((trade) => trade.side === 'buy').map((trade) => trade.amount));
   const sold = total(trades.filter((trade) => trade.side === 'sell').map((trade) => trade.amount));

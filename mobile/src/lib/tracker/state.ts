@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import { Decimal } from '../money';
 import type { Target } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
-import type { Period } from './log';
+import type { StrategyPeriod } from './log';
 
 export interface Standing {
   state: 'active' | 'paused';
@@ -15,7 +15,7 @@ export interface Standing {
 }
 
 /** Where a strategy stands after its last entry. */
-export function standingOf(periods: readonly Period[]): Standing {
+export function standingOf(periods: readonly StrategyPeriod[]): Standing {
   const standing: Standing = {
     state: 'active',
     since: periods[0]!.start,

@@ -1,5 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import type { LogEvent, Period } from './log';
+import type { LogEvent, StrategyPeriod } from './log';
 import { diffWeights } from './versions';
 
 export interface TimelineFilter {
@@ -14,7 +14,9 @@ export interface TimelineFilter {
 export const NO_FILTER: TimelineFilter = { types: [], from: '', to: '', search: '' };
 
 export type TimelineRow = { key: string } & (
-  { kind: 'period'; period: Period } | { kind: 'month'; day: Day } | { kind: 'event'; event: LogEvent }
+  | { kind: 'period'; period: StrategyPeriod }
+  | { kind: 'month'; day: Day }
+  | { kind: 'event'; event: LogEvent }
 );
 
 export interface Timeline {
@@ -24,7 +26,7 @@ export interface Timeline {
 }
 
 /** Newest first, under a heading for each period and each month that has a match. */
-export function buildTimeline(periods: readonly Period[], filter: TimelineFilter): Timeline {
+export function buildTimeline(periods: readonly StrategyPeriod[], filter: TimelineFilter): Timeline {
   const matches = matcherFor(filter);
   const rows: TimelineRow[] = [];
   let shown = 0;

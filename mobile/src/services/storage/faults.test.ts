@@ -1,18 +1,18 @@
 import { deposit } from '@/lib/ledger/testing/build';
 import type { Records } from '@/lib/records/collections';
 import type { Migration } from '@/lib/records/versions';
-import type { RecordKeeper } from './recordKeeper';
+import type { RecordStore } from './recordStore';
 import { checksum } from './seal';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './testing/everyKind';
 import { saveReport } from './testing/largeRecords';
-import { MemoryDisk, openKeeper } from './testing/memoryStore';
+import { MemoryDisk, openRecordStore } from './testing/memoryStore';
 
 type Items = Map<string, string>;
 
 interface Scenario {
   start(): Items;
   /** Whether the app would say that it was saved. */
-  act(keeper: RecordKeeper): boolean;
+  act(recordStore: RecordStore): boolean;
   migrations?: Migration[];
 }
 
@@ -27,31 +27,38 @@ const toLightTheme: Migration = (records) => ({
 });
 
 /** Two checkpoints, commits on both sides of each, reports and a cache. */
-function livedIn(then?: (keeper: RecordKeeper) => unknown): Items {
+function livedIn(then?: (recordStore: RecordStore) => unknown): Items {
   const disk = new MemoryDisk();
-  const keeper = openKeeper(disk, { writer: 'earlier' });
-  keeper.commit(SAVE_EVERY_KIND);
+  const recordStore = openRecordStore(disk, { writer: 'earlier' });
+  recordStore.commit(SAVE_EVERY_KIND);
   for (let day = 1; day <= 8; day++) {
-    keeper.commit({ put: { transactions: [deposit(`2024-05-0${day}`, day)] } });
-    if (day % 3 === 0) keeper.journal.checkpoint();
+    recordStore.commit({ put: { transactions: [deposit(`2024-05-0${day}`, day)] } });
+    if (day % 3 === 0) recordStore.journal.checkpoint();
   }
-  then?.(keeper);
+  then?.(recordStore);
   disk.area('cache').set('quotes', 'q'.repeat(300));
   return disk.items;
 }
 
-const restore = (keeper: RecordKeeper) => keeper.journal.restore(OTHER_BACKUP, OTHER_BODIES, NOW);
+const restore = (recordStore: RecordStore) => recordStore.journal.restore(OTHER_BACKUP, OTHER_BODIES, NOW);
 
 const SCENARIOS: Record<string, Scenario> = {
-  'the first save': { start: () => new Map(), act: (keeper) => keeper.commit(DEPOSIT).ok },
-  'an append': { start: livedIn, act: (keeper) => keeper.commit(DEPOSIT).ok },
-  'an import': { start: livedIn, act: (keeper) => keeper.commit(IMPORT).ok },
-  'a report': { start: livedIn, act: (keeper) => keeper.commit(saveReport('new', 500)).ok },
-  'a checkpoint': { start: livedIn, act: (keeper) => keeper.journal.checkpoint() },
+  'the first save': { start: () => new Map(), act: (recordStore) => recordStore.commit(DEPOSIT).ok },
+  'an append': { start: livedIn, act: (recordStore) => recordStore.commit(DEPOSIT).ok },
+  'an import': { start: livedIn, act: (recordStore) => recordStore.commit(IMPORT).ok },
+  'a report': { start: livedIn, act: (recordStore) => recordStore.commit(saveReport('new', 500)).ok },
+  'a checkpoint': { start: livedIn, act: (recordStore) => recordStore.journal.checkpoint() },
   'a restore': { start: livedIn, act: restore },
-  'the undo of a restore': { start: () => livedIn(restore), act: (keeper) => keeper.journal.undoRestore() },
-  'a migration': { start: livedIn, act: (keeper) => !keeper.read().fault, migrations: [toLightTheme] },
-  'an erase': { start: livedIn, act: (keeper) => keeper.journal.erase() },
+  'the undo of a restore': {
+    start: () => livedIn(restore),
+    act: (recordStore) => recordStore.journal.undoRestore(),
+  },
+  'a migration': {
+    start: livedIn,
+    act: (recordStore) => !recordStore.read().fault,
+    migrations: [toLightTheme],
+  },
+  'an erase': { start: livedIn, act: (recordStore) => recordStore.journal.erase() },
 };
 
 class WatchedDisk extends MemoryDisk {
@@ -66,9 +73,9 @@ class WatchedDisk extends MemoryDisk {
   }
 }
 
-function contentsOf(keeper: RecordKeeper) {
-  const { records } = keeper.read();
-  return { records, bodies: records.reports.map(({ id }) => keeper.journal.readBody(id)) };
+function contentsOf(recordStore: RecordStore) {
+  const { records } = recordStore.read();
+  return { records, bodies: records.reports.map(({ id }) => recordStore.journal.readBody(id)) };
 }
 
 /** The different stores that were reopened, by kind of fault. */
@@ -80,7 +87,7 @@ afterAll(() => {
 });
 
 describe.each(Object.entries(SCENARIOS))('%s', (name, { start, act, migrations }) => {
-  const open = (disk: MemoryDisk, writer = 'actor') => openKeeper(disk, { migrations, writer });
+  const open = (disk: MemoryDisk, writer = 'actor') => openRecordStore(disk, { migrations, writer });
   const initial = start();
   const clean = new WatchedDisk(new Map(initial));
   const actor = open(clean);
@@ -97,21 +104,21 @@ describe.each(Object.entries(SCENARIOS))('%s', (name, { start, act, migrations }
   function reopen(kind: string, items: Items) {
     (tried[kind] ??= new Set()).add(checksum(JSON.stringify([name, ...items])));
     const disk = new MemoryDisk(new Map(items));
-    const keeper = open(disk, 'relaunched');
-    if (keeper.read().fault) {
-      expect(keeper.commit(DEPOSIT).ok).toBe(false);
+    const recordStore = open(disk, 'relaunched');
+    if (recordStore.read().fault) {
+      expect(recordStore.commit(DEPOSIT).ok).toBe(false);
       expect(disk.items).toEqual(items);
     }
-    return { keeper, fault: keeper.read().fault, contents: contentsOf(keeper) };
+    return { recordStore, fault: recordStore.read().fault, contents: contentsOf(recordStore) };
   }
 
   test('stopped after any write leaves the state before or after, and the store still works', () => {
     expect(done).toBe(true);
     for (const items of clean.history) {
-      const { keeper, fault, contents } = reopen('stopped', items);
+      const { recordStore, fault, contents } = reopen('stopped', items);
       expect(fault).toBeNull();
       expect([before, after]).toContainEqual(contents);
-      expect(keeper.commit(saveReport('later', 10)).ok && keeper.journal.checkpoint()).toBe(true);
+      expect(recordStore.commit(saveReport('later', 10)).ok && recordStore.journal.checkpoint()).toBe(true);
     }
   });
 

@@ -1,11 +1,11 @@
 import type { Change } from '@/lib/records/collections';
-import { cacheStore, keeper } from '@/services/storage';
+import { cacheStore, recordStore } from '@/services/storage';
 import { erasePreferences } from '../preferences';
 import { commit, publishAfter } from '../records';
 
 /** Empties records, preferences and the cache, then saves `seed`. Call it in `beforeEach`. */
 export function resetStore(seed?: Change): void {
-  publishAfter(() => keeper.journal.erase());
+  publishAfter(() => recordStore.journal.erase());
   erasePreferences('preferences');
   erasePreferences('device');
   cacheStore.clear();

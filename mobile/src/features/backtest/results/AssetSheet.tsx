@@ -3,7 +3,7 @@ import { Segments } from '@/components/ui/Chips';
 import { Facts } from '@/components/ui/Facts';
 import { Divider } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
-import { allTrades } from '@/lib/backtest/shown';
+import { allTrades } from '@/lib/backtest/roundedFigures';
 import { type ContributionRow, contributionsByYear } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { Footnote } from './Footnote';

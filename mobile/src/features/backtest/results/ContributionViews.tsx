@@ -7,7 +7,7 @@ import { usePalette } from '@/components/ui/theme';
 import { seriesColor } from '@/constants/palette';
 import { useIsWide } from '@/hooks/useIsWide';
 import { cumulativeLines } from '@/lib/backtest/cumulative';
-import { contributionsOn } from '@/lib/backtest/shown';
+import { contributionsOn } from '@/lib/backtest/roundedFigures';
 import { contributionsByYear, worstDrawdownContributions } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { chartDates } from './chartDates';

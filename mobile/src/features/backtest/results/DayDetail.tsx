@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
-import { inspectDay } from '@/lib/backtest/shown';
+import { inspectDay } from '@/lib/backtest/roundedFigures';
 import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { Footnote } from './Footnote';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
-import type { ShownTrade } from '@/lib/backtest/shown';
+import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { Footnote } from './Footnote';
 import { t } from './strings';
@@ -16,9 +16,9 @@ export function TradeLog({
   trades,
 }: {
   result: BacktestResult;
-  trades: readonly ShownTrade[];
+  trades: readonly RoundedTrade[];
 }): ReactElement {
-  const yearOf = (trade: ShownTrade): string => result.days[trade.day]!.slice(0, 4);
+  const yearOf = (trade: RoundedTrade): string => result.days[trade.day]!.slice(0, 4);
   const years = [...new Set(trades.map(yearOf))];
   const [{ at, shown }, setPage] = useState({ at: 0, shown: PAGE });
   const [choosing, setChoosing] = useState(false);

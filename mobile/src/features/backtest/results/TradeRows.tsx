@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
-import type { ShownTrade } from '@/lib/backtest/shown';
+import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t } from './strings';
@@ -17,7 +17,7 @@ export function TradeRows({
   trades,
 }: {
   result: BacktestResult;
-  trades: readonly ShownTrade[];
+  trades: readonly RoundedTrade[];
 }): ReactElement | null {
   const { field } = usePalette();
   const money = moneyWords(result).plain;

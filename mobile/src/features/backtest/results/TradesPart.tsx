@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
 import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
-import { allTrades } from '@/lib/backtest/shown';
+import { allTrades } from '@/lib/backtest/roundedFigures';
 import { contributionTable, turnoverOf } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';

@@ -5,7 +5,7 @@ import {
   type EffectsTable,
   extremeYears,
 } from '@/lib/backtest/tables';
-import { profitOf } from '@/lib/backtest/shown';
+import { profitOf } from '@/lib/backtest/roundedFigures';
 import { type BacktestResult, type Metrics, type Standing, type Track, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t as formText } from '../strings';

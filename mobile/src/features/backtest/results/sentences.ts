@@ -1,4 +1,4 @@
-import { roundTo } from '@/lib/backtest/shown';
+import { roundTo } from '@/lib/backtest/roundedFigures';
 import type { EffectsTable } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';

@@ -1,6 +1,6 @@
 import type { Tone } from '@/constants/palette';
 import { toneOf } from '@/components/ui/theme';
-import { RATIO_DECIMALS, roundTo } from '@/lib/backtest/shown';
+import { RATIO_DECIMALS, roundTo } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult, Track, YearOutcome } from '@/lib/backtest/types';
 import { minorUnits } from '@/lib/money';
 import { format } from '@/services/locale';

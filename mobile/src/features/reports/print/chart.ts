@@ -4,7 +4,7 @@ import { AXIS_FONT_SIZE, layOutChart } from '@/components/charts/layOutChart';
 import { LIGHT } from '@/constants/palette';
 import { space } from '@/constants/tokens';
 import { format } from '@/services/locale';
-import type { LinesSection } from '../sections';
+import type { LinesSection } from '@/kits/analysis/sections';
 import { markup, type Markup } from './markup';
 
 const WIDTH = 700;

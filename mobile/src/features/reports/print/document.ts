@@ -1,5 +1,5 @@
 import { LIGHT, tint } from '@/constants/palette';
-import type { Fact, GridSection, ReportSection } from '../sections';
+import type { Fact, GridSection, ReportSection } from '@/kits/analysis/sections';
 import { chartMarkup } from './chart';
 import { markup, type Markup } from './markup';
 

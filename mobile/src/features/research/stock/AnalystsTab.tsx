@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/palette';
 import { useAnalystRatings } from '@/hooks/queries/company';
 import { mean } from '@/lib/indicators/series';
 import { format } from '@/services/locale';
-import { MarketContent } from '../../market/MarketContent';
+import { MarketContent } from '@/kits/market/MarketContent';
 import { priceText } from '../figures';
 import { Paged } from './Paged';
 import { t } from './strings';

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { useCompanyFigures } from '@/hooks/queries/company';
 import { format } from '@/services/locale';
-import { MarketContent } from '../../market/MarketContent';
+import { MarketContent } from '@/kits/market/MarketContent';
 import { Paged } from './Paged';
 import { t } from './strings';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Blank, Failure, Skeleton } from '@/components/ui/states';
 import { useHistory } from '@/hooks/queries/history';
 import { useGo } from '@/hooks/useGo';
-import { describeMarketError } from '../../market/describeMarketError';
+import { describeMarketError } from '@/kits/market/describeMarketError';
 import { t } from './strings';
 
 /** A quote reply only leaves a symbol out. Its history tells an unknown symbol from a file that cannot be read. */

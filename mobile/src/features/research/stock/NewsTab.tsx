@@ -10,7 +10,7 @@ import { size } from '@/constants/tokens';
 import { useHeadlines } from '@/hooks/queries/company';
 import { openLink } from '@/services/links';
 import { format } from '@/services/locale';
-import { MarketContent } from '../../market/MarketContent';
+import { MarketContent } from '@/kits/market/MarketContent';
 import { Paged } from './Paged';
 import { t } from './strings';
 

@@ -6,7 +6,7 @@ import { Table, type Line } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { useOptionChain } from '@/hooks/queries/company';
 import { format } from '@/services/locale';
-import { MarketContent } from '../../market/MarketContent';
+import { MarketContent } from '@/kits/market/MarketContent';
 import { Paged } from './Paged';
 import { t } from './strings';
 

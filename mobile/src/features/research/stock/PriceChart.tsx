@@ -7,7 +7,7 @@ import { size } from '@/constants/tokens';
 import { useBars } from '@/hooks/queries/bars';
 import { indicatorSettingsSchema, USUAL_INDICATORS } from '@/lib/indicators/settings';
 import { definePreference } from '@/store/preferences';
-import { MarketContent } from '../../market/MarketContent';
+import { MarketContent } from '@/kits/market/MarketContent';
 import { BarsChart } from './BarsChart';
 import { IndicatorSheet } from './IndicatorSheet';
 import { t } from './strings';

@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { size } from '@/constants/tokens';
 import { useQuotes } from '@/hooks/queries/quotes';
-import { MarketNotice } from '../../market/MarketNotice';
+import { MarketNotice } from '@/kits/market/MarketNotice';
 import { AnalystsTab } from './AnalystsTab';
 import { FundamentalsTab } from './FundamentalsTab';
 import { MissingStock } from './MissingStock';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Watchlist } from '@/lib/records/watchlist';
-import { SymbolPicker } from '../../symbols/SymbolPicker';
+import { SymbolPicker } from '@/kits/symbols/SymbolPicker';
 import { watchSymbol } from './actions';
 import { t } from './strings';
 

@@ -8,7 +8,7 @@ import { space } from '@/constants/tokens';
 import { useQuotes } from '@/hooks/queries/quotes';
 import type { WatchItem } from '@/lib/records/watchlist';
 import { moveWatchItem } from '@/lib/watchlists';
-import { saveQuietly } from '../../saving/saveWithUndo';
+import { saveQuietly } from '@/kits/saving/saveWithUndo';
 import { unwatchSymbol } from './actions';
 import { EditorRow } from './EditorRow';
 import { t } from './strings';

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/tokens';
 import type { WatchItem } from '@/lib/records/watchlist';
 import { starSymbol } from '@/lib/watchlists';
-import { saveQuietly } from '../../saving/saveWithUndo';
+import { saveQuietly } from '@/kits/saving/saveWithUndo';
 import { unwatchSymbol } from './actions';
 import { t } from './strings';
 

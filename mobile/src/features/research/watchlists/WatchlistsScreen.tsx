@@ -12,7 +12,7 @@ import { useRecords } from '@/store/records';
 import { askToDeleteWatchlist } from './actions';
 import { activeWatchlistId } from './activeWatchlist';
 import { AddSymbolSheet } from './AddSymbolSheet';
-import { NoSymbols, NoWatchlists } from './blanks';
+import { NoSymbols, NoWatchlists } from './emptyStates';
 import { EditorList } from './EditorList';
 import { NameSheet } from './NameSheet';
 import { t } from './strings';

@@ -5,7 +5,7 @@ import { deleteWatchlist, itemsOf, MAX_WATCHED_SYMBOLS, newWatchItem, newWatchli
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
-import { saveWithUndo } from '../../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { activeWatchlistId } from './activeWatchlist';
 import { t } from './strings';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import type { MeasuredAsset, Measurement } from '@/lib/records/trackerEntry';
 import { format } from '@/services/locale';
-import { describeMarketError } from '../../market/describeMarketError';
+import { describeMarketError } from '@/kits/market/describeMarketError';
 import { pairsOf, WeightBars } from '../WeightBars';
 import { EntryDate, EntryText, type FieldsProps } from './commonFields';
 import { MissingPrices } from './MissingPrices';

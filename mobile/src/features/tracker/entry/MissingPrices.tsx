@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Decimal } from '@/lib/money';
 import type { Price } from '@/lib/tracker/measure';
-import type { PricedDay } from './gatherPrices';
+import type { PricedDay } from './priceDay';
 import { t } from './strings';
 
 const priceRule = numberRule({ positive: true });

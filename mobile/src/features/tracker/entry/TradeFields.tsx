@@ -11,7 +11,7 @@ import { grossOf } from '@/lib/money';
 import type { EntryOf } from '@/lib/records/trackerEntry';
 import { copyTrade } from '@/lib/tracker/source';
 import { format } from '@/services/locale';
-import { SymbolField } from '../../symbols/SymbolField';
+import { SymbolField } from '@/kits/symbols/SymbolField';
 import { t as tracker } from '../strings';
 import { useTradeSource } from '../useTradeSource';
 import { feeLine, joinParts, tradeLine } from '../wording';

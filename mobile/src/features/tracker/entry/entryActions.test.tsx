@@ -9,7 +9,7 @@ import { entry, strategy, weights } from '@/lib/tracker/testing/builders';
 import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
-import { saveWithUndo } from '../../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { strategyFrom } from '../strategyForm';
 import { addEntries, deleteEntry, editEntry, resetWithPortfolio } from './entryActions';
 

@@ -8,9 +8,9 @@ import { refuseHaptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { commit, getLedger, getRecords, nextSeq } from '@/store/records';
-import { describeRefusal } from '../../saving/describeRefusal';
-import { announceSave } from '../../saving/saveWithUndo';
-import { describeTrackerRefusal } from '../refusalText';
+import { describeRefusal } from '@/kits/saving/describeRefusal';
+import { announceSave } from '@/kits/saving/saveWithUndo';
+import { describeTrackerRefusal } from '@/kits/saving/describeTrackerRefusal';
 import type { EntryDraft } from './entryForm';
 import { t } from './strings';
 

@@ -9,7 +9,7 @@ import { PERCENT_DECIMALS } from '@/lib/tracker/measure';
 import { byLogOrder } from '@/lib/tracker/sequence';
 import { copyTrade } from '@/lib/tracker/source';
 import { format } from '@/services/locale';
-import { symbolRule } from '../../symbols/SymbolField';
+import { symbolRule } from '@/kits/symbols/SymbolField';
 import { t } from './strings';
 
 /** Beyond the seven types: trades picked from the ledger, an edit of one of those, and a pause with its resume. */

@@ -5,7 +5,7 @@ import type { Measurement } from '@/lib/records/trackerEntry';
 import { measureDrift, type MeasureResult, type Price } from '@/lib/tracker/measure';
 import { usablePrices } from '@/lib/tracker/prices';
 import { weightsOn } from '@/lib/tracker/versions';
-import { gatherPrices, type PricedDay } from './gatherPrices';
+import { priceDay, type PricedDay } from './priceDay';
 
 interface Measuring {
   busy: boolean;
@@ -38,7 +38,7 @@ export function useMeasuring(
     attempts.current += 1;
     const attempt = attempts.current;
     setBusy(true);
-    const day = await gatherPrices(date);
+    const day = await priceDay(date);
     if (attempt !== attempts.current) return;
     setBusy(false);
     settle(day, new Map());

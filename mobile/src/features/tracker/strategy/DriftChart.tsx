@@ -10,7 +10,7 @@ import { useGo } from '@/hooks/useGo';
 import type { Target } from '@/lib/records/target';
 import type { EntryOf } from '@/lib/records/trackerEntry';
 import { driftHistory } from '@/lib/tracker/driftHistory';
-import type { Period } from '@/lib/tracker/log';
+import type { StrategyPeriod } from '@/lib/tracker/log';
 import { furthestFromTarget } from '@/lib/tracker/measure';
 import { format } from '@/services/locale';
 import { t as tracker } from '../strings';
@@ -22,7 +22,7 @@ const MOST_WEIGHTS_ON_CARD = 6;
 
 interface Props {
   target: Target;
-  periods: readonly Period[];
+  periods: readonly StrategyPeriod[];
   today: Day;
   onOpen: (reading: EntryOf<'drift'>) => void;
 }

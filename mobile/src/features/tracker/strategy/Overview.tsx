@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useToday';
-import type { Period } from '@/lib/tracker/log';
+import type { StrategyPeriod } from '@/lib/tracker/log';
 import { reviewPeriod } from '@/lib/tracker/review';
 import { standingOf } from '@/lib/tracker/state';
 import { format } from '@/services/locale';
@@ -20,7 +20,7 @@ import { EventRow, type RowContext } from './TimelineItem';
 const LATEST_EVENTS = 3;
 
 interface Props {
-  periods: readonly Period[];
+  periods: readonly StrategyPeriod[];
   context: RowContext;
 }
 

@@ -7,7 +7,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useToday';
 import type { Decimal } from '@/lib/money';
 import type { Target } from '@/lib/records/target';
-import type { Period } from '@/lib/tracker/log';
+import type { StrategyPeriod } from '@/lib/tracker/log';
 import { type PeriodReview, reviewPeriod } from '@/lib/tracker/review';
 import { format } from '@/services/locale';
 import { t as tracker } from '../strings';
@@ -18,7 +18,7 @@ const SIDE_BY_SIDE = { phone: 2, wide: 4 };
 
 interface Props {
   target: Target;
-  periods: readonly Period[];
+  periods: readonly StrategyPeriod[];
   currency: string;
 }
 

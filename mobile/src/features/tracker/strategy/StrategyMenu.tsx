@@ -6,19 +6,19 @@ import { useGo } from '@/hooks/useGo';
 import type { Target } from '@/lib/records/target';
 import { copyStrategy, putStrategy, removeStrategy } from '@/lib/tracker/changes';
 import { logToCsv } from '@/lib/tracker/csv';
-import type { Period } from '@/lib/tracker/log';
+import type { StrategyPeriod } from '@/lib/tracker/log';
 import { standingOf } from '@/lib/tracker/state';
 import { nowIso, today } from '@/services/clock';
 import { shareTextFile } from '@/services/files';
 import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
-import { saveWithUndo } from '../../saving/saveWithUndo';
+import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { t } from '../strings';
 import { counted } from '../wording';
 
 interface Props {
   target: Target;
-  periods: readonly Period[];
+  periods: readonly StrategyPeriod[];
   currency: string;
   onClose: () => void;
 }

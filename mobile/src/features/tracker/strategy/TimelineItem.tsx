@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import type { Target } from '@/lib/records/target';
-import type { LogEvent, Period } from '@/lib/tracker/log';
+import type { LogEvent, StrategyPeriod } from '@/lib/tracker/log';
 import type { TradeSource } from '@/lib/tracker/source';
 import type { TimelineRow } from '@/lib/tracker/timeline';
 import { diffWeights, type WeightEdit } from '@/lib/tracker/versions';
@@ -45,7 +45,7 @@ export function TimelineItem({ row, context }: { row: TimelineRow; context: RowC
   }
 }
 
-function PeriodHeading({ period: { number, start, end } }: { period: Period }): ReactElement {
+function PeriodHeading({ period: { number, start, end } }: { period: StrategyPeriod }): ReactElement {
   const from = format.day(start);
   return (
     <Inline spread wrap style={styles.period}>

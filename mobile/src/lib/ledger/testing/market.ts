@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
-import { closesOf, priceSymbols, symbolsAtCost, usableHistories } from '../pricing';
+import { closesOf, priceSymbols, symbolsAtCost, usableHistories } from '../../valuation/pricing';
 import type { Ledger } from '../types';
 import { valueLedger } from '../valuation';
 import { endingAt, valueOverTime } from '../valueHistory';

@@ -1,5 +1,5 @@
 import { markerIn, type KeyValueStore } from '../keyValue';
-import { RecordKeeper } from '../recordKeeper';
+import { RecordStore } from '../recordStore';
 import { BROWSER_CAPACITY } from '../space';
 
 /** A browser's localStorage: one quota, shared by areas whose keys are prefixed as MMKV prefixes them. */
@@ -42,11 +42,11 @@ export class MemoryDisk {
 let writers = 0;
 
 /** Starts the app's write path on `disk`, as a launch or a new tab does. */
-export function openKeeper(
+export function openRecordStore(
   disk: MemoryDisk,
-  options: Partial<ConstructorParameters<typeof RecordKeeper>[0]> = {},
-): RecordKeeper {
-  return new RecordKeeper({
+  options: Partial<ConstructorParameters<typeof RecordStore>[0]> = {},
+): RecordStore {
+  return new RecordStore({
     store: disk.area('records'),
     marker: markerIn(disk.area('marker')),
     capacity: BROWSER_CAPACITY,

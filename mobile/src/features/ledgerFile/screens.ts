@@ -1,4 +1,0 @@
-import type { ScreenTable } from '@/constants/routes';
-import { LedgerImportScreen } from './LedgerImportScreen';
-
-export const ledgerFileScreens = { LedgerImport: () => LedgerImportScreen } satisfies ScreenTable;

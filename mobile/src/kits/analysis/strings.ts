@@ -1,0 +1,26 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('analysis', {
+  saveSetup: 'Save setup',
+  saveReport: 'Save report',
+  setupHint: 'A setup keeps the inputs, to run again later.',
+  reportHint: 'A report keeps these inputs and results as they are now.',
+  reportName: '{{kind}} {{day}}',
+  setupSaved: 'Setup saved',
+  reportSaved: 'Report saved',
+  name: 'Name',
+  save: 'Save',
+  replace: 'Replace',
+  replaceHint: 'This replaces the saved setup of that name. Change the name to keep both.',
+  notSaved: 'Not saved',
+  nameTaken: 'Another setup has this name',
+  emptyTitle: 'Your portfolio is empty',
+  deposit: 'Deposit starting cash',
+  setups: 'Saved setups',
+  pricesAsOf: 'Prices as of {{time}}',
+  target: 'Target allocation',
+  noTarget: 'None',
+  deletedTarget: 'A deleted target',
+  newTarget: 'New target',
+  detail: '{{kind}} · {{time}}',
+});

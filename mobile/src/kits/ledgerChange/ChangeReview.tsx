@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import type { Action } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
+import { Facts, type Fact } from '@/components/ui/Facts';
+import { Notice } from '@/components/ui/Notice';
+import { useGo } from '@/hooks/useGo';
+import { findRow, type ChangePreview, type LedgerRefusal, type PreviewResult } from '@/lib/ledger';
+import type { BeforeAfter, PeriodEffect } from '@/lib/ledger/preview';
+import type { Split } from '@/lib/records/transaction';
+import { format } from '@/services/locale';
+import { useLedger } from '@/store/records';
+import { describeLedgerRefusal } from '@/kits/saving/describeRefusal';
+import { t } from './strings';
+
+interface RefusalProps {
+  refusal: LedgerRefusal;
+  /** The transaction being entered or edited, to which a link would lead nowhere new. */
+  ownId?: string;
+  /** A further sentence. */
+  more?: string;
+  actions?: Action[];
+}
+
+/** Names the row that would break, says by how much, and links to it. */
+export function RefusalNotice({ refusal, ownId, more, actions = [] }: RefusalProps): ReactElement {
+  const go = useGo();
+  const ledger = useLedger();
+  const id = 'tx' in refusal && refusal.tx.id !== ownId ? findRow(ledger, refusal.tx.id)?.tx.id : undefined;
+  const link = id ? [{ label: t('openRow'), onPress: () => go.push('Transaction', { id }) }] : [];
+  const message = [describeLedgerRefusal(refusal, ledger.currency), more].filter(Boolean).join(' ');
+  return <Notice kind="error" message={message} actions={[...link, ...actions]} />;
+}
+
+/** Cash and realized P&L before and after, of the earlier period too where the change lands in one. */
+export function effectFacts(preview: ChangePreview): Fact[] {
+  const { currency } = preview.ledger;
+  const moved = (label: string, { before, after }: BeforeAfter): Fact => ({
+    label,
+    value: before.equals(after)
+      ? format.money(after, currency)
+      : t('beforeAfter', { before: format.money(before, currency), after: format.money(after, currency) }),
+  });
+  const both = (effect: PeriodEffect, name: (label: string) => string): Fact[] => [
+    moved(name(t('cash')), effect.cash),
+    moved(name(t('realized')), effect.realizedPnL),
+  ];
+  const earlier =
+    preview.earlierPeriod && both(preview.earlierPeriod, (label) => t('inEarlierPeriod', { label }));
+  return [...(earlier ?? []), ...both(preview, (label) => label)];
+}
+
+export function splitFacts(splits: readonly Split[]): Fact[] {
+  return splits.map(({ symbol, ratio, date }) => ({
+    label: t('joinedSplit'),
+    value: t('joinedSplitValue', { symbol, ratio, date: format.day(date) }),
+  }));
+}
+
+interface ReviewProps {
+  preview: PreviewResult;
+  /** Reported splits that will be recorded with the change. */
+  splits?: readonly Split[];
+  /** Splits in the change that are already recorded. */
+  repeats?: readonly Split[];
+  ownId?: string;
+}
+
+/** What a change to the ledger will do, or why it cannot be made. */
+export function ChangeReview({ preview, splits = [], repeats = [], ownId }: ReviewProps): ReactElement {
+  const { positions } = useLedger().current;
+  if (!preview.ok) return <RefusalNotice refusal={preview.refusal} ownId={ownId} />;
+  if (repeats[0])
+    return (
+      <Notice
+        kind="warning"
+        message={t('repeatedSplit', { symbol: repeats[0].symbol, ratio: repeats[0].ratio })}
+      />
+    );
+  const next = preview.ledger.current.positions;
+  const shares = [...new Set([...positions.keys(), ...next.keys()])].flatMap((symbol): Fact[] => {
+    const before = format.quantity(positions.get(symbol)?.qty ?? 0);
+    const after = format.quantity(next.get(symbol)?.qty ?? 0);
+    return before === after
+      ? []
+      : [{ label: t('shares', { symbol }), value: t('beforeAfter', { before, after }) }];
+  });
+  return (
+    <Card role="group" aria-label={t('review')}>
+      <Facts facts={[...effectFacts(preview), ...shares, ...splitFacts(splits)]} />
+    </Card>
+  );
+}
+
+/** True at once unless the change lands before a reset. */
+export async function confirmEarlierPeriod(preview: ChangePreview): Promise<boolean> {
+  if (!preview.earlierPeriod) return true;
+  return confirm({ title: t('earlierTitle'), message: t('earlierMessage'), yes: t('earlierYes') });
+}

@@ -1,0 +1,58 @@
+import type { LedgerRefusal } from '@/lib/ledger';
+import { MAX_WHOLE_DIGITS } from '@/lib/money';
+import type { Transaction } from '@/lib/records/transaction';
+import { format } from '@/services/locale';
+import type { Refusal } from '@/store/records';
+import { describeTrackerRefusal } from './describeTrackerRefusal';
+import { t } from './strings';
+
+function nameRow(tx: Transaction, currency: string): string {
+  return t(tx.type, {
+    date: format.day(tx.date),
+    symbol: 'symbol' in tx ? tx.symbol : '',
+    qty: 'qty' in tx ? format.quantity(tx.qty) : '',
+    amount: 'amount' in tx ? format.price(tx.amount, currency) : '',
+    ratio: 'ratio' in tx ? tx.ratio : '',
+  });
+}
+
+/** Names the row at which the ledger stops, and by how much. */
+export function describeLedgerRefusal(reason: LedgerRefusal, currency: string): string {
+  if (reason.code === 'tooManyTransactions') return t(reason.code, { limit: format.quantity(reason.limit) });
+  const row = nameRow(reason.tx, currency);
+  switch (reason.code) {
+    case 'notEnoughCash':
+      return t(reason.code, {
+        row,
+        shortfall: format.money(reason.shortfall, currency),
+        available: format.money(reason.available, currency),
+      });
+    case 'notEnoughShares':
+      return t(reason.code, {
+        row,
+        shortfall: format.quantity(reason.shortfall),
+        available: format.quantity(reason.available),
+      });
+    case 'tooPrecise':
+      return t(reason.code, { row, currency, field: t(reason.field), decimals: reason.decimals });
+    default:
+      return t(reason.code, { row, digits: MAX_WHOLE_DIGITS });
+  }
+}
+
+export function describeRefusal(refusal: Refusal): string {
+  switch (refusal.code) {
+    case 'ledger':
+      return describeLedgerRefusal(refusal.reason, refusal.currency);
+    case 'tracker':
+      return describeTrackerRefusal(refusal.reason);
+    case 'invalidRecord':
+    case 'repeatedId': {
+      const place = { record: t(refusal.collection), number: format.quantity(refusal.index + 1) };
+      if (refusal.code === 'repeatedId') return t('repeatedId', place);
+      return t(refusal.field ? 'invalidRecord' : 'unreadableRecord', { ...place, field: refusal.field });
+    }
+    default:
+      return t(refusal.code, refusal);
+  }
+}

@@ -1,0 +1,10 @@
+import { backtestAnalysis } from '@/features/backtest/analysis';
+import { rebalanceAnalysis } from '@/features/rebalance/analysis';
+import { scenarioAnalysis } from '@/features/scenario/analysis';
+import type { Analyses } from '@/kits/analysis/analysis';
+
+export const ANALYSES: Analyses = {
+  rebalance: rebalanceAnalysis,
+  backtest: backtestAnalysis,
+  scenario: scenarioAnalysis,
+};

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import type { PageName, ScreenProps, TabName } from '@/constants/routes';
+import { AnalyticsScreen } from '@/features/analytics/AnalyticsScreen';
+import { BacktestResultsScreen } from '@/features/backtest/BacktestResultsScreen';
+import { BacktestScreen } from '@/features/backtest/BacktestScreen';
+import { BackupScreen } from '@/features/backup/BackupScreen';
+import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
+import { HistoryScreen } from '@/features/history/HistoryScreen';
+import { LedgerEntryScreen } from '@/features/history/LedgerEntryScreen';
+import { TransactionScreen } from '@/features/history/TransactionScreen';
+import { ArticleScreen } from '@/features/learn/ArticleScreen';
+import { LearnScreen } from '@/features/learn/LearnScreen';
+import { LedgerImportScreen } from '@/features/ledgerFile/LedgerImportScreen';
+import { MoreScreen } from '@/features/more/MoreScreen';
+import { PrivacyScreen } from '@/features/more/PrivacyScreen';
+import { OrderScreen } from '@/features/order/OrderScreen';
+import { PositionScreen } from '@/features/portfolio/PositionScreen';
+import { PositionsScreen } from '@/features/portfolio/PositionsScreen';
+import { RebalanceScreen } from '@/features/rebalance/RebalanceScreen';
+import { ReportScreen } from '@/features/reports/ReportScreen';
+import { ReportsScreen } from '@/features/reports/ReportsScreen';
+import { ResearchScreen } from '@/features/research/ResearchScreen';
+import { StockScreen } from '@/features/research/stock/StockScreen';
+import { WatchlistsScreen } from '@/features/research/watchlists/WatchlistsScreen';
+import { ScenarioScreen } from '@/features/scenario/ScenarioScreen';
+import { CompareSetupScreen } from '@/features/setups/CompareSetupScreen';
+import { SetupsScreen } from '@/features/setups/SetupsScreen';
+import { TaxScreen } from '@/features/tax/TaxScreen';
+import { StrategyEditorScreen } from '@/features/tracker/StrategyEditorScreen';
+import { TrackerScreen } from '@/features/tracker/TrackerScreen';
+import { TrackerEntryScreen } from '@/features/tracker/entry/TrackerEntryScreen';
+import { StrategyScreen } from '@/features/tracker/strategy/StrategyScreen';
+import { ANALYSES } from './analyses';
+
+export type ScreenTable = Record<Exclude<TabName, 'Portfolio'>, () => ReactElement> & {
+  [Name in PageName]: (props: ScreenProps<Name>) => ReactElement;
+};
+
+/** Every screen but the first. Each is a function, so that its code runs when it is first opened. */
+export const laterScreens: ScreenTable = {
+  Analytics: () => <AnalyticsScreen analyses={ANALYSES} />,
+  Rebalance: () => <RebalanceScreen />,
+  Scenario: () => <ScenarioScreen />,
+  Tax: () => <TaxScreen />,
+  Setups: (props) => <SetupsScreen {...props} analyses={ANALYSES} />,
+  CompareSetup: (props) => <CompareSetupScreen {...props} analyses={ANALYSES} />,
+  Reports: () => <ReportsScreen analyses={ANALYSES} />,
+  Report: (props) => <ReportScreen {...props} analyses={ANALYSES} />,
+  Backtest: () => <BacktestScreen />,
+  BacktestResults: () => <BacktestResultsScreen />,
+  Calendars: () => <CalendarsScreen />,
+  History: (props) => <HistoryScreen {...props} />,
+  Transaction: (props) => <TransactionScreen {...props} />,
+  LedgerEntry: (props) => <LedgerEntryScreen {...props} />,
+  Learn: () => <LearnScreen />,
+  Article: (props) => <ArticleScreen {...props} />,
+  LedgerImport: () => <LedgerImportScreen />,
+  More: () => <MoreScreen />,
+  Backup: () => <BackupScreen />,
+  Privacy: () => <PrivacyScreen />,
+  Order: (props) => <OrderScreen {...props} />,
+  Holdings: () => <PositionsScreen />,
+  Holding: (props) => <PositionScreen {...props} />,
+  Research: () => <ResearchScreen />,
+  Stock: (props) => <StockScreen {...props} />,
+  Watchlists: (props) => <WatchlistsScreen {...props} />,
+  Tracker: () => <TrackerScreen />,
+  Strategy: (props) => <StrategyScreen {...props} />,
+  StrategyEditor: (props) => <StrategyEditorScreen {...props} />,
+  TrackerEntry: (props) => <TrackerEntryScreen {...props} />,
+};
