@@ -1,12 +1,13 @@
 import type { Fact } from '@/components/ui/Facts';
-import { DAYS_PER_YEAR } from '@/lib/irr';
+import { DAYS_PER_YEAR } from '@/lib/returns/irr';
 import {
+  ledgerGrowth,
   MIN_DAYS_TO_ANNUALISE,
   type MoneyWeightedReturn,
-  returnsByYear,
   timeWeightedReturn,
 } from '@/lib/ledger/returns';
 import type { ValueHistory } from '@/lib/ledger/valueHistory';
+import { returnsByYear } from '@/lib/returns/calendarReturns';
 import { format } from '@/services/locale';
 import type { Explanation } from './Explanation';
 import { explanationText } from './explanationStrings';
@@ -50,7 +51,9 @@ export function explainTimeWeighted(history: ValueHistory, currency: string): Ex
   const withFactor = (label: string, rate: number): Fact =>
     rateFact(label, rate, explanationText('growth', { factor: format.number(1 + rate, FACTOR_DECIMALS) }));
   const facts = [
-    ...returnsByYear(history).map(({ year, rate }) => withFactor(year, rate)),
+    ...returnsByYear(ledgerGrowth(history), history.days).map(({ year, rate }) =>
+      withFactor(`${year}`, rate),
+    ),
     { ...withFactor(explanationText('allTogether'), timeWeightedReturn(history)), total: true },
   ];
   const notes = [exampleDay(history, currency), atCostNote(history)].flatMap((words) =>

@@ -1,6 +1,6 @@
 import { daysBetween } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
-import { DAYS_PER_YEAR } from '../irr';
+import { DAYS_PER_YEAR } from '../returns/irr';
 import type { BacktestParams } from '../records/backtestParams';
 import { MAX_ASSETS, type Weight } from '../records/target';
 import { type AlignedPrices, alignPrices } from './align';

@@ -1,15 +1,23 @@
+import type { Day } from '@stock-research/market/day';
 import { type BacktestParams, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
+import { returnsByYear, tradingMonths } from '../returns/calendarReturns';
+import { drawdownEpisodes, type Growth, growthOf, returnOver } from '../returns/growth';
+import { moneyWeightedReturn, returnsOf, riskOf } from '../returns/measures';
 import { paidInBy, standingOn, totalTurnover, tradesOf } from './contributions';
-import { drawdownEpisodes, type Growth, growthOf } from './growth';
 import { MAX_VALUE } from './limits';
-import { metricsOf, returnsOf } from './metrics';
 import { type Histories, type PreparedRun, prepareRun, symbolsNeeded } from './prepare';
-import { scheduleSteps, tradingMonths } from './schedule';
+import { scheduleSteps } from './schedule';
 import { type Basket, type CostRates, NO_COSTS, simulate, type Simulation } from './simulate';
 import { byTrack } from './tracks';
-import { type BacktestProblem, type BacktestResult, type Standing, type Step, TRACKS } from './types';
+import {
+  type BacktestProblem,
+  type BacktestResult,
+  type Metrics,
+  type Standing,
+  type Step,
+  TRACKS,
+} from './types';
 import { dailyValues, holdingOf } from './valuation';
-import { yearOutcomes } from './years';
 
 const LISTED_DRAWDOWNS = 5;
 
@@ -34,6 +42,18 @@ function holdWithCosts(basket: Basket, buyAndHold: Path, rates: CostRates): Path
   const values = buyAndHold.values.slice();
   for (let day = 0; day < values.length; day++) values[day]! *= kept;
   return { simulation, values, growth: growthOf(values, simulation.steps) };
+}
+
+function metricsOf({ simulation: { finalValue, steps }, growth }: Path, days: readonly Day[]): Metrics {
+  const returns = returnsOf(growth, days);
+  const byMoney = returns.cagr === null ? null : moneyWeightedReturn(days, steps, finalValue);
+  return {
+    finalValue,
+    ...returns,
+    moneyWeightedReturn: byMoney,
+    ...riskOf(growth),
+    maxDrawdown: growth.maxDrawdown,
+  };
 }
 
 function buildResult(
@@ -81,9 +101,7 @@ function buildResult(
     paidIn: paidInBy(steps, steps.length - 1),
     costFreeFinal: simulate(basket, steps, NO_COSTS).finalValue,
     turnover: totalTurnover(steps, trades, portfolio.values),
-    metrics: byTrack((track) =>
-      metricsOf(paths[track].simulation.finalValue, paths[track].growth, steps, days),
-    ),
+    metrics: byTrack((track) => metricsOf(paths[track], days)),
     assets: symbols.map((symbol, asset) => ({
       symbol,
       weight: weights[asset]!,
@@ -92,12 +110,11 @@ function buildResult(
       contribution: contributions[asset]!,
       ...traded[asset]!.totals,
     })),
-    years: yearOutcomes(
-      days,
-      months,
-      byTrack((track) => paths[track].growth),
-      standing,
-    ),
+    years: returnsByYear(portfolio.growth, days, months).map(({ first, last, rate: _, ...year }) => ({
+      ...year,
+      returns: byTrack((track) => returnOver(paths[track].growth, first, last)),
+      atEnd: standing(last),
+    })),
     drawdowns: episodes.map(({ depth, peak, trough, recovery }) => ({
       depth,
       peak: days[Math.max(peak, 0)]!,

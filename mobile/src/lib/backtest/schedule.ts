@@ -1,28 +1,8 @@
-import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import type { BacktestParams, RebalancePeriod } from '../records/backtestParams';
+import type { TradingMonth } from '../returns/calendarReturns';
 import type { Step } from './types';
 
-/** The trading days of one calendar month, as indexes. */
-export interface TradingMonth {
-  year: number;
-  /** January is 0. */
-  month: number;
-  first: number;
-  last: number;
-}
-
 const MONTHS_IN: Record<RebalancePeriod, number> = { none: Infinity, monthly: 1, quarterly: 3, yearly: 12 };
-
-export function tradingMonths(days: readonly Day[]): TradingMonth[] {
-  const months: TradingMonth[] = [];
-  for (let first = 0; first < days.length;) {
-    const day = days[first]!;
-    const last = indexOnOrBefore(days, `${day.slice(0, 8)}31`);
-    months.push({ year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) - 1, first, last });
-    first = last + 1;
-  }
-  return months;
-}
 
 function periodNumber({ year, month }: TradingMonth, period: RebalancePeriod): number {
   return Math.floor((year * 12 + month) / MONTHS_IN[period]);

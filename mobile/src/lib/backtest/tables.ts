@@ -1,6 +1,6 @@
 import { minorUnits } from '../money';
 import { roundToTotal } from '../rounding';
-import { yearsSpanned } from './metrics';
+import { yearsSpanned } from '../returns/measures';
 import { assetValuesOn, contributionsOn, profitOf, RATIO_DECIMALS, roundTo } from './roundedFigures';
 import type { AssetOutcome, BacktestResult, Standing, Track, YearOutcome } from './types';
 

@@ -1,5 +1,5 @@
 import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
-import { DAYS_PER_YEAR } from '../irr';
+import { DAYS_PER_YEAR } from '../returns/irr';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
 import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, spanOf, tradingDays } from './prices';
 import type { DayRange } from './types';

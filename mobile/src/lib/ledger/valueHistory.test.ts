@@ -1,5 +1,6 @@
+import { returnsByYear } from '../returns/calendarReturns';
 import { followBenchmark, gainOver, withinRange } from './ranges';
-import { moneyWeightedReturn, returnsByYear, timeWeightedReturn } from './returns';
+import { ledgerGrowth, moneyWeightedReturn, timeWeightedReturn } from './returns';
 import { buy, deposit, ledgerOf, reset, sell, withdraw } from './testing/build';
 import { appraise, historyOf, quoteOf } from './testing/market';
 
@@ -71,10 +72,10 @@ describe('returns', () => {
     );
     const closes = historyOf('AAA', { [start]: 100, [middle]: 200, [end]: 100 });
     const { history } = appraise(ledger, end, [quoteOf('AAA', end, 100)], [closes]);
-    expect(returnsByYear(history)).toEqual([
-      { year: '2016', rate: 0 },
-      { year: '2020', rate: 1 },
-      { year: '2024', rate: -0.5 },
+    expect(returnsByYear(ledgerGrowth(history), history.days)).toMatchObject([
+      { year: 2016, rate: 0 },
+      { year: 2020, rate: 1 },
+      { year: 2024, rate: -0.5 },
     ]);
     expect(timeWeightedReturn(history)).toBe(0);
     const growth = 1 + moneyWeightedReturn(history).rate!;

@@ -1,7 +1,6 @@
 import { type Day, dayNumber, daysBetween } from '@stock-research/market/day';
-import { annualIrr, DAYS_PER_YEAR } from '../irr';
-import { type Growth, NOISE } from './growth';
-import type { Metrics, Step } from './types';
+import { annualIrr, type CashFlow, DAYS_PER_YEAR } from './irr';
+import { type Flow, type Growth, NOISE } from './growth';
 
 const ANNUALISE = Math.sqrt(252);
 
@@ -9,14 +8,20 @@ export function yearsSpanned(days: readonly Day[]): number {
   return daysBetween(days[0]!, days[days.length - 1]!) / DAYS_PER_YEAR;
 }
 
-export function returnsOf({ index }: Growth, days: readonly Day[]): Pick<Metrics, 'totalReturn' | 'cagr'> {
+/** Under a year there is no CAGR. */
+export function returnsOf(
+  { index }: Growth,
+  days: readonly Day[],
+): { totalReturn: number; cagr: number | null } {
   const grown = index[index.length - 1]!;
   const years = yearsSpanned(days);
   return { totalReturn: grown - 1, cagr: years < 1 ? null : grown ** (1 / years) - 1 };
 }
 
 /** From the second day on, at a risk-free rate of zero. */
-function riskOf({ index }: Growth): Pick<Metrics, 'volatility' | 'sharpe' | 'sortino'> {
+export function riskOf({
+  index,
+}: Growth): Record<'sharpe' | 'sortino', number | null> & { volatility: number } {
   const count = index.length - 1;
   let sum = 0;
   let squares = 0;
@@ -34,29 +39,19 @@ function riskOf({ index }: Growth): Pick<Metrics, 'volatility' | 'sharpe' | 'sor
   return { volatility: deviation * ANNUALISE, sharpe: perRisk(deviation), sortino: perRisk(downside) };
 }
 
-function moneyWeightedReturn(
-  finalValue: number,
-  steps: readonly Step[],
+/** The annual IRR of the flows and the last day's value, or with `yearDays` their rate over that many days. */
+export function moneyWeightedReturn(
   days: readonly Day[],
+  flows: readonly Flow[],
+  finalValue: number,
+  yearDays = DAYS_PER_YEAR,
 ): number | null {
-  const paid = steps
-    .filter((step) => step.cashIn > 0)
-    .map((step) => ({ day: dayNumber(days[step.day]!), amount: -step.cashIn }));
-  return annualIrr([...paid, { day: dayNumber(days[days.length - 1]!), amount: finalValue }]);
-}
-
-export function metricsOf(
-  finalValue: number,
-  growth: Growth,
-  steps: readonly Step[],
-  days: readonly Day[],
-): Metrics {
-  const returns = returnsOf(growth, days);
-  return {
-    finalValue,
-    ...returns,
-    moneyWeightedReturn: returns.cagr === null ? null : moneyWeightedReturn(finalValue, steps, days),
-    ...riskOf(growth),
-    maxDrawdown: growth.maxDrawdown,
-  };
+  const dated = (day: number, amount: number): CashFlow => ({
+    day: (dayNumber(days[day]!) * DAYS_PER_YEAR) / yearDays,
+    amount,
+  });
+  const moves = flows.flatMap(({ day, cashIn, cashOut = 0 }) =>
+    cashIn === cashOut ? [] : dated(day, cashOut - cashIn),
+  );
+  return annualIrr([...moves, dated(days.length - 1, finalValue)]);
 }

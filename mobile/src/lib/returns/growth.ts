@@ -1,0 +1,86 @@
+/** A move this small is float error, not a fall or a risk. */
+export const NOISE = 1e-10;
+
+/** One day's deposits and withdrawals. What an account starts with is its first day's `cashIn`. */
+export interface Flow {
+  /** An index into the account's days. */
+  day: number;
+  cashIn: number;
+  cashOut?: number;
+  /** The previous close's account at this day's prices. Without it, the day's costs fall on the money already there. */
+  carried?: number;
+}
+
+export interface Growth {
+  /** What 1 has grown to by each day, cash flows left out. */
+  index: Float64Array;
+  drawdown: Float64Array;
+  maxDrawdown: number;
+}
+
+const ratio = (to: number, from: number): number => (from > 0 ? to / from : 1);
+
+function growthAcross({ cashIn, cashOut = 0, carried }: Flow, previous: number, value: number): number {
+  carried ??= previous > 0 ? value + cashOut - cashIn : 0;
+  return ratio(carried, previous) * ratio(value + cashOut, carried + cashIn);
+}
+
+/** Chains each day's growth in one pass. `flows` are in order, at most one a day. An empty account stands still. */
+export function growthOf(values: ArrayLike<number>, flows: readonly Flow[]): Growth {
+  const { length } = values;
+  const index = new Float64Array(length);
+  const drawdown = new Float64Array(length);
+  let level = 1;
+  let peak = 1;
+  let maxDrawdown = 0;
+  let previous = 0;
+  for (let day = 0, next = 0, flowDay = flows[0]?.day ?? -1; day < length; day++) {
+    const value = values[day]!;
+    if (day === flowDay) {
+      level *= growthAcross(flows[next]!, previous, value);
+      flowDay = flows[++next]?.day ?? -1;
+    } else if (previous > 0) level *= value / previous;
+    previous = value;
+    index[day] = level;
+    if (level > peak) peak = level;
+    else if (level < peak * (1 - NOISE)) {
+      const fall = (drawdown[day] = level / peak - 1);
+      if (fall < maxDrawdown) maxDrawdown = fall;
+    }
+  }
+  return { index, drawdown, maxDrawdown };
+}
+
+/** The return from the close before `first` to the close of `last`. */
+export function returnOver({ index }: Growth, first: number, last: number): number {
+  const opening = index[first - 1] ?? 1;
+  return opening === 0 ? 0 : index[last]! / opening - 1;
+}
+
+export interface Episode {
+  depth: number;
+  /** −1 where the fall starts from the first money paid in. */
+  peak: number;
+  trough: number;
+  recovery: number | null;
+}
+
+/** Every fall from a peak until it is regained, the deepest first. */
+export function drawdownEpisodes(drawdown: Float64Array): Episode[] {
+  const episodes: Episode[] = [];
+  let open: Episode | null = null;
+  for (let day = 0; day < drawdown.length; day++) {
+    const depth = drawdown[day]!;
+    if (depth === 0) {
+      if (open) open.recovery = day;
+      open = null;
+    } else if (!open) {
+      open = { depth, peak: day - 1, trough: day, recovery: null };
+      episodes.push(open);
+    } else if (depth < open.depth) {
+      open.depth = depth;
+      open.trough = day;
+    }
+  }
+  return episodes.sort((a, b) => a.depth - b.depth);
+}
