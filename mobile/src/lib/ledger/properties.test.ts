@@ -1,6 +1,6 @@
 import { addDays } from '@stock-research/market/day';
 import fc from 'fast-check';
-import { Decimal, grossOf, sum, ZERO } from '../money';
+import { Decimal, sum } from '../money';
 import type { Transaction } from '../records/transaction';
 import {
   applyChange,
@@ -14,6 +14,7 @@ import {
 } from '.';
 import { valueLots } from './results';
 import { accepted, buy, deposit, dividend, plain, reset, sell, split, withdraw } from './testing/build';
+import { decimalReplay } from './testing/decimalReplay';
 
 const SYMBOLS = ['AAA', 'BBB'];
 const SETTINGS = { seed: 20_250_102, numRuns: 150 };
@@ -113,18 +114,22 @@ it('is restored by undoing any edit or delete', () => {
   fc.assert(property, SETTINGS);
 });
 
-it('agrees with the rules worked out plainly in decimals', () => {
-  const property = fc.property(anyLedger, ({ rows }) => {
-    for (const { tx, sale, cashChange } of rows) {
-      if (tx.type !== 'buy' && tx.type !== 'sell') continue;
-      const gross = grossOf(tx.qty, tx.price, 'USD');
-      expect(`${cashChange}`).toBe(`${(sale ? gross : ZERO.minus(gross)).minus(tx.fee)}`);
-      for (const { lot, qty, cost } of sale?.matches ?? []) {
-        expect(`${cost}`).toBe(`${lot.cost.times(qty).div(lot.qty).toDecimalPlaces(2)}`);
-      }
-    }
+it('books and refuses exactly as an independent replay in decimal.js does', () => {
+  const property = fc.property(anyLedger, fc.array(transaction, { maxLength: 2 }), (ledger, untried) => {
+    const transactions = [...transactionsOf(ledger), ...untried];
+    const result = replay(transactions, 'USD');
+    const expected = decimalReplay(transactions);
+    if (!result.ok)
+      return expect({ refusedAt: 'tx' in result.refusal && result.refusal.tx.id }).toEqual(expected);
+    const { cash, realizedPnL, positions } = result.ledger.current;
+    const lots = [...positions.keys()]
+      .sort()
+      .flatMap((held) =>
+        positions.get(held)!.lots.map((lot) => `${lot.openTxId}: ${lot.qty} ${held} for ${lot.cost}`),
+      );
+    expect(plain({ cash, realizedPnL, lots })).toEqual(expected);
   });
-  fc.assert(property, SETTINGS);
+  fc.assert(property, { ...SETTINGS, numRuns: 400 });
 });
 
 it('accepts the spendable cash and the sellable quantity of a date, and no more', () => {
