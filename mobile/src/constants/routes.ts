@@ -1,6 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { AnalysisKind } from '@/lib/records/analysis';
 import type { TrackerEntry } from '@/lib/records/trackerEntry';
+import { isTradeType, type TransactionType, TYPE_NAMES } from '@/lib/records/transactionTypes';
 
 export const TAB_NAMES = ['Research', 'Portfolio', 'Analytics', 'Tracker', 'More'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -20,8 +21,10 @@ function page<Params = undefined>(tab: TabName, path: string, kind: 'page' | 'sh
   return { tab, path, kind };
 }
 
+const ENTRY_TYPES = TYPE_NAMES.filter((type) => !isTradeType(type));
+
 interface EntryParams {
-  type: 'deposit' | 'withdraw' | 'dividend' | 'split' | 'reset';
+  type: Exclude<TransactionType, 'buy' | 'sell'>;
   editId?: string;
   symbol?: string;
   date?: Day;
@@ -47,7 +50,7 @@ export const PAGES = {
     'order',
     'sheet',
   ),
-  LedgerEntry: page<EntryParams>('Portfolio', 'entry/:type(deposit|withdraw|dividend|split|reset)', 'sheet'),
+  LedgerEntry: page<EntryParams>('Portfolio', `entry/:type(${ENTRY_TYPES.join('|')})`, 'sheet'),
 
   Backtest: page('Analytics', 'backtest'),
   BacktestResults: page('Analytics', 'backtest/results'),

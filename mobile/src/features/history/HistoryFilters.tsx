@@ -6,11 +6,11 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LedgerRow } from '@/lib/ledger';
+import { TYPE_NAMES } from '@/lib/records/transactionTypes';
+import { actionOfType } from '@/kits/transactions/describeTransaction';
 import { SymbolBox } from '@/kits/symbols/SymbolField';
 import type { HistoryFilter } from './filterRows';
 import { t } from './strings';
-
-const TYPES = ['buy', 'sell', 'deposit', 'withdraw', 'dividend', 'split', 'reset'] as const;
 
 interface Props {
   rows: readonly LedgerRow[];
@@ -23,9 +23,9 @@ export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement 
   const close = (): void => setOpen(false);
   const set = (part: Partial<HistoryFilter>): void => onChange({ ...filter, ...part });
   const present = new Set(rows.map(({ tx }) => tx.type));
-  const types = TYPES.filter((type) => present.has(type) || type === filter.type).map((value) => ({
+  const types = TYPE_NAMES.filter((type) => present.has(type) || type === filter.type).map((value) => ({
     value,
-    label: t(value),
+    label: actionOfType(value),
   }));
   const { symbol, from, to } = filter;
   return (

@@ -17,7 +17,7 @@ import { newId } from '@/services/ids';
 import { nextSeq, useLedger } from '@/store/records';
 import { SymbolField } from '@/kits/symbols/SymbolField';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
-import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
+import { actionOfType, nameOfType } from '@/kits/transactions/describeTransaction';
 import { entrySchema, startingValues, type Entry, type EntryValues } from './entryForm';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { t } from './strings';
@@ -37,7 +37,7 @@ export function LedgerEntryScreen({ route: { params } }: ScreenProps<'LedgerEntr
 
 function titleOf(type: Entry['type'], editing: boolean): string {
   if (editing) return t('editTitle', { type: nameOfType(type).toLowerCase() });
-  return t(type === 'reset' ? 'resetTitle' : type);
+  return type === 'reset' ? t('resetTitle') : actionOfType(type);
 }
 
 function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }): ReactElement {
@@ -97,7 +97,10 @@ interface FieldsProps {
 
 function EntryFields({ control, type, currency, onSubmit }: FieldsProps): ReactElement | null {
   if (type === 'reset') return null;
-  const directions = (['deposit', 'withdraw'] as const).map((value) => ({ value, label: t(value) }));
+  const directions = (['deposit', 'withdraw'] as const).map((value) => ({
+    value,
+    label: actionOfType(value),
+  }));
   return (
     <>
       {type === 'deposit' || type === 'withdraw' ? (

@@ -3,7 +3,8 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Ledger, LedgerRow } from '@/lib/ledger';
 import { format } from '@/services/locale';
-import { describeTransaction, TRANSACTION_LOOK } from '@/kits/ledgerChange/describeTransaction';
+import { describeTransaction } from '@/kits/transactions/describeTransaction';
+import { TRANSACTION_LOOK } from '@/kits/transactions/looks';
 import { t } from './strings';
 
 interface Props {

@@ -11,7 +11,7 @@ import { useGo } from '@/hooks/useGo';
 import { findRow, type LedgerRow } from '@/lib/ledger';
 import { useLedger } from '@/store/records';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
-import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
+import { nameOfType } from '@/kits/transactions/describeTransaction';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { SaleWorking } from './SaleWorking';
 import { t } from './strings';

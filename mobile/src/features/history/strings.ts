@@ -1,14 +1,6 @@
 import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('history', {
-  buy: 'Buy',
-  sell: 'Sell',
-  deposit: 'Deposit',
-  withdraw: 'Withdraw',
-  dividend: 'Dividend',
-  split: 'Split',
-  reset: 'Reset',
-
   title: 'History',
   count_one: '{{shown}} transaction',
   count_other: '{{shown}} transactions',

@@ -3,7 +3,7 @@ import type { Ledger, LedgerRow } from '@/lib/ledger';
 import { Decimal, grossOf } from '@/lib/money';
 import { format } from '@/services/locale';
 import { describeOrigin } from '@/kits/ledgerChange/describeOrigin';
-import { nameOfType } from '@/kits/ledgerChange/describeTransaction';
+import { nameOfType } from '@/kits/transactions/describeTransaction';
 import { t } from './strings';
 
 /** From the cash before the row to the cash after it. */

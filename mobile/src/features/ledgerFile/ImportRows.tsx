@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeTransaction, TRANSACTION_LOOK } from '@/kits/ledgerChange/describeTransaction';
+import { describeTransaction } from '@/kits/transactions/describeTransaction';
+import { TRANSACTION_LOOK } from '@/kits/transactions/looks';
 import type { PlannedEntry } from '@/lib/ledgerFile/planImport';
 import type { BadRow, FileContents } from '@/lib/ledgerFile/readLedgerFile';
 import { grossOf } from '@/lib/money';

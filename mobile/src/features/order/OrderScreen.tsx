@@ -7,7 +7,7 @@ import { Segments } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
 import type { Trade } from '@/lib/records/transaction';
-import { isTrade } from '@/lib/splits/symbolBook';
+import { isTrade } from '@/lib/records/transactionTypes';
 import { getRecords } from '@/store/records';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { MarketNotice } from '@/kits/market/MarketNotice';

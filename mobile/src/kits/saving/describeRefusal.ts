@@ -1,25 +1,15 @@
 import type { LedgerRefusal } from '@/lib/ledger';
 import { MAX_WHOLE_DIGITS } from '@/lib/money';
-import type { Transaction } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
 import type { Refusal } from '@/store/records';
+import { nameTransaction } from '@/kits/transactions/describeTransaction';
 import { describeTrackerRefusal } from './describeTrackerRefusal';
 import { t } from './strings';
-
-function nameRow(tx: Transaction, currency: string): string {
-  return t(tx.type, {
-    date: format.day(tx.date),
-    symbol: 'symbol' in tx ? tx.symbol : '',
-    qty: 'qty' in tx ? format.quantity(tx.qty) : '',
-    amount: 'amount' in tx ? format.price(tx.amount, currency) : '',
-    ratio: 'ratio' in tx ? tx.ratio : '',
-  });
-}
 
 /** Names the row at which the ledger stops, and by how much. */
 export function describeLedgerRefusal(reason: LedgerRefusal, currency: string): string {
   if (reason.code === 'tooManyTransactions') return t(reason.code, { limit: format.quantity(reason.limit) });
-  const row = nameRow(reason.tx, currency);
+  const row = nameTransaction(reason.tx, currency);
   switch (reason.code) {
     case 'notEnoughCash':
       return t(reason.code, {

@@ -37,12 +37,4 @@ export const t = defineStrings('saving', {
   tooManyTransactions: 'The portfolio holds up to {{limit}} transactions.',
   amount: 'amount',
   fee: 'fee',
-
-  buy: 'the buy of {{qty}} {{symbol}} on {{date}}',
-  sell: 'the sell of {{qty}} {{symbol}} on {{date}}',
-  deposit: 'the deposit of {{amount}} on {{date}}',
-  withdraw: 'the withdrawal of {{amount}} on {{date}}',
-  dividend: 'the {{symbol}} dividend on {{date}}',
-  split: 'the {{ratio}} split of {{symbol}} on {{date}}',
-  reset: 'the reset on {{date}}',
 });

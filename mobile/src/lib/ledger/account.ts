@@ -3,15 +3,21 @@ import { Lot, type Match, Position } from './rows';
 import type { OpenPosition } from './types';
 import { afterSplit, proportion, toUnits, type Units } from './units';
 
-/** One symbol's shares during a replay: its lots, first in, first out, and their total. */
+export interface Taken {
+  matches: Match<Units>[];
+  qty: Units;
+  cost: Units;
+}
+
+/** One symbol's lots, first in, first out, and their total. */
 export class Account {
   position: Position;
-  private lots: Lot[];
+  private queue: Lot[];
   /** Sold lots are skipped rather than removed, which keeps a sell's work to the lots that it takes. */
   private first = 0;
 
   constructor(symbol: string, from?: OpenPosition) {
-    this.lots = from?.lots.slice() ?? [];
+    this.queue = from?.lots.slice() ?? [];
     this.position = new Position(
       symbol,
       toUnits(from?.qty.toFixed() ?? '0'),
@@ -19,55 +25,45 @@ export class Account {
     );
   }
 
+  get lots(): Lot[] {
+    return this.queue.slice(this.first);
+  }
+
   buy(tx: Trade, qty: Units, cost: Units): void {
-    this.lots.push(new Lot(tx.id, tx.date, qty, cost));
+    this.queue.push(new Lot(tx, qty, cost));
     this.changePosition(qty, cost);
   }
 
-  /** Costs are rounded to `minorUnit`. Undefined, and nothing is taken, where fewer shares are held. */
-  sell(qty: Units, minorUnit: Units): { matches: Match<Units>[]; cost: Units } | undefined {
-    if (qty > this.position.qtyUnits) return undefined;
-    const matches: Match<Units>[] = [];
-    let cost = 0n;
-    for (let wanted = qty; wanted > 0n;) {
-      const match = this.takeFromFirstLot(wanted, minorUnit);
-      matches.push(match);
-      wanted -= match.qty;
-      cost += match.cost;
+  /** Takes `wanted` shares, or all where there are fewer. Costs are rounded to `minorUnit`. */
+  take(wanted: Units, minorUnit: Units): Taken {
+    const taken: Taken = { matches: [], qty: 0n, cost: 0n };
+    while (taken.qty < wanted && this.first < this.queue.length) {
+      const match = this.takeFromFirstLot(wanted - taken.qty, minorUnit);
+      taken.matches.push(match);
+      taken.qty += match.qty;
+      taken.cost += match.cost;
     }
-    this.changePosition(-qty, -cost);
-    return { matches, cost };
+    this.changePosition(-taken.qty, -taken.cost);
+    return taken;
   }
 
-  /** False, and nothing changes, where a lot that has a cost would be rounded down to no shares. */
+  /** False where a lot that has a cost is rounded down to no shares. */
   split(ratio: string): boolean {
-    const lots: Lot[] = [];
-    let total = 0n;
-    for (const lot of this.lots.slice(this.first)) {
-      const qty = afterSplit(lot.qtyUnits, ratio);
-      if (qty > 0n) lots.push(new Lot(lot.openTxId, lot.openDate, qty, lot.costUnits));
-      else if (lot.costUnits > 0n) return false;
-      total += qty;
-    }
-    this.lots = lots;
+    const lots = this.lots.map((lot) => new Lot(lot.buy, afterSplit(lot.qtyUnits, ratio), lot.costUnits));
+    this.queue = lots.filter((lot) => lot.qtyUnits > 0n);
     this.first = 0;
-    this.changePosition(total - this.position.qtyUnits, 0n);
-    return true;
-  }
-
-  toOpenPosition(): OpenPosition {
-    const { symbol, qty, cost } = this.position;
-    return { symbol, qty, cost, lots: this.lots.slice(this.first) };
+    this.changePosition(lots.reduce((total, lot) => total + lot.qtyUnits, 0n) - this.position.qtyUnits, 0n);
+    return lots.every((lot) => lot.qtyUnits > 0n || lot.costUnits === 0n);
   }
 
   private takeFromFirstLot(wanted: Units, minorUnit: Units): Match<Units> {
-    const lot = this.lots[this.first]!;
+    const lot = this.queue[this.first]!;
     if (wanted >= lot.qtyUnits) {
       this.first += 1;
       return { lot, qty: lot.qtyUnits, cost: lot.costUnits };
     }
     const cost = proportion(lot.costUnits, wanted, lot.qtyUnits, minorUnit);
-    this.lots[this.first] = new Lot(lot.openTxId, lot.openDate, lot.qtyUnits - wanted, lot.costUnits - cost);
+    this.queue[this.first] = new Lot(lot.buy, lot.qtyUnits - wanted, lot.costUnits - cost);
     return { lot, qty: wanted, cost };
   }
 

@@ -1,26 +1,27 @@
 import { type Decimal, MAX_WHOLE_DIGITS, minorUnits, ZERO } from '../money';
-import type { Split, Trade, Transaction } from '../records/transaction';
-import { Account } from './account';
+import type { Trade, Transaction } from '../records/transaction';
+import {
+  isTrade,
+  movesShares,
+  type ShareMove,
+  type Total,
+  TOTALS,
+  TRANSACTION_TYPES,
+} from '../records/transactionTypes';
 import { LedgerRow, type Position, Sale } from './rows';
+import { Shares } from './shares';
 import type { Ledger, LedgerRefusal, LedgerPeriod } from './types';
 import { ONE, proportion, toDecimal, toUnits, type Units } from './units';
 
-type CashEntry = Extract<Transaction, { amount: string }>;
-
 const TOO_LARGE = toUnits(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
 
-export function emptyPeriod(index: number, firstRow: number): LedgerPeriod {
-  const totals = { deposits: ZERO, withdrawals: ZERO, realizedPnL: ZERO, fees: ZERO, dividends: ZERO };
-  return { index, firstRow, endRow: firstRow, cash: ZERO, ...totals, positions: new Map() };
+function eachTotal<Value>(valueOf: (total: Total) => Value): Record<Total, Value> {
+  return Object.fromEntries(TOTALS.map((total) => [total, valueOf(total)])) as Record<Total, Value>;
 }
 
-const nothingAdded = (): Record<CashEntry['type'] | 'fees' | 'realizedPnL', Units> => ({
-  deposit: 0n,
-  withdraw: 0n,
-  dividend: 0n,
-  fees: 0n,
-  realizedPnL: 0n,
-});
+export function emptyPeriod(index: number, firstRow: number): LedgerPeriod {
+  return { index, firstRow, endRow: firstRow, cash: ZERO, ...eachTotal(() => ZERO), positions: new Map() };
+}
 
 /** The working state of a replay. It never changes the ledger that it continues, and is spent once it refuses. */
 export class Book {
@@ -29,10 +30,10 @@ export class Book {
   private readonly rows: LedgerRow[];
   private readonly earlier: LedgerPeriod[];
   private cash: Units;
-  /** The running period as this replay found it. `added` and `accounts` hold what has happened since. */
+  /** The running period as this replay found it. `added` holds what has happened since. */
   private start: LedgerPeriod;
-  private added = nothingAdded();
-  private accounts = new Map<string, Account>();
+  private added = eachTotal(() => 0n);
+  private shares: Shares;
 
   constructor(from: Ledger) {
     this.currency = from.currency;
@@ -41,20 +42,13 @@ export class Book {
     this.earlier = from.periods.slice(0, -1);
     this.cash = from.rows.at(-1)?.cashUnits ?? 0n;
     this.start = from.current;
+    this.shares = new Shares(from.current.positions, this.minorUnit);
   }
 
   post(tx: Transaction): LedgerRefusal | undefined {
-    switch (tx.type) {
-      case 'buy':
-      case 'sell':
-        return this.trade(tx);
-      case 'split':
-        return this.split(tx);
-      case 'reset':
-        return this.reset(tx);
-      default:
-        return this.moveCash(tx);
-    }
+    if (isTrade(tx)) return this.trade(tx);
+    if (movesShares(tx)) return this.moveShares(tx);
+    return tx.type === 'reset' ? this.reset(tx) : this.moveCash(tx);
   }
 
   toLedger(): Ledger {
@@ -68,40 +62,35 @@ export class Book {
     const gross = proportion(toUnits(tx.price), qty, ONE, this.minorUnit);
     if (gross === 0n) return { code: 'zeroGross', tx };
     if (fee % this.minorUnit !== 0n) return this.tooPrecise(tx, 'fee');
-    this.added.fees += fee;
-
-    const account = this.account(tx.symbol);
-    if (tx.type === 'buy') {
-      account.buy(tx, qty, gross + fee);
-      return this.addRow(tx, -(gross + fee), account.position);
-    }
-    const sold = account.sell(qty, this.minorUnit);
-    if (!sold) {
-      const available = account.position.qty;
-      return { code: 'notEnoughShares', tx, available, shortfall: toDecimal(qty).minus(available) };
-    }
-    this.added.realizedPnL += gross - fee - sold.cost;
-    return this.addRow(tx, gross - fee, account.position, new Sale(sold.matches, qty, sold.cost, gross, fee));
+    this.added[TRANSACTION_TYPES[tx.type].total] += fee;
+    return this.moveShares(tx, qty, gross, fee);
   }
 
-  private split(tx: Split): LedgerRefusal | undefined {
-    const account = this.account(tx.symbol);
-    if (!account.split(tx.ratio)) return { code: 'splitErasesLot', tx };
-    return this.addRow(tx, 0n, account.position);
+  private moveShares(tx: ShareMove, qty = 0n, gross = 0n, fee = 0n): LedgerRefusal | undefined {
+    const change = (TRANSACTION_TYPES[tx.type].cashSign < 0 ? -gross : gross) - fee;
+    const { taken, fault } = this.shares.move(tx, -change, qty);
+    if (fault === 'notEnoughShares') {
+      return { code: fault, tx, available: toDecimal(taken!.qty), shortfall: toDecimal(qty - taken!.qty) };
+    }
+    if (fault) return { code: fault, tx };
+    if (taken) this.added.realizedPnL += change - taken.cost;
+    const sale = taken && new Sale(taken.matches, taken.qty, taken.cost, gross, fee);
+    return this.addRow(tx, change, this.shares.of(tx.symbol).position, sale);
   }
 
-  private moveCash(tx: CashEntry): LedgerRefusal | undefined {
+  private moveCash(tx: Extract<Transaction, { amount: string }>): LedgerRefusal | undefined {
+    const { cashSign, total } = TRANSACTION_TYPES[tx.type];
     const amount = toUnits(tx.amount);
     if (amount % this.minorUnit !== 0n) return this.tooPrecise(tx, 'amount');
-    this.added[tx.type] += amount;
-    return this.addRow(tx, tx.type === 'withdraw' ? -amount : amount);
+    this.added[total] += amount;
+    return this.addRow(tx, cashSign < 0 ? -amount : amount);
   }
 
   private reset(tx: Transaction): LedgerRefusal | undefined {
     this.earlier.push(this.period());
     this.start = emptyPeriod(this.earlier.length, this.rows.length);
-    this.added = nothingAdded();
-    this.accounts = new Map();
+    this.added = eachTotal(() => 0n);
+    this.shares = new Shares(this.start.positions, this.minorUnit);
     return this.addRow(tx, -this.cash);
   }
 
@@ -125,33 +114,14 @@ export class Book {
     return { code: 'tooPrecise', tx, field, decimals: minorUnits(this.currency) };
   }
 
-  private account(symbol: string): Account {
-    let account = this.accounts.get(symbol);
-    if (!account) {
-      account = new Account(symbol, this.start.positions.get(symbol));
-      this.accounts.set(symbol, account);
-    }
-    return account;
-  }
-
   private period(): LedgerPeriod {
     const { start, added } = this;
-    const positions = new Map(start.positions);
-    for (const [symbol, account] of this.accounts) {
-      if (account.position.qtyUnits === 0n) positions.delete(symbol);
-      else positions.set(symbol, account.toOpenPosition());
-    }
-    const plus = (total: Decimal, more: Units): Decimal => total.plus(toDecimal(more));
     return {
       ...start,
+      ...eachTotal((total): Decimal => start[total].plus(toDecimal(added[total]))),
       endRow: this.rows.length,
       cash: toDecimal(this.cash),
-      deposits: plus(start.deposits, added.deposit),
-      withdrawals: plus(start.withdrawals, added.withdraw),
-      dividends: plus(start.dividends, added.dividend),
-      fees: plus(start.fees, added.fees),
-      realizedPnL: plus(start.realizedPnL, added.realizedPnL),
-      positions,
+      positions: this.shares.toPositions(),
     };
   }
 }

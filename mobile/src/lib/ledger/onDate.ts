@@ -1,10 +1,10 @@
 import type { Day } from '@stock-research/market/day';
-import { type Decimal, ZERO } from '../money';
-import type { Transaction } from '../records/transaction';
-import { Account } from './account';
+import { Decimal, ZERO } from '../money';
+import { isTrade, movesShares, type ShareMove } from '../records/transactionTypes';
 import { endOfDay, findRow, periodAfter, rowsUpTo } from './replayOrder';
+import { Shares } from './shares';
 import type { Ledger, LedgerRow, Position } from './types';
-import { toDecimal, toUnits, type Units } from './units';
+import { toDecimal, type Units } from './units';
 
 export interface DayEnd {
   period: number;
@@ -54,33 +54,28 @@ export function spendableCash(ledger: Ledger, date: Day, editId?: string): Decim
 /** The most shares, in that day's shares, that can be sold on `date` without breaking a later row. */
 export function sellableQty(ledger: Ledger, symbol: string, date: Day, editId?: string): Decimal {
   const { before, after, edited } = surroundings(ledger, date, editId);
-  const ofSymbol = (rows: LedgerRow[]): Transaction[] =>
-    rows.filter((row) => row.position?.symbol === symbol && row !== edited).map((row) => row.tx);
-  const account = new Account(symbol);
-  if (followShares(account, ofSymbol(before)) === undefined) return ZERO;
+  const ofSymbol = (rows: LedgerRow[]): ShareMove[] =>
+    rows.flatMap(({ tx }) => (movesShares(tx) && tx.symbol === symbol && tx !== edited?.tx ? tx : []));
+  const shares = new Shares();
+  if (ofSymbol(before).some((tx) => shares.move(tx).fault)) return ZERO;
+  const start = shares.toPositions();
   const later = ofSymbol(after);
-  if (!later.some((tx) => tx.type === 'split')) return toDecimal(followShares(account, later) ?? 0n);
 
-  // A split rounds lot by lot, so no formula gives the limit to the last decimal.
-  const start = account.toOpenPosition();
-  const fits = (qty: Units): boolean => {
-    const trial = new Account(symbol, start);
-    trial.sell(qty, 1n);
-    return followShares(trial, later) !== undefined;
-  };
-  return toDecimal(largestThatFits(account.position.qtyUnits, fits));
-}
-
-/** Applies the quantities of `transactions`, and gives the least ever held; undefined where a sell falls short. */
-function followShares(account: Account, transactions: Transaction[]): Units | undefined {
-  let least = account.position.qtyUnits;
-  for (const tx of transactions) {
-    if (tx.type === 'split') account.split(tx.ratio);
-    if (tx.type === 'buy') account.buy(tx, toUnits(tx.qty), 0n);
-    if (tx.type === 'sell' && !account.sell(toUnits(tx.qty), 1n)) return undefined;
-    if (account.position.qtyUnits < least) least = account.position.qtyUnits;
+  /** The least that is ever held after selling `qty`, or -1 where a later row then fails. */
+  function leastLeft(qty: Units): Units {
+    const trial = new Shares(start);
+    const account = trial.of(symbol);
+    account.take(qty, 1n);
+    let least = account.position.qtyUnits;
+    for (const tx of later) {
+      if (trial.move(tx).fault) return -1n;
+      if (account.position.qtyUnits < least) least = account.position.qtyUnits;
+    }
+    return least;
   }
-  return least;
+  if (later.every(isTrade)) return Decimal.max(toDecimal(leastLeft(0n)), ZERO);
+  // A split rounds, so no formula gives the limit to the last decimal.
+  return toDecimal(largestThatFits(shares.of(symbol).position.qtyUnits, (qty) => leastLeft(qty) >= 0n));
 }
 
 function largestThatFits(most: Units, fits: (qty: Units) => boolean): Units {

@@ -1,5 +1,6 @@
 import { type Day, daysBetween } from '@stock-research/market/day';
 import { type Decimal, grossOf, ZERO } from '../money';
+import { isTrade } from '../records/transactionTypes';
 import type { Ledger, LedgerRow, Lot } from './types';
 import { rowsOf } from './replayOrder';
 import type { Holding } from './valuation';
@@ -33,7 +34,7 @@ const NOTHING_YET = {
 export function resultsBySymbol(rows: readonly LedgerRow[]): SymbolResult[] {
   const results = new Map<string, SymbolResult>();
   for (const { tx, sale } of rows) {
-    if (!('symbol' in tx) || tx.type === 'split') continue;
+    if (!isTrade(tx) && tx.type !== 'dividend') continue;
     const result = results.get(tx.symbol) ?? { symbol: tx.symbol, firstDate: tx.date, ...NOTHING_YET };
     results.set(tx.symbol, result);
     if (tx.type === 'dividend') result.dividends = result.dividends.plus(tx.amount);

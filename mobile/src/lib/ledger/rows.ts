@@ -1,11 +1,11 @@
 import type { Day } from '@stock-research/market/day';
 import type { Decimal } from '../money';
-import type { Transaction } from '../records/transaction';
+import type { Trade, Transaction } from '../records/transaction';
 import { toDecimal, type Units } from './units';
 
 // A long ledger holds several of these for each transaction, so they make a Decimal only when one is read.
 
-abstract class Shares {
+abstract class SharesAtCost {
   constructor(
     readonly qtyUnits: Units,
     readonly costUnits: Units,
@@ -21,18 +21,25 @@ abstract class Shares {
 }
 
 /** What is left of one buy. `cost` is the remaining total, buy fee included, so rounding loses nothing. */
-export class Lot extends Shares {
+export class Lot extends SharesAtCost {
   constructor(
-    readonly openTxId: string,
-    readonly openDate: Day,
+    readonly buy: Trade,
     qty: Units,
     cost: Units,
   ) {
     super(qty, cost);
   }
+
+  get openTxId(): string {
+    return this.buy.id;
+  }
+
+  get openDate(): Day {
+    return this.buy.date;
+  }
 }
 
-export class Position extends Shares {
+export class Position extends SharesAtCost {
   constructor(
     readonly symbol: string,
     qty: Units,
@@ -49,7 +56,7 @@ export interface Match<Amount = Decimal> {
   readonly cost: Amount;
 }
 
-export class Sale extends Shares {
+export class Sale extends SharesAtCost {
   constructor(
     private readonly taken: readonly Match<Units>[],
     qty: Units,
@@ -84,7 +91,7 @@ export class LedgerRow {
     readonly period: number,
     readonly cashChangeUnits: Units,
     readonly cashUnits: Units,
-    /** The holding after a buy, sell or split. */
+    /** The holding after a row that moves shares. */
     readonly position: Position | undefined,
     readonly sale: Sale | undefined,
   ) {}

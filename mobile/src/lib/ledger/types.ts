@@ -1,5 +1,6 @@
 import type { Decimal } from '../money';
 import type { Transaction } from '../records/transaction';
+import type { Total } from '../records/transactionTypes';
 import type { LedgerRow, Lot } from './rows';
 
 export type { LedgerRow, Lot, Match, Position, Sale } from './rows';
@@ -13,18 +14,12 @@ export interface OpenPosition {
 }
 
 /** The stretch between two resets, with its totals after its last row. */
-export interface LedgerPeriod {
+export interface LedgerPeriod extends Readonly<Record<Total, Decimal>> {
   readonly index: number;
   /** Its rows are `rows.slice(firstRow, endRow)`. */
   readonly firstRow: number;
   readonly endRow: number;
   readonly cash: Decimal;
-  readonly deposits: Decimal;
-  readonly withdrawals: Decimal;
-  readonly realizedPnL: Decimal;
-  /** Of buys and sells. */
-  readonly fees: Decimal;
-  readonly dividends: Decimal;
   /** Open positions only, by symbol. */
   readonly positions: ReadonlyMap<string, OpenPosition>;
 }

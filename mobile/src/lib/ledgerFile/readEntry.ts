@@ -1,24 +1,19 @@
 import { plainHeading } from '@stock-research/market/table/table';
 import { Decimal, grossOf, minorUnits } from '../money';
 import type { Dismissal, PriceOrigin, Trade, Transaction } from '../records/transaction';
+import { fieldsOf, TRANSACTION_TYPES, TYPE_NAMES } from '../records/transactionTypes';
 import { DECLINED_SPLIT } from './columns';
 import type { RowReader } from './rowReader';
 
 const MAX_ORIGIN_TIME_LENGTH = 40;
 
 const TYPES = new Map<string, Transaction['type'] | typeof DECLINED_SPLIT>([
-  ['buy', 'buy'],
+  ...TYPE_NAMES.map((type) => [plainHeading(type), type] as const),
   ['bought', 'buy'],
   ['purchase', 'buy'],
-  ['sell', 'sell'],
   ['sold', 'sell'],
   ['sale', 'sell'],
-  ['deposit', 'deposit'],
-  ['withdraw', 'withdraw'],
   ['withdrawal', 'withdraw'],
-  ['dividend', 'dividend'],
-  ['split', 'split'],
-  ['reset', 'reset'],
   [plainHeading(DECLINED_SPLIT), DECLINED_SPLIT],
 ]);
 
@@ -86,21 +81,13 @@ export function readEntry(cells: RowReader, id: string): Transaction | Dismissal
   if (type === 'buy' || type === 'sell') return readTrade(cells, type, common);
   if (Number(cells.number('fee', { optional: true })) > 0) cells.refuse('fee', 'feeWithoutTrade');
 
-  switch (type) {
-    case 'deposit':
-    case 'withdraw':
-      return {
-        ...common,
-        type,
-        amount: cells.number('amount', { money: true, outgoing: type === 'withdraw' }),
-      };
-    case 'dividend':
-      return { ...common, type, symbol: cells.symbol(), amount: cells.number('amount', { money: true }) };
-    case 'split':
-      return { ...common, type, symbol: cells.symbol(), ratio: cells.ratio() };
-    case 'reset':
-      return { ...common, type };
-    case DECLINED_SPLIT:
-      return { id, kind: 'split', date, symbol: cells.symbol(), ratio: cells.ratio() };
-  }
+  if (type === DECLINED_SPLIT)
+    return { id, kind: 'split', date, symbol: cells.symbol(), ratio: cells.ratio() };
+
+  const outgoing = TRANSACTION_TYPES[type].cashSign < 0;
+  const values = fieldsOf(type).map((field) => [
+    field,
+    field === 'symbol' || field === 'ratio' ? cells[field]() : cells.number(field, { money: true, outgoing }),
+  ]);
+  return { ...common, type, ...Object.fromEntries(values) };
 }

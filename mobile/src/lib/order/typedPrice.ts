@@ -2,7 +2,8 @@ import { nearestSplitRatio, ratioFactor, relativeGap } from '@stock-research/mar
 import type { Trade } from '../records/transaction';
 import { TYPED_PRICE_TOLERANCE } from '../splits/agreement';
 import { type MarketFacts, reportedSplits } from '../splits/reported';
-import { isTrade, type SymbolBook } from '../splits/symbolBook';
+import { isTrade } from '../records/transactionTypes';
+import { type SymbolBook } from '../splits/symbolBook';
 import type { Fill } from './fill';
 
 const FAR_FROM_MARKET = 0.1;

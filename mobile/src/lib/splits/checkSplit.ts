@@ -5,7 +5,8 @@ import type { Split, Trade } from '../records/transaction';
 import { type Agreement, agreementOf } from './agreement';
 import { judgeSplits, latestHolding } from './followShares';
 import { isSameSplit, lastDayOf, type MarketFacts } from './reported';
-import { isTrade, type SymbolBook } from './symbolBook';
+import { isTrade } from '../records/transactionTypes';
+import { type SymbolBook } from './symbolBook';
 
 type SplitRemedy =
   /** `moves` is the same split, already recorded but dated after the source's last price. */

@@ -1,49 +1,18 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
-import { splitQuantity } from '../ledger/lots';
-import { Decimal } from '../money';
+import { Shares } from '../ledger/shares';
 import type { Trade } from '../records/transaction';
+import { isTrade } from '../records/transactionTypes';
 import { agreementOf } from './agreement';
 import { type MarketFacts, type UnrecordedSplit, unrecordedSplits } from './reported';
 import type { BookRow, SymbolBook } from './symbolBook';
 
+const openBuys = (shares: Shares, symbol: string): Trade[] => shares.of(symbol).lots.map((lot) => lot.buy);
+
 /** Unlike a replay, this carries on past a sell of too many: the missing split may be what it lacks. */
-class OpenBuys {
-  private lots: { buy: Trade; qty: Decimal }[] = [];
-  private first = 0;
-  /** The trades of the latest holding, open or sold out. */
-  trades: Trade[] = [];
-
-  buys(): Trade[] {
-    return this.lots.slice(this.first).map((lot) => lot.buy);
-  }
-
-  split(ratio: string): void {
-    for (const lot of this.lots.slice(this.first)) lot.qty = splitQuantity(lot.qty, ratio);
-  }
-
-  post(row: BookRow): void {
-    if (row.type === 'split') return this.split(row.ratio);
-    if (row.type === 'reset' || (row.type === 'buy' && this.first === this.lots.length)) this.clear();
-    if (row.type === 'reset') return;
-    this.trades.push(row);
-    if (row.type === 'buy') this.lots.push({ buy: row, qty: new Decimal(row.qty) });
-    else this.sell(new Decimal(row.qty));
-  }
-
-  private sell(qty: Decimal): void {
-    let owed = qty;
-    for (let lot = this.lots[this.first]; lot; lot = this.lots[++this.first]) {
-      lot.qty = lot.qty.minus(owed);
-      if (lot.qty.greaterThan(0)) return;
-      owed = lot.qty.negated();
-    }
-  }
-
-  private clear(): void {
-    this.lots = [];
-    this.first = 0;
-    this.trades = [];
-  }
+function follow(shares: Shares, row: BookRow): Shares {
+  if (row.type === 'reset') return new Shares();
+  shares.move(row);
+  return shares;
 }
 
 interface SplitVerdicts {
@@ -59,24 +28,24 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
   const waiting = unrecordedSplits(book, facts);
   if (waiting.length === 0) return verdicts;
   const agreement = agreementOf(book, facts);
-  const open = new OpenBuys();
+  let shares = new Shares();
 
   function judge({ overruled, ...split }: UnrecordedSplit): void {
     const needsIt = (buy: Trade): boolean =>
       (trustReports && !buy.marketPrice) ||
       agreement(buy).predates.some(({ date, ratio }) => date === split.date && ratio === split.ratio);
-    const buys = open.buys();
+    const buys = openBuys(shares, book.symbol);
     if (overruled || !buys.every(needsIt)) {
       verdicts.leftOut.push(split);
     } else if (buys.length > 0) {
       verdicts.toRecord.push(split);
-      open.split(split.ratio);
+      shares.of(book.symbol).split(split.ratio);
     }
   }
 
   for (const row of book.rows) {
     while (waiting[0] && waiting[0].date <= row.date) judge(waiting.shift()!);
-    open.post(row);
+    shares = follow(shares, row);
   }
   waiting.forEach(judge);
   return verdicts;
@@ -84,7 +53,13 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
 
 /** The buys that are still held as the ledger stands, and the trades of the latest holding, open or sold out. */
 export function latestHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
-  const open = new OpenBuys();
-  for (const row of book.rows) open.post(row);
-  return { openBuys: open.buys(), trades: open.trades };
+  let shares = new Shares();
+  let trades: Trade[] = [];
+  for (const row of book.rows) {
+    const opens = row.type === 'buy' && shares.of(book.symbol).position.qtyUnits === 0n;
+    if (opens || row.type === 'reset') trades = [];
+    if (isTrade(row)) trades.push(row);
+    shares = follow(shares, row);
+  }
+  return { openBuys: openBuys(shares, book.symbol), trades };
 }

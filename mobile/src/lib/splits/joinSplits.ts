@@ -6,7 +6,8 @@ import type { Change } from '../records/collections';
 import type { Dismissal, Split, Transaction } from '../records/transaction';
 import { judgeSplits } from './followShares';
 import { isSameSplit, type MarketFacts } from './reported';
-import { isSplit, isTrade, movesShares, type SplitRecords, symbolBook } from './symbolBook';
+import { isSplit, isTrade, movesShares } from '../records/transactionTypes';
+import { type SplitRecords, symbolBook } from './symbolBook';
 
 export interface JoinContext {
   records: SplitRecords;

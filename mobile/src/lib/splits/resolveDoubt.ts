@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { ratioParts } from '@stock-research/market/splitRatio';
-import { splitQuantity } from '../ledger/lots';
+import { afterSplit, toDecimal, toUnits } from '../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../money';
 import type { Change } from '../records/collections';
 import type { Trade } from '../records/transaction';
@@ -25,7 +25,7 @@ export function restated<Figures extends Pick<Trade, 'qty' | 'price'>>(
 ): Figures {
   return {
     ...trade,
-    qty: splitQuantity(new Decimal(trade.qty), ratio).toString(),
+    qty: toDecimal(afterSplit(toUnits(trade.qty), ratio)).toString(),
     price: priceAfterSplit(trade.price, ratio),
   };
 }

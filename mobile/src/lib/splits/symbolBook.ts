@@ -1,8 +1,9 @@
 import { compareReplayOrder } from '../ledger/replayOrder';
 import type { Records } from '../records/collections';
-import type { Dismissal, Split, Trade, Transaction } from '../records/transaction';
+import type { Dismissal, Split, Transaction } from '../records/transaction';
+import { isSplit, movesShares, type ShareMove, type TransactionOf } from '../records/transactionTypes';
 
-export type BookRow = Trade | Split | Extract<Transaction, { type: 'reset' }>;
+export type BookRow = ShareMove | TransactionOf<'reset'>;
 
 /** All that the records say about one symbol's shares. */
 export interface SymbolBook {
@@ -33,18 +34,6 @@ function group(transactions: readonly Transaction[]): Grouped {
   }
   groupings.set(transactions, grouped);
   return grouped;
-}
-
-export function isTrade(tx: Transaction): tx is Trade {
-  return tx.type === 'buy' || tx.type === 'sell';
-}
-
-export function isSplit(tx: Transaction): tx is Split {
-  return tx.type === 'split';
-}
-
-export function movesShares(tx: Transaction): tx is Trade | Split {
-  return isTrade(tx) || isSplit(tx);
 }
 
 /** Transactions are grouped once for each array, so a call costs only the symbol's own rows. */

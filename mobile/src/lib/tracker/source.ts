@@ -1,7 +1,7 @@
 import { Decimal, grossOf } from '../money';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
 import type { Trade, Transaction } from '../records/transaction';
-import { isTrade } from '../splits/symbolBook';
+import { isTrade } from '../records/transactionTypes';
 import { byLogOrder } from './sequence';
 
 /** The ledger's buys and sells that this strategy has not logged, newest first. */

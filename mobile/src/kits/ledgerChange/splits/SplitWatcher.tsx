@@ -7,7 +7,7 @@ import type { Ledger } from '@/lib/ledger';
 import type { Split } from '@/lib/records/transaction';
 import { type JoinContext, recordableSplits } from '@/lib/splits/joinSplits';
 import { isHistoryBehind, type MarketFacts, reportedSplits } from '@/lib/splits/reported';
-import { isTrade } from '@/lib/splits/symbolBook';
+import { isTrade } from '@/lib/records/transactionTypes';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { commit, getLedger, getRecords, useLedger } from '@/store/records';
