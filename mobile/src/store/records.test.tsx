@@ -1,13 +1,14 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
 import { backendAddress, definePreference, erasePreferences } from './preferences';
-import { commit, getLedger, nextSeq, useRecords } from './records';
+import { nextSeq } from '@/lib/records/fields';
+import { commit, getLedger, getRecords, useRecords } from './records';
 import { resetStore } from './testing/resetStore';
 
 const deposit = (id: string, amount: string) => ({
   put: {
     transactions: [
-      { id, seq: nextSeq('transactions'), type: 'deposit' as const, date: '2024-01-02', amount },
+      { id, seq: nextSeq(getRecords().transactions), type: 'deposit' as const, date: '2024-01-02', amount },
     ],
   },
 });
@@ -18,7 +19,7 @@ test('a save reaches the screen and the ledger, and so does its undo', () => {
   const { result } = renderHook(() => useRecords((records) => records.transactions.length));
   let saved!: ReturnType<typeof commit>;
   act(() => void (saved = commit(deposit('a', '100'))));
-  expect([result.current, getLedger().current.cash.toString(), nextSeq('transactions')]).toEqual([
+  expect([result.current, getLedger().current.cash.toString(), nextSeq(getRecords().transactions)]).toEqual([
     1,
     '100',
     1,

@@ -68,12 +68,6 @@ export function getLedger(): Ledger {
   return useStoreState.getState().ledger;
 }
 
-/** The entry order for a new record. For several, count up from it. */
-export function nextSeq(collection: 'transactions' | 'trackerEntries'): number {
-  const entered: readonly { seq: number }[] = getRecords()[collection];
-  return entered.reduce((next, { seq }) => (seq < next ? next : seq + 1), 0);
-}
-
 /** Null when the body is missing or damaged. */
 export function readReportBody(id: string): string | null {
   return recordStore.journal.readBody(id) ?? null;

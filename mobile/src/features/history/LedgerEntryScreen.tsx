@@ -14,7 +14,7 @@ import { useGo } from '@/hooks/useGo';
 import { findRow } from '@/lib/ledger';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
-import { nextSeq, useLedger } from '@/store/records';
+import { useLedger } from '@/store/records';
 import { SymbolField } from '@/kits/symbols/SymbolField';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { actionOfType, nameOfType } from '@/kits/transactions/describeTransaction';
@@ -45,7 +45,7 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
   const { currency } = useLedger();
   const today = useToday();
   const editing = 'id' in source;
-  const [newPlace] = useState(() => ({ id: newId(), seq: nextSeq('transactions') }));
+  const [newPlace] = useState(() => ({ id: newId() }));
   const schema = entrySchema(currency, editing ? source : newPlace);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: startingValues(source),
@@ -53,9 +53,7 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
   });
   const values = useWatch({ control }) as EntryValues;
   const entry = schema.safeParse(values).data;
-  const { review, loading, blocked, save } = useReviewedChange(
-    entry ? { put: { transactions: [entry] } } : null,
-  );
+  const { plan, busy, blocked, save } = useReviewedChange(entry ? { put: { transactions: [entry] } } : null);
   const resetting = values.type === 'reset' && !editing;
 
   const submit = handleSubmit(async () => {
@@ -71,7 +69,7 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
         <Button
           label={t(resetting ? 'resetTitle' : 'confirm')}
           variant={resetting ? 'danger' : 'filled'}
-          busy={loading}
+          busy={busy}
           disabled={blocked}
           onPress={submit}
         />
@@ -83,7 +81,7 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
         <DateField control={control} name="date" label={t('date')} latest={today} />
       )}
       <TextField control={control} name="note" label={t('optionalNote')} />
-      {review && <ChangeReview {...review} ownId={entry?.id} />}
+      {plan && <ChangeReview plan={plan} ownId={entry?.id} />}
     </SheetScreen>
   );
 }

@@ -85,7 +85,7 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
 function DeleteSheet({ row, onClose }: { row: LedgerRow; onClose: () => void }): ReactElement {
   const go = useGo();
   const ledger = useLedger();
-  const { review, loading, blocked, save } = useReviewedChange({ remove: { transactions: [row.tx.id] } });
+  const { plan, busy, blocked, save } = useReviewedChange({ remove: { transactions: [row.tx.id] } });
   async function remove(): Promise<void> {
     if (await save(t('deleted'))) go.goBack();
   }
@@ -93,12 +93,10 @@ function DeleteSheet({ row, onClose }: { row: LedgerRow; onClose: () => void }):
     <Sheet
       title={t('deleteTitle')}
       onClose={onClose}
-      footer={
-        <Button variant="danger" label={t('delete')} busy={loading} disabled={blocked} onPress={remove} />
-      }
+      footer={<Button variant="danger" label={t('delete')} busy={busy} disabled={blocked} onPress={remove} />}
     >
       <TransactionRow row={row} ledger={ledger} />
-      {review && <ChangeReview {...review} />}
+      {plan && <ChangeReview plan={plan} />}
     </Sheet>
   );
 }

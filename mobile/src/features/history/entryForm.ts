@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { dayRule, noteRule, numberRule } from '@/components/form/rules';
 import type { RouteParams } from '@/constants/routes';
 import { minorUnits } from '@/lib/money';
+import type { RowDraft } from '@/lib/records/collections';
 import type { Trade, Transaction } from '@/lib/records/transaction';
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
@@ -10,7 +11,7 @@ import { symbolRule } from '@/kits/symbols/SymbolField';
 import { t } from './strings';
 
 /** Any transaction but a trade, which has the order sheet. */
-export type Entry = Exclude<Transaction, Trade>;
+export type Entry = RowDraft<Exclude<Transaction, Trade>>;
 
 export type EntryValues = { type: Entry['type'] } & Record<
   'date' | 'note' | 'symbol' | 'amount' | 'newShares' | 'oldShares',
@@ -33,10 +34,10 @@ export function startingValues(source: RouteParams['LedgerEntry'] | Entry): Entr
   };
 }
 
-/** Typed values in, the transaction out. `place` is its id and entry order, and the date it already has. */
+/** Typed values in, the transaction out. `place` is its id, and the date it already has. */
 export function entrySchema(
   currency: string,
-  place: { id: string; seq: number; date?: string },
+  place: { id: string; date?: string },
 ): z.ZodType<Entry, EntryValues> {
   const common = z.object({
     date: dayRule(place.date),
@@ -57,10 +58,10 @@ export function entrySchema(
         }),
     ])
     .transform((values): Entry => {
-      const { id, seq } = place;
-      if (values.type !== 'split') return { id, seq, ...values };
+      const { id } = place;
+      if (values.type !== 'split') return { id, ...values };
       const { newShares, oldShares, ...rest } = values;
-      return { id, seq, ...rest, ratio: `${newShares}:${oldShares}` };
+      return { id, ...rest, ratio: `${newShares}:${oldShares}` };
     });
   return schema as unknown as z.ZodType<Entry, EntryValues>;
 }

@@ -1,10 +1,8 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ListScreen } from '@/components/screens/ListScreen';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { confirmEarlierPeriod } from '@/kits/ledgerChange/ChangeReview';
-import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import type { PlannedEntry } from '@/lib/ledgerFile/planImport';
 import type { Answers } from '@/lib/ledgerFile/questions';
 import { readLedgerFile, type BadRow, type LedgerFile } from '@/lib/ledgerFile/readLedgerFile';
@@ -15,29 +13,8 @@ import { ImportEffect } from './ImportEffect';
 import { FaultyRow, PlannedRow } from './ImportRows';
 import { SpellingQuestions } from './SpellingQuestions';
 import { t } from './strings';
-import { useImportPreview, type ImportPreview } from './useImportPreview';
+import { useImportPreview } from './useImportPreview';
 import { counted } from './wording';
-
-function ImportButton({
-  preview,
-  onImported,
-}: {
-  preview: ImportPreview;
-  onImported: () => void;
-}): ReactElement {
-  const isSaving = useRef(false);
-  const { change, result, importedIds, loading } = preview;
-  const count = counted(importedIds.size);
-
-  async function save(): Promise<void> {
-    if (isSaving.current || !result.ok) return;
-    isSaving.current = true;
-    const isSaved = (await confirmEarlierPeriod(result)) && saveWithUndo(change, t('imported', count)).ok;
-    if (isSaved) onImported();
-    else isSaving.current = false;
-  }
-  return <Button label={loading ? t('checkingSplits') : t('import', count)} busy={loading} onPress={save} />;
-}
 
 interface Props {
   name: string;
@@ -56,7 +33,8 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
     [file, answers, currency],
   );
   const preview = useImportPreview(contents, keepRepeats);
-  const canImport = preview && (preview.loading || (preview.result.ok && preview.importedIds.size > 0));
+  const canImport = preview && (preview.loading || (!preview.blocked && preview.importedIds.size > 0));
+  const count = counted(preview?.importedIds.size ?? 0);
   const chooseAnother = {
     label: t('chooseAnother'),
     icon: 'folder-open-o',
@@ -100,7 +78,11 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
       }
       footer={
         canImport ? (
-          <ImportButton preview={preview} onImported={onImported} />
+          <Button
+            label={preview.loading ? t('checkingSplits') : t('import', count)}
+            busy={preview.busy}
+            onPress={async () => (await preview.save(t('imported', count))) && onImported()}
+          />
         ) : (
           <Button variant="outline" {...chooseAnother} />
         )

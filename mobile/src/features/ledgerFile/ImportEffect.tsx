@@ -13,25 +13,25 @@ import type { ImportPreview } from './useImportPreview';
 import { counted, listed } from './wording';
 
 function Outcome({ preview }: { preview: ImportPreview }): ReactElement {
-  const { entries, importedIds, result, splits, loading } = preview;
+  const { entries, importedIds, plan, loading } = preview;
   if (loading) return <Skeleton rows={1} />;
   if (importedIds.size === 0) return <Notice message={t('nothingNew')} />;
-  if (result.ok) {
+  if (plan.preview.ok) {
     return (
       <Section title={t('effect')}>
-        <ChangeReview preview={result} splits={splits} />
+        <ChangeReview plan={{ ...plan, repeats: [] }} />
       </Section>
     );
   }
-  const { refusal } = result;
+  const { refusal } = plan.preview;
   const line = entries.find(({ tx }) => 'tx' in refusal && tx.id === refusal.tx.id)?.line;
   return <RefusalNotice refusal={refusal} more={line ? t('refusedAt', { line }) : t('nothingImported')} />;
 }
 
 function Warnings({ preview, currency }: { preview: ImportPreview; currency: string }): ReactElement {
-  const { entries, importedIds, change } = preview;
+  const { entries, importedIds, plan } = preview;
   const hasOwnRows = useLedger().rows.length > 0;
-  const symbols = useMemo(() => symbolsTouched([], change), [change]);
+  const symbols = useMemo(() => symbolsTouched([], plan.change), [plan]);
   const histories = useHistories(symbols);
   const isUnknown = (symbol: string): boolean => histories.errors.get(symbol)?.code === 'unknownSymbol';
   const unpriced = symbols.filter(

@@ -28,10 +28,10 @@ export function FaultyRow({ row, contents }: { row: BadRow; contents: FileConten
 
 function markOf(
   entry: PlannedEntry,
-  { importedIds, result, loading }: ImportPreview,
+  { importedIds, plan: { preview }, loading }: ImportPreview,
 ): ReactElement | undefined {
   const { tx, isRepeat, twinLine } = entry;
-  const isRefused = !loading && !result.ok && 'tx' in result.refusal && result.refusal.tx.id === tx.id;
+  const isRefused = !loading && !preview.ok && 'tx' in preview.refusal && preview.refusal.tx.id === tx.id;
   if (isRefused) return <Badge label={t('refused')} tone="loss" />;
   if (!importedIds.has(tx.id)) return <Badge label={t('repeatLeftOut')} tone="quiet" />;
   if (isRepeat) return <Badge label={t('repeatKept')} tone="warning" />;

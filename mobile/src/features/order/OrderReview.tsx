@@ -87,14 +87,14 @@ interface OutcomeProps {
   isEdit: boolean;
 }
 
-function Outcome({ plan: { trade, joined }, preview, context, isEdit }: OutcomeProps): ReactElement {
+function Outcome({ plan: { trade, splits }, preview, context, isEdit }: OutcomeProps): ReactElement {
   const outcome = useOutcome(trade, preview, context);
   const { currency } = preview.ledger;
   const { realizedPnL, earlierPeriod } = preview;
   const changesHistory = isEdit || earlierPeriod || !realizedPnL.before.equals(realizedPnL.after);
   const facts = [
     ...tradeFacts(trade, outcome, currency),
-    ...splitFacts(joined.splits),
+    ...splitFacts(splits),
     ...(changesHistory ? effectFacts(preview) : []),
     ...positionFacts(outcome, currency),
   ];

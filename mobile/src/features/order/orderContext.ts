@@ -6,13 +6,12 @@ import { useToday } from '@/hooks/useToday';
 import type { OrderContext } from '@/lib/order/plan';
 import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { getLedger, getRecords, useLedger, useRecords } from '@/store/records';
-import { cachedFacts } from '@/kits/ledgerChange/splits/joinSplits';
+import { useStoreState } from '@/store/records';
+import { cachedFacts, currentContext } from '@/kits/ledgerChange/changeContext';
 
 /** The records and market data of this moment, for use after a wait. */
 export function currentOrderContext(): OrderContext {
-  const sample = getSourceInfo()?.sample ?? false;
-  return { records: getRecords(), ledger: getLedger(), factsOf: cachedFacts, newId, today: today(), sample };
+  return { ...currentContext(), today: today(), sample: getSourceInfo()?.sample ?? false };
 }
 
 interface WatchedContext {
@@ -25,9 +24,7 @@ interface WatchedContext {
 
 /** The same for drawing. It fetches the symbol's quote and history, against which a typed price is checked. */
 export function useOrderContext(symbol: string | undefined): WatchedContext {
-  const ledger = useLedger();
-  const transactions = useRecords((records) => records.transactions);
-  const dismissals = useRecords((records) => records.dismissals);
+  const { records, ledger } = useStoreState();
   const sample = useSourceInfo()?.sample ?? false;
   const quotes = useQuotes(symbol ? [symbol] : []);
   const { data: history, isLoading: historyLoading, error } = useHistory(symbol);
@@ -36,14 +33,14 @@ export function useOrderContext(symbol: string | undefined): WatchedContext {
 
   const context = useMemo<OrderContext>(
     () => ({
-      records: { transactions, dismissals },
+      records,
       ledger,
       factsOf: (asked) => (asked === symbol ? { quote, history } : cachedFacts(asked)),
       newId,
       today: day,
       sample,
     }),
-    [transactions, dismissals, ledger, symbol, quote, history, day, sample],
+    [records, ledger, symbol, quote, history, day, sample],
   );
   const historyFailed = !history && error !== null && error.code !== 'unknownSymbol';
   return { context, quoteLoading: quotes.isLoading, historyLoading, historyFailed };

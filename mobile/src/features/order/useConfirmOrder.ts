@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { loadHistories } from '@/hooks/queries/history';
 import { fetchQuotes } from '@/hooks/queries/quotes';
@@ -10,8 +10,7 @@ import type { Trade } from '@/lib/records/transaction';
 import { refuseHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
 import { getLedger } from '@/store/records';
-import { confirmEarlierPeriod } from '@/kits/ledgerChange/ChangeReview';
-import { saveWithUndo } from '@/kits/saving/saveWithUndo';
+import { type Approval, useSaveChange } from '@/kits/ledgerChange/useSaveChange';
 import { needsRefresh } from '@/kits/valuation/freshQuotes';
 import { currentOrderContext } from './orderContext';
 import { lastFee, type OrderForm } from './orderForm';
@@ -84,20 +83,13 @@ async function refreshed(
 
 export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sheet): Confirmation {
   const go = useGo();
-  const [busy, setBusy] = useState(false);
+  const { stage, save } = useSaveChange();
   const [pause, setPause] = useState<Confirmation['pause']>();
-  // State would come too late for the second tap of a double tap.
-  const stage = useRef<'open' | 'confirming' | 'closed'>('open');
   const refreshedAt = useRef(0);
-  useEffect(() => {
-    stage.current = 'open';
-    return () => void (stage.current = 'closed');
-  }, []);
 
-  async function save(terms: OrderTerms): Promise<void> {
+  async function approve(terms: OrderTerms): Promise<Approval | void> {
     const typed = JSON.stringify(form.getValues());
-    const isOvertaken = (): boolean =>
-      stage.current === 'closed' || JSON.stringify(form.getValues()) !== typed;
+    const isOvertaken = (): boolean => JSON.stringify(form.getValues()) !== typed;
     let { fill } = choices;
 
     // A delayed feed is always over a minute old, so one refresh stands for a minute.
@@ -121,30 +113,22 @@ export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sh
 
     const plan = planOrder(terms, { ...choices, fill }, currentOrderContext());
     if (!plan.preview.ok || plan.obstacle) return refuseHaptic();
-    if (plan.joined.splits.length !== shown?.joined.splits.length) {
+    if (plan.splits.length !== shown?.splits.length) {
       return setPause({ message: t('splitsJoined'), price: terms.price });
     }
-    if (!(await confirmEarlierPeriod(plan.preview)) || isOvertaken()) return;
-    if (!saveWithUndo(plan.joined.change, savedMessage(plan.trade, choices.editing !== undefined)).ok) return;
+    return { plan, message: savedMessage(plan.trade, choices.editing !== undefined) };
+  }
 
-    stage.current = 'closed';
+  async function submit(terms: OrderTerms): Promise<void> {
+    const isSaved = await save(() => {
+      setPause(undefined);
+      return approve(terms);
+    });
+    if (!isSaved) return;
     if (!choices.editing) lastFee.set(terms.fee);
     go.goBack();
   }
 
-  async function confirm(): Promise<void> {
-    if (stage.current !== 'open') return;
-    stage.current = 'confirming';
-    setBusy(true);
-    setPause(undefined);
-    await form
-      .handleSubmit(save, refuseHaptic)()
-      .finally(() => {
-        if (stage.current !== 'confirming') return;
-        stage.current = 'open';
-        setBusy(false);
-      });
-  }
-
-  return { confirm, onEnter: Platform.OS === 'web' ? confirm : undefined, busy, pause };
+  const confirm = (): Promise<void> => form.handleSubmit(submit, refuseHaptic)();
+  return { confirm, onEnter: Platform.OS === 'web' ? confirm : undefined, busy: stage !== 'open', pause };
 }

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { type Ledger, sellableQty, spendableCash } from '@/lib/ledger';
 import type { Decimal } from '@/lib/money';
-import { entryOrderOf, ledgerWithSplits, type OrderContext, type OrderTerms } from '@/lib/order/plan';
+import { ledgerWithSplits, type OrderContext, type OrderTerms } from '@/lib/order/plan';
 import { type ShortcutPercent, type Sizing, sizeOrder, type UnsizedOrder } from '@/lib/order/shortcuts';
+import { nextSeq } from '@/lib/records/fields';
 import type { Trade } from '@/lib/records/transaction';
 import { fractionalShares, type OrderForm, setNumber } from './orderForm';
 
@@ -46,7 +47,7 @@ export function useShortcut(
   );
   const order = useMemo((): UnsizedOrder | undefined => {
     if (!type || !symbol || !date || !fee) return undefined;
-    return { id, seq: entryOrderOf(editing, context), type, symbol, date, price, fee };
+    return { id, seq: editing?.seq ?? nextSeq(context.records.transactions), type, symbol, date, price, fee };
   }, [id, editing, context, type, symbol, date, price, fee]);
 
   const sizing = useMemo(

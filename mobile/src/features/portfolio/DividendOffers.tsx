@@ -6,28 +6,29 @@ import { Inline } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Menu } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { currentContext } from '@/kits/ledgerChange/changeContext';
+import { type Approval, useSaveChange } from '@/kits/ledgerChange/useSaveChange';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { useGo } from '@/hooks/useGo';
 import type { DividendOffer } from '@/lib/ledger/dividendOffers';
+import { planChange } from '@/lib/ledgerChange/planChange';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
-import { nextSeq } from '@/store/records';
 import { t } from './strings';
 
 const OFFERS_AT_FIRST = 3;
 const OFFERS_PER_PAGE = 20;
 
-function add(offers: readonly DividendOffer[]): void {
-  const firstSeq = nextSeq('transactions');
-  const transactions = offers.map(({ id, symbol, date, amount }, index) => ({
+function adding(offers: readonly DividendOffer[]): Approval {
+  const transactions = offers.map(({ id, symbol, date, amount }) => ({
     id,
-    seq: firstSeq + index,
     type: 'dividend' as const,
     symbol,
     date,
     amount: amount.toString(),
   }));
-  saveWithUndo({ put: { transactions } }, t('offersAdded', { count: offers.length }));
+  const plan = planChange({ put: { transactions } }, currentContext());
+  return { plan, message: t('offersAdded', { count: offers.length }), staysOpen: true };
 }
 
 function decline(offers: readonly DividendOffer[]): void {
@@ -35,14 +36,15 @@ function decline(offers: readonly DividendOffer[]): void {
   saveWithUndo({ put: { dismissals } }, t('offersDeclined', { count: offers.length }));
 }
 
-async function confirmAndAdd(offers: readonly DividendOffer[], currency: string): Promise<void> {
+async function addingAll(offers: readonly DividendOffer[], currency: string): Promise<Approval | void> {
   const count = offers.length;
   const message = t('addAllMessage', {
     amount: format.money(sum(offers.map((offer) => offer.amount)), currency),
     from: format.day(offers.at(-1)!.date),
     to: format.day(offers[0]!.date),
   });
-  if (await confirm({ title: t('addAllTitle', { count }), message, yes: t('addThem') })) add(offers);
+  if (await confirm({ title: t('addAllTitle', { count }), message, yes: t('addThem') }))
+    return adding(offers);
 }
 
 interface Props {
@@ -54,6 +56,7 @@ interface Props {
 export function DividendOffers({ offers, currency }: Props): ReactElement {
   const [shown, setShown] = useState(OFFERS_AT_FIRST);
   const [chosen, setChosen] = useState<DividendOffer>();
+  const { save } = useSaveChange();
   const showMore = { label: t('showEarlier'), onPress: () => setShown(shown + OFFERS_PER_PAGE) };
   return (
     <Section title={t('offers')} action={offers.length > shown ? showMore : undefined}>
@@ -83,17 +86,29 @@ export function DividendOffers({ offers, currency }: Props): ReactElement {
           <Button
             grow
             label={t('addAll', { count: offers.length })}
-            onPress={() => confirmAndAdd(offers, currency)}
+            onPress={() => save(() => addingAll(offers, currency))}
           />
         </Inline>
       )}
-      {chosen && <OfferMenu offer={chosen} currency={currency} onClose={() => setChosen(undefined)} />}
+      {chosen && (
+        <OfferMenu
+          offer={chosen}
+          onAdd={() => save(() => adding([chosen]))}
+          currency={currency}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
     </Section>
   );
 }
 
-function OfferMenu(props: { offer: DividendOffer; currency: string; onClose: () => void }): ReactElement {
-  const { offer, currency, onClose } = props;
+function OfferMenu(props: {
+  offer: DividendOffer;
+  currency: string;
+  onAdd: () => void;
+  onClose: () => void;
+}): ReactElement {
+  const { offer, currency, onAdd, onClose } = props;
   const { symbol, date, amount } = offer;
   const go = useGo();
   const edit = (): void =>
@@ -106,7 +121,7 @@ function OfferMenu(props: { offer: DividendOffer; currency: string; onClose: () 
         {
           label: t('addOffer', { amount: format.money(amount, currency) }),
           icon: 'check',
-          onPress: () => add([offer]),
+          onPress: onAdd,
         },
         { label: t('editOffer'), icon: 'pencil', onPress: edit },
         { label: t('declineOffer'), icon: 'close', onPress: () => decline([offer]) },

@@ -9,10 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { Decimal, grossOf, roundMoney } from '@/lib/money';
 import type { Fill } from '@/lib/order/fill';
-import type { Trade } from '@/lib/records/transaction';
+import type { RowDraft } from '@/lib/records/collections';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { nextSeq } from '@/store/records';
 import { RefusalNotice, splitFacts } from '@/kits/ledgerChange/ChangeReview';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { describeMarketError } from '@/kits/market/describeMarketError';
@@ -31,11 +30,9 @@ function transactionsOf(
   { plan, params, currency, targetName }: RebalanceRun,
   fills: Props['fills'],
   date: Day,
-): Trade[] {
-  const firstSeq = nextSeq('transactions');
-  return plan.trades.map(({ type, symbol, qty }, index) => ({
+): RowDraft[] {
+  return plan.trades.map(({ type, symbol, qty }) => ({
     id: newId(),
-    seq: firstSeq + index,
     date,
     type,
     symbol,
@@ -54,7 +51,6 @@ function tradeFacts({ plan, currency }: RebalanceRun): Fact[] {
 }
 
 export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
-  const [busy, setBusy] = useState(false);
   const [moved, setMoved] = useState(false);
   const [refreshFailure, setRefreshFailure] = useState<string | null>(null);
   const { trades } = run.plan;
@@ -63,7 +59,7 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
     () => ({ put: { transactions: transactionsOf(run, fills, date) } }),
     [run, fills, date],
   );
-  const { review, loading, blocked, save } = useReviewedChange(change);
+  const { plan, busy, blocked, save } = useReviewedChange(change);
 
   /** False when the user has something new to look at first. A failure is shown once, and can then be accepted. */
   async function pricesStand(): Promise<boolean> {
@@ -75,10 +71,7 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
   }
 
   async function record(): Promise<void> {
-    setBusy(true);
-    const saved = (await pricesStand()) && (await save(t('recorded', { count: trades.length })));
-    setBusy(false);
-    if (!saved) return;
+    if (!(await save(t('recorded', { count: trades.length }), pricesStand))) return;
     dropTypedQuantities();
     onClose();
   }
@@ -89,13 +82,13 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          {review?.preview.ok === false && <RefusalNotice refusal={review.preview.refusal} />}
+          {plan?.preview.ok === false && <RefusalNotice refusal={plan.preview.refusal} />}
           {moved && <Notice kind="warning" message={t('moved')} />}
           {refreshFailure !== null && (
             <Notice kind="warning" message={t('notRefreshed', { reason: refreshFailure })} />
           )}
           <Button
-            busy={busy || loading}
+            busy={busy}
             disabled={trades.length === 0 || blocked}
             label={t(refreshFailure === null ? 'confirm' : 'confirmOld')}
             onPress={record}
@@ -106,7 +99,7 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       <Text variant="small" tone="quiet">
         {t('reviewNote')}
       </Text>
-      <Facts facts={[...splitFacts(review?.splits ?? []), ...tradeFacts(run)]} />
+      <Facts facts={[...splitFacts(plan?.splits ?? []), ...tradeFacts(run)]} />
       <Divider />
       <Facts facts={cashFacts(run)} />
       {planWarnings(run).map((message) => (

@@ -9,7 +9,8 @@ import { lastRevisedOn, reviseWeights } from '@/lib/tracker/versions';
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { getRecords, nextSeq } from '@/store/records';
+import { nextSeq } from '@/lib/records/fields';
+import { getRecords } from '@/store/records';
 import { type TypedWeight, typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { t } from './strings';
 
@@ -66,7 +67,7 @@ function othersThan(target: Target | undefined): Target[] {
 export function strategyFrom(draft: StrategyDraft, edited: Target | undefined): Target {
   const { name, items, startDate, appliesFrom } = draft;
   const weighted = edited
-    ? reviseWeights(edited, items, { date: appliesFrom, seq: nextSeq('trackerEntries') })
+    ? reviseWeights(edited, items, { date: appliesFrom, seq: nextSeq(getRecords().trackerEntries) })
     : { id: newId(), createdAt: nowIso(), items, earlierVersions: [] };
   return { ...weighted, name, startDate, tolerancePct: draft.tolerancePct || undefined };
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Action } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { confirm } from '@/components/ui/confirm';
 import { Facts, type Fact } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { useGo } from '@/hooks/useGo';
-import { findRow, type ChangePreview, type LedgerRefusal, type PreviewResult } from '@/lib/ledger';
+import { findRow, type ChangePreview, type LedgerRefusal } from '@/lib/ledger';
 import type { BeforeAfter, PeriodEffect } from '@/lib/ledger/preview';
+import type { ChangePlan } from '@/lib/ledgerChange/planChange';
 import type { Split } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
 import { useLedger } from '@/store/records';
@@ -57,17 +57,9 @@ export function splitFacts(splits: readonly Split[]): Fact[] {
   }));
 }
 
-interface ReviewProps {
-  preview: PreviewResult;
-  /** Reported splits that will be recorded with the change. */
-  splits?: readonly Split[];
-  /** Splits in the change that are already recorded. */
-  repeats?: readonly Split[];
-  ownId?: string;
-}
-
 /** What a change to the ledger will do, or why it cannot be made. */
-export function ChangeReview({ preview, splits = [], repeats = [], ownId }: ReviewProps): ReactElement {
+export function ChangeReview({ plan, ownId }: { plan: ChangePlan; ownId?: string }): ReactElement {
+  const { preview, splits, repeats } = plan;
   const { positions } = useLedger().current;
   if (!preview.ok) return <RefusalNotice refusal={preview.refusal} ownId={ownId} />;
   if (repeats[0])
@@ -90,10 +82,4 @@ export function ChangeReview({ preview, splits = [], repeats = [], ownId }: Revi
       <Facts facts={[...effectFacts(preview), ...shares, ...splitFacts(splits)]} />
     </Card>
   );
-}
-
-/** True at once unless the change lands before a reset. */
-export async function confirmEarlierPeriod(preview: ChangePreview): Promise<boolean> {
-  if (!preview.earlierPeriod) return true;
-  return confirm({ title: t('earlierTitle'), message: t('earlierMessage'), yes: t('earlierYes') });
 }

@@ -1,48 +1,48 @@
-import { useRef, useState } from 'react';
-import { previewChange, type PreviewResult } from '@/lib/ledger';
-import type { Change } from '@/lib/records/collections';
-import type { Split } from '@/lib/records/transaction';
-import { useLedger } from '@/store/records';
-import { saveWithUndo } from '@/kits/saving/saveWithUndo';
-import { useJoinedChange } from './splits/joinSplits';
-import { confirmEarlierPeriod } from './ChangeReview';
+import { useMemo } from 'react';
+import { useHistories } from '@/hooks/queries/history';
+import { cachedQuote } from '@/hooks/queries/quotes';
+import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
+import type { ChangeDraft } from '@/lib/records/collections';
+import { type JoinContext, symbolsTouched } from '@/lib/splits/joinSplits';
+import { newId } from '@/services/ids';
+import { useStoreState } from '@/store/records';
+import { useSaveChange } from './useSaveChange';
 
 export interface ReviewedChange {
-  /** For `ChangeReview`. Null while there is no change yet, and once it is saved. */
-  review: { preview: PreviewResult; splits: readonly Split[]; repeats: readonly Split[] } | null;
-  /** Reported splits may still join. */
+  /** For `ChangeReview`. Null while there is no draft yet, and once it is saved. */
+  plan: ChangePlan | null;
+  /** Reported splits may still join; offline, the cached ones do. */
   loading: boolean;
+  busy: boolean;
   blocked: boolean;
-  /** Saves exactly what the review shows, at most once. Resolves to whether this call did. */
-  save(message: string): Promise<boolean>;
+  /** Saves exactly what the review shows, at most once, unless `stillStands` says no. Resolves to whether this call did. */
+  save(message: string, stillStands?: () => Promise<boolean>): Promise<boolean>;
 }
 
-export function useReviewedChange(change: Change | null): ReviewedChange {
-  const ledger = useLedger();
-  const [saved, setSaved] = useState(false);
-  const underway = useRef(false);
-  const joined = useJoinedChange(saved ? null : change);
-  const preview =
-    joined &&
-    previewChange(ledger, {
-      put: joined.change.put?.transactions,
-      remove: joined.change.remove?.transactions,
+/** Keeps a draft planned against the latest records and prices, and saves it. A split that is already recorded blocks it, unless `skipsRepeats`. */
+export function useReviewedChange(given: ChangeDraft | null, { skipsRepeats = false } = {}): ReviewedChange {
+  const { records, ledger } = useStoreState();
+  const { stage, save } = useSaveChange();
+  const draft = stage === 'closed' ? null : given;
+  const symbols = useMemo(() => (draft ? symbolsTouched(records.transactions, draft) : []), [records, draft]);
+  const { data: histories, isLoading: loading } = useHistories(symbols);
+  const plan = useMemo(() => {
+    const factsOf: JoinContext['factsOf'] = (symbol) => ({
+      quote: cachedQuote(symbol)?.quote,
+      history: histories.get(symbol),
     });
-  const blocked = preview?.ok === false || Boolean(joined?.repeats.length);
-
-  async function save(message: string): Promise<boolean> {
-    if (underway.current || !joined || joined.loading || !preview?.ok || blocked) return false;
-    underway.current = true;
-    const done = (await confirmEarlierPeriod(preview)) && saveWithUndo(joined.change, message).ok;
-    underway.current = done;
-    setSaved(done);
-    return done;
-  }
+    return draft && planChange(draft, { records, ledger, factsOf, newId });
+  }, [draft, records, ledger, histories]);
+  const blocked = plan?.preview.ok === false || (!skipsRepeats && Boolean(plan?.repeats.length));
 
   return {
-    review: joined && preview && { preview, splits: joined.splits, repeats: joined.repeats },
-    loading: joined?.loading ?? false,
+    plan,
+    loading,
     blocked,
-    save,
+    busy: loading || stage === 'saving',
+    save: (message, stillStands = async () => true) =>
+      save(async () =>
+        plan && !loading && !blocked && (await stillStands()) ? { plan, message } : undefined,
+      ),
   };
 }

@@ -1,5 +1,5 @@
 import { Decimal } from '../money';
-import type { Change, Records } from '../records/collections';
+import type { ChangeDraft, Records } from '../records/collections';
 import type { Dismissal, Transaction } from '../records/transaction';
 import type { FileContents, FileEntry } from './readLedgerFile';
 
@@ -13,7 +13,7 @@ export interface PlannedEntry extends FileEntry {
 export interface ImportPlan {
   /** In the file's order. */
   entries: PlannedEntry[];
-  change: Change;
+  change: ChangeDraft;
 }
 
 /** Equal for transactions that do the same thing on the same day, whatever their notes. */
@@ -48,13 +48,10 @@ function newDismissals(given: readonly Dismissal[], recorded: readonly Dismissal
 
 type LedgerRecords = Pick<Records, 'transactions' | 'dismissals'> & { currency: string };
 
-/** The one change that a file makes. Its rows are entered after all that the ledger has. */
+/** The one change that a file makes. */
 export function planImport(contents: FileContents, records: LedgerRecords, keepRepeats: boolean): ImportPlan {
-  const firstSeq = records.transactions.reduce((next, { seq }) => Math.max(next, seq + 1), 0);
   const entries = markRepeats(contents.entries, records.transactions);
-  const transactions = entries
-    .filter(({ isRepeat }) => keepRepeats || !isRepeat)
-    .map(({ tx }, index) => ({ ...tx, seq: firstSeq + index }));
+  const transactions = entries.filter(({ isRepeat }) => keepRepeats || !isRepeat).map(({ tx }) => tx);
   return {
     entries: entries.sort((a, b) => a.line - b.line),
     change: {

@@ -1,8 +1,10 @@
 import type { Day } from '@stock-research/market/day';
-import { applyChange, type Ledger, previewChange, type PreviewResult } from '../ledger';
+import type { Ledger } from '../ledger';
+import { type ChangePlan, planChange } from '../ledgerChange/planChange';
+import type { RowDraft } from '../records/collections';
 import type { Trade } from '../records/transaction';
 import { checkSplit } from '../splits/checkSplit';
-import { type JoinContext, type JoinedChange, joinSplits, recordableSplits } from '../splits/joinSplits';
+import { type JoinContext, recordableSplits } from '../splits/joinSplits';
 import { priceAfterSplit } from '../splits/resolveDoubt';
 import { symbolBook } from '../splits/symbolBook';
 import { closeFill, type Fill, type FillResult, quoteFill } from './fill';
@@ -37,10 +39,8 @@ type Obstacle =
   /** Selling a holding marked "check split" would realize the split as a gain or a loss. */
   | 'checkSplit';
 
-export interface OrderPlan {
+export interface OrderPlan extends ChangePlan {
   trade: Trade;
-  joined: JoinedChange;
-  preview: PreviewResult;
   obstacle?: Obstacle;
   /** Part of the change where the user chose it, else on offer. */
   depositMove?: DepositMove;
@@ -124,43 +124,28 @@ function priceFields(
   return check && !isUnreliable ? { origin, ...marketOf(check.market.fields) } : { origin };
 }
 
-export function entryOrderOf(editing: Trade | undefined, { records }: JoinContext): number {
-  return editing?.seq ?? records.transactions.reduce((next, { seq }) => Math.max(next, seq + 1), 0);
-}
-
 /** The ledger that shortcuts size against: with the symbol's reported splits that are still to be recorded. */
 export function ledgerWithSplits(symbol: string, context: JoinContext): Ledger {
-  const put = recordableSplits([symbol], context);
-  const result = put.length > 0 ? applyChange(context.ledger, { put }) : undefined;
-  return result?.ok ? result.ledger : context.ledger;
+  const { preview } = planChange({ recheck: [symbol] }, context);
+  return preview.ok ? preview.ledger : context.ledger;
 }
 
 /** The order as it would be saved, and what that would do. */
 export function planOrder(terms: OrderTerms, choices: OrderChoices, context: OrderContext): OrderPlan {
-  const { id, editing, movesDeposit } = choices;
-  const { ledger } = context;
   const { note, ...figures } = terms;
   const check = checkTypedPrice(terms, choices, context);
-  const trade: Trade = {
-    id,
-    seq: entryOrderOf(editing, context),
-    ...figures,
-    ...priceFields(terms, choices, check),
-    ...(note !== '' && { note }),
-  };
+  const draft = { id: choices.id, ...figures, ...priceFields(terms, choices, check), ...(note && { note }) };
+  const planWith = (...others: RowDraft[]): ChangePlan =>
+    planChange({ put: { transactions: [draft, ...others] } }, context);
 
-  let joined = joinSplits({ put: { transactions: [trade] } }, context);
-  const put = joined.change.put?.transactions ?? [];
-  let preview = previewChange(ledger, { put });
-  const lacksCash = !preview.ok && preview.refusal.code === 'notEnoughCash' && trade.type === 'buy';
-  const depositMove = lacksCash ? depositToMove(ledger, trade, { put }) : undefined;
-  if (depositMove && movesDeposit) {
-    const transactions = [...put, depositMove.to];
-    joined = { ...joined, change: { put: { transactions } } };
-    preview = previewChange(ledger, { put: transactions });
-  }
-
-  return { trade, joined, preview, depositMove, obstacle: obstacleTo(trade, choices, check, context) };
+  const alone = planWith();
+  const put = alone.change.put!.transactions!;
+  const trade = put[0] as Trade;
+  const lacksCash =
+    !alone.preview.ok && alone.preview.refusal.code === 'notEnoughCash' && trade.type === 'buy';
+  const depositMove = lacksCash ? depositToMove(context.ledger, trade, { put }) : undefined;
+  const plan = depositMove && choices.movesDeposit ? planWith(depositMove.to) : alone;
+  return { ...plan, trade, depositMove, obstacle: obstacleTo(trade, choices, check, context) };
 }
 
 function obstacleTo(

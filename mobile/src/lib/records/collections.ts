@@ -3,7 +3,7 @@ import { reportSchema, setupSchema } from './analysis';
 import type { Settings } from './settings';
 import { targetSchema } from './target';
 import { trackerEntrySchema } from './trackerEntry';
-import { dismissalSchema, transactionSchema } from './transaction';
+import { dismissalSchema, type Transaction, transactionSchema } from './transaction';
 import { watchItemSchema, watchlistSchema } from './watchlist';
 
 export const COLLECTION_SCHEMAS = {
@@ -36,4 +36,14 @@ export interface Change {
   settings?: Partial<Settings>;
   /** The body of each report being put, by the report's id. */
   reportBodies?: Record<string, string>;
+}
+
+/** A transaction that is still to get its entry order. */
+export type RowDraft<Row = Transaction> = Row extends unknown ? Omit<Row, 'seq'> : never;
+
+/** A change to the ledger as it is asked for. Its other records pass through `planChange` as they are. */
+export interface ChangeDraft extends Omit<Change, 'put'> {
+  put?: Partial<Omit<Collections, 'transactions'> & { transactions: readonly RowDraft[] }>;
+  /** Symbols to bring up to date with what the source reports, though no row touches them. */
+  recheck?: readonly string[];
 }

@@ -11,6 +11,10 @@ export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 /** Entry order. It breaks ties within a date, and an edit or an undone delete keeps it. */
 export const seqSchema = z.int().nonnegative();
 
+export function nextSeq(entered: readonly { seq: number }[]): number {
+  return entered.reduce((next, { seq }) => (seq < next ? next : seq + 1), 0);
+}
+
 /** Zero or more, as plain decimal text: up to 12 whole digits and 8 decimals. */
 export const decimalSchema = z.string().regex(/^\d{1,12}(\.\d{1,8})?$/);
 export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);

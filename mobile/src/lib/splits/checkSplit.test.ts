@@ -1,7 +1,8 @@
 import { buy, deposit, sell, split } from '../ledger/testing/build';
 import type { Transaction } from '../records/transaction';
 import { checkSplit } from './checkSplit';
-import { type JoinContext, joinSplits, recordableSplits } from './joinSplits';
+import { planChange } from '../ledgerChange/planChange';
+import { type JoinContext, recordableSplits } from './joinSplits';
 import type { MarketFacts } from './reported';
 import { keepSharesChange, remedyChange } from './resolveDoubt';
 import { symbolBook } from './symbolBook';
@@ -27,8 +28,8 @@ const doubtOf = ({ records, factsOf }: JoinContext) =>
   checkSplit(symbolBook(records, SYMBOL), factsOf(SYMBOL));
 
 function fixed(context: JoinContext): JoinContext {
-  const change = remedyChange(doubtOf(context)!, { id: 'fix', seq: 9999 });
-  const after = applied(context, joinSplits(change, context).change);
+  const change = remedyChange(doubtOf(context)!, 'fix');
+  const after = applied(context, planChange(change, context).change);
   expect(doubtOf(after)).toBeNull();
   return after;
 }

@@ -2,7 +2,8 @@ import type { ReportedSplit } from '@stock-research/market/schemas';
 import { isSameRatio } from '@stock-research/market/splitRatio';
 import { applyChange } from '../ledger/replay';
 import type { Ledger } from '../ledger/types';
-import type { Change } from '../records/collections';
+import type { Change, ChangeDraft, Records } from '../records/collections';
+import { nextSeq } from '../records/fields';
 import type { Dismissal, Split, Transaction } from '../records/transaction';
 import { judgeSplits } from './followShares';
 import { isSameSplit, type MarketFacts } from './reported';
@@ -10,7 +11,7 @@ import { isSplit, isTrade, movesShares } from '../records/transactionTypes';
 import { type SplitRecords, symbolBook } from './symbolBook';
 
 export interface JoinContext {
-  records: SplitRecords;
+  records: Records;
   ledger: Ledger;
   factsOf: (symbol: string) => MarketFacts;
   newId: () => string;
@@ -25,17 +26,17 @@ export interface JoinedChange {
   repeats: Split[];
 }
 
-function replacedIds(change: Change): Set<string> {
+function replacedIds(change: ChangeDraft): Set<string> {
   const put = change.put?.transactions ?? [];
   return new Set([...(change.remove?.transactions ?? []), ...put.map((tx) => tx.id)]);
 }
 
 /** The symbols whose shares a change touches. Deleting a reset brings back shares of any symbol. */
-export function symbolsTouched(transactions: readonly Transaction[], change: Change): string[] {
+export function symbolsTouched(transactions: readonly Transaction[], change: ChangeDraft): string[] {
   const ids = replacedIds(change);
   const replaced = transactions.filter((tx) => ids.has(tx.id));
   const old = replaced.some((tx) => tx.type === 'reset') ? transactions : replaced;
-  const rows = [...old, ...(change.put?.transactions ?? [])];
+  const rows = [...old, ...((change.put?.transactions ?? []) as Transaction[])];
   return [...new Set(rows.filter(movesShares).map((tx) => tx.symbol))].sort();
 }
 
@@ -69,7 +70,8 @@ function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context:
 /** The reported splits that shares of `symbols` lived through and the records lack, as new rows. */
 function missingSplits(
   symbols: readonly string[],
-  { records, factsOf, newId }: Omit<JoinContext, 'ledger'>,
+  records: SplitRecords,
+  { factsOf, newId }: JoinContext,
   trustReports = false,
 ): Split[] {
   const missing = symbols.flatMap((symbol) => {
@@ -77,18 +79,18 @@ function missingSplits(
     return toRecord.map((split) => ({ symbol, ...split }));
   });
   if (missing.length === 0) return [];
-  const lastSeq = records.transactions.reduce((last, tx) => Math.max(last, tx.seq), 0);
+  const firstSeq = nextSeq(records.transactions);
   const taken = new Set(records.transactions.filter(isSplit).map((tx) => tx.id));
   return missing.map((split, index) => {
     // The same id everywhere, so that two browser tabs that see a split at once record it once.
     const id = `split:${split.symbol}:${split.date}:${split.ratio}`;
-    return { id: taken.has(id) ? newId() : id, seq: lastSeq + 1 + index, type: 'split', ...split };
+    return { id: taken.has(id) ? newId() : id, seq: firstSeq + index, type: 'split', ...split };
   });
 }
 
 /** Of the missing splits, those of each symbol that the ledger as it stands accepts. */
 export function recordableSplits(symbols: readonly string[], context: JoinContext): Split[] {
-  const missing = missingSplits(symbols, context);
+  const missing = missingSplits(symbols, context.records, context);
   if (missing.length === 0 || applyChange(context.ledger, { put: missing }).ok) return missing;
   const accepted = symbols.filter((symbol) => {
     const put = missing.filter((split) => split.symbol === symbol);
@@ -98,9 +100,13 @@ export function recordableSplits(symbols: readonly string[], context: JoinContex
 }
 
 /** Adds to a change the reported splits that its shares lived through, and keeps any split from counting twice. */
-export function joinSplits(change: Change, context: JoinContext): JoinedChange {
+export function joinSplits(
+  change: Change,
+  context: JoinContext,
+  recheck: readonly string[] = [],
+): JoinedChange {
   const { records, ledger } = context;
-  const symbols = symbolsTouched(records.transactions, change);
+  const symbols = [...new Set([...symbolsTouched(records.transactions, change), ...recheck])];
   if (symbols.length === 0) return { change, splits: [], repeats: [] };
 
   const ids = replacedIds(change);
@@ -133,11 +139,9 @@ function chooseSplits(
   context: JoinContext,
   isAccepted: (splits: Split[]) => boolean,
 ): Split[] {
-  const agreeing = missingSplits(symbols, { ...context, records: after });
+  const agreeing = missingSplits(symbols, after, context);
   const hasUncheckedTrades = after.transactions.some((tx) => isTrade(tx) && !tx.marketPrice);
-  const reported = hasUncheckedTrades
-    ? missingSplits(symbols, { ...context, records: after }, true)
-    : agreeing;
+  const reported = hasUncheckedTrades ? missingSplits(symbols, after, context, true) : agreeing;
   if (reported.length === 0 || isAccepted(agreeing)) return agreeing;
 
   // Selling 40 after buying 10 says more about a 4:1 split than a price that may be made up.
@@ -145,6 +149,8 @@ function chooseSplits(
 
   // A split that replay refused before this change is no reason to refuse the change.
   const recordable = new Set(recordableSplits(symbols, context).map((split) => split.symbol));
-  const stuck = missingSplits(symbols, context).filter((split) => !recordable.has(split.symbol));
+  const stuck = missingSplits(symbols, context.records, context).filter(
+    (split) => !recordable.has(split.symbol),
+  );
   return agreeing.filter((split) => !stuck.some((other) => other.symbol === split.symbol));
 }

@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import { ratioParts } from '@stock-research/market/splitRatio';
 import { afterSplit, toDecimal, toUnits } from '../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../money';
-import type { Change } from '../records/collections';
+import type { Change, ChangeDraft } from '../records/collections';
 import type { Trade } from '../records/transaction';
 import type { SplitDoubt } from './checkSplit';
 import { dismissalOf } from './joinSplits';
@@ -31,17 +31,11 @@ export function restated<Figures extends Pick<Trade, 'qty' | 'price'>>(
 }
 
 /** The change that makes the ledger agree with the source. `date` is the user's choice for a split to record. */
-export function remedyChange(doubt: SplitDoubt, entry: { id: string; seq: number }, date?: Day): Change {
+export function remedyChange(doubt: SplitDoubt, id: string, date?: Day): ChangeDraft {
   const { symbol, ratio, remedy } = doubt;
   switch (remedy.kind) {
     case 'record': {
-      const split = {
-        ...(remedy.moves ?? entry),
-        type: 'split',
-        symbol,
-        ratio,
-        date: date ?? remedy.date,
-      } as const;
+      const split = { id, ...remedy.moves, type: 'split', symbol, ratio, date: date ?? remedy.date } as const;
       return { put: { transactions: [split] } };
     }
     case 'remove':

@@ -1,5 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import type { Change } from '../records/collections';
+import type { Change, ChangeDraft } from '../records/collections';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import type { Target } from '../records/target';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
@@ -25,8 +25,8 @@ export function removeEntries(entries: readonly TrackerEntry[]): Change {
 /** The tracker's only write to the ledger. It is one change, so both resets are saved or neither is. */
 export function putResetWithPortfolio(
   entry: EntryOf<'reset'>,
-  portfolioReset: { id: string; seq: number; date: Day },
-): Change {
+  portfolioReset: { id: string; date: Day },
+): ChangeDraft {
   return {
     put: {
       trackerEntries: [{ ...entry, transactionId: portfolioReset.id }],

@@ -1,5 +1,7 @@
 import { confirm } from '@/components/ui/confirm';
+import { planChange } from '@/lib/ledgerChange/planChange';
 import type { Change } from '@/lib/records/collections';
+import { nextSeq } from '@/lib/records/fields';
 import type { EntryOf, TrackerEntry } from '@/lib/records/trackerEntry';
 import { putEntries, putResetWithPortfolio, removeEntries } from '@/lib/tracker/changes';
 import { entriesOf, findSequenceBreak, partnerOf } from '@/lib/tracker/sequence';
@@ -7,7 +9,8 @@ import { today } from '@/services/clock';
 import { refuseHaptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { commit, getLedger, getRecords, nextSeq } from '@/store/records';
+import { commit, getLedger, getRecords } from '@/store/records';
+import { currentContext } from '@/kits/ledgerChange/changeContext';
 import { describeRefusal } from '@/kits/saving/describeRefusal';
 import { announceSave } from '@/kits/saving/saveWithUndo';
 import { describeTrackerRefusal } from '@/kits/saving/describeTrackerRefusal';
@@ -28,7 +31,7 @@ function attempt(change: () => Change, message: string): Outcome {
 }
 
 function place(drafts: readonly EntryDraft[], targetId: string): TrackerEntry[] {
-  const firstSeq = nextSeq('trackerEntries');
+  const firstSeq = nextSeq(getRecords().trackerEntries);
   return drafts.map((draft, index) => ({ ...draft, id: newId(), seq: firstSeq + index, targetId }));
 }
 
@@ -51,7 +54,7 @@ export async function resetWithPortfolio(draft: EntryDraft, targetId: string): P
   if (!agreed) return { status: 'declined' };
   return attempt(() => {
     const entry = place([draft], targetId)[0] as EntryOf<'reset'>;
-    return putResetWithPortfolio(entry, { id: newId(), seq: nextSeq('transactions'), date: today() });
+    return planChange(putResetWithPortfolio(entry, { id: newId(), date: today() }), currentContext()).change;
   }, t('bothReset'));
 }
 

@@ -8,7 +8,7 @@ import type { SplitDoubt } from '@/lib/splits/checkSplit';
 import { keepSharesChange, remedyChange } from '@/lib/splits/resolveDoubt';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { nextSeq, useLedger } from '@/store/records';
+import { useLedger } from '@/store/records';
 import { ChangeReview } from '../ChangeReview';
 import { useReviewedChange } from '../useReviewedChange';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
@@ -18,15 +18,15 @@ import { t } from './strings';
 export function SplitFixSheet({ doubt, onClose }: { doubt: SplitDoubt; onClose: () => void }): ReactElement {
   const { symbol, ratio, remedy } = doubt;
   const ledger = useLedger();
-  const [entry] = useState(() => ({ id: newId(), seq: nextSeq('transactions') }));
+  const [id] = useState(newId);
   const [date, setDate] = useState(remedy.kind === 'record' ? remedy.date : '');
   const isDateValid =
     remedy.kind !== 'record' || (isDay(date) && date >= remedy.earliest && date <= remedy.latest);
   const change = useMemo(
-    () => (isDateValid ? remedyChange(doubt, entry, date) : null),
-    [isDateValid, doubt, entry, date],
+    () => (isDateValid ? remedyChange(doubt, id, date) : null),
+    [isDateValid, doubt, id, date],
   );
-  const { review, loading, blocked, save } = useReviewedChange(change);
+  const { plan, busy, blocked, save } = useReviewedChange(change);
   const action = remedy.kind === 'record' && remedy.moves ? 'move' : remedy.kind;
 
   async function fix(): Promise<void> {
@@ -34,17 +34,12 @@ export function SplitFixSheet({ doubt, onClose }: { doubt: SplitDoubt; onClose: 
   }
 
   function keep(): void {
-    if (saveWithUndo(keepSharesChange(doubt, entry.id), t('kept', { symbol })).ok) onClose();
+    if (saveWithUndo(keepSharesChange(doubt, id), t('kept', { symbol })).ok) onClose();
   }
 
   const footer = (
     <>
-      <Button
-        label={t(`do.${action}`, { ratio })}
-        disabled={!review || blocked}
-        busy={loading}
-        onPress={fix}
-      />
+      <Button label={t(`do.${action}`, { ratio })} disabled={!plan || blocked} busy={busy} onPress={fix} />
       <Button variant="plain" label={t('keep')} onPress={keep} />
     </>
   );
@@ -68,7 +63,7 @@ export function SplitFixSheet({ doubt, onClose }: { doubt: SplitDoubt; onClose: 
           error={isDateValid ? undefined : t('outOfRange', range)}
         />
       )}
-      {review && <ChangeReview {...review} />}
+      {plan && <ChangeReview plan={plan} />}
     </Sheet>
   );
 }

@@ -4,13 +4,13 @@ import { refreshHistory, useHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import type { Ledger } from '@/lib/ledger';
+import { planChange } from '@/lib/ledgerChange/planChange';
 import type { Split } from '@/lib/records/transaction';
-import { type JoinContext, recordableSplits } from '@/lib/splits/joinSplits';
 import { isHistoryBehind, type MarketFacts, reportedSplits } from '@/lib/splits/reported';
 import { isTrade } from '@/lib/records/transactionTypes';
-import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { commit, getLedger, getRecords, useLedger } from '@/store/records';
+import { commit, getLedger, useLedger } from '@/store/records';
+import { currentContext } from '../changeContext';
 import { t } from './noticeStrings';
 
 const RECENT_ROWS = 20;
@@ -35,13 +35,11 @@ function noticeOf(splits: Split[]): string {
   });
 }
 
-function recordMissing(symbols: string[], factsOf: JoinContext['factsOf']): void {
-  const withSplits = symbols.filter((symbol) => reportedSplits(factsOf(symbol)).length > 0);
-  const splits = recordableSplits(withSplits, { records: getRecords(), ledger: getLedger(), factsOf, newId });
+function recordMissing(symbols: string[], factsOf: (symbol: string) => MarketFacts): void {
+  const recheck = symbols.filter((symbol) => reportedSplits(factsOf(symbol)).length > 0);
+  const { change, splits } = planChange({ recheck }, { ...currentContext(), factsOf });
   // Where the save fails, the holding stays marked "check split".
-  if (splits.length > 0 && commit({ put: { transactions: splits } }).ok) {
-    showToast({ message: noticeOf(splits), important: true });
-  }
+  if (splits.length > 0 && commit(change).ok) showToast({ message: noticeOf(splits), important: true });
 }
 
 /** Records the reported splits of held shares when they are first seen. */

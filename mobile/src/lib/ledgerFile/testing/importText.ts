@@ -1,5 +1,7 @@
-import { applyChange, emptyLedger, type Ledger } from '../../ledger';
+import type { Ledger } from '../../ledger';
 import { accepted } from '../../ledger/testing/build';
+import { planChange } from '../../ledgerChange/planChange';
+import { contextOf } from '../../splits/testing/market';
 import { planImport } from '../planImport';
 import type { Answers } from '../questions';
 import { openLedgerFile, readLedgerFile } from '../readLedgerFile';
@@ -31,5 +33,5 @@ export function importText(text: string, answers: Answers = {}): Ledger {
   const contents = contentsOf(text, answers)!;
   if (contents.badRows[0]) throw new Error(JSON.stringify(contents.badRows[0]));
   const { change } = planImport(contents, { transactions: [], dismissals: [], currency: 'USD' }, false);
-  return accepted(applyChange(emptyLedger(contents.currency), { put: change.put!.transactions }));
+  return accepted(planChange(change, contextOf([], {})).preview);
 }

@@ -1,6 +1,7 @@
 import { addDays, type Day, weekdaysBetween } from '@stock-research/market/day';
 import type { History, Quote, ReportedSplit } from '@stock-research/market/schemas';
 import { ledgerOf } from '../../ledger/testing/build';
+import { NO_RECORDS } from '../../records/changes';
 import type { Change } from '../../records/collections';
 import type { Dismissal, Trade, Transaction } from '../../records/transaction';
 import type { JoinContext } from '../joinSplits';
@@ -57,7 +58,7 @@ export function contextOf(
   dismissals: Dismissal[] = [],
 ): JoinContext {
   return {
-    records: { transactions, dismissals },
+    records: { ...NO_RECORDS, transactions, dismissals },
     ledger: ledgerOf(...transactions),
     factsOf: (symbol) => (symbol === SYMBOL ? facts : {}),
     newId: () => `new-${++lastId}`,

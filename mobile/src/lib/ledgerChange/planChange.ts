@@ -1,0 +1,32 @@
+import { previewChange, type PreviewResult } from '../ledger/preview';
+import { emptyLedger } from '../ledger/replay';
+import type { ChangeDraft, RowDraft } from '../records/collections';
+import { nextSeq } from '../records/fields';
+import type { Transaction } from '../records/transaction';
+import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
+
+export interface ChangePlan extends JoinedChange {
+  preview: PreviewResult;
+}
+
+/** An edit keeps its entry order. New rows come after all that is recorded, in the order given. */
+function numbered(rows: readonly RowDraft[], recorded: readonly Transaction[]): Transaction[] {
+  const ids = new Set(rows.map((row) => row.id));
+  const kept = new Map(recorded.filter((tx) => ids.has(tx.id)).map((tx) => [tx.id, tx.seq]));
+  let next = nextSeq(recorded);
+  return rows.map((row) => ({ ...row, seq: kept.get(row.id) ?? next++ }));
+}
+
+/** Every change to the ledger is made here: its rows are numbered, joined by reported splits, and replayed. */
+export function planChange({ recheck, ...draft }: ChangeDraft, given: JoinContext): ChangePlan {
+  const { records, ledger } = given;
+  const currency = draft.settings?.baseCurrency;
+  const context = currency && ledger.rows.length === 0 ? { ...given, ledger: emptyLedger(currency) } : given;
+  const transactions = numbered(draft.put?.transactions ?? [], records.transactions);
+  const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, recheck);
+  const { put, remove } = joined.change;
+  return {
+    ...joined,
+    preview: previewChange(context.ledger, { put: put?.transactions, remove: remove?.transactions }),
+  };
+}
