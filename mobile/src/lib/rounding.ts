@@ -1,3 +1,10 @@
+export const RATIO_DECIMALS = 4;
+
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return Math.round(value * scale) / scale + 0;
+}
+
 /**
  * Rounds `parts` so that they add up to the rounded `total` (their own sum unless given).
  * The parts that rounding moved furthest take up the difference, one unit each.

@@ -4,7 +4,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { space } from '@/constants/tokens';
 import { useCardStyle } from '../ui/Card';
 import { Inline } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Footnote, Text } from '../ui/Text';
 import { usePalette } from '../ui/theme';
 import type { ChartLayout } from './layOutChart';
 import { Dot } from './Legend';
@@ -49,9 +49,7 @@ export function Crosshair({ layout, index, title, readings }: Props): ReactEleme
         testID="chart-reading"
         style={[useCardStyle(), styles.card, { boxShadow: `0 4px 16px ${palette.shadow}` }]}
       >
-        <Text variant="caption" tone="quiet">
-          {title}
-        </Text>
+        <Footnote>{title}</Footnote>
         {readings.map(({ label, value, color, tone }, order) => (
           <Inline key={order} gap="xs">
             {color && <Dot color={color} />}

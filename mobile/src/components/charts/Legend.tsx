@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/tokens';
 import { Inline } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Footnote } from '../ui/Text';
 
 export interface LegendEntry {
   label: string;
@@ -19,9 +19,7 @@ export function Legend({ entries }: { entries: readonly LegendEntry[] }): ReactE
       {entries.map(({ label, color }, index) => (
         <Inline key={index} gap="xs">
           <Dot color={color} />
-          <Text variant="caption" tone="quiet">
-            {label}
-          </Text>
+          <Footnote>{label}</Footnote>
         </Inline>
       ))}
     </View>

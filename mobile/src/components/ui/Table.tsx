@@ -2,22 +2,32 @@ import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { size, space, typeScale } from '@/constants/tokens';
+import { Bar } from './Bar';
 import { Card } from './Card';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { Touchable } from './Touchable';
 
-export type Cell = string | { text: string; tone?: Tone; below?: ReactNode };
+export interface Figure {
+  text: string;
+  tone?: Tone;
+}
+
+/** `heat` shades a printed cell as a heatmap would. */
+export type Cell = string | (Figure & { below?: ReactNode; heat?: number });
 
 export interface Line {
   cells: readonly Cell[];
   /** Bold, on the field colour. */
   total?: boolean;
+  /** Drawn as a diverging bar under the first figure. */
+  bar?: number;
   /** Makes the first cell a link. */
   onPress?: () => void;
 }
 
-interface Props {
+/** One table, for the screen and for print. */
+export interface Grid {
   label: string;
   /** The first column is words, on the left; the others are figures, on the right. */
   columns: readonly string[];
@@ -27,11 +37,12 @@ interface Props {
 const CHARACTER_WIDTH = typeScale.small.fontSize * 0.6;
 const LONGEST_UNBROKEN = 18;
 
-const textOf = (cell: Cell | undefined): string => (typeof cell === 'string' ? cell : (cell?.text ?? ''));
+export const textOf = (cell: Cell | undefined): string =>
+  typeof cell === 'string' ? cell : (cell?.text ?? '');
 const longestWord = (text: string): number => Math.max(...text.split(' ').map((word) => word.length));
 
 /** Figures never wrap; headings and words may. Where that is too wide, the table scrolls sideways. */
-function columnWidths({ columns, lines }: Props): number[] {
+function columnWidths({ columns, lines }: Grid): number[] {
   return columns.map((heading, index) => {
     const lengths = lines.map((line) => {
       const text = textOf(line.cells[index]);
@@ -42,10 +53,12 @@ function columnWidths({ columns, lines }: Props): number[] {
   });
 }
 
-export function Table(props: Props): ReactElement {
+export function Table(props: Grid): ReactElement {
   const { label, columns, lines } = props;
-  const { border, field } = usePalette();
+  const { border, field, gain, loss } = usePalette();
   const widths = columnWidths(props);
+  const bars = lines.map((line) => line.bar ?? 0);
+  const scale = [Math.min(0, ...bars), Math.max(0, ...bars)] as const;
   const column = (index: number): ViewStyle => ({ width: widths[index], flexGrow: index === 0 ? 2 : 1 });
   return (
     <Card flush>
@@ -74,6 +87,11 @@ export function Table(props: Props): ReactElement {
               {line.cells.map((cell, index) => (
                 <View key={index} role="cell" style={[styles.cell, column(index)]}>
                   <CellContent cell={cell} line={line} first={index === 0} />
+                  {index === 1 && line.bar !== undefined && (
+                    <View style={styles.bar}>
+                      <Bar scale={scale} to={line.bar} color={line.bar < 0 ? loss : gain} height={space.xs} />
+                    </View>
+                  )}
                 </View>
               ))}
             </View>
@@ -120,5 +138,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm + 2,
     gap: space.xs,
   },
+  bar: { paddingTop: space.xs },
   link: { minHeight: size.touch, justifyContent: 'center', marginVertical: -(space.sm + 2) },
 });

@@ -17,6 +17,14 @@ export function Text({ variant = 'body', tone = 'text', align, style, ...rest }:
   );
 }
 
+export function Footnote({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" tone="quiet">
+      {children}
+    </Text>
+  );
+}
+
 const FIGURE_WIDTH_IN_EMS = 0.6;
 
 /** A figure on one line, made smaller where it would not fit. Browsers lack `adjustsFontSizeToFit`. */

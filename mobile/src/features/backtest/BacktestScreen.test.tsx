@@ -4,7 +4,7 @@ import { decodeBacktest, encodeBacktest } from '@/lib/backtest/frozen';
 import { historyOf, paramsFor, resultOf, wanderingHistory, weekdays } from '@/lib/backtest/testing/market';
 import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { resetStore } from '@/store/testing/resetStore';
-import { getBacktestDraftFacts, setBacktestDraft } from './draft';
+import { describeDraft, setBacktestDraft, storedDraft } from './draft';
 import { backtestSections } from './printable';
 
 const DAYS = weekdays(300, '2020-01-01');
@@ -82,7 +82,7 @@ test('an opened setup replaces what the form holds, and an edit reaches the draf
   await act(async () => setBacktestDraft(paramsFor([falling], { capital: '777' })));
   expect(screen.getByLabelText('Starting capital')).toHaveDisplayValue('777');
   await type('Starting capital', 'lots');
-  expect(getBacktestDraftFacts('USD')).toEqual(
+  expect(describeDraft(storedDraft.get(), 'USD')).toEqual(
     expect.arrayContaining([
       { label: 'Weight of FALL', value: '10%' },
       { label: 'Starting capital', value: 'Not set' },
@@ -93,7 +93,7 @@ test('an opened setup replaces what the form holds, and an edit reaches the draf
 test('a frozen result prints the same tables as the live one', () => {
   const histories = ['A', 'B', 'C'].map((symbol, seed) => wanderingHistory(symbol, DAYS, seed));
   const result = resultOf(histories, { feePct: '0.1', rebalancePeriod: 'monthly' });
-  const tables = (shown) => backtestSections(shown).filter(({ kind }) => kind !== 'lines');
+  const tables = (shown) => backtestSections(shown).filter((section) => !section['days']);
   expect(tables(result).length).toBeGreaterThan(10);
   expect(tables(decodeBacktest(encodeBacktest(result)))).toEqual(tables(result));
 });

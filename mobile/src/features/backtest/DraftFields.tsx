@@ -6,12 +6,12 @@ import { TextField } from '@/components/form/TextField';
 import { Card, Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chips';
 import { Inline } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Footnote } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import type { DayRange } from '@/lib/backtest/types';
-import { type BacktestParams, REBALANCE_PERIODS } from '@/lib/records/backtestParams';
 import { SymbolField } from '@/kits/symbols/SymbolField';
 import { WeightsEditor } from '@/kits/weights/WeightsEditor';
+import type { DayRange } from '@/lib/backtest/types';
+import { type BacktestParams, REBALANCE_PERIODS } from '@/lib/records/backtestParams';
 import { type Draft, lastYears } from './draft';
 import { t } from './strings';
 
@@ -105,9 +105,7 @@ export function TradingFields({ control }: Bound): ReactElement {
             numeric
           />
         </Inline>
-        <Text variant="caption" tone="quiet">
-          {t('costsHint')}
-        </Text>
+        <Footnote>{t('costsHint')}</Footnote>
         <SymbolField control={control} name="benchmark" label={t('benchmark')} />
       </Card>
     </Section>

@@ -1,7 +1,7 @@
 import { isDay } from '@stock-research/market/day';
+import type { Fact } from '@/components/ui/Facts';
 import type { BacktestParams } from '@/lib/records/backtestParams';
 import { format } from '@/services/locale';
-import type { Fact } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 /** One fact for each input. An empty one, as in a half-filled draft, reads "Not set". */

@@ -1,7 +1,10 @@
 import type { Day } from '@stock-research/market/day';
 import { z } from 'zod';
 import { dayRule, numberRule, typedDecimal } from '@/components/form/rules';
+import type { Fact } from '@/components/ui/Facts';
 import { getSourceInfo } from '@/hooks/queries/source';
+import { symbolRule } from '@/kits/symbols/SymbolField';
+import { typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { defaultBenchmark } from '@/lib/benchmark';
 import { shiftMonths } from '@/lib/calendar';
 import { minorUnits } from '@/lib/money';
@@ -14,9 +17,6 @@ import {
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import type { Fact } from '@/kits/analysis/sections';
-import { symbolRule } from '@/kits/symbols/SymbolField';
-import { typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { describeBacktestParams } from './describeParams';
 import { t } from './strings';
 

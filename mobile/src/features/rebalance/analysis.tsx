@@ -1,5 +1,5 @@
+import type { Fact } from '@/components/ui/Facts';
 import type { Analysis } from '@/kits/analysis/analysis';
-import type { Fact } from '@/kits/analysis/sections';
 import { targetOf } from '@/kits/analysis/targets';
 import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Records } from '@/lib/records/collections';

@@ -1,8 +1,8 @@
-import { rebalanceParamsSchema, type Adjustment, type RebalanceParams } from '@/lib/records/analysis';
+import type { Fact } from '@/components/ui/Facts';
+import { targetFact } from '@/kits/analysis/targets';
+import { type Adjustment, type RebalanceParams, rebalanceParamsSchema } from '@/lib/records/analysis';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import { targetFact } from '@/kits/analysis/targets';
-import type { Fact } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 export const NEW_REBALANCE: RebalanceParams = {

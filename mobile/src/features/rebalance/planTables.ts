@@ -6,7 +6,7 @@ import { rebalanceParamsSchema } from '@/lib/records/analysis';
 import { roundToTotal } from '@/lib/rounding';
 import { format } from '@/services/locale';
 import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
-import type { ReportSection } from '@/kits/analysis/sections';
+import type { ReportSection } from '@/kits/results/sections';
 import { t } from './strings';
 
 export const rebalanceRunSchema = runContextSchema.extend({
@@ -109,18 +109,19 @@ export function planFootnote({ plan, asOf }: RebalanceRun): string {
 
 export function planSections(run: RebalanceRun): ReportSection[] {
   return [
-    { kind: 'facts', title: t('outcome'), facts: outcomeFacts(run) },
-    ...planWarnings(run).map((text) => ({ kind: 'note', text }) as const),
+    { label: t('outcome'), facts: outcomeFacts(run) },
+    ...planWarnings(run),
     {
-      kind: 'table',
-      title: t('proposal'),
+      label: t('proposal'),
       columns: [t('asset'), ...FIGURE_COLUMNS.map((column) => t(column))],
-      rows: proposalLines(run).map((line) => [
-        line.status ? t('withStatus', { symbol: line.name, status: line.status }) : line.name,
-        ...FIGURE_COLUMNS.map((column) => line[column]),
-      ]),
+      lines: proposalLines(run).map((line) => ({
+        cells: [
+          line.status ? t('withStatus', { symbol: line.name, status: line.status }) : line.name,
+          ...FIGURE_COLUMNS.map((column) => line[column]),
+        ],
+      })),
     },
-    { kind: 'note', text: planFootnote(run) },
-    { kind: 'facts', title: t('cashAfter'), facts: cashFacts(run) },
+    planFootnote(run),
+    { label: t('cashAfter'), facts: cashFacts(run) },
   ];
 }

@@ -64,9 +64,9 @@ function FrozenReport({ report, opened }: { report: Report; opened: OpenedReport
   };
   const printed = (): string =>
     printDocument(heading, [
-      { kind: 'facts', title: t('inputs'), facts: opened.inputs },
+      { label: t('inputs'), facts: opened.inputs },
       ...opened.sections(),
-      { kind: 'note', text: t('simulated') },
+      t('simulated'),
     ]);
 
   return (

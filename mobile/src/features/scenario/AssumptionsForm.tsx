@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { numberRule } from '@/components/form/rules';
 import { TextField } from '@/components/form/TextField';
 import { Card, Section } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Footnote, Text } from '@/components/ui/Text';
 import { size } from '@/constants/tokens';
 import { GROWTH_RANGE_PCT, SHOCK_RANGE_PCT } from '@/lib/records/analysis';
 import { format } from '@/services/locale';
@@ -109,9 +109,7 @@ export function AssumptionsForm({ symbols, onTyped }: Props): ReactElement {
             />
           </Inline>
         ))}
-        <Text variant="caption" tone="quiet">
-          {t('assumptionsHint')}
-        </Text>
+        <Footnote>{t('assumptionsHint')}</Footnote>
       </Card>
     </Section>
   );

@@ -4,20 +4,20 @@ import { Section } from '@/components/ui/Card';
 import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
-import { Table } from '@/components/ui/Table';
-import { Text } from '@/components/ui/Text';
+import { type Grid, Table } from '@/components/ui/Table';
+import { Footnote } from '@/components/ui/Text';
 import { toneOf, usePalette } from '@/components/ui/theme';
+import { describeAsOf } from '@/kits/analysis/runs';
 import { format } from '@/services/locale';
-import { describeAsOf, type Grid } from '@/kits/analysis/runs';
 import {
   contributionGrid,
   gapGrid,
   heatOf,
   horizonGrid,
   horizonOf,
-  shockGrid,
   roundedChange,
   type ScenarioRun,
+  shockGrid,
 } from './scenarioTables';
 import { t } from './strings';
 
@@ -78,11 +78,7 @@ function TitledGrid({ grid, hint }: { grid: Grid; hint?: string }): ReactElement
   return (
     <Section title={grid.label}>
       <Table {...grid} />
-      {hint ? (
-        <Text variant="caption" tone="quiet">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Footnote>{hint}</Footnote> : null}
     </Section>
   );
 }

@@ -1,10 +1,10 @@
+import type { Fact } from '@/components/ui/Facts';
 import type { Analysis } from '@/kits/analysis/analysis';
-import type { Fact } from '@/kits/analysis/sections';
 import { targetOf } from '@/kits/analysis/targets';
 import type { ScenarioParams } from '@/lib/records/analysis';
 import type { Records } from '@/lib/records/collections';
 import { describeScenario, NEW_SCENARIO, scenarioDraft } from './draft';
-import { scenarioSections, scenarioRunSchema } from './scenarioTables';
+import { scenarioRunSchema, scenarioSections } from './scenarioTables';
 import { ScenarioView } from './ScenarioView';
 import { t } from './strings';
 

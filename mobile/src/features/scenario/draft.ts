@@ -1,8 +1,8 @@
-import { scenarioParamsSchema, type ScenarioParams } from '@/lib/records/analysis';
+import type { Fact } from '@/components/ui/Facts';
+import { targetFact } from '@/kits/analysis/targets';
+import { type ScenarioParams, scenarioParamsSchema } from '@/lib/records/analysis';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import { targetFact } from '@/kits/analysis/targets';
-import type { Fact } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 export const NEW_SCENARIO: ScenarioParams = { targetId: null, years: 5, assumptions: [] };

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import type { Cell, Line } from '@/components/ui/Table';
+import type { Cell, Grid, Line } from '@/components/ui/Table';
 import { toneOf } from '@/components/ui/theme';
+import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
+import type { ReportSection } from '@/kits/results/sections';
 import { Decimal, minorUnits, roundMoney } from '@/lib/money';
 import { scenarioParamsSchema } from '@/lib/records/analysis';
 import { roundToTotal } from '@/lib/rounding';
-import { scenarioResultSchema, type Cases } from '@/lib/scenario/scenario';
+import { type Cases, scenarioResultSchema } from '@/lib/scenario/scenario';
 import { format } from '@/services/locale';
-import { describeAsOf, printedGrid, runContextSchema, type Grid } from '@/kits/analysis/runs';
-import type { ReportSection } from '@/kits/analysis/sections';
 import { t } from './strings';
 
 export const scenarioRunSchema = runContextSchema.extend({
@@ -153,21 +153,17 @@ export function scenarioSections(run: ScenarioRun): ReportSection[] {
   ];
   return [
     {
-      kind: 'facts',
-      title: t('outcome', horizonOf(run)),
+      label: t('outcome', horizonOf(run)),
       facts: [{ label: t('valueToday'), value: format.money(result.valueToday, currency) }, ...outcomes],
     },
-    ...grids.filter((grid) => grid !== null).map(printedGrid),
+    ...grids.filter((grid) => grid !== null),
     {
-      kind: 'table',
-      title: heat.label,
+      label: heat.label,
       columns: [t('asset'), ...heat.shocks],
-      rows: heat.rows.map(({ symbol, values }) => [
-        symbol,
-        ...values.map((value) => format.number(value, 0, { signed: true })),
-      ]),
-      heat: heat.rows.map((row) => row.values),
+      lines: heat.rows.map(({ symbol, values }) => ({
+        cells: [symbol, ...values.map((heat) => ({ text: format.number(heat, 0, { signed: true }), heat }))],
+      })),
     },
-    ...notes.flatMap((text) => (text ? ({ kind: 'note', text } as const) : [])),
+    ...notes.flatMap((text) => text || []),
   ];
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Toggle } from '@/components/form/Toggle';
 import { Screen } from '@/components/screens/Screen';
@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Blank } from '@/components/ui/states';
-import { Text } from '@/components/ui/Text';
+import { Footnote, Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/tokens';
@@ -89,9 +89,7 @@ function ComparedInput({ line }: { line: Comparison }): ReactElement {
     >
       <Stack gap="xs">
         <Inline spread>
-          <Text variant="caption" tone="quiet">
-            {label}
-          </Text>
+          <Footnote>{label}</Footnote>
           {differs && <Badge tone="warning" label={t('differs')} />}
         </Inline>
         <Inline top gap="md">

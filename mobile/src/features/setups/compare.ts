@@ -1,4 +1,4 @@
-import type { Fact } from '@/kits/analysis/sections';
+import type { Fact } from '@/components/ui/Facts';
 
 export interface Comparison {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Bar } from '@/components/charts/Bar';
+import { Bar } from '@/components/ui/Bar';
 import { Legend } from '@/components/charts/Legend';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';

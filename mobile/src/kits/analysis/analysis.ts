@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import type { Fact } from '@/components/ui/Facts';
 import type { Glyph } from '@/components/ui/Icon';
 import type { PageName } from '@/constants/routes';
+import type { ReportSection } from '@/kits/results/sections';
 import type { AnalysisKind, Setup } from '@/lib/records/analysis';
 import type { Records } from '@/lib/records/collections';
 import { format } from '@/services/locale';
 import type { Preference } from '@/store/preferences';
-import type { Fact, ReportSection } from './sections';
 import { t } from './strings';
 
 export interface ReportContents {

@@ -2,11 +2,9 @@ import { currencySchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { Action } from '@/components/ui/Button';
 import type { Glyph } from '@/components/ui/Icon';
-import type { Line } from '@/components/ui/Table';
 import type { Go } from '@/hooks/useGo';
 import type { AnalysisKind } from '@/lib/records/analysis';
 import { format } from '@/services/locale';
-import type { GridSection } from './sections';
 import { t } from './strings';
 
 const LATEST_INSTANT = 8.64e15;
@@ -21,26 +19,6 @@ export const runContextSchema = z.object({
 
 export function describeAsOf(asOf: number | null): string | undefined {
   return asOf === null ? undefined : t('pricesAsOf', { time: format.moment(asOf) });
-}
-
-/** One table, as both the screen and the printed report show it. */
-export interface Grid {
-  label: string;
-  columns: string[];
-  lines: Line[];
-}
-
-export function printedGrid({ label, columns, lines }: Grid): GridSection {
-  const textOf = (line: Line): string[] =>
-    line.cells.map((cell) => (typeof cell === 'string' ? cell : cell.text));
-  const total = lines.find((line) => line.total);
-  return {
-    kind: 'table',
-    title: label,
-    columns,
-    rows: lines.filter((line) => line !== total).map(textOf),
-    total: total && textOf(total),
-  };
 }
 
 export function savedSetupsAction(go: Go, kind: AnalysisKind): Action & { icon: Glyph } {

@@ -1,5 +1,5 @@
+import type { Fact } from '@/components/ui/Facts';
 import type { Target } from '@/lib/records/target';
-import type { Fact } from './sections';
 import { t } from './strings';
 
 export function targetOf(targets: readonly Target[], id: string | null): Target | undefined {

@@ -2,9 +2,10 @@ import { dayFromNumber, dayNumber } from '@stock-research/market/day';
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { minorUnits } from '../money';
+import { RATIO_DECIMALS, roundTo } from '../rounding';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
 import { type ColumnFormat, packBytes, packColumn, unpackBytes, unpackColumn } from './packing';
-import { assetValuesOn, investedAfter, RATIO_DECIMALS, roundTo, SHARE_DECIMALS } from './roundedFigures';
+import { assetValuesOn, investedAfter, SHARE_DECIMALS } from './roundedFigures';
 import { byTrack } from './tracks';
 import { type BacktestResult, stepSchema, summarySchema, TRACKS, type TradeColumns } from './types';
 

@@ -1,5 +1,5 @@
 import { minorUnits } from '../money';
-import { roundToTotal } from '../rounding';
+import { RATIO_DECIMALS, roundTo, roundToTotal } from '../rounding';
 import { paidInBy } from './contributions';
 import { stepOn } from './schedule';
 import { byTrack } from './tracks';
@@ -7,13 +7,7 @@ import type { BacktestResult, Track } from './types';
 
 // Daily figures and trades reach the screen only through this file. A frozen result keeps exactly what it returns.
 
-export const RATIO_DECIMALS = 4;
 export const SHARE_DECIMALS = 4;
-
-export function roundTo(value: number, decimals: number): number {
-  const scale = 10 ** decimals;
-  return Math.round(value * scale) / scale + 0;
-}
 
 /** Each asset's value on a day, adding up to the portfolio's. */
 export function assetValuesOn(result: BacktestResult, day: number): number[] {

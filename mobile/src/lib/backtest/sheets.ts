@@ -1,5 +1,6 @@
 import { minorUnits } from '../money';
-import { allTrades, assetValuesOn, RATIO_DECIMALS, roundTo, SHARE_DECIMALS } from './roundedFigures';
+import { RATIO_DECIMALS, roundTo } from '../rounding';
+import { allTrades, assetValuesOn, SHARE_DECIMALS } from './roundedFigures';
 import { contributionsByYear, contributionTable } from './tables';
 import { type BacktestResult, TRACKS } from './types';
 

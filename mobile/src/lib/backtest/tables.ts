@@ -1,7 +1,7 @@
 import { minorUnits } from '../money';
-import { roundToTotal } from '../rounding';
+import { RATIO_DECIMALS, roundTo, roundToTotal } from '../rounding';
 import { yearsSpanned } from '../returns/measures';
-import { assetValuesOn, contributionsOn, profitOf, RATIO_DECIMALS, roundTo } from './roundedFigures';
+import { assetValuesOn, contributionsOn, profitOf } from './roundedFigures';
 import type { AssetOutcome, BacktestResult, Standing, Track, YearOutcome } from './types';
 
 // Each table is rounded so that its parts add up to its total, and every total is the same profit.
@@ -156,14 +156,6 @@ export function effectsTable(result: BacktestResult): EffectsTable {
     forgoneGrowth: round(effects.cost - fees - slippage),
     netOfRebalancing: round(finalValue - round(unrebalanced)),
   };
-}
-
-export function extremeYears(
-  { years }: BacktestResult,
-  track: Track,
-): { best: YearOutcome; worst: YearOutcome } {
-  const ranked = [...years].sort((a, b) => b.returns[track] - a.returns[track]);
-  return { best: ranked[0]!, worst: ranked[ranked.length - 1]! };
 }
 
 /** How far the portfolio ends above another track, as the two are shown. */

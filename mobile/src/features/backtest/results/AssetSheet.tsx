@@ -3,15 +3,17 @@ import { Segments } from '@/components/ui/Chips';
 import { Facts } from '@/components/ui/Facts';
 import { Divider } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
+import { Table } from '@/components/ui/Table';
+import { Footnote } from '@/components/ui/Text';
+import { shareGrid } from '@/kits/results/grids';
+import { t as resultText } from '@/kits/results/strings';
+import { useSwitch } from '@/kits/results/useSwitch';
+import { moneyWords, percentChange, percentText, yearText } from '@/kits/results/words';
 import { allTrades } from '@/lib/backtest/roundedFigures';
 import { type ContributionRow, contributionsByYear } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
-import { Footnote } from './Footnote';
-import { GridTable } from './GridTable';
 import { t } from './strings';
 import { TradeLog } from './TradeLog';
-import { useSwitch } from './useSwitch';
-import { moneyWords, percentChange, percentText, yearText } from './words';
 
 interface Props {
   result: BacktestResult;
@@ -29,7 +31,12 @@ function AssetFigures({ result, row }: Props): ReactElement {
           { label: t('sales'), value: money.change(row.sales).text },
           { label: t('purchases'), value: money.change(-row.purchases).text },
           { label: t('fees'), value: money.change(-row.fees).text },
-          { label: t('contribution'), value: contribution.text, tone: contribution.tone, total: true },
+          {
+            label: resultText('contribution'),
+            value: contribution.text,
+            tone: contribution.tone,
+            total: true,
+          },
         ]}
       />
       <Divider />
@@ -50,15 +57,11 @@ function AssetFigures({ result, row }: Props): ReactElement {
 }
 
 function AssetYears({ result, row }: Props): ReactElement {
-  const money = moneyWords(result);
-  const years = contributionsByYear(result);
-  const amounts = years.map(({ contributions }) => contributions[row.asset]!);
-  const grid = {
-    columns: [t('year'), t('contribution')],
-    rows: years.map((year, at) => [{ text: yearText(year) }, money.change(amounts[at]!)]),
-    total: [{ text: t('total') }, money.change(row.contribution)],
-  };
-  return <GridTable label={t('contributionsByYear')} grid={grid} bars={amounts} />;
+  const shares = contributionsByYear(result).map((year) => ({
+    label: yearText(year),
+    amount: year.contributions[row.asset]!,
+  }));
+  return <Table {...shareGrid(t('contributionsByYear'), shares, result.currency, resultText('year'))} />;
 }
 
 function AssetTrades({ result, row }: Props): ReactElement {
@@ -70,7 +73,7 @@ function AssetTrades({ result, row }: Props): ReactElement {
 const VIEWS = { figures: AssetFigures, byYear: AssetYears, tradesTab: AssetTrades };
 
 export function AssetSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
-  const { Shown, choice } = useSwitch(VIEWS);
+  const { Shown, choice } = useSwitch(VIEWS, t);
   return (
     <Sheet tall title={props.row.symbol} onClose={onClose}>
       <Segments label={t('assetDetail')} {...choice} />

@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { Table } from '@/components/ui/Table';
+import { Footnote } from '@/components/ui/Text';
+import { useSwitch } from '@/kits/results/useSwitch';
+import type { ContributionRow } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetSheet } from './AssetSheet';
 import { ContributionsByYear, ContributionsInWorstFall, ContributionsOverTime } from './ContributionViews';
-import { exportAction } from './exportCsv';
-import { Footnote } from './Footnote';
+import { exportSheet } from './exportCsv';
 import { contributionGrids } from './grids';
-import { GridTable } from './GridTable';
 import { t } from './strings';
-import { useSwitch } from './useSwitch';
 
 const VIEWS = {
   overTime: ContributionsOverTime,
@@ -18,29 +19,23 @@ const VIEWS = {
 };
 
 export function AssetsPart({ result }: { result: BacktestResult }): ReactElement {
-  const [opened, setOpened] = useState<number | null>(null);
-  const { Shown, choice } = useSwitch(VIEWS);
-  const { assets, gains, costs } = contributionGrids(result);
-  const row = opened === null ? undefined : assets[opened];
+  const [row, open] = useState<ContributionRow | null>(null);
+  const { Shown, choice } = useSwitch(VIEWS, t);
+  const { gains, costs } = contributionGrids(result, open);
   return (
     <>
-      <Section title={t('contributions')} action={exportAction(result, 'contributions')}>
-        <GridTable
-          label={t('contributions')}
-          grid={gains}
-          bars={assets.map((asset) => asset.contribution)}
-          onPressRow={setOpened}
-        />
+      <Section title={t('contributions')} action={exportSheet(result, 'contributions')}>
+        <Table {...gains} />
         <Footnote>{t('contributionsNote')}</Footnote>
       </Section>
       <Section title={t('weightsAndCosts')}>
-        <GridTable label={t('weightsAndCosts')} grid={costs} />
+        <Table {...costs} />
       </Section>
       <Section title={t('breakdown')}>
         <Chips label={t('breakdown')} {...choice} />
         <Shown result={result} />
       </Section>
-      {row && <AssetSheet result={result} row={row} onClose={() => setOpened(null)} />}
+      {row && <AssetSheet result={result} row={row} onClose={() => open(null)} />}
     </>
   );
 }

@@ -1,23 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { LineChart } from '@/components/charts/LineChart';
-import type { ChartPanel } from '@/components/charts/types';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/components/ui/theme';
-import { seriesColor } from '@/constants/palette';
+import { Table } from '@/components/ui/Table';
+import { Footnote, Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/useIsWide';
-import { cumulativeLines } from '@/lib/backtest/cumulative';
+import { ContributionChart } from '@/kits/results/charts';
+import { t as resultText } from '@/kits/results/strings';
 import { contributionsOn } from '@/lib/backtest/roundedFigures';
-import { contributionsByYear, worstDrawdownContributions } from '@/lib/backtest/tables';
-import type { BacktestResult } from '@/lib/backtest/types';
-import { chartDates } from './chartDates';
-import { Footnote } from './Footnote';
-import { yearlyContributionGrid } from './grids';
-import { GridTable } from './GridTable';
+import { worstDrawdownContributions } from '@/lib/backtest/tables';
+import type { BacktestResult, Standing, YearOutcome } from '@/lib/backtest/types';
+import { changeGrid, yearlyContributionGrid } from './grids';
 import { worstDrawdownSentence } from './sentences';
-import { ShareTable } from './ShareTable';
 import { t } from './strings';
-import { groupName, moneyWords, spanText } from './words';
+import { contributionTracks } from './tracks';
 
 interface Props {
   result: BacktestResult;
@@ -26,51 +20,26 @@ interface Props {
 const ASSET_COLUMNS = { phone: 2, wide: 6 };
 
 export function ContributionsOverTime({ result }: Props): ReactElement {
-  const palette = usePalette();
-  const lines = cumulativeLines(result, palette.series.length);
-  const everyAsset = result.assets.map((_, asset) => asset);
-  function sumOn(day: number, assets: readonly number[]): string {
+  const tracks = contributionTracks(result);
+  function amountsOn(day: number): number[] {
     const shown = contributionsOn(result, day);
-    return moneyWords(result).change(assets.reduce((sum, asset) => sum + shown[asset]!, 0)).text;
+    return tracks.map(({ assets }) => assets.reduce((sum, asset) => sum + shown[asset]!, 0));
   }
-  const panel: ChartPanel = {
-    include: [0],
-    formatValue: (_, day, line) => sumOn(day, lines[line]!.assets),
-    series: lines.map(({ assets, values }, at) => ({
-      label: groupName(result, assets),
-      values,
-      color: seriesColor(palette, at),
-    })),
-  };
-  return (
-    <LineChart
-      summary={t('cumulativeChart', { span: spanText(result) })}
-      panels={[panel]}
-      moreReadings={(day) => [{ label: t('profit'), value: sumOn(day, everyAsset) }]}
-      {...chartDates(result.days)}
-    />
-  );
+  return <ContributionChart {...result} tracks={tracks} totalLabel={t('profit')} amountsOn={amountsOn} />;
 }
 
 export function ContributionsByYear({ result }: Props): ReactElement {
   const columns = ASSET_COLUMNS[useIsWide() ? 'wide' : 'phone'];
-  const [opened, setOpened] = useState<number | null>(null);
-  const years = contributionsByYear(result);
-  const year = opened === null ? undefined : years[opened];
+  const [year, open] = useState<(YearOutcome & Standing) | null>(null);
   const title = t('contributionsIn', { year: year?.year ?? '' });
   return (
     <>
       <Footnote>{t('byYearNote')}</Footnote>
-      <GridTable
-        label={t('contributionsByYear')}
-        grid={yearlyContributionGrid(result, columns)}
-        bars={years.map(({ profit }) => profit)}
-        onPressRow={setOpened}
-      />
-      {years.some(({ partial }) => partial) && <Footnote>{t('partYearNote')}</Footnote>}
+      <Table {...yearlyContributionGrid(result, columns, open)} />
+      {result.years.some(({ partial }) => partial) && <Footnote>{resultText('partYearNote')}</Footnote>}
       {year && (
-        <Sheet title={title} onClose={() => setOpened(null)}>
-          <ShareTable label={title} result={result} change={year} />
+        <Sheet title={title} onClose={() => open(null)}>
+          <Table {...changeGrid(title, result, year)} />
         </Sheet>
       )}
     </>
@@ -82,7 +51,7 @@ export function ContributionsInWorstFall({ result }: Props): ReactElement {
   return (
     <>
       <Text variant="small">{worstDrawdownSentence(result)}</Text>
-      {change && <ShareTable label={t('worstFall')} result={result} change={change} />}
+      {change && <Table {...changeGrid(t('worstFall'), result, change)} />}
     </>
   );
 }

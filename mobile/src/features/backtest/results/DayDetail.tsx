@@ -4,14 +4,15 @@ import { DateBox } from '@/components/form/DateBox';
 import { IconButton } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Table } from '@/components/ui/Table';
-import { Text } from '@/components/ui/Text';
+import { Footnote, Text } from '@/components/ui/Text';
+import { t as resultText } from '@/kits/results/strings';
+import { moneyWords, percentText } from '@/kits/results/words';
 import { inspectDay } from '@/lib/backtest/roundedFigures';
 import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
-import { Footnote } from './Footnote';
 import { t } from './strings';
+import { trackName } from './tracks';
 import { TradeRows } from './TradeRows';
-import { moneyWords, percentText, trackName } from './words';
 
 interface Props {
   result: BacktestResult;
@@ -76,7 +77,7 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
       <Text variant="strong">{title}</Text>
       <Table
         label={title}
-        columns={[t('holder'), t('value'), t('drawdown')]}
+        columns={[t('holder'), t('value'), resultText('drawdown')]}
         lines={[
           ...TRACKS.map((track) => ({
             cells: [trackName(result, track), money(values[track]), percentText(drawdown[track])],
@@ -87,12 +88,12 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
       />
       <Table
         label={t('holdings')}
-        columns={[t('asset'), t('value'), t('weight')]}
+        columns={[resultText('asset'), t('value'), t('weight')]}
         lines={[
           ...assets.map(({ symbol, value, weight }) => ({
             cells: [symbol, money(value), percentText(weight)],
           })),
-          { cells: [t('total'), money(values.portfolio), percentText(1)], total: true },
+          { cells: [resultText('total'), money(values.portfolio), percentText(1)], total: true },
         ]}
       />
       <TradeRows result={result} trades={trades} />

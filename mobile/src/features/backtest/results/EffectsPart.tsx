@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { Bar } from '@/components/charts/Bar';
+import { Bar } from '@/components/ui/Bar';
 import { Card, Section } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Divider, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Table } from '@/components/ui/Table';
+import { Footnote, Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { effectsTable } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
-import { Footnote } from './Footnote';
 import { costFacts, type EffectStep, effectSteps, periodGrid } from './grids';
-import { GridTable } from './GridTable';
 import { effectsSentence, rebalancingVerdict } from './sentences';
 import { t } from './strings';
 
@@ -33,7 +32,6 @@ function Waterfall({ steps }: { steps: readonly EffectStep[] }): ReactElement {
 export function EffectsPart({ result }: { result: BacktestResult }): ReactElement {
   const effects = effectsTable(result);
   const verdict = rebalancingVerdict(result, effects);
-  const costs = costFacts(result, effects);
   return (
     <>
       <Section title={t('effects')}>
@@ -46,7 +44,7 @@ export function EffectsPart({ result }: { result: BacktestResult }): ReactElemen
       {effects.cost !== 0 && (
         <Section title={t('whatCostsTook')}>
           <Card>
-            <Facts facts={costs.map((fact, at) => ({ ...fact, total: at === costs.length - 1 }))} />
+            <Facts facts={costFacts(result, effects)} />
             {effects.forgoneGrowth !== 0 && (
               <Footnote>{t(effects.forgoneGrowth > 0 ? 'forgoneGain' : 'forgoneLoss')}</Footnote>
             )}
@@ -55,11 +53,7 @@ export function EffectsPart({ result }: { result: BacktestResult }): ReactElemen
       )}
       <Section title={t('periods')}>
         {verdict && <Notice icon="balance-scale" message={verdict} />}
-        <GridTable
-          label={t('periods')}
-          grid={periodGrid(result)}
-          marked={result.periods.findIndex(({ period }) => period === result.params.rebalancePeriod)}
-        />
+        <Table {...periodGrid(result)} />
         <Footnote>{t('periodsNote')}</Footnote>
       </Section>
     </>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
+import type { Figure } from '@/components/ui/Table';
+import { t as resultText } from '@/kits/results/strings';
+import { moneyWords, percentChange } from '@/kits/results/words';
 import { contributionTable, effectsTable, leadOver } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t } from './strings';
-import { type Figure, moneyWords, percentChange } from './words';
 
 const valued = ({ text, tone }: Figure): { value: string; tone: Figure['tone'] } => ({ value: text, tone });
 
@@ -17,7 +19,7 @@ export function Highlights({ result }: { result: BacktestResult }): ReactElement
     <TileGrid>
       <FigureTile
         icon="line-chart"
-        label={t(cagr === null ? 'totalReturn' : 'cagr')}
+        label={resultText(cagr === null ? 'totalReturn' : 'cagr')}
         detail={
           cagr === null ? t('underAYear') : t('totalReturnOf', { percent: percentChange(totalReturn).text })
         }
@@ -25,7 +27,7 @@ export function Highlights({ result }: { result: BacktestResult }): ReactElement
       />
       <FigureTile
         icon="level-down"
-        label={t('maxDrawdown')}
+        label={resultText('maxDrawdown')}
         detail={deepest ? t('troughOn', { day: format.day(deepest.trough) }) : t('neverFell')}
         {...valued(percentChange(maxDrawdown))}
       />

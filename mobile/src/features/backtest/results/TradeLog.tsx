@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
+import { Footnote } from '@/components/ui/Text';
 import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
-import { Footnote } from './Footnote';
 import { t } from './strings';
 import { TradeRows } from './TradeRows';
 

@@ -5,11 +5,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
+import { moneyWords } from '@/kits/results/words';
 import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t } from './strings';
-import { moneyWords } from './words';
 
 /** Trades under a heading for each day. */
 export function TradeRows({

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
 import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
+import { Footnote } from '@/components/ui/Text';
+import { moneyWords, percentText } from '@/kits/results/words';
 import { allTrades } from '@/lib/backtest/roundedFigures';
 import { contributionTable, turnoverOf } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
-import { exportAction } from './exportCsv';
-import { Footnote } from './Footnote';
+import { exportSheet } from './exportCsv';
 import { t } from './strings';
 import { TradeLog } from './TradeLog';
-import { moneyWords, percentText } from './words';
 
 export function TradesPart({ result }: { result: BacktestResult }): ReactElement {
   const money = moneyWords(result).plain;
@@ -34,7 +34,7 @@ export function TradesPart({ result }: { result: BacktestResult }): ReactElement
         <FigureTile icon="percent" label={t('feesPaid')} value={money(total.fees)} />
         <FigureTile icon="arrows-h" label={t('slippagePaid')} value={money(total.slippage)} />
       </TileGrid>
-      <Section title={t('tradeLog')} action={exportAction(result, 'trades')}>
+      <Section title={t('tradeLog')} action={exportSheet(result, 'trades')}>
         <TradeLog result={result} trades={trades} />
         <Footnote>{t('adjustedNote')}</Footnote>
       </Section>

@@ -1,95 +1,50 @@
+import type { Fact } from '@/components/ui/Facts';
+import type { Cell, Figure, Grid } from '@/components/ui/Table';
+import { shareGrid, totalLine } from '@/kits/results/grids';
+import { t as resultText } from '@/kits/results/strings';
+import { moneyWords, percentChange, percentText, yearText } from '@/kits/results/words';
+import { profitOf } from '@/lib/backtest/roundedFigures';
 import {
-  contributionsByYear,
   type ContributionRow,
+  contributionsByYear,
   contributionTable,
   type EffectsTable,
-  extremeYears,
 } from '@/lib/backtest/tables';
-import { profitOf } from '@/lib/backtest/roundedFigures';
-import { type BacktestResult, type Metrics, type Standing, type Track, TRACKS } from '@/lib/backtest/types';
-import { format } from '@/services/locale';
+import type { BacktestResult, Standing, YearOutcome } from '@/lib/backtest/types';
 import { t as formText } from '../strings';
 import { t } from './strings';
-import { type Figure, moneyWords, percentChange, percentText, yearText } from './words';
 
 // The words and figures of the tables that both the screen and the printed report show.
 
-export interface Grid {
-  columns: string[];
-  rows: Figure[][];
-  total?: Figure[];
-}
-
-const plain = (text: string): Figure => ({ text });
-
-export interface MetricLine {
-  label: string;
-  note: string;
-  /** One for each track. */
-  figures: (Figure & { year?: string })[];
-}
-
-export function metricLines(result: BacktestResult): MetricLine[] {
-  const ratio = (value: number | null): Figure =>
-    value === null ? percentChange(null) : plain(format.number(value, 2));
-  const line = (
-    key: keyof Metrics | 'best' | 'worst',
-    figureOf: (track: Track) => MetricLine['figures'][number],
-  ): MetricLine => ({
-    label: t(key),
-    note: t(`${key}Note`),
-    figures: TRACKS.map(figureOf),
-  });
-  const metric = <Key extends keyof Metrics>(key: Key, show: (value: Metrics[Key]) => Figure): MetricLine =>
-    line(key, (track) => show(result.metrics[track][key]));
-  const extreme = (key: 'best' | 'worst'): MetricLine =>
-    line(key, (track) => {
-      const year = extremeYears(result, track)[key];
-      return { ...percentChange(year.returns[track]), year: yearText(year) };
-    });
-  return [
-    metric('finalValue', (value) => plain(moneyWords(result).plain(value))),
-    metric('totalReturn', percentChange),
-    metric('cagr', percentChange),
-    ...(result.params.deposit ? [metric('moneyWeightedReturn', percentChange)] : []),
-    metric('volatility', (value) => plain(percentText(value))),
-    metric('sharpe', ratio),
-    metric('sortino', ratio),
-    metric('maxDrawdown', percentChange),
-    extreme('best'),
-    extreme('worst'),
-  ];
-}
-
-export function contributionGrids(result: BacktestResult): {
-  assets: ContributionRow[];
-  gains: Grid;
-  costs: Grid;
-} {
+export function contributionGrids(
+  result: BacktestResult,
+  onPress?: (row: ContributionRow) => void,
+): Record<'gains' | 'costs', Grid> {
   const money = moneyWords(result);
   const { rows, total } = contributionTable(result);
-  const gains = (row: typeof total): Figure[] => [
+  const gains = (row: typeof total): Cell[] => [
     money.change(row.contribution),
-    plain(percentChange(row.shareOfPaidIn).text),
+    percentChange(row.shareOfPaidIn).text,
   ];
-  const costs = (row: typeof total): Figure[] =>
-    [
-      percentText(row.weight),
-      percentText(row.averageWeight),
-      money.plain(row.fees),
-      money.plain(row.slippage),
-    ].map(plain);
+  const costs = (row: typeof total): Cell[] => [
+    ...[row.weight, row.averageWeight].map(percentText),
+    ...[row.fees, row.slippage].map(money.plain),
+  ];
+  const gainLines = rows.map((row) => ({
+    cells: [row.symbol, ...gains(row), percentChange(row.ownReturn).text],
+    bar: row.contribution,
+    onPress: onPress && (() => onPress(row)),
+  }));
   return {
-    assets: rows,
     gains: {
-      columns: [t('asset'), t('contribution'), t('shareOfPaidIn'), t('ownReturn')],
-      rows: rows.map((row) => [plain(row.symbol), ...gains(row), plain(percentChange(row.ownReturn).text)]),
-      total: [plain(t('total')), ...gains(total), plain('')],
+      label: t('contributions'),
+      columns: [resultText('asset'), resultText('contribution'), t('shareOfPaidIn'), t('ownReturn')],
+      lines: [...gainLines, totalLine(...gains(total), '')],
     },
     costs: {
-      columns: [t('asset'), t('targetWeight'), t('averageWeight'), t('fees'), t('slippage')],
-      rows: rows.map((row) => [plain(row.symbol), ...costs(row)]),
-      total: [plain(t('total')), ...costs(total)],
+      label: t('weightsAndCosts'),
+      columns: [resultText('asset'), t('targetWeight'), t('averageWeight'), t('fees'), t('slippage')],
+      lines: [...rows.map((row) => ({ cells: [row.symbol, ...costs(row)] })), totalLine(...costs(total))],
     },
   };
 }
@@ -116,17 +71,22 @@ export function effectSteps(result: BacktestResult, effects: EffectsTable): Effe
   }
   return [
     ...steps,
-    { label: t('finalValue'), text: money.plain(effects.finalValue), from: 0, to: effects.finalValue },
+    {
+      label: resultText('finalValue'),
+      text: money.plain(effects.finalValue),
+      from: 0,
+      to: effects.finalValue,
+    },
   ];
 }
 
-export function costFacts(result: BacktestResult, effects: EffectsTable): { label: string; value: string }[] {
+export function costFacts(result: BacktestResult, effects: EffectsTable): Fact[] {
   const money = moneyWords(result);
   return [
     { label: t('feesPaid'), value: money.plain(effects.fees) },
     { label: t('slippagePaid'), value: money.plain(effects.slippage) },
     { label: t('forgoneGrowth'), value: money.plain(effects.forgoneGrowth) },
-    { label: t('cost'), value: money.plain(effects.cost) },
+    { label: t('cost'), value: money.plain(effects.cost), total: true },
   ];
 }
 
@@ -134,70 +94,66 @@ export function periodGrid(result: BacktestResult): Grid {
   const money = moneyWords(result);
   const annual = result.metrics.portfolio.cagr !== null;
   return {
+    label: t('periods'),
     columns: [
       t('period'),
-      t('finalValue'),
-      t(annual ? 'cagr' : 'totalReturn'),
-      t('maxDrawdown'),
+      resultText('finalValue'),
+      resultText(annual ? 'cagr' : 'totalReturn'),
+      resultText('maxDrawdown'),
       t('costsPaid'),
     ],
-    rows: result.periods.map((row) =>
-      [
+    lines: result.periods.map((row) => ({
+      cells: [
         formText(row.period),
         money.plain(row.finalValue),
-        percentText(row.cagr ?? row.totalReturn),
-        percentText(row.maxDrawdown),
+        ...[row.cagr ?? row.totalReturn, row.maxDrawdown].map(percentText),
         money.plain(row.costsPaid),
-      ].map(plain),
-    ),
-  };
-}
-
-export function yearGrid(result: BacktestResult): Grid {
-  return {
-    columns: [t('year'), ...TRACKS.map((track) => t(track))],
-    rows: result.years.map((year) => [
-      plain(yearText(year)),
-      ...TRACKS.map((track) => percentChange(year.returns[track])),
-    ]),
-    total: [plain(t('total')), ...TRACKS.map((track) => percentChange(result.metrics[track].totalReturn))],
+      ],
+      total: row.period === result.params.rebalancePeriod,
+    })),
   };
 }
 
 /** Each year’s profit, then each asset’s part of it; with more assets than `mostColumns`, only which did best and worst. */
-export function yearlyContributionGrid(result: BacktestResult, mostColumns: number): Grid {
+export function yearlyContributionGrid(
+  result: BacktestResult,
+  mostColumns: number,
+  onPress?: (year: YearOutcome & Standing) => void,
+): Grid {
   const money = moneyWords(result);
   const { rows } = contributionTable(result);
   const everyAsset = rows.length <= mostColumns;
-  function details(amountOf: (row: ContributionRow) => number): Figure[] {
+  function details(amountOf: (row: ContributionRow) => number): Cell[] {
     if (everyAsset) return rows.map((row) => money.change(amountOf(row)));
     const ranked = [...rows].sort((a, b) => amountOf(b) - amountOf(a));
-    return [ranked[0]!, ranked[ranked.length - 1]!].map((row) => plain(row.symbol));
+    return [ranked[0]!.symbol, ranked.at(-1)!.symbol];
   }
+  const lines = contributionsByYear(result).map((year) => ({
+    cells: [yearText(year), money.change(year.profit), ...details((row) => year.contributions[row.asset]!)],
+    bar: year.profit,
+    onPress: onPress && (() => onPress(year)),
+  }));
   return {
+    label: t('contributionsByYear'),
     columns: [
-      t('year'),
+      resultText('year'),
       t('profit'),
       ...(everyAsset ? rows.map((row) => row.symbol) : [t('mostAdded'), t('leastAdded')]),
     ],
-    rows: contributionsByYear(result).map((year) => [
-      plain(yearText(year)),
-      money.change(year.profit),
-      ...details((row) => year.contributions[row.asset]!),
-    ]),
-    total: [plain(t('total')), money.change(profitOf(result)), ...details((row) => row.contribution)],
+    lines: [...lines, totalLine(money.change(profitOf(result)), ...details((row) => row.contribution))],
   };
 }
 
 /** Each asset's part of a change in profit, the largest gain first. */
-export function shareGrid(result: BacktestResult, { profit, contributions }: Standing): Grid {
-  const money = moneyWords(result);
-  const parts = result.assets.map(({ symbol }, asset) => ({ symbol, amount: contributions[asset]! }));
-  return {
-    columns: [t('asset'), t('contribution')],
-    rows: parts
-      .sort((a, b) => b.amount - a.amount)
-      .map(({ symbol, amount }) => [plain(symbol), money.change(amount)]),
-    total: [plain(t('total')), money.change(profit)],
-  };
+export function changeGrid(
+  label: string,
+  { assets, currency }: BacktestResult,
+  { contributions }: Standing,
+): Grid {
+  const shares = assets.map(({ symbol }, asset) => ({ label: symbol, amount: contributions[asset]! }));
+  return shareGrid(
+    label,
+    shares.sort((a, b) => b.amount - a.amount),
+    currency,
+  );
 }

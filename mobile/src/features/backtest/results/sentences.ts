@@ -1,9 +1,10 @@
-import { roundTo } from '@/lib/backtest/roundedFigures';
+import { t as resultText } from '@/kits/results/strings';
+import { moneyWords, percentText } from '@/kits/results/words';
 import type { EffectsTable } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
+import { roundTo } from '@/lib/rounding';
 import { format } from '@/services/locale';
 import { t } from './strings';
-import { moneyWords, percentText } from './words';
 
 const rebalanced = ({ steps }: BacktestResult): boolean => steps.some((step) => step.rebalances);
 
@@ -63,7 +64,7 @@ export function assumptions(result: BacktestResult): string[] {
 }
 
 export function worstDrawdownSentence({ drawdowns: [worst] }: BacktestResult): string {
-  if (!worst) return t('noDrawdown');
+  if (!worst) return resultText('noDrawdown');
   return t('worstFallSpan', {
     depth: percentText(-worst.depth),
     from: format.day(worst.peak),

@@ -3,8 +3,8 @@ import { seriesPaths } from '@/components/charts/geometry';
 import { AXIS_FONT_SIZE, layOutChart } from '@/components/charts/layOutChart';
 import { LIGHT } from '@/constants/palette';
 import { space } from '@/constants/tokens';
+import type { Timeline } from '@/kits/results/sections';
 import { format } from '@/services/locale';
-import type { LinesSection } from '@/kits/analysis/sections';
 import { markup, type Markup } from './markup';
 
 const WIDTH = 700;
@@ -15,9 +15,9 @@ const [blue, violet, pink, orange, green, cyan] = LIGHT.series;
 const INKS = [violet, green, orange, blue, pink, cyan];
 
 /** The app's line chart as a still picture. */
-export function chartMarkup({ days, series, formatTick }: LinesSection): Markup {
+export function chartMarkup({ days, tracks, formatTick = format.compact }: Timeline): Markup {
   const panel = {
-    series: series.map(
+    series: tracks.map(
       (line, index) =>
         ({ ...line, color: INKS[index % INKS.length], shape: index === 0 ? 'area' : 'line' }) as const,
     ),
@@ -46,7 +46,7 @@ export function chartMarkup({ days, series, formatTick }: LinesSection): Markup 
       <path d="${fill}" fill="${colors[index]!}" opacity="0.1"/>
       <path d="${stroke}" fill="none" stroke="${colors[index]!}" stroke-width="1.25" stroke-linejoin="round"/>`;
   });
-  const legend = series.map(
+  const legend = tracks.map(
     ({ label }, index) => markup`<span><b style="color: ${colors[index]!}">●</b> ${label}</span>`,
   );
 
@@ -54,5 +54,5 @@ export function chartMarkup({ days, series, formatTick }: LinesSection): Markup 
     <svg viewBox="0 0 ${WIDTH} ${height}" font-size="${AXIS_FONT_SIZE}" fill="${LIGHT.quiet}">
       ${grid}${dates}${lines.reverse()}
     </svg>
-    <p class="legend">${series.length > 1 ? legend : []}</p>`;
+    <p class="legend">${tracks.length > 1 ? legend : []}</p>`;
 }

@@ -4,14 +4,13 @@ const HOSTILE = '<img src=x onerror="alert(1)">&\'';
 
 test('every name and figure stays text', () => {
   const html = printDocument({ title: HOSTILE, subtitle: HOSTILE, mark: HOSTILE }, [
-    { kind: 'note', text: HOSTILE },
-    { kind: 'facts', title: HOSTILE, facts: [{ label: HOSTILE, value: HOSTILE }] },
-    { kind: 'table', title: HOSTILE, columns: [HOSTILE], rows: [[HOSTILE, HOSTILE]], total: [HOSTILE] },
+    HOSTILE,
+    { label: HOSTILE, facts: [{ label: HOSTILE, value: HOSTILE }] },
+    { label: HOSTILE, columns: [HOSTILE], lines: [{ cells: [HOSTILE, { text: HOSTILE }] }] },
     {
-      kind: 'lines',
-      title: HOSTILE,
+      label: HOSTILE,
       days: ['2025-01-02', '2025-01-03'],
-      series: [{ label: HOSTILE, values: [1, 2] }],
+      tracks: [{ label: HOSTILE, values: [1, 2] }],
       formatTick: () => HOSTILE,
     },
   ]);
@@ -22,10 +21,9 @@ test('every name and figure stays text', () => {
 test('a chart has a line and a legend entry for each series, and its dates', () => {
   const html = printDocument({ title: 'Run', subtitle: '', mark: null }, [
     {
-      kind: 'lines',
-      title: 'Value',
+      label: 'Value',
       days: ['2025-01-02', '2025-01-03', '2025-01-06'],
-      series: [
+      tracks: [
         { label: 'Portfolio', values: [100, 90, 120] },
         { label: 'Benchmark', values: [100, 101, 102] },
       ],

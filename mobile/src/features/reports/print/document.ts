@@ -1,5 +1,7 @@
+import type { Fact } from '@/components/ui/Facts';
+import { type Cell, type Grid, type Line, textOf } from '@/components/ui/Table';
 import { LIGHT, tint } from '@/constants/palette';
-import type { Fact, GridSection, ReportSection } from '@/kits/analysis/sections';
+import type { ReportSection } from '@/kits/results/sections';
 import { chartMarkup } from './chart';
 import { markup, type Markup } from './markup';
 
@@ -35,25 +37,21 @@ const STYLE = markup`
 /** More characters than this in one line of a table would run off the page at the usual size. */
 const ROOMY_LINE_LENGTH = 84;
 
-function tableMarkup({ columns, rows, total, heat = [] }: GridSection): Markup {
-  const strongest = heat.flat().reduce((most, value) => Math.max(most, Math.abs(value) || 0), 0);
-  const shade = (value = 0): string =>
-    value
-      ? tint(value < 0 ? LIGHT.loss : LIGHT.gain, (STRONGEST_HEAT * Math.abs(value)) / strongest)
-      : 'none';
-  const cells = ([name = '', ...figures]: string[], values: number[] = []): Markup =>
-    markup`<th>${name}</th>${figures.map(
-      (figure, index) => markup`<td style="background: ${shade(values[index])}">${figure}</td>`,
-    )}`;
-  const dense = [...rows, total ?? []].some((row) => row.join('  ').length > ROOMY_LINE_LENGTH);
+function tableMarkup({ columns, lines }: Grid): Markup {
+  const heatOf = (cell: Cell): number => (typeof cell === 'string' ? 0 : (cell.heat ?? 0));
+  const strongest = Math.max(...lines.map(({ cells }) => Math.max(...cells.map(heatOf).map(Math.abs))));
+  const shade = (heat: number): string =>
+    heat ? tint(heat < 0 ? LIGHT.loss : LIGHT.gain, (STRONGEST_HEAT * Math.abs(heat)) / strongest) : 'none';
+  const row = ({ cells: [name, ...figures], total }: Line): Markup =>
+    markup`<tr class="${total ? 'total' : ''}"><th>${textOf(name)}</th>${figures.map(
+      (cell) => markup`<td style="background: ${shade(heatOf(cell))}">${textOf(cell)}</td>`,
+    )}</tr>`;
+  const dense = lines.some(({ cells }) => cells.map(textOf).join('  ').length > ROOMY_LINE_LENGTH);
 
   return markup`
     <table class="${dense ? 'dense' : ''}">
       <thead><tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr></thead>
-      <tbody>
-        ${rows.map((row, index) => markup`<tr>${cells(row, heat[index])}</tr>`)}
-        ${total ? markup`<tr class="total">${cells(total)}</tr>` : ''}
-      </tbody>
+      <tbody>${lines.map(row)}</tbody>
     </table>`;
 }
 
@@ -62,20 +60,15 @@ function factsMarkup(facts: readonly Fact[]): Markup {
   return markup`<dl class="${facts.length > MOST_FACTS_IN_ONE_COLUMN ? 'long' : ''}">${pairs}</dl>`;
 }
 
-function contentOf(section: Exclude<ReportSection, { kind: 'note' }>): Markup {
-  switch (section.kind) {
-    case 'facts':
-      return factsMarkup(section.facts);
-    case 'table':
-      return tableMarkup(section);
-    case 'lines':
-      return chartMarkup(section);
-  }
-}
-
 function sectionMarkup(section: ReportSection): Markup {
-  if (section.kind === 'note') return markup`<p>${section.text}</p>`;
-  return markup`<section><h2>${section.title}</h2>${contentOf(section)}</section>`;
+  if (typeof section === 'string') return markup`<p>${section}</p>`;
+  const content =
+    'facts' in section
+      ? factsMarkup(section.facts)
+      : 'days' in section
+        ? chartMarkup(section)
+        : tableMarkup(section);
+  return markup`<section><h2>${section.label}</h2>${content}</section>`;
 }
 
 export interface ReportHeading {

@@ -2,22 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/layout';
-import { FitText, Text } from '@/components/ui/Text';
+import { FitText, Footnote, Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { useIsWide } from '@/hooks/useIsWide';
-import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
-import { Footnote } from './Footnote';
-import { metricLines } from './grids';
+import { figureLines, type FiguresProps } from './grids';
 import { t } from './strings';
-import { trackName } from './words';
 
-/** On a phone each explanation takes the full width, above its three figures; a table's first column is too narrow. */
-export function SideBySide({ result }: { result: BacktestResult }): ReactElement {
+/** On a phone each explanation takes the full width, above its figures; a table's first column is too narrow. */
+export function SideBySide(props: FiguresProps): ReactElement {
   const { border, field } = usePalette();
   const wide = useIsWide();
-  const names = TRACKS.map((track) => trackName(result, track));
-  const lines = metricLines(result);
+  const names = props.outcomes.map(({ label }) => label);
+  const lines = figureLines(props);
   const row = [styles.row, wide && styles.wideRow];
   return (
     <Section title={t('sideBySide')}>

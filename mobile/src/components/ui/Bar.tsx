@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
-import { usePalette } from '../ui/theme';
+import { usePalette } from './theme';
 
 interface Props {
   /** The values at the track's two ends. Where it spans zero, zero is marked. */

@@ -1,0 +1,39 @@
+import { LIGHT } from '@/constants/palette';
+import type { FiguresProps } from '@/kits/results/grids';
+import type { ReturnsProps } from '@/kits/results/Returns';
+import type { Track } from '@/kits/results/sections';
+import { type CumulativeLine, cumulativeLines } from '@/lib/backtest/cumulative';
+import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
+import { t } from './strings';
+
+// A result as the plain series that the shared views take.
+
+export function trackName({ params }: BacktestResult, track: (typeof TRACKS)[number]): string {
+  return track === 'benchmark' ? t('benchmarkNamed', { symbol: params.benchmark }) : t(track);
+}
+
+export function valueTracks(result: BacktestResult): Track[] {
+  const { values, drawdown } = result;
+  return TRACKS.map((track) => ({
+    label: trackName(result, track),
+    values: values[track],
+    drawdown: drawdown[track],
+  }));
+}
+
+export function contributionTracks(result: BacktestResult): (Track & CumulativeLine)[] {
+  return cumulativeLines(result, LIGHT.series.length).map(({ assets, values }) => ({
+    label: assets.length === 1 ? result.assets[assets[0]!]!.symbol : t('others', { count: assets.length }),
+    assets,
+    values,
+  }));
+}
+
+export function outcomesOf(result: BacktestResult, nameOf = trackName): FiguresProps & ReturnsProps {
+  const outcomes = TRACKS.map((track) => ({
+    label: nameOf(result, track),
+    figures: { ...result.metrics[track], ...(!result.params.deposit && { moneyWeightedReturn: undefined }) },
+    years: result.years.map((year) => ({ ...year, change: year.returns[track] })),
+  }));
+  return { ...result, outcomes };
+}
