@@ -1,4 +1,7 @@
 import DecimalJs from 'decimal.js';
+import { minorUnits } from './currencies';
+
+export { minorUnits };
 
 /** Wide enough that a product of two 12.8-digit numbers is exact, and never printed with an exponent. */
 export const Decimal = DecimalJs.clone({
@@ -12,19 +15,6 @@ export type Decimal = DecimalJs;
 export const ZERO = new Decimal(0);
 export const QUANTITY_DECIMALS = 8;
 export const MAX_WHOLE_DIGITS = 12;
-
-const minorUnitsByCurrency = new Map<string, number>();
-
-/** Decimals of the currency's minor unit: 2 for USD, 0 for JPY, 3 for KWD. */
-export function minorUnits(currency: string): number {
-  let digits = minorUnitsByCurrency.get(currency);
-  if (digits === undefined) {
-    const options = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions();
-    digits = options.maximumFractionDigits ?? 2;
-    minorUnitsByCurrency.set(currency, digits);
-  }
-  return digits;
-}
 
 export function roundMoney(amount: Decimal, currency: string): Decimal {
   return amount.toDecimalPlaces(minorUnits(currency));
