@@ -51,6 +51,11 @@ test.each([
     { refusal: { code: 'invalidRecord', collection: 'transactions', index: 4, field: 'price' } },
   ],
   [
+    'a version 1 file with a row that cannot be upgraded',
+    edited({ schemaVersion: 1, settings: { baseCurrency: 'HUF' }, transactions: [null] }),
+    { refusal: { code: 'invalidRecord', collection: 'transactions', index: 0 } },
+  ],
+  [
     'a sell without its buy',
     edited({ transactions: EVERY_KIND.transactions.filter(({ type }) => type !== 'buy') }),
     { refusal: { reason: { code: 'notEnoughShares', tx: { id: 'tx-4' } } } },
@@ -63,6 +68,12 @@ test('a backup that an editor indented and saved with a byte order mark still re
   expect(readBackup(`\uFEFF${JSON.stringify(JSON.parse(FILE), null, 2)}`)).toEqual({
     ok: true,
     backup: BACKUP,
+  });
+});
+
+test('a setting that the file lacks takes its default', () => {
+  expect(readBackup(edited({ settings: { baseCurrency: 'EUR' } }))).toMatchObject({
+    backup: { records: { settings: { baseCurrency: 'EUR', longTermDays: 365 } } },
   });
 });
 

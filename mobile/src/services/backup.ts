@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { COLLECTION_NAMES } from '@/lib/records/changes';
+import { COLLECTION_NAMES, withDefaults } from '@/lib/records/changes';
 import { checkChange, type RuleRefusal } from '@/lib/rules/checkChange';
 import type { Records } from '@/lib/records/collections';
 import { instantSchema } from '@/lib/records/fields';
 import { settingsSchema } from '@/lib/records/settings';
-import { migrate, schemaVersion } from '@/lib/records/versions';
+import { migrate, schemaVersion } from '@/lib/versions/migrate';
 import { NOTHING_KEPT } from './storage/recordStore';
 import { checksum } from './storage/seal';
 
@@ -30,15 +30,37 @@ type ReadResult = { ok: true; backup: Backup } | { ok: false; fault: BackupFault
 
 const headerSchema = z.object({ format: z.literal(FORMAT), schemaVersion: z.int().positive() });
 
+const list = z.array(z.unknown());
+
+/** What every version wrote. Collections and settings that came later have defaults. */
 const sectionsSchema = z.looseObject({
   createdAt: instantSchema,
+  settings: settingsSchema.partial().required({ baseCurrency: true }),
+  ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, list.optional()])),
+  watchlists: list,
+  watchItems: list,
+  transactions: list,
+  dismissals: list,
+  targets: list,
+  trackerEntries: list,
+  setups: list,
+  reports: list,
   reportBodies: z.array(z.object({ reportId: z.string(), checksum: z.string(), text: z.string() })),
 });
 
 const refuse = (fault: BackupFault): ReadResult => ({ ok: false, fault });
 
-function badSection(error: z.ZodError, ...parents: string[]): ReadResult {
-  return refuse({ code: 'badSection', section: [...parents, ...error.issues[0]!.path].join('.') });
+function badSection(error: z.ZodError): ReadResult {
+  return refuse({ code: 'badSection', section: error.issues[0]!.path.join('.') });
+}
+
+/** A migration trusts its input. Records that it stumbles over go on as they are, so that the check names the fault. */
+function upgraded(records: Records, version: number): Records {
+  try {
+    return migrate(records, version);
+  } catch {
+    return records;
+  }
 }
 
 export function writeBackup({ createdAt, records, reportBodies }: Backup): string {
@@ -75,12 +97,7 @@ export function readBackup(text: string): ReadResult {
 
   const sections = sectionsSchema.safeParse(json);
   if (sections.error) return badSection(sections.error);
-  const { settings, ...put } = migrate(json as Records, version);
-  const missing = COLLECTION_NAMES.find((name) => !Array.isArray(put[name]));
-  if (missing) return refuse({ code: 'badSection', section: missing });
-  const wholeSettings = settingsSchema.safeParse(settings);
-  if (wholeSettings.error) return badSection(wholeSettings.error, 'settings');
-
+  const { settings, ...put } = upgraded(withDefaults(json as Records), version);
   const checked = checkChange(NOTHING_KEPT, { put, settings });
   if (!checked.ok) return refuse({ code: 'inconsistent', refusal: checked.refusal });
   const { records } = checked;

@@ -51,6 +51,11 @@ export function commit(change: Change | ((records: Records) => Change)): SaveRes
   return save(() => recordStore.commit(change));
 }
 
+/** `commit` for a change that holds reports. It resolves once their bodies are stored too. */
+export async function commitWithBodies(change: Change): Promise<SaveResult> {
+  return commit(change);
+}
+
 /** The selector must return something already in the records, not a new array or object. */
 export function useRecords<Selected>(selector: (records: Records) => Selected): Selected {
   return useStoreState((state) => selector(state.records));
@@ -71,4 +76,9 @@ export function getLedger(): Ledger {
 /** Null when the body is missing or damaged. */
 export function readReportBody(id: string): string | null {
   return recordStore.journal.readBody(id) ?? null;
+}
+
+/** Null when the body is missing or damaged. */
+export async function loadReportBody(id: string): Promise<string | null> {
+  return readReportBody(id);
 }

@@ -10,6 +10,6 @@ export interface OpenedReport extends ReportContents {
 /** Reads what was frozen and nothing else. Null when the body is missing or damaged. */
 export function openReport({ label, readReport }: Analysis, id: string): OpenedReport | null {
   const body = readBody(readReportBody(id) ?? '');
-  const contents = body && readReport(body.frozen);
+  const contents = body && readReport(body.frozen, body.version);
   return contents && { ...contents, label, sample: body.sample };
 }

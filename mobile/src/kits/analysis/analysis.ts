@@ -28,8 +28,8 @@ export interface Analysis<Params = Setup['params'], Draft = unknown> {
   loadDraft(params: Params): void;
   describeDraft(draft: Draft, records: Records): Fact[];
   describeParams(params: Params, records: Records): Fact[];
-  /** Null when what was frozen is damaged. */
-  readReport(frozen: unknown): ReportContents | null;
+  /** Null when what was frozen is damaged. A report is never rewritten, so this reads every `version`. */
+  readReport(frozen: unknown, version: number): ReportContents | null;
 }
 
 export type Analyses = Record<AnalysisKind, Analysis>;

@@ -1,5 +1,5 @@
 import type { Change, CollectionName, Collections, Records } from './collections';
-import { DEFAULT_SETTINGS } from './settings';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
 
 export interface Identified {
   id: string;
@@ -18,6 +18,11 @@ const NO_COLLECTIONS: Collections = {
 
 export const COLLECTION_NAMES = Object.keys(NO_COLLECTIONS) as CollectionName[];
 export const NO_RECORDS: Records = { ...NO_COLLECTIONS, settings: DEFAULT_SETTINGS };
+
+/** Stored records lack empty collections, and whatever was added to the app after they were written. */
+export function withDefaults(stored: Partial<Collections> & { settings?: Partial<Settings> }): Records {
+  return { ...NO_COLLECTIONS, ...stored, settings: { ...DEFAULT_SETTINGS, ...stored.settings } };
+}
 
 function applyToCollection(
   before: readonly Identified[],

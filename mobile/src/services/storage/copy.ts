@@ -1,4 +1,4 @@
-import { applyChanges, NO_RECORDS } from '@/lib/records/changes';
+import { applyChanges, withDefaults } from '@/lib/records/changes';
 import type { Change, Records } from '@/lib/records/collections';
 import type { KeyValueStore } from './keyValue';
 import {
@@ -101,7 +101,7 @@ export function readCopy(store: KeyValueStore, checkpointKey: string, accepts: C
   const stored = unseal<StoredCheckpoint>(text);
   if (!stored) return undefined;
   const { version, folded, bodies, put, settings } = stored;
-  const records = { ...NO_RECORDS, ...fromTables(put), settings } as Records;
+  const records = withDefaults({ ...fromTables(put), settings });
   const checkpoint = copyOf(checkpointKey, text.length, {
     version,
     folded,

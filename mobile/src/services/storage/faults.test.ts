@@ -1,6 +1,6 @@
 import { deposit } from '@/lib/ledger/testing/build';
 import type { Records } from '@/lib/records/collections';
-import type { Migration } from '@/lib/records/versions';
+import { MIGRATIONS, type Migration } from '@/lib/versions/migrate';
 import type { RecordStore } from './recordStore';
 import { checksum } from './seal';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './testing/everyKind';
@@ -56,7 +56,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'a migration': {
     start: livedIn,
     act: (recordStore) => !recordStore.read().fault,
-    migrations: [toLightTheme],
+    migrations: [...MIGRATIONS, toLightTheme],
   },
   'an erase': { start: livedIn, act: (recordStore) => recordStore.journal.erase() },
 };

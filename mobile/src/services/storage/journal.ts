@@ -1,6 +1,6 @@
 import { NO_RECORDS } from '@/lib/records/changes';
 import type { Change, Records } from '@/lib/records/collections';
-import { migrate, schemaVersion, type Migration } from '@/lib/records/versions';
+import { migrate, schemaVersion, type Migration } from '@/lib/versions/migrate';
 import {
   advance,
   copyOf,

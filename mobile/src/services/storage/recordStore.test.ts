@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { buy, deposit, withdraw } from '@/lib/ledger/testing/build';
 import { NO_RECORDS } from '@/lib/records/changes';
 import type { Change } from '@/lib/records/collections';
+import { MIGRATIONS } from '@/lib/versions/migrate';
 import type { SaveResult } from './recordStore';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './testing/everyKind';
 import { fullSizeLedger, saveReport } from './testing/largeRecords';
@@ -169,7 +170,7 @@ describe('recovery', () => {
 
   test('records of a newer version are not opened or touched', () => {
     const { disk } = start(SAVE_EVERY_KIND);
-    openRecordStore(disk, { migrations: [(records) => records] });
+    openRecordStore(disk, { migrations: [...MIGRATIONS, (records) => records] });
     const before = new Map(disk.items);
     expect(openRecordStore(disk).commit({})).toEqual({ ok: false, refusal: { code: 'unavailable' } });
     expect([openRecordStore(disk).read().fault, disk.items]).toEqual(['newer', before]);

@@ -1,9 +1,10 @@
-import type { Records } from './collections';
+import type { Records } from '../records/collections';
+import { toVersion2 } from './toVersion2';
 
 export type Migration = (records: Records) => Records;
 
 /** The first entry turns version 1 into version 2, and so on. The store and backups both pass through them. */
-const MIGRATIONS: readonly Migration[] = [];
+export const MIGRATIONS: readonly Migration[] = [(records) => toVersion2(records)];
 
 export function schemaVersion(migrations = MIGRATIONS): number {
   return migrations.length + 1;
