@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import { type BacktestParams, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
 import { returnsByYear, tradingMonths } from '../returns/calendarReturns';
-import { drawdownEpisodes, type Growth, growthOf, returnOver } from '../returns/growth';
-import { moneyWeightedReturn, returnsOf, riskOf } from '../returns/measures';
+import { datedFall, deepestFalls, type Growth, growthOf, returnOver } from '../returns/growth';
+import { moneyWeightedReturn, periodsPerYear, returnsOf, riskOf } from '../returns/measures';
 import { paidInBy, standingOn, totalTurnover, tradesOf } from './contributions';
 import { MAX_VALUE } from './limits';
 import { type Histories, type PreparedRun, prepareRun, symbolsNeeded } from './prepare';
@@ -18,8 +18,6 @@ import {
   TRACKS,
 } from './types';
 import { dailyValues, holdingOf } from './valuation';
-
-const LISTED_DRAWDOWNS = 5;
 
 export type BacktestOutcome = { ok: true; result: BacktestResult } | { ok: false; problem: BacktestProblem };
 
@@ -44,14 +42,18 @@ function holdWithCosts(basket: Basket, buyAndHold: Path, rates: CostRates): Path
   return { simulation, values, growth: growthOf(values, simulation.steps) };
 }
 
-function metricsOf({ simulation: { finalValue, steps }, growth }: Path, days: readonly Day[]): Metrics {
+function metricsOf(
+  { simulation: { finalValue, steps }, growth }: Path,
+  days: readonly Day[],
+  periods: number,
+): Metrics {
   const returns = returnsOf(growth, days);
   const byMoney = returns.cagr === null ? null : moneyWeightedReturn(days, steps, finalValue);
   return {
     finalValue,
     ...returns,
     moneyWeightedReturn: byMoney,
-    ...riskOf(growth),
+    ...riskOf(growth, periods),
     maxDrawdown: growth.maxDrawdown,
   };
 }
@@ -61,6 +63,7 @@ function buildResult(
   { days, assets: prices, benchmark, symbols, weights, carried }: PreparedRun,
 ): Omit<BacktestResult, 'currency' | 'priceOnly'> {
   const months = tradingMonths(days);
+  const periods = periodsPerYear(days, months);
   const basket = { prices, weights };
   const rates = { fee: Number(params.feePct) / 100, slippage: Number(params.slippageBps) / 10_000 };
   // A single asset is always at its weight, so there is nothing to rebalance.
@@ -90,7 +93,7 @@ function buildResult(
   const standing = (day: number): Standing => standingOn(daily, day);
   const lastDay = days.length - 1;
   const { contributions } = standing(lastDay);
-  const episodes = drawdownEpisodes(portfolio.growth.drawdown).slice(0, LISTED_DRAWDOWNS);
+  const episodes = deepestFalls(portfolio.growth);
 
   return {
     ...daily,
@@ -101,7 +104,7 @@ function buildResult(
     paidIn: paidInBy(steps, steps.length - 1),
     costFreeFinal: simulate(basket, steps, NO_COSTS).finalValue,
     turnover: totalTurnover(steps, trades, portfolio.values),
-    metrics: byTrack((track) => metricsOf(paths[track], days)),
+    metrics: byTrack((track) => metricsOf(paths[track], days, periods)),
     assets: symbols.map((symbol, asset) => ({
       symbol,
       weight: weights[asset]!,
@@ -115,12 +118,7 @@ function buildResult(
       returns: byTrack((track) => returnOver(paths[track].growth, first, last)),
       atEnd: standing(last),
     })),
-    drawdowns: episodes.map(({ depth, peak, trough, recovery }) => ({
-      depth,
-      peak: days[Math.max(peak, 0)]!,
-      trough: days[trough]!,
-      recovery: recovery === null ? null : days[recovery]!,
-    })),
+    drawdowns: episodes.map((episode) => datedFall(episode, days)),
     worstDrawdown: episodes[0]
       ? { atPeak: standing(episodes[0].peak), atTrough: standing(episodes[0].trough) }
       : null,

@@ -25,9 +25,9 @@ export interface YearReturn {
 const YEAR_OPENS_BY = '01-05';
 const YEAR_CLOSES_FROM = '12-28';
 
-export function tradingMonths(days: readonly Day[]): TradingMonth[] {
+export function tradingMonths(days: readonly Day[], start = 0): TradingMonth[] {
   const months: TradingMonth[] = [];
-  for (let first = 0; first < days.length;) {
+  for (let first = start; first < days.length;) {
     const day = days[first]!;
     const last = indexOnOrBefore(days, `${day.slice(0, 8)}31`);
     months.push({ year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) - 1, first, last });

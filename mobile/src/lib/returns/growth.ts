@@ -1,5 +1,8 @@
-/** A move this small is float error, not a fall or a risk. */
-export const NOISE = 1e-10;
+import type { Day } from '@stock-research/market/day';
+
+/** A move this small is float error, not a fall. */
+const NOISE = 1e-10;
+const LISTED_DRAWDOWNS = 5;
 
 /** One day's deposits and withdrawals. What an account starts with is its first day's `cashIn`. */
 export interface Flow {
@@ -65,8 +68,8 @@ export interface Episode {
   recovery: number | null;
 }
 
-/** Every fall from a peak until it is regained, the deepest first. */
-export function drawdownEpisodes(drawdown: Float64Array): Episode[] {
+/** Falls from a peak until it is regained, the deepest first. */
+export function deepestFalls({ drawdown }: Growth): Episode[] {
   const episodes: Episode[] = [];
   let open: Episode | null = null;
   for (let day = 0; day < drawdown.length; day++) {
@@ -82,5 +85,21 @@ export function drawdownEpisodes(drawdown: Float64Array): Episode[] {
       open.trough = day;
     }
   }
-  return episodes.sort((a, b) => a.depth - b.depth);
+  return episodes.sort((a, b) => a.depth - b.depth).slice(0, LISTED_DRAWDOWNS);
+}
+
+export interface Drawdown {
+  depth: number;
+  peak: Day;
+  trough: Day;
+  recovery: Day | null;
+}
+
+export function datedFall({ depth, peak, trough, recovery }: Episode, days: readonly Day[]): Drawdown {
+  return {
+    depth,
+    peak: days[Math.max(peak, 0)]!,
+    trough: days[trough]!,
+    recovery: recovery === null ? null : days[recovery]!,
+  };
 }

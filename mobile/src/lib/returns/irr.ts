@@ -10,7 +10,8 @@ export interface CashFlow {
 const LOG_GROWTH_LIMIT = 21;
 const FIRST_STEP = 1 / 64;
 const STEP_GROWTH = 1.5;
-const HALVINGS = 64;
+const MOST_STEPS = 200;
+const PRECISION = 1e-13;
 
 /**
  * The yearly rate at which the flows are worth nothing in all, as a fraction; null where there is none.
@@ -24,30 +25,34 @@ export function annualIrr(flows: readonly CashFlow[]): number | null {
   const lastDay = moves.reduce((day, flow) => Math.max(day, flow.day), -Infinity);
   if (firstDay === lastDay) return null;
 
-  function signAt(logGrowth: number): number {
+  function worthAt(logGrowth: number): number {
     // Discounting towards the end at which every factor is at most 1 keeps long spans from overflowing.
     const origin = logGrowth >= 0 ? firstDay : lastDay;
     let worth = 0;
     for (const { day, amount } of moves)
       worth += amount * Math.exp((logGrowth * (origin - day)) / DAYS_PER_YEAR);
-    return Math.sign(worth);
+    return worth;
   }
 
-  const signAtZero = signAt(0);
+  const signAtZero = Math.sign(worthAt(0));
   if (signAtZero === 0) return 0;
-
-  function rootBetween(near: number, far: number): number {
-    for (let halving = 0; halving < HALVINGS; halving += 1) {
-      const middle = (near + far) / 2;
-      if (signAt(middle) === signAtZero) near = middle;
-      else far = middle;
-    }
-    return Math.expm1((near + far) / 2);
-  }
-
   for (let near = 0, far = FIRST_STEP; near < LOG_GROWTH_LIMIT; near = far, far *= STEP_GROWTH) {
-    if (signAt(far) !== signAtZero) return rootBetween(near, far);
-    if (signAt(-far) !== signAtZero) return rootBetween(-near, -far);
+    const side = [1, -1].find((side) => Math.sign(worthAt(side * far)) !== signAtZero);
+    if (side) return Math.expm1(rootBetween(worthAt, side * near, side * far));
   }
   return null;
+}
+
+/** The Illinois method: the secant of two ends of opposite sign, an end that stays having its value halved. */
+function rootBetween(valueAt: (point: number) => number, kept: number, latest: number): number {
+  let atKept = valueAt(kept);
+  let atLatest = valueAt(latest);
+  for (let step = 0; step < MOST_STEPS && atLatest !== 0 && Math.abs(latest - kept) > PRECISION; step++) {
+    const next = latest - (atLatest * (latest - kept)) / (atLatest - atKept);
+    const atNext = valueAt(next);
+    if (Math.sign(atNext) === Math.sign(atLatest)) atKept /= 2;
+    else [kept, atKept] = [latest, atLatest];
+    [latest, atLatest] = [next, atNext];
+  }
+  return latest;
 }
