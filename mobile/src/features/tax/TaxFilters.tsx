@@ -12,10 +12,15 @@ export interface TaxFilter extends TaxSelection {
   year: string;
 }
 
+/** Choosing a year sets the range too, so that "Date range" starts from what was showing. */
+export function wholeYear(year: string): Pick<TaxFilter, 'year' | 'from' | 'to'> {
+  return { year, from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
 /** Null while a range is incomplete or runs backwards. */
 export function selectionOf(filter: TaxFilter): TaxSelection | null {
   const { by, year, from, to } = filter;
-  if (by === 'year') return { ...filter, from: `${year}-01-01`, to: `${year}-12-31` };
+  if (by === 'year') return { ...filter, ...wholeYear(year) };
   return isDay(from) && isDay(to) && from <= to ? filter : null;
 }
 
@@ -47,7 +52,7 @@ export function TaxFilters({ filter, years, symbols, onChange }: Props): ReactEl
           label={t('year')}
           options={years.map(asOption)}
           value={year}
-          onChange={(value) => onChange({ year: value })}
+          onChange={(value) => onChange(wholeYear(value))}
         />
       ) : (
         <Inline top>

@@ -7,12 +7,12 @@ import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
 import { sum, type Decimal } from '@/lib/money';
+import type { LosingLot } from '@/lib/tax/losses';
 import type { TaxRow } from '@/lib/tax/rows';
-import { holdingsAtLoss } from '@/lib/tax/statement';
 import { format } from '@/services/locale';
 import { t } from './strings';
 
-const DETAIL_LINES = 5;
+const DETAIL_LINES = 6;
 
 export function RealizedRow({ row, currency }: { row: TaxRow; currency: string }): ReactElement {
   const go = useGo();
@@ -37,29 +37,39 @@ export function RealizedRow({ row, currency }: { row: TaxRow; currency: string }
   );
 }
 
-export function LossRow({ holding, currency }: { holding: Holding; currency: string }): ReactElement {
+export function LossRow({ lot, currency }: { lot: LosingLot; currency: string }): ReactElement {
   const go = useGo();
-  const { symbol, qty, value, cost, unrealizedPnL } = holding;
+  const { symbol, qty, value, cost, sharesAhead } = lot;
   return (
     <ListRow
       symbol
       title={symbol}
       detail={t('lossDetail', {
+        day: format.day(lot.openDate),
         qty: format.quantity(qty),
         value: format.money(value, currency),
         cost: format.money(cost, currency),
+        turn: t(sharesAhead.isZero() ? 'soldFirst' : 'soldLater', { qty: format.quantity(sharesAhead) }),
       })}
       detailLines={DETAIL_LINES}
-      value={format.money(unrealizedPnL, currency)}
+      value={format.money(lot.gain, currency)}
       valueTone="loss"
-      subvalue={format.percent(unrealizedPnL.div(cost))}
+      subvalue={t(lot.term)}
       onPress={() => go.navigate('Holding', { symbol })}
     />
   );
 }
 
-export function LossTotal({ holdings, currency }: { holdings: Holding[]; currency: string }): ReactElement {
-  const total = sum(holdingsAtLoss(holdings).map((holding) => holding.unrealizedPnL));
+export function LossTotal({
+  lots,
+  holdings,
+  currency,
+}: {
+  lots: LosingLot[];
+  holdings: Holding[];
+  currency: string;
+}): ReactElement {
+  const total = sum(lots.map((lot) => lot.gain));
   const unpriced = holdings.filter(({ pricing }) => pricing.status !== 'priced').map(({ symbol }) => symbol);
   return (
     <>

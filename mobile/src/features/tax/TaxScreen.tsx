@@ -8,31 +8,25 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
-import type { Holding } from '@/lib/ledger';
 import { taxCsv } from '@/lib/tax/csv';
+import { type LosingLot, losingLots, lossesCsv } from '@/lib/tax/losses';
 import type { TaxRow } from '@/lib/tax/rows';
-import { holdingsAtLoss, taxChoices, taxStatement } from '@/lib/tax/statement';
-import { today } from '@/services/clock';
+import { taxChoices, taxStatement } from '@/lib/tax/statement';
 import { shareTextFile } from '@/services/files';
 import { useRecords } from '@/store/records';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
-import { selectionOf, TaxFilters, type TaxFilter } from './TaxFilters';
+import { selectionOf, TaxFilters, type TaxFilter, wholeYear } from './TaxFilters';
 import { LossRow, LossTotal, RealizedRow } from './TaxLists';
 import { TaxSummary } from './TaxSummary';
 
 const LISTS = (['sells', 'losses'] as const).map((value) => ({ value, label: t(value) }));
 
-function startingFilter(year: string): TaxFilter {
-  return { by: 'year', year, from: `${year}-01-01`, to: today(), symbol: null, includeBeforeReset: false };
-}
-
-async function exportRows(rows: readonly TaxRow[], filter: TaxFilter, currency: string): Promise<void> {
-  const period = filter.by === 'year' ? filter.year : `${filter.from}-to-${filter.to}`;
-  const name = `${['tax', period, filter.symbol].filter(Boolean).join('-')}.csv`;
+async function shareCsv(nameParts: (string | null)[], text: string): Promise<void> {
+  const name = `${nameParts.filter(Boolean).join('-')}.csv`;
   try {
-    await shareTextFile({ name, mimeType: 'text/csv', text: taxCsv(rows, currency) });
+    await shareTextFile({ name, mimeType: 'text/csv', text });
   } catch {
     showToast({ message: t('notExported'), important: true });
   }
@@ -43,8 +37,14 @@ export function TaxScreen(): ReactElement {
   const { ledger, valuation, quotes, isLoading } = useValuation();
   const settings = useRecords((records) => records.settings);
   const { currency } = ledger;
-  const { years, symbols, firstShown } = taxChoices(ledger, useToday());
-  const [filter, setFilter] = useState(() => startingFilter(firstShown));
+  const today = useToday();
+  const { years, symbols, firstShown } = taxChoices(ledger, today);
+  const [filter, setFilter] = useState<TaxFilter>({
+    by: 'year',
+    ...wholeYear(firstShown),
+    symbol: null,
+    includeBeforeReset: false,
+  });
   const [list, setList] = useState<'sells' | 'losses'>('sells');
   const change = (part: Partial<TaxFilter>): void => setFilter((before) => ({ ...before, ...part }));
 
@@ -58,6 +58,18 @@ export function TaxScreen(): ReactElement {
     ({ symbol }) => filter.symbol === null || symbol === filter.symbol,
   );
   const awaitsPrices = list === 'losses' && isLoading;
+  const lots =
+    list === 'losses' && !isLoading
+      ? losingLots(holdings, { currency, today, longTermDays: settings.longTermDays })
+      : [];
+  const items = list === 'sells' ? [...rows].reverse() : lots;
+
+  function exportList(): Promise<void> {
+    if (list === 'losses')
+      return shareCsv(['unrealized-losses', today, filter.symbol], lossesCsv(lots, currency));
+    const period = filter.by === 'year' ? filter.year : `${filter.from}-to-${filter.to}`;
+    return shareCsv(['tax', period, filter.symbol], taxCsv(rows, currency));
+  }
 
   if (symbols.length === 0) {
     const trade = { label: t('trade'), onPress: () => go.navigate('Order') };
@@ -69,7 +81,7 @@ export function TaxScreen(): ReactElement {
   }
 
   return (
-    <ListScreen<TaxRow | Holding>
+    <ListScreen<TaxRow | LosingLot>
       narrow
       title={t('title')}
       header={
@@ -84,16 +96,18 @@ export function TaxScreen(): ReactElement {
           )}
           <Segments label={t('list')} options={LISTS} value={list} onChange={setList} />
           {list === 'losses' && <MarketNotice results={[quotes]} />}
-          {list === 'losses' && !isLoading && <LossTotal holdings={holdings} currency={currency} />}
+          {list === 'losses' && !isLoading && (
+            <LossTotal lots={lots} holdings={holdings} currency={currency} />
+          )}
         </>
       }
-      items={list === 'sells' ? [...rows].reverse() : awaitsPrices ? [] : holdingsAtLoss(holdings)}
-      keyOf={(item) => ('txId' in item ? `${item.txId} ${item.term}` : item.symbol)}
+      items={items}
+      keyOf={(item) => ('txId' in item ? `${item.txId} ${item.term}` : item.openTxId)}
       renderItem={(item) =>
         'txId' in item ? (
           <RealizedRow row={item} currency={currency} />
         ) : (
-          <LossRow holding={item} currency={currency} />
+          <LossRow lot={item} currency={currency} />
         )
       }
       empty={
@@ -109,8 +123,8 @@ export function TaxScreen(): ReactElement {
         <Button
           icon="share-square-o"
           label={t('export')}
-          disabled={rows.length === 0}
-          onPress={() => exportRows(rows, filter, currency)}
+          disabled={items.length === 0}
+          onPress={exportList}
         />
       }
     />

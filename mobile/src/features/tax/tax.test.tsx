@@ -59,7 +59,20 @@ test('a range says how many sells a reset leaves out, and can add them', async (
   expect(estimate()).toHaveTextContent('$129.00');
 });
 
-test('lists the holdings that are worth less than they cost', async () => {
+test('a date range starts from the year that was chosen', async () => {
+  await press('2022', 'radio');
+  await press('Date range', 'radio');
+  expect(screen.getByText('1 Jan 2022')).toBeTruthy();
+  expect(screen.getByText('31 Dec 2022')).toBeTruthy();
+});
+
+test('lists the lots that are worth less than they cost, and exports those', async () => {
   await press('Unrealized losses', 'radio');
   expect(await screen.findByLabelText('Total at the latest prices, −$20.00')).toBeTruthy();
+  expect(screen.getByText(/A sell takes this lot first/)).toBeTruthy();
+  await press('Export CSV');
+  expect(jest.mocked(shareTextFile).mock.lastCall[0]).toMatchObject({
+    name: expect.stringMatching(/^unrealized-losses-/),
+    text: expect.stringContaining('2025-01-02,BRVO,10,500.00,520.00,-20.00'),
+  });
 });

@@ -1,5 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import type { Holding, Ledger, LedgerRow } from '../ledger';
+import type { Ledger, LedgerRow } from '../ledger';
 import { Decimal, sum } from '../money';
 import type { Settings } from '../records/settings';
 import type { Trade } from '../records/transaction';
@@ -78,11 +78,4 @@ export function taxChoices(ledger: Ledger, today: Day): TaxChoices {
     symbols: [...new Set(trades.map((trade) => trade.symbol))].sort(),
     firstShown: yearOf(trades.filter((trade) => trade.type === 'sell').at(-1)?.date ?? today),
   };
-}
-
-/** Holdings worth less than they cost, the largest loss first. One without a price counts at cost. */
-export function holdingsAtLoss(holdings: readonly Holding[]): Holding[] {
-  return holdings
-    .filter((holding) => holding.unrealizedPnL.lt(0))
-    .sort((a, b) => a.unrealizedPnL.comparedTo(b.unrealizedPnL));
 }
