@@ -32,6 +32,9 @@ interface EntryParams {
   ratio?: string;
 }
 
+export const TARGET_USERS = ['Rebalance', 'Scenario'] as const;
+export type TargetUser = (typeof TARGET_USERS)[number];
+
 /** Every screen above the tabs. Parameters are plain text, so that each screen can be a link. */
 export const PAGES = {
   Stock: page<{ symbol: string }>('Research', 'stock/:symbol'),
@@ -54,8 +57,8 @@ export const PAGES = {
 
   Backtest: page('Analytics', 'backtest'),
   BacktestResults: page('Analytics', 'backtest/results'),
-  Rebalance: page('Analytics', 'rebalance'),
-  Scenario: page('Analytics', 'scenario'),
+  Rebalance: page<{ targetId?: string } | undefined>('Analytics', 'rebalance'),
+  Scenario: page<{ targetId?: string } | undefined>('Analytics', 'scenario'),
   Tax: page('Analytics', 'tax'),
   Setups: page<{ kind?: AnalysisKind } | undefined>('Analytics', 'setups'),
   CompareSetup: page<{ id: string }>('Analytics', 'setups/:id'),
@@ -63,8 +66,11 @@ export const PAGES = {
   Report: page<{ id: string }>('Analytics', 'reports/:id'),
 
   Strategy: page<{ id: string }>('Tracker', 'strategy/:id'),
-  /** `weights` prefills a new strategy, as `SPY:60,AGG:40`. */
-  StrategyEditor: page<{ id?: string; weights?: string } | undefined>('Tracker', 'strategy-editor'),
+  /** `weights` prefills a new strategy, as `SPY:60,AGG:40`. Once saved, it is chosen on the page `returnTo`. */
+  StrategyEditor: page<{ id?: string; weights?: string; returnTo?: TargetUser } | undefined>(
+    'Tracker',
+    'strategy-editor',
+  ),
   TrackerEntry: page<{ targetId: string; type?: TrackerEntry['type']; editId?: string }>(
     'Tracker',
     'strategy/:targetId/entry',

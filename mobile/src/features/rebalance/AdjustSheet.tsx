@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Decimal, grossOf } from '@/lib/money';
 import type { PlanRow } from '@/lib/rebalance/types';
-import type { Adjustment } from '@/lib/records/analysis';
+import type { Adjustment, RebalanceParams } from '@/lib/records/analysis';
 import { format } from '@/services/locale';
 import { adjustSymbol } from './draft';
 import { t } from './strings';
@@ -26,7 +26,7 @@ interface Props {
   row: PlanRow;
   price: string;
   currency: string;
-  sellingAllowed: boolean;
+  constraint: RebalanceParams['constraint'];
   onClose: () => void;
 }
 
@@ -60,7 +60,7 @@ function typedOf(row: PlanRow): Typed {
 }
 
 export function AdjustSheet(props: Props): ReactElement {
-  const { row, price, currency, sellingAllowed, onClose } = props;
+  const { row, price, currency, constraint, onClose } = props;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(adjustmentRule(props)),
     defaultValues: typedOf(row),
@@ -68,7 +68,7 @@ export function AdjustSheet(props: Props): ReactElement {
   const [action, qtyText] = useWatch({ control, name: ['action', 'qty'] });
   const { dirtyFields } = useFormState({ control });
   const qty = typedDecimal(qtyText);
-  const canSell = sellingAllowed && Number(row.heldQty) > 0;
+  const canSell = constraint === 'none' && Number(row.heldQty) > 0;
   const actions = (['buy', 'sell', 'exclude'] as const).filter((option) => option !== 'sell' || canSell);
 
   function finish(adjustment: Adjustment | null): void {
@@ -104,7 +104,7 @@ export function AdjustSheet(props: Props): ReactElement {
       />
       {action === 'exclude' ? (
         <Text variant="small" tone="quiet">
-          {t('excludeHint')}
+          {t(constraint === 'cashOnly' ? 'excludeCashOnlyHint' : 'excludeHint')}
         </Text>
       ) : (
         <TextField

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { useGo } from '@/hooks/useGo';
-import type { Plan } from '@/lib/rebalance/types';
+import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { EmptyPortfolio } from '@/kits/analysis/EmptyPortfolio';
 import { savedSetupsAction } from '@/kits/analysis/runs';
@@ -15,8 +15,8 @@ import { useLoadCount } from '@/kits/analysis/openSetups';
 import { SetupActions } from '@/kits/analysis/SetupActions';
 import { rebalanceAnalysis } from './analysis';
 import { AdjustSheet } from './AdjustSheet';
-import { changeRebalance, dropTypedQuantities, rebalanceDraft } from './draft';
-import { isUnfunded } from './planTables';
+import { changeRebalance, rebalanceDraft } from './draft';
+import { isUnfunded, type RebalanceRun } from './planTables';
 import { PlanOutcome, PlanView } from './PlanView';
 import { RebalanceOptions } from './RebalanceOptions';
 import { RecordSheet } from './RecordSheet';
@@ -27,8 +27,8 @@ export function RebalanceScreen(): ReactElement {
   return <Rebalancer key={useLoadCount()} />;
 }
 
-function recordLabel(plan: Plan): string {
-  if (isUnfunded(plan)) return t('cannotRecord');
+function recordLabel({ plan, currency }: RebalanceRun): string {
+  if (isUnfunded(plan)) return t('depositAndRecord', { gap: format.money(plan.fundingGap, currency) });
   return plan.trades.length === 0 ? t('nothingToRecord') : t('record', { count: plan.trades.length });
 }
 
@@ -44,7 +44,10 @@ function Rebalancer(): ReactElement {
   const frame = { title: t('title'), narrow: true, actions: [savedSetupsAction(go, 'rebalance')] };
 
   if (isEmpty || targets.length === 0) {
-    const create = { label: t('createTarget'), onPress: () => go.navigate('StrategyEditor') };
+    const create = {
+      label: t('createTarget'),
+      onPress: () => go.navigate('StrategyEditor', { returnTo: 'Rebalance' }),
+    };
     return (
       <Screen {...frame}>
         {isEmpty ? (
@@ -62,8 +65,7 @@ function Rebalancer(): ReactElement {
   }
 
   function pickTarget(targetId: string | null): void {
-    if (targetId !== params.targetId) dropTypedQuantities();
-    changeRebalance({ targetId });
+    if (targetId !== params.targetId) changeRebalance({ targetId, adjustments: [] });
   }
 
   const editedRow = run?.plan.rows.find((row) => row.symbol === editedSymbol);
@@ -72,8 +74,8 @@ function Rebalancer(): ReactElement {
     <>
       <PlanOutcome run={run} />
       <Button
-        label={recordLabel(run.plan)}
-        disabled={!valid || run.plan.trades.length === 0 || isUnfunded(run.plan)}
+        label={recordLabel(run)}
+        disabled={!valid || run.plan.trades.length === 0}
         onPress={() => setReviewing(true)}
       />
     </>
@@ -100,7 +102,7 @@ function Rebalancer(): ReactElement {
           row={editedRow}
           price={editedRow.price}
           currency={run.currency}
-          sellingAllowed={params.constraint === 'none'}
+          constraint={params.constraint}
           onClose={() => setEditedSymbol(null)}
         />
       )}

@@ -17,7 +17,7 @@ import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { describeMarketError } from '@/kits/market/describeMarketError';
 import { refreshStaleQuotes } from '@/kits/valuation/freshQuotes';
 import { dropTypedQuantities } from './draft';
-import { cashFacts, planWarnings, type RebalanceRun } from './planTables';
+import { cashFacts, isUnfunded, planWarnings, type RebalanceRun } from './planTables';
 import { t } from './strings';
 
 interface Props {
@@ -31,16 +31,20 @@ function transactionsOf(
   fills: Props['fills'],
   date: Day,
 ): RowDraft[] {
-  return plan.trades.map(({ type, symbol, qty }) => ({
+  const note = t('note', { target: targetName ?? '' });
+  const trades = plan.trades.map(({ type, symbol, qty }) => ({
     id: newId(),
     date,
     type,
     symbol,
     qty,
     fee: roundMoney(new Decimal(params.fee), currency).toString(),
-    note: t('note', { target: targetName ?? '' }),
+    note,
     ...fills.get(symbol)!.fields,
   }));
+  return isUnfunded(plan)
+    ? [{ id: newId(), date, type: 'deposit', amount: plan.fundingGap, note }, ...trades]
+    : trades;
 }
 
 function tradeFacts({ plan, currency }: RebalanceRun): Fact[] {
@@ -101,8 +105,8 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       </Text>
       <Facts facts={[...splitFacts(plan?.splits ?? []), ...tradeFacts(run)]} />
       <Divider />
-      <Facts facts={cashFacts(run)} />
-      {planWarnings(run).map((message) => (
+      <Facts facts={cashFacts(run, { depositsGap: true })} />
+      {planWarnings(run, { depositsGap: true }).map((message) => (
         <Notice key={message} kind="warning" message={message} />
       ))}
     </Sheet>

@@ -82,23 +82,41 @@ export function outcomeFacts({ plan, currency }: RebalanceRun): Fact[] {
   ];
 }
 
-export function cashFacts({ plan, currency }: RebalanceRun): Fact[] {
+export function cashFacts({ plan, currency }: RebalanceRun, { depositsGap = false } = {}): Fact[] {
+  const deposits = depositsGap && isUnfunded(plan);
   const moved = (amount: Decimal | string): string => format.money(amount, currency, { signed: true });
   return [
     { label: t('cashNow'), value: format.money(plan.cash, currency) },
+    ...(deposits ? [{ label: t('deposit'), value: moved(plan.fundingGap) }] : []),
     { label: t('sells'), value: moved(plan.sells) },
     { label: t('buys'), value: moved(Decimal.mul(plan.buys, -1)) },
     { label: t('fees'), value: moved(Decimal.mul(plan.fees, -1)) },
-    { label: t('projectedCash'), value: format.money(plan.projectedCash, currency), total: true },
+    {
+      label: t('projectedCash'),
+      value: format.money(deposits ? 0 : plan.projectedCash, currency),
+      total: true,
+    },
   ];
 }
 
-export function planWarnings({ plan, currency }: RebalanceRun): string[] {
-  const unpriced = plan.rows.filter((row) => row.status === 'noPrice').map((row) => row.symbol);
+export function planWarnings({ plan, currency }: RebalanceRun, { depositsGap = false } = {}): string[] {
+  const naming = (
+    key: 'unpriced' | 'inDoubt' | 'unaffordable',
+    fits: (row: PlanRow) => boolean,
+  ): string[] => {
+    const symbols = plan.rows.filter(fits).map((row) => row.symbol);
+    return symbols.length > 0 ? [t(key, { symbols: symbols.join(', ') })] : [];
+  };
   const gap = format.money(plan.fundingGap, currency);
+  const scaled = Number(plan.fundingGap) > 0 && !isUnfunded(plan);
+  const wantsBuy = (row: PlanRow): boolean => row.status === 'proposed' && Number(row.driftPct) < 0;
   return [
-    ...(unpriced.length > 0 ? [t('unpriced', { symbols: unpriced.join(', ') })] : []),
-    ...(Number(plan.fundingGap) > 0 ? [t(isUnfunded(plan) ? 'unfunded' : 'scaled', { gap })] : []),
+    ...naming('unpriced', (row) => row.status === 'noPrice'),
+    ...naming('inDoubt', (row) => row.status === 'checkSplit'),
+    ...(isUnfunded(plan) && !depositsGap ? [t('unfunded', { gap })] : []),
+    ...(scaled
+      ? [t('scaled', { gap }), ...naming('unaffordable', (row) => wantsBuy(row) && row.qty === '0')]
+      : []),
   ];
 }
 

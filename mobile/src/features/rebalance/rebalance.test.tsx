@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
-import { rebalanceDraft } from './draft';
+import { adjustSymbol, rebalanceDraft } from './draft';
 
 let market: ReturnType<typeof plugInStandIn>;
 
@@ -44,12 +44,41 @@ test('records the trades after a confirm, sells first, and one undo takes them a
   expect(getRecords().transactions).toHaveLength(2);
 });
 
-test('no selling shows the gap and cannot be recorded', async () => {
+test('no selling shows the gap and records its very trades with a deposit of it, under one undo', async () => {
   await openOnHalves();
   await press('No selling', 'radio');
   expect(screen.getByLabelText('Funding gap, $500.00')).toBeTruthy();
   expect(screen.queryByText('Sell 5')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Not enough cash to record' })).toBeDisabled();
+  await press('Deposit $500.00 and record');
+  expect(screen.getByLabelText('Deposit, +$500.00')).toBeTruthy();
+  await confirm();
+  expect(recorded()).toEqual(['deposit', 'buy 10 BRVO at 50']);
+  expect(getLedger().current.cash.toString()).toBe('0');
+  await press('Undo');
+  expect(recorded()).toEqual([]);
+});
+
+test('cash only says what it cannot afford, and what an exclusion does to the others', async () => {
+  await openOnHalves();
+  await press('Cash only', 'radio');
+  expect(screen.getByText('After scaling, the cash buys no whole share of BRVO.')).toBeTruthy();
+  await press('BRVO');
+  await press('Exclude', 'radio');
+  expect(screen.getByText(/the other buys share the cash/)).toBeTruthy();
+});
+
+test('a new target is chosen on return, without the exclusions of the last', async () => {
+  await openOnHalves();
+  act(() => adjustSymbol('BRVO', { symbol: 'BRVO', action: 'exclude' }));
+  await press('New target');
+  await type('Name', 'All Bravo');
+  await press('Add asset');
+  await type('Search by symbol or name', 'BRVO');
+  await press(/Bravo/);
+  await type('BRVO weight', '100');
+  await press('Save');
+  expect(await screen.findByText('Buy 20')).toBeTruthy();
+  expect(screen.getByRole('radio', { name: 'All Bravo' })).toBeChecked();
 });
 
 test('an edited quantity is checked, traded once, and then forgotten', async () => {

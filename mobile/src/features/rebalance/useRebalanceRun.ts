@@ -53,8 +53,13 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
 
   const isLoading = valuing || newQuotes.isLoading;
   const prices = new Map([...fills].map(([symbol, fill]) => [symbol, new Decimal(fill.fields.price)]));
+  const inDoubt = holdings
+    .filter(({ pricing }) => pricing.status === 'checkSplit')
+    .map(({ symbol }) => symbol);
   const plan =
-    target && !isLoading && planRebalance({ currency, cash, holdings, prices }, target.items, params);
+    target &&
+    !isLoading &&
+    planRebalance({ currency, cash, holdings, prices, inDoubt }, target.items, params);
   const times = [heldQuotes.asOf, newQuotes.asOf].filter((time) => time !== undefined);
   const asOf = times.length > 0 ? Math.min(...times) : null;
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/screens/Screen';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { confirmDiscard } from '@/components/ui/confirm';
-import type { ScreenProps } from '@/constants/routes';
+import { type ScreenProps, TARGET_USERS, type TargetUser } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import type { Target } from '@/lib/records/target';
@@ -33,11 +33,22 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
   const target = useTarget(params?.id);
   if (params?.id !== undefined && !target) return <StrategyGone />;
   return (
-    <StrategyEditor key={params?.id ?? params?.weights} target={target} linked={params?.weights ?? ''} />
+    <StrategyEditor
+      key={params?.id ?? params?.weights}
+      target={target}
+      linked={params?.weights ?? ''}
+      returnTo={TARGET_USERS.find((name) => name === params?.returnTo)}
+    />
   );
 }
 
-function StrategyEditor({ target, linked }: { target: Target | undefined; linked: string }): ReactElement {
+interface Props {
+  target: Target | undefined;
+  linked: string;
+  returnTo: TargetUser | undefined;
+}
+
+function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
   const go = useGo();
   const today = useToday();
   const scroll = useRef<ScrollView>(null);
@@ -58,8 +69,9 @@ function StrategyEditor({ target, linked }: { target: Target | undefined; linked
   useEffect(() => {
     if (savedId === undefined) return;
     if (editing) go.goBack();
+    else if (returnTo) go.popTo(returnTo, { targetId: savedId });
     else go.replace('Strategy', { id: savedId });
-  }, [savedId, editing, go]);
+  }, [savedId, editing, returnTo, go]);
 
   function save(draft: StrategyDraft): void {
     const strategy = strategyFrom(draft, target);

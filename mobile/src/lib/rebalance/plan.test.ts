@@ -10,7 +10,7 @@ type Figure = number | string;
 /** Quantity held, price, target %. An asset without a price is held at a cost of 100 a share. */
 type Assets = Record<string, [Figure, Figure | null, Figure]>;
 
-function planOf(cash: Figure, assets: Assets, params: Partial<RebalanceParams> = {}): Plan {
+function planOf(cash: Figure, assets: Assets, params: Partial<RebalanceParams> = {}, inDoubt = []): Plan {
   const rows = Object.entries(assets);
   const holdings = rows
     .filter(([, [qty]]) => Number(qty) > 0)
@@ -25,7 +25,7 @@ function planOf(cash: Figure, assets: Assets, params: Partial<RebalanceParams> =
   const target = rows
     .filter(([, [, , pct]]) => Number(pct) > 0)
     .map(([symbol, [, , pct]]) => ({ symbol, weightPct: String(pct) }));
-  const portfolio = { currency: 'USD', cash: new Decimal(cash), holdings, prices };
+  const portfolio = { currency: 'USD', cash: new Decimal(cash), holdings, prices, inDoubt };
   return planRebalance(portfolio, target, { constraint: 'none', fee: '0', adjustments: [], ...params })!;
 }
 
@@ -87,7 +87,14 @@ test('a row without a price is excluded, and what it would have raised is a gap'
 });
 
 test('a fee per trade counts in the gap', () => {
-  expect(planOf(0, allInA, { fee: '1.5' })).toMatchObject({ fees: '3', fundingGap: '3' });
+  const plan = planOf(0, allInA, { fee: '1.5', constraint: 'noSelling' });
+  expect(plan).toMatchObject({ fees: '1.5', fundingGap: '501.5' });
+});
+
+test('unconstrained, the buys are trimmed to pay the fees', () => {
+  const plan = planOf(1000, { ALFA: [90, 100, 50], BRVO: [0, 50, 30], CHAR: [0, 20, 20] }, { fee: '5' });
+  expect(tradesOf(plan)).toEqual(['sell 40 ALFA', 'buy 59 BRVO', 'buy 99 CHAR']);
+  expect(plan).toMatchObject({ projectedCash: '55', fundingGap: '0' });
 });
 
 test('a typed sell stops at the holding, and gives way to no selling', () => {
@@ -99,6 +106,11 @@ test('a typed sell stops at the holding, and gives way to no selling', () => {
 test('a sell worth less than its fee comes after the sell that pays for it', () => {
   const plan = planOf(0, { DUST: [1, 1, 0], A: [1, 100, 0], B: [0, 60, 100] }, { fee: '5' });
   expect(tradesOf(plan)).toEqual(['sell 1 A', 'sell 1 DUST', 'buy 1 B']);
+});
+
+test('a holding with a split in question is marked so, not as having no price', () => {
+  const plan = planOf(0, { A: [1, null, 50], B: [1, null, 50] }, {}, ['A']);
+  expect(plan.rows.map(({ status }) => status)).toEqual(['checkSplit', 'noPrice']);
 });
 
 test('an empty portfolio has no plan', () => {
@@ -156,9 +168,11 @@ describe('any portfolio', () => {
     fc.assert(property, { seed: 8, numRuns: 1000 });
   });
 
-  test('rounding alone never leaves a gap', () => {
+  test('rounding alone never leaves a gap, nor do fees while there is a buy to trim', () => {
     const property = fc.property(portfolio, fc.boolean(), ({ cash, assets }, spent) => {
       expect(planOf(spent ? '0.01' : cash, assets).fundingGap).toBe('0');
+      const withFees = planOf(spent ? '0.01' : cash, assets, { fee: '4.95' });
+      expect([withFees.fundingGap, withFees.buys]).toContain('0');
     });
     fc.assert(property, { seed: 8, numRuns: 500 });
   });

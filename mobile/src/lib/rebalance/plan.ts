@@ -20,6 +20,7 @@ interface Asset extends AssetWeight {
   /** Target % × (value + cash) − current value. */
   wanted: Decimal;
   price: Decimal | undefined;
+  inDoubt: boolean;
   adjustment: Adjustment | undefined;
 }
 
@@ -33,11 +34,11 @@ function propose(asset: Asset, price: Decimal, currency: string): Move {
   return sellsAll ? moveOfQty(priced, asset.heldQty.neg(), currency) : move;
 }
 
-/** Whole-share sells raise less than was wanted. That alone must not leave the buys unfunded. */
-function trimForRounding(moves: Move[], assets: readonly Asset[], funds: Funds): Move[] {
+/** Whole-share sells raise less than was wanted, and each trade pays a fee. Those alone must not leave the buys unfunded. */
+function trimToFunds(moves: Move[], assets: readonly Asset[], funds: Funds): Move[] {
   const unsold = assets.filter((asset) => !asset.price && asset.wanted.lt(0));
   const cash = funds.cash.minus(sum(unsold.map((asset) => asset.wanted)));
-  return cashNeeded(moves, ZERO).gt(cash) ? scaleBuysToFit(moves, everyBuy, { ...funds, cash }) : moves;
+  return cashNeeded(moves, funds.fee).gt(cash) ? scaleBuysToFit(moves, everyBuy, { ...funds, cash }) : moves;
 }
 
 function adjust(move: Move, { adjustment, heldQty }: Asset, currency: string): Move {
@@ -64,7 +65,7 @@ function chooseMoves(
 
   let moves = assets.flatMap((asset) => (asset.price ? [propose(asset, asset.price, currency)] : []));
   // Trimmed before the user's changes, so that changing one row leaves the others as they are.
-  if (constraint === 'none') moves = trimForRounding(moves, assets, funds);
+  if (constraint === 'none') moves = trimToFunds(moves, assets, funds);
   moves = moves.map((move) => adjust(move, assetOf(move), currency));
   if (constraint !== 'none') {
     moves = moves.map((move) => (move.amount.lt(0) ? moveOfQty(move, ZERO, currency) : move));
@@ -77,8 +78,8 @@ function chooseMoves(
   return { moves, fundingGap };
 }
 
-function statusOf({ price, adjustment }: Asset): PlanRow['status'] {
-  if (!price) return 'noPrice';
+function statusOf({ price, inDoubt, adjustment }: Asset): PlanRow['status'] {
+  if (!price) return inDoubt ? 'checkSplit' : 'noPrice';
   if (!adjustment) return 'proposed';
   return adjustment.action === 'exclude' ? 'excluded' : 'edited';
 }
@@ -129,6 +130,7 @@ export function planRebalance(
       value,
       wanted: total.times(weight.targetPct).div(100).minus(value),
       price: portfolio.prices.get(weight.symbol),
+      inDoubt: portfolio.inDoubt?.includes(weight.symbol) ?? false,
       adjustment: adjustments.get(weight.symbol),
     };
   });

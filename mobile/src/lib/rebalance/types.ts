@@ -8,13 +8,15 @@ export interface RebalancePortfolio {
   holdings: readonly { symbol: string; qty: Decimal; value: Decimal }[];
   /** The price of each symbol that can be traded. */
   prices: ReadonlyMap<string, Decimal>;
+  /** Those that lack a price only because of an open split question. */
+  inDoubt?: readonly string[];
 }
 
 const figureSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
 
 const planRowSchema = z.object({
   symbol: z.string(),
-  status: z.enum(['proposed', 'edited', 'excluded', 'noPrice']),
+  status: z.enum(['proposed', 'edited', 'excluded', 'noPrice', 'checkSplit']),
   heldQty: figureSchema,
   price: figureSchema.nullable(),
   currentPct: figureSchema,
