@@ -29,6 +29,10 @@ test('a newcomer browses the sample market, watches a stock and opens the order 
   await expectAccessible(page);
   await button(page, /Browse the sample market/).click();
   await expect(button(page, /BOND\.ZZ.*\$\d/)).toBeVisible();
+  await button(page, /BOND\.ZZ/).hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(button(page, /WIDE\.ZZ/)).toBeVisible();
+  await page.mouse.wheel(0, -5000);
 
   await field(page, 'Search stocks').fill('orch');
   await button(page, /ORCH\.ZZ/).click();
@@ -83,6 +87,12 @@ test('every timeframe draws, and a long press reads every indicator at the left 
   for (const line of ['Close', 'EMA (200)', 'Upper band', 'Histogram', 'RSI', 'J', 'Open', 'Volume']) {
     await expect(page.getByTestId('chart-reading').getByText(line, { exact: true })).toBeVisible();
   }
+
+  await page.getByText(/^KDJ \(/).evaluate((title) => title.scrollIntoView());
+  const title = await page.getByText(/^KDJ \(/).boundingBox();
+  await page.mouse.move(150, title.y + 70);
+  await expect(page.getByTestId('chart-reading')).toHaveText(/\d{4}Close[\d.]+K[\d.]+D[\d.]+J/);
+  await expect(page.getByTestId('chart-reading')).toBeInViewport({ ratio: 1 });
 });
 
 test('a stock has fundamentals, analysts and options by expiry', async ({ page }) => {

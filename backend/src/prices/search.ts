@@ -1,6 +1,6 @@
 import type { SymbolMatch } from '@stock-research/market/schemas';
 
-const MAX_MATCHES = 25;
+const MAX_MATCHES = 50;
 
 /** Lower case, without accents, and with `BRK.B`, `BRK-B` and `BRK B` all alike. */
 function fold(text: string): string {

@@ -1,4 +1,11 @@
-import { isNameTaken, deleteWatchlist, moveWatchItem, newWatchItem, starSymbol } from './watchlists';
+import {
+  isNameTaken,
+  deleteWatchlist,
+  moveWatchItem,
+  newWatchItem,
+  starSymbol,
+  withSharedStars,
+} from './watchlists';
 
 const list = (name: string) => ({ id: name, name, order: 0, createdAt: '2025-01-10T00:00:00Z' });
 const item = (watchlistId: string, symbol: string, order = 0, favorite = false) => ({
@@ -28,10 +35,7 @@ test('deleting a list takes its items and no others', () => {
 test('a star follows the symbol into every list', () => {
   const starred = starSymbol(watched, 'BRVO', true).put!.watchItems!;
   expect(starred).toEqual([item('Tech', 'BRVO', 4, true), item('Food', 'BRVO', 0, true)]);
-  const added = newWatchItem(
-    { ...watched, watchItems: starred },
-    { id: 'new', watchlistId: 'More', symbol: 'BRVO' },
-  );
+  const [added] = withSharedStars([item('More', 'BRVO')], { ...watched, watchItems: starred });
   expect(added.favorite).toBe(true);
 });
 

@@ -23,9 +23,11 @@ export function favoriteSymbols(items: readonly WatchItem[]): string[] {
   return [...new Set(items.filter((item) => item.favorite).map((item) => item.symbol))].sort();
 }
 
-/** Names are compared without case or outer spaces. `ownId` is the list being renamed. */
+export const isSameName = (a: string, b: string): boolean => comparable(a) === comparable(b);
+
+/** `ownId` is the list being renamed. */
 export function isNameTaken(name: string, watchlists: readonly Watchlist[], ownId?: string): boolean {
-  return watchlists.some((list) => list.id !== ownId && comparable(list.name) === comparable(name));
+  return watchlists.some((list) => list.id !== ownId && isSameName(list.name, name));
 }
 
 export function newWatchlist(watched: Watched, list: Omit<Watchlist, 'order'>): Watchlist {
@@ -36,7 +38,7 @@ export function deleteWatchlist(watched: Watched, id: string): Change {
   return { remove: { watchlists: [id], watchItems: itemsOf(watched.watchItems, id).map((item) => item.id) } };
 }
 
-/** Goes last in its list, and is starred if the symbol already is. */
+/** Goes last in its list. */
 export function newWatchItem(
   { watchItems }: Watched,
   item: Omit<WatchItem, 'order' | 'favorite'>,
@@ -44,7 +46,7 @@ export function newWatchItem(
   return {
     ...item,
     order: nextOrder(itemsOf(watchItems, item.watchlistId)),
-    favorite: watchItems.some(({ symbol, favorite }) => favorite && symbol === item.symbol),
+    favorite: false,
   };
 }
 
@@ -52,6 +54,15 @@ export function newWatchItem(
 export function starSymbol({ watchItems }: Watched, symbol: string, favorite: boolean): Change {
   const items = watchItems.filter((item) => item.symbol === symbol);
   return { put: { watchItems: items.map((item) => ({ ...item, favorite })) } };
+}
+
+/** An item that joins a list, or comes back by an undo, takes the star that its symbol has in the other lists. */
+export function withSharedStars(put: readonly WatchItem[], { watchItems }: Watched): WatchItem[] {
+  const ids = new Set(put.map(({ id }) => id));
+  const stars = new Map(
+    watchItems.filter(({ id }) => !ids.has(id)).map(({ symbol, favorite }) => [symbol, favorite]),
+  );
+  return put.map((item) => ({ ...item, favorite: stars.get(item.symbol) ?? item.favorite }));
 }
 
 /** Moves one of a list's `items` to a new place. Only those whose order changes are written. */

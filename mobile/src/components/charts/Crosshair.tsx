@@ -14,11 +14,13 @@ interface Props {
   layout: ChartLayout;
   index: number;
   title: string;
+  /** Where the card starts. */
+  top: number;
   readings: readonly Reading[];
 }
 
 /** The dashed vertical, a ringed dot on each line, and the floating card, on the side with more room. */
-export function Crosshair({ layout, index, title, readings }: Props): ReactElement {
+export function Crosshair({ layout, index, title, top, readings }: Props): ReactElement {
   const palette = usePalette();
   const { width, height, across, panels } = layout;
   const x = across.xOf(across.positionAt(index));
@@ -47,7 +49,7 @@ export function Crosshair({ layout, index, title, readings }: Props): ReactEleme
       <View style={[styles.clearance, { width: clearance }]} />
       <View
         testID="chart-reading"
-        style={[useCardStyle(), styles.card, { boxShadow: `0 4px 16px ${palette.shadow}` }]}
+        style={[useCardStyle(), styles.card, { marginTop: top, boxShadow: `0 4px 16px ${palette.shadow}` }]}
       >
         <Footnote>{title}</Footnote>
         {readings.map(({ label, value, color, tone }, order) => (

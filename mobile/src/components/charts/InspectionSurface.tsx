@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { duration } from '@/constants/tokens';
-import type { SurfaceProps } from './surfaceProps';
+import type { Pixel, SurfaceProps } from './surfaceProps';
 
 /** Press and hold, then drag. The reading stays when the finger lifts, until a tap. */
 export function InspectionSurface({
@@ -14,21 +14,21 @@ export function InspectionSurface({
   onStep,
   children,
 }: SurfaceProps): ReactElement {
-  const fingerX = useSharedValue<number | null>(null);
+  const finger = useSharedValue<Pixel | null>(null);
   useAnimatedReaction(
-    () => fingerX.get(),
-    (x, before) => {
-      if (x !== before) scheduleOnRN(onPoint, x);
+    () => finger.get(),
+    (pixel, before) => {
+      if (pixel?.x !== before?.x || pixel?.y !== before?.y) scheduleOnRN(onPoint, pixel);
     },
   );
 
-  function follow(event: { x: number }): void {
+  function follow(event: Pixel): void {
     'worklet';
-    fingerX.set(Math.round(event.x));
+    finger.set({ x: Math.round(event.x), y: Math.round(event.y) });
   }
   function release(): void {
     'worklet';
-    fingerX.set(null);
+    finger.set(null);
   }
   const hold = Gesture.Pan()
     .withTestId('chart-hold')

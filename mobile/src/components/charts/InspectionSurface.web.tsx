@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { duration } from '@/constants/tokens';
-import type { SurfaceProps } from './surfaceProps';
+import type { Pixel, SurfaceProps } from './surfaceProps';
 
 const SURFACE: CSSProperties = {
   position: 'relative',
@@ -24,6 +24,11 @@ const ONLY_SPOKEN: CSSProperties = {
   clipPath: 'inset(50%)',
 };
 
+function pixelOf({ clientX, clientY, currentTarget }: PointerEvent): Pixel {
+  const { left, top } = currentTarget.getBoundingClientRect();
+  return { x: clientX - left, y: clientY - top };
+}
+
 /** Hover, the arrow keys, or press and hold. A finger's reading stays when it lifts, until a tap. */
 export function InspectionSurface({
   summary,
@@ -34,18 +39,16 @@ export function InspectionSurface({
 }: SurfaceProps): ReactElement {
   const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const holding = useRef(false);
-  const xOf = (event: PointerEvent): number =>
-    event.clientX - event.currentTarget.getBoundingClientRect().left;
   const cancelHold = (): void => clearTimeout(holdTimer.current);
   useEffect(() => cancelHold, []);
 
   function press(event: PointerEvent): void {
     if (event.pointerType === 'mouse') return;
-    const x = xOf(event);
+    const pixel = pixelOf(event);
     holding.current = false;
     holdTimer.current = setTimeout(() => {
       holding.current = true;
-      onPoint(x);
+      onPoint(pixel);
     }, duration.longPress);
   }
   function lift(event: PointerEvent): void {
@@ -66,7 +69,9 @@ export function InspectionSurface({
         onPointerDown={press}
         onPointerUp={lift}
         onPointerCancel={cancelHold}
-        onPointerMove={(event) => (event.pointerType === 'mouse' || holding.current) && onPoint(xOf(event))}
+        onPointerMove={(event) =>
+          (event.pointerType === 'mouse' || holding.current) && onPoint(pixelOf(event))
+        }
         onPointerLeave={(event) => event.pointerType === 'mouse' && onPoint(null)}
         onContextMenu={(event) => event.preventDefault()}
         onKeyDown={step}

@@ -5,9 +5,10 @@ import { Card } from '../ui/Card';
 import { usePalette } from '../ui/theme';
 import { Crosshair } from './Crosshair';
 import { InspectionSurface } from './InspectionSurface';
-import { layOutChart, type ChartLayout } from './layOutChart';
+import { layOutChart, type ChartLayout, type PanelLayout } from './layOutChart';
 import { Legend, type LegendEntry } from './Legend';
 import { Plot } from './Plot';
+import type { Pixel } from './surfaceProps';
 import type { ChartAxis, ChartMarks, ChartPanel, Reading } from './types';
 
 interface Inspection {
@@ -61,8 +62,8 @@ export function LineChart(props: Props): ReactElement {
   );
 }
 
-function readingsAt(layout: ChartLayout, index: number): Reading[] {
-  return layout.panels.flatMap(({ panel, colors }) =>
+function readingsAt(panels: readonly PanelLayout[], index: number): Reading[] {
+  return panels.flatMap(({ panel, colors }) =>
     panel.series.flatMap(({ label, values }, order) =>
       Number.isNaN(values[index])
         ? []
@@ -75,6 +76,7 @@ function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNod
   const { layout, summary, titleAt, moreReadings, onInspect, children } = props;
   const { count, indexAt } = layout.across;
   const [chosen, setChosen] = useState<number | null>(null);
+  const [panelOrder, setPanelOrder] = useState(0);
   const index = chosen !== null && chosen < count ? chosen : null;
 
   function choose(next: number | null): void {
@@ -83,27 +85,35 @@ function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNod
     onInspect?.(next);
   }
 
-  const shown =
-    index === null
-      ? null
-      : {
-          index,
-          title: titleAt(index),
-          readings: [...readingsAt(layout, index), ...(moreReadings?.(index) ?? [])],
-        };
+  function point(pixel: Pixel | null): void {
+    setPanelOrder(pixel ? layout.panels.findLastIndex(({ top }) => top <= pixel.y) : 0);
+    choose(pixel && indexAt(pixel.x));
+  }
+
+  // The first panel may have scrolled out of sight, so a lower one gets a short card of its own.
+  function cardAt(at: number): { index: number; title: string; top: number; readings: Reading[] } {
+    const all = readingsAt(layout.panels, at);
+    const lower = panelOrder > 0 ? layout.panels[panelOrder] : undefined;
+    const readings = lower
+      ? [...all.slice(0, 1), ...readingsAt([lower], at)]
+      : [...all, ...(moreReadings?.(at) ?? [])];
+    return { index: at, title: titleAt(at), top: lower ? lower.top - space.lg : 0, readings };
+  }
+
+  const card = index === null ? null : cardAt(index);
   const spoken =
-    shown && [shown.title, ...shown.readings.map(({ label, value }) => `${label} ${value}`)].join(', ');
+    card && [card.title, ...card.readings.map(({ label, value }) => `${label} ${value}`)].join(', ');
   return (
     <InspectionSurface
       summary={summary}
       spokenReading={spoken ?? undefined}
-      onPoint={(x) => choose(x === null ? null : indexAt(x))}
+      onPoint={point}
       onStep={(direction) =>
         choose(index === null ? count - 1 : Math.min(count - 1, Math.max(0, index + direction)))
       }
     >
       {children}
-      {shown && <Crosshair layout={layout} {...shown} />}
+      {card && <Crosshair layout={layout} {...card} />}
     </InspectionSurface>
   );
 }

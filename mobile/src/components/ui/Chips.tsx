@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/tokens';
 import type { Action } from './Button';
-import { Icon } from './Icon';
+import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { Touchable } from './Touchable';
@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** On a chip only. */
+  icon?: Glyph;
 }
 
 export interface ChoiceProps<Value> {
@@ -67,6 +69,7 @@ export function Chips<Value>(props: ChoiceProps<Value> & { oneLine?: boolean }):
           key={String(option.value)}
           role="radio"
           label={option.label}
+          icon={option.icon}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
         />

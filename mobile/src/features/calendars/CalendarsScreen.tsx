@@ -10,8 +10,8 @@ import { useToday } from '@/hooks/useToday';
 import { mondayOf } from '@/lib/calendar';
 import { format } from '@/services/locale';
 import { MarketContent } from '@/kits/market/MarketContent';
-import { MarketNotice } from '@/kits/market/MarketNotice';
-import { economicEntry, ipoEntry } from './entries';
+import { MarketPage } from '@/kits/market/MarketPage';
+import { economicEntries, ipoEntry } from './entries';
 import { t } from './strings';
 import { WeekEntries } from './WeekEntries';
 
@@ -27,8 +27,12 @@ function IpoWeek({ monday }: { monday: Day }): ReactElement {
 
 function EconomicWeek({ monday }: { monday: Day }): ReactElement {
   return (
-    <MarketContent result={useEconomicEvents(monday)} lacking={t('noEvents')}>
-      {(events) => <WeekEntries entries={events.map(economicEntry)} />}
+    <MarketContent
+      result={useEconomicEvents(monday)}
+      isEmpty={(events) => economicEntries(events, monday).length === 0}
+      lacking={t('noEvents')}
+    >
+      {(events) => <WeekEntries entries={economicEntries(events, monday)} />}
     </MarketContent>
   );
 }
@@ -39,29 +43,30 @@ export function CalendarsScreen(): ReactElement {
   const [monday, setMonday] = useState(thisMonday);
   return (
     <Screen title={t('title')} narrow>
-      <MarketNotice />
-      <Segments label={t('kind')} options={KINDS} value={kind} onChange={setKind} />
-      <Inline>
-        <IconButton
-          icon="chevron-left"
-          label={t('previousWeek')}
-          onPress={() => setMonday(addDays(monday, -7))}
-        />
-        <Stack grow>
-          <Text variant="strong" align="center" aria-live="polite">
-            {t('week', { from: format.day(monday, 'dayMonth'), to: format.day(addDays(monday, 6)) })}
-          </Text>
-        </Stack>
-        <IconButton
-          icon="chevron-right"
-          label={t('nextWeek')}
-          onPress={() => setMonday(addDays(monday, 7))}
-        />
-      </Inline>
-      {kind === 'ipos' ? <IpoWeek monday={monday} /> : <EconomicWeek monday={monday} />}
-      {monday !== thisMonday && (
-        <Button variant="plain" label={t('thisWeek')} onPress={() => setMonday(thisMonday)} />
-      )}
+      <MarketPage>
+        <Segments label={t('kind')} options={KINDS} value={kind} onChange={setKind} />
+        <Inline>
+          <IconButton
+            icon="chevron-left"
+            label={t('previousWeek')}
+            onPress={() => setMonday(addDays(monday, -7))}
+          />
+          <Stack grow>
+            <Text variant="strong" align="center" aria-live="polite">
+              {t('week', { from: format.day(monday, 'dayMonth'), to: format.day(addDays(monday, 6)) })}
+            </Text>
+          </Stack>
+          <IconButton
+            icon="chevron-right"
+            label={t('nextWeek')}
+            onPress={() => setMonday(addDays(monday, 7))}
+          />
+        </Inline>
+        {kind === 'ipos' ? <IpoWeek monday={monday} /> : <EconomicWeek monday={monday} />}
+        {monday !== thisMonday && (
+          <Button variant="plain" label={t('thisWeek')} onPress={() => setMonday(thisMonday)} />
+        )}
+      </MarketPage>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import type { Day } from '@stock-research/market/day';
+import { addDays, type Day } from '@stock-research/market/day';
 import type { EconomicEvent, Ipo } from '@stock-research/market/schemas';
 import type { Fact } from '@/components/ui/Facts';
 import type { Glyph } from '@/components/ui/Icon';
+import { localDay } from '@/lib/calendar';
 import { format } from '@/services/locale';
 import { t } from './strings';
 
@@ -50,12 +51,12 @@ export function ipoEntry(ipo: Ipo): CalendarEntry {
   };
 }
 
-export function economicEntry(event: EconomicEvent): CalendarEntry {
+function economicEntry(event: EconomicEvent): CalendarEntry {
   const { id, date, at, title, region, importance, description } = event;
   const important = importance === 'high';
   return {
-    id,
-    date,
+    id: `${date} ${id}`,
+    date: at ? localDay(new Date(at)) : date,
     instant: at ? Date.parse(at) : 0,
     icon: 'globe',
     important,
@@ -71,6 +72,12 @@ export function economicEntry(event: EconomicEvent): CalendarEntry {
     ],
     description,
   };
+}
+
+/** The events that fall in the week as the device's clock shows them. */
+export function economicEntries(events: readonly EconomicEvent[], monday: Day): CalendarEntry[] {
+  const entries = new Map(events.map(economicEntry).map((entry) => [entry.id, entry]));
+  return [...entries.values()].filter(({ date }) => date >= monday && date < addDays(monday, 7));
 }
 
 export function entriesByDay(entries: readonly CalendarEntry[]): [Day, CalendarEntry[]][] {

@@ -5,7 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { toneOf } from '@/components/ui/theme';
 import { size } from '@/constants/tokens';
+import { MINUTE } from '@/hooks/queries/client';
 import { useGo } from '@/hooks/useGo';
+import { format } from '@/services/locale';
 import { changePctText, priceText } from './figures';
 import { t } from './strings';
 
@@ -18,12 +20,22 @@ export interface Listed {
 interface Props extends Listed {
   quote: Quote | undefined;
   loading: boolean;
+  /** The time of the list's newest quote, in epoch milliseconds. */
+  newest: number | undefined;
 }
 
-export function QuoteRow({ symbol, name, favorite, quote, loading }: Props): ReactElement {
+/** Longer than feeds commonly delay a price by. */
+const LAG_WORTH_SAYING_MS = 30 * MINUTE;
+
+export function QuoteRow({ symbol, name, favorite, quote, loading, newest }: Props): ReactElement {
   const go = useGo();
   const tone = toneOf(quote?.changePct.toFixed(2) ?? 0);
   const company = quote?.name ?? name;
+  const isOlder = quote && newest !== undefined && newest - Date.parse(quote.asOf) > LAG_WORTH_SAYING_MS;
+  const details = [
+    company !== symbol && company,
+    isOlder && t('olderPrice', { time: format.moment(quote.asOf) }),
+  ];
   const missing = loading ? t('waitingPrice') : t('noPrice');
   const star = (
     <View accessible role="img" aria-label={t('favorite')}>
@@ -34,8 +46,8 @@ export function QuoteRow({ symbol, name, favorite, quote, loading }: Props): Rea
     <ListRow
       symbol
       title={symbol}
-      detail={company === symbol ? undefined : company}
-      detailLines={1}
+      detail={details.filter(Boolean).join('\n')}
+      detailLines={isOlder ? 4 : 1}
       icon={tone === 'gain' ? 'arrow-up' : tone === 'loss' ? 'arrow-down' : 'minus'}
       iconTone={tone === 'text' ? 'quiet' : tone}
       badge={favorite && star}

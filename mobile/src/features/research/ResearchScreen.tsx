@@ -27,12 +27,14 @@ export function ResearchScreen(): ReactElement {
   const searching = text.trim() !== '';
   const rows: readonly Listed[] = searching ? (search.data ?? []) : watched;
   const quotes = useQuotes(rows.map(({ symbol }) => symbol));
+  const times = [...quotes.data.values()].map(({ asOf }) => Date.parse(asOf));
+  const newest = times.length > 0 ? Math.max(...times) : undefined;
 
   function blank(): ReactElement | undefined {
     if (!searching)
       return watchlist ? <NoSymbols onAdd={() => setAdding(true)} /> : <Welcome onSearch={setText} />;
-    if (search.data) return <NoMatches text={text.trim()} onSearch={setText} />;
-    return search.error ? undefined : <Skeleton />;
+    if (search.error) return undefined;
+    return search.data ? <NoMatches text={text.trim()} onSearch={setText} /> : <Skeleton />;
   }
 
   const header = (
@@ -57,11 +59,11 @@ export function ResearchScreen(): ReactElement {
           )
         }
       />
-      <MarketNotice results={[search, quotes]} />
+      <MarketNotice results={[search, { ...quotes, asOf: newest }]} />
       {!searching && <WatchlistChips />}
-      {quotes.asOf !== undefined && !quotes.error && (
+      {newest !== undefined && !quotes.error && (
         <Text variant="caption" tone="quiet">
-          {t('asOf', { time: format.moment(quotes.asOf) })}
+          {t('asOf', { time: format.moment(newest) })}
         </Text>
       )}
     </>
@@ -81,7 +83,7 @@ export function ResearchScreen(): ReactElement {
         keyOf={({ symbol }) => symbol}
         renderItem={({ symbol, name, favorite }) => (
           <QuoteRow
-            {...{ symbol, name, favorite }}
+            {...{ symbol, name, favorite, newest }}
             quote={quotes.data.get(symbol)}
             loading={quotes.isLoading}
           />

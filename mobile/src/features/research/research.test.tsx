@@ -1,9 +1,10 @@
 import type { StandIn } from '@stock-research/market/standIn';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { fetchQuotes } from '@/hooks/queries/quotes';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
-import { itemsOf, MAX_WATCHED_SYMBOLS } from '@/lib/watchlists';
+import { recentSymbols } from '@/kits/symbols/recentSymbols';
+import { itemsOf, MAX_WATCHED_SYMBOLS, starSymbol } from '@/lib/watchlists';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { commit, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -54,6 +55,32 @@ describe('the Research tab', () => {
     expect(screen.getByRole('button', { name: /ALFA/ })).toHaveTextContent(/\$189\.50−0\.64%/);
   });
 
+  test('a row that is older than the rest says so, in search results too', async () => {
+    market.setStock('ALFA', { quote: { price: 100, asOf: '2024-12-04T12:00:00Z' } });
+    saveTechList('ALFA', 'BRVO');
+    await renderApp('Research');
+    const expectMarked = async () => {
+      expect(await screen.findByText(/^As of 1[01] Jan 2025/)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: /ALFA/ })).toHaveTextContent(/Older price: [45] Dec 2024/);
+      expect(screen.getByRole('button', { name: /BRVO/ })).not.toHaveTextContent(/Older/);
+    };
+    await expectMarked();
+    await type('Search stocks', 'a');
+    await pass(400);
+    await expectMarked();
+  });
+
+  test('offline, a search finds what is watched or has a saved quote', async () => {
+    saveTechList('NEWCO');
+    await fetchQuotes(['BRVO']);
+    market.fault = 'offline';
+    await renderApp('Research');
+    await type('Search stocks', 'o');
+    await pass(400);
+    expect(await screen.findByRole('button', { name: /BRVO/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /NEWCO/ })).toBeOnTheScreen();
+  });
+
   test('a 429 keeps the saved price and counts down', async () => {
     saveTechList('BRVO');
     await fetchQuotes(['BRVO']);
@@ -92,6 +119,7 @@ describe('the watchlist editor', () => {
     ['', 'Enter a name'],
     ['x'.repeat(41), 'Use at most 40 characters'],
     [' TECH', 'You already have a watchlist with this name'],
+    ['favorites', 'Starred symbols already go by this name. Choose another.'],
   ])('refuses the name %j', async (name, message) => {
     saveTechList();
     await renderApp('Watchlists');
@@ -116,8 +144,39 @@ describe('the watchlist editor', () => {
     expect(watched()).toEqual(['BRVO', 'ALFA']);
   });
 
+  test('Enter adds a symbol only where the text leaves no choice', async () => {
+    saveTechList();
+    recentSymbols.set(['ALFA']);
+    await renderApp('Watchlists');
+    await press('Add a symbol');
+    for (const [text, expected] of [
+      ['A', []],
+      ['bravo', ['BRVO']],
+    ]) {
+      await type('Search by symbol or name', text);
+      await pass(400);
+      await screen.findByText('BRVO');
+      await act(async () => fireEvent(screen.getByLabelText('Search by symbol or name'), 'submitEditing'));
+      expect(watched()).toEqual(expected);
+    }
+  });
+
+  test('a symbol that an undo brings back takes the star that it has now', () => {
+    saveTechList('ALFA');
+    const { watchlists, watchItems } = getRecords();
+    const food = { ...watchlists[0], id: 'food', name: 'Food' };
+    commit({
+      put: { watchlists: [food], watchItems: [{ ...watchItems[0], id: 'twin', watchlistId: 'food' }] },
+    });
+    commit((records) => starSymbol(records, 'ALFA', true));
+    const removal = commit({ remove: { watchItems: ['twin'] } });
+    commit((records) => starSymbol(records, 'ALFA', false));
+    removal.undo();
+    expect(getRecords().watchItems.map(({ favorite }) => favorite)).toEqual([false, false]);
+  });
+
   test('a full list says so', async () => {
-    saveTechList(...Array.from({ length: MAX_WATCHED_SYMBOLS }, (_, index) => `S${index}`));
+    saveTechList(...Array.from({ length: MAX_WATCHED_SYMBOLS, starSymbol }, (_, index) => `S${index}`));
     await renderApp('Stock', { symbol: 'ALFA' });
     await press('Watchlist');
     await press('Tech', 'checkbox');
@@ -133,6 +192,17 @@ describe('a stock', () => {
     expect(await screen.findByText('The market source has no prices for this timeframe.')).toBeOnTheScreen();
     await press('Options', 'radio');
     expect(await screen.findByText('The market source has no options for ALFA.')).toBeOnTheScreen();
+  });
+
+  test('offline has one banner, with the time of its quote, and does not call the market open', async () => {
+    market.setStock('ALFA', { quote: { price: 100, marketState: 'open', asOf: '2024-12-04T12:00:00Z' } });
+    await fetchQuotes(['ALFA']);
+    market.fault = 'offline';
+    await renderApp('Stock', { symbol: 'ALFA' });
+    await pass(10_100);
+    expect(screen.getByTestId('market-banner')).toHaveTextContent(/as of [45] Dec 2024/);
+    expect(screen.getAllByText(/This did not load/)).toHaveLength(2);
+    expect(screen.queryByText('Market open')).toBeNull();
   });
 
   test('in another currency cannot be traded, and says why', async () => {

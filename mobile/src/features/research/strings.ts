@@ -17,6 +17,7 @@ export const t = defineStrings('research', {
   calendarsDetail: 'IPOs and economic events by week',
   favorite: 'Favorite',
   asOf: 'As of {{time}}',
+  olderPrice: 'Older price: {{time}}',
   noPrice: 'No price',
   waitingPrice: '…',
 });

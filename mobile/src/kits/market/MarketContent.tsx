@@ -3,7 +3,8 @@ import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import type { MarketResult } from '@/hooks/queries/client';
-import { ConnectionBanner } from './ConnectionBanner';
+import { usePageBanner } from './MarketPage';
+import { t } from './strings';
 
 interface Props<Data> {
   result: MarketResult<Data | undefined>;
@@ -17,26 +18,18 @@ interface Props<Data> {
 
 const isEmptyArray = (data: unknown): boolean => Array.isArray(data) && data.length === 0;
 
-/** A part of a screen that one call fills: its skeleton, its failure, its saved copy, or what the source lacks. */
-export function MarketContent<Data>(props: Props<Data>): ReactElement {
+/** A part of a `MarketPage` that one call fills: its skeleton, its failure, its saved copy, or what the source lacks. */
+export function MarketContent<Data>(props: Props<Data>): ReactNode {
   const { result, lacking, isEmpty = isEmptyArray, skeleton = <Skeleton />, children } = props;
   const { data, error } = result;
-
-  function content(): ReactNode {
-    if (data !== undefined && !isEmpty(data)) return children(data);
-    if (data === undefined && error?.code !== 'unknownSymbol') return error ? null : skeleton;
-    return (
-      <Card>
-        <Text tone="quiet" align="center">
-          {lacking}
-        </Text>
-      </Card>
-    );
-  }
+  usePageBanner(result);
+  if (data !== undefined && !isEmpty(data)) return children(data);
+  if (data === undefined && !error) return skeleton;
   return (
-    <>
-      <ConnectionBanner results={[result]} />
-      {content()}
-    </>
+    <Card>
+      <Text tone="quiet" align="center">
+        {data === undefined && error?.code !== 'unknownSymbol' ? t('notLoaded') : lacking}
+      </Text>
+    </Card>
   );
 }

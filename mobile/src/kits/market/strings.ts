@@ -13,6 +13,7 @@ export const t = defineStrings('market', {
   offline: 'You are offline.',
   slow: 'The market server is slow to answer.',
   savedAsOf: 'Showing saved values as of {{time}}.',
+  notLoaded: 'This did not load, and no copy is saved. Retry is at the top of the page.',
   retryIn: 'Retry in {{seconds}} s',
   retry: 'Retry',
   sample: 'Sample data',

@@ -73,13 +73,13 @@ export function SymbolPicker({ title = t('choose'), onPick, onClose }: Props): R
     onPick(symbol);
   }
 
-  // Before the matches arrive, Enter could take a company's name for its symbol.
+  // Only where the text leaves no choice. Before the matches arrive it could still be a company's name.
   function pickOnEnter(): void {
-    if (!typedIsListed && search.isLoading) return;
-    const first = typedIsListed
-      ? typed
-      : (groups[0]?.choices[0]?.symbol ?? (typedIsSymbol ? typed : undefined));
-    if (typed && first) pick(first);
+    if (typedIsListed) return pick(typed);
+    if (!typed || search.isLoading) return;
+    const [only, ...others] = groups.flatMap(({ choices }) => choices);
+    if (only && others.length === 0 && !search.error) pick(only.symbol);
+    else if (!only && typedIsSymbol) pick(typed);
   }
 
   const help = typed

@@ -4,6 +4,7 @@ import { checkTracker, type TrackerRefusal } from '../tracker/check';
 import { applyChanges, COLLECTION_NAMES, type Identified } from '../records/changes';
 import { COLLECTION_SCHEMAS, type Change, type CollectionName, type Records } from '../records/collections';
 import { settingsSchema } from '../records/settings';
+import { withSharedStars } from '../watchlists';
 
 /** Why a change would leave the records wrong. `index` counts the records being put, from 0. */
 export type RuleRefusal =
@@ -81,7 +82,13 @@ function nextLedger(before: Checked, records: Records, change: Change): Result<{
 export function checkChange(before: Checked, proposed: Change): Result<Checked & { change: Change }> {
   const parsed = parseChange(proposed, before.records);
   if (!parsed.ok) return parsed;
-  const { change } = parsed;
+  const { watchItems } = parsed.change.put!;
+  const change = watchItems
+    ? {
+        ...parsed.change,
+        put: { ...parsed.change.put, watchItems: withSharedStars(watchItems, before.records) },
+      }
+    : parsed.change;
   const records = applyChanges(before.records, [change]);
   const touches = (...names: CollectionName[]): boolean =>
     names.some((name) => records[name] !== before.records[name]);

@@ -16,7 +16,8 @@ function dayRange({ dayLow, dayHigh, currency }: Quote): string {
   return t('range', { low: priceText(dayLow, currency), high: priceText(dayHigh, currency) });
 }
 
-export function QuoteHeader({ quote }: { quote: Quote }): ReactElement {
+/** `saved`: the source did not answer, so the market's state at the quote's time says nothing of now. */
+export function QuoteHeader({ quote, saved }: { quote: Quote; saved: boolean }): ReactElement {
   const { symbol, price, currency, volume } = quote;
   const go = useGo();
   const base = useRecords((records) => records.settings.baseCurrency);
@@ -35,7 +36,7 @@ export function QuoteHeader({ quote }: { quote: Quote }): ReactElement {
           text: t('change', { amount, percent: changePctText(quote.changePct) }),
           tone: toneOf(quote.change.toFixed(decimals)),
         }}
-        breakdown={t(quote.marketState)}
+        breakdown={t(saved ? 'savedQuote' : quote.marketState)}
         actions={[
           {
             label: watched ? t('watched') : t('watch'),

@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { size } from '@/constants/tokens';
 import { useQuotes } from '@/hooks/queries/quotes';
-import { MarketNotice } from '@/kits/market/MarketNotice';
+import { MarketPage } from '@/kits/market/MarketPage';
 import { AnalystsTab } from './AnalystsTab';
 import { FundamentalsTab } from './FundamentalsTab';
 import { MissingStock } from './MissingStock';
@@ -30,7 +30,7 @@ export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
     if (quote) {
       return (
         <>
-          <QuoteHeader quote={quote} />
+          <QuoteHeader saved={quotes.error !== null} quote={quote} />
           <PriceChart quote={quote} />
           <Segments label={t('details')} options={TAB_OPTIONS} value={tab} onChange={setTab} />
           <Tab key={symbol} quote={quote} />
@@ -43,8 +43,7 @@ export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
 
   return (
     <Screen title={symbol} narrow>
-      <MarketNotice results={[quotes]} />
-      {content()}
+      <MarketPage main={quotes}>{content()}</MarketPage>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ export const t = defineStrings('stock', {
   toSearch: 'Go to search',
   change: '{{amount}} ({{percent}})',
   asOf: 'As of {{time}}',
+  savedQuote: 'Last saved price',
   open: 'Market open',
   closed: 'Market closed',
   pre: 'Before the open',

@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Watchlist } from '@/lib/records/watchlist';
-import { isNameTaken, MAX_WATCHLISTS } from '@/lib/watchlists';
+import { isNameTaken, isSameName, MAX_WATCHLISTS } from '@/lib/watchlists';
 import { useRecords } from '@/store/records';
 import { createWatchlist, renameWatchlist } from './actions';
 import { t } from './strings';
@@ -26,6 +26,7 @@ export function NameSheet({ renaming, firstSymbol, onCreated, onClose }: Props):
   const schema = z.object({
     name: nameRule
       .refine((name) => !isNameTaken(name, watchlists, renaming?.id), t('nameTaken'))
+      .refine((name) => !isSameName(name, t('favorites')), t('nameReserved'))
       .refine(
         () => Boolean(renaming) || watchlists.length < MAX_WATCHLISTS,
         t('tooMany', { limit: MAX_WATCHLISTS }),

@@ -16,7 +16,11 @@ export function WatchlistChips(): ReactElement | null {
     <Section title={t('title')} action={{ label: t('edit'), icon: 'pencil', onPress: edit }}>
       <Chips
         label={t('title')}
-        options={hasFavorites ? [...lists, { value: FAVORITES, label: t('favorites') }] : lists}
+        options={
+          hasFavorites
+            ? [...lists, { value: FAVORITES, label: t('favorites'), icon: 'star' as const }]
+            : lists
+        }
         value={watchlist?.id ?? FAVORITES}
         onChange={activeWatchlistId.set}
       />

@@ -16,6 +16,7 @@ export const t = defineStrings('watchlists', {
   renamed: 'Renamed to “{{name}}”',
   name: 'Name',
   nameTaken: 'You already have a watchlist with this name',
+  nameReserved: 'Starred symbols already go by this name. Choose another.',
   tooMany: 'You can have up to {{limit}} watchlists',
   delete: 'Delete watchlist',
   deleteVerb: 'Delete',
