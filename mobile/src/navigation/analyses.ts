@@ -1,10 +1,12 @@
 import { backtestAnalysis } from '@/features/backtest/analysis';
 import { rebalanceAnalysis } from '@/features/rebalance/analysis';
 import { scenarioAnalysis } from '@/features/scenario/analysis';
-import type { Analyses } from '@/kits/analysis/analysis';
+import type { Analyses, Reportables } from '@/kits/analysis/analysis';
 
 export const ANALYSES: Analyses = {
   rebalance: rebalanceAnalysis,
   backtest: backtestAnalysis,
   scenario: scenarioAnalysis,
 };
+
+export const REPORTABLES: Reportables = { ...ANALYSES };

@@ -30,7 +30,7 @@ import { StrategyEditorScreen } from '@/features/tracker/StrategyEditorScreen';
 import { TrackerScreen } from '@/features/tracker/TrackerScreen';
 import { TrackerEntryScreen } from '@/features/tracker/entry/TrackerEntryScreen';
 import { StrategyScreen } from '@/features/tracker/strategy/StrategyScreen';
-import { ANALYSES } from './analyses';
+import { ANALYSES, REPORTABLES } from './analyses';
 
 export type ScreenTable = Record<Exclude<TabName, 'Portfolio'>, () => ReactElement> & {
   [Name in PageName]: (props: ScreenProps<Name>) => ReactElement;
@@ -44,8 +44,8 @@ export const laterScreens: ScreenTable = {
   Tax: () => <TaxScreen />,
   Setups: (props) => <SetupsScreen {...props} analyses={ANALYSES} />,
   CompareSetup: (props) => <CompareSetupScreen {...props} analyses={ANALYSES} />,
-  Reports: () => <ReportsScreen analyses={ANALYSES} />,
-  Report: (props) => <ReportScreen {...props} analyses={ANALYSES} />,
+  Reports: () => <ReportsScreen reportables={REPORTABLES} />,
+  Report: (props) => <ReportScreen {...props} reportables={REPORTABLES} />,
   Backtest: () => <BacktestScreen />,
   BacktestResults: () => <BacktestResultsScreen />,
   Calendars: () => <CalendarsScreen />,

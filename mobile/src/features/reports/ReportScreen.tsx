@@ -18,7 +18,7 @@ import { shareImage } from '@/services/capture';
 import { format } from '@/services/locale';
 import { sharePdf } from '@/services/print';
 import { useRecords } from '@/store/records';
-import type { Analyses } from '@/kits/analysis/analysis';
+import type { Reportables } from '@/kits/analysis/analysis';
 import { openReport, type OpenedReport } from './openReport';
 import { printDocument, type ReportHeading } from './print/document';
 import { removeReport } from './removeReport';
@@ -26,11 +26,11 @@ import { t } from './strings';
 
 export function ReportScreen({
   route,
-  analyses,
-}: ScreenProps<'Report'> & { analyses: Analyses }): ReactElement {
+  reportables,
+}: ScreenProps<'Report'> & { reportables: Reportables }): ReactElement {
   const go = useGo();
   const report = useRecords((records) => records.reports.find(({ id }) => id === route.params.id));
-  const opened = report && openReport(analyses[report.kind], report.id);
+  const opened = report && openReport(reportables[report.kind], report.id);
   if (report && opened) return <FrozenReport report={report} opened={opened} />;
 
   return (

@@ -5,11 +5,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
 import { useGo } from '@/hooks/useGo';
 import { useRecords } from '@/store/records';
-import { type Analyses, describeSaved } from '@/kits/analysis/analysis';
+import { type Reportables, describeSaved } from '@/kits/analysis/analysis';
 import { removeReport } from './removeReport';
 import { t } from './strings';
 
-export function ReportsScreen({ analyses }: { analyses: Analyses }): ReactElement {
+export function ReportsScreen({ reportables }: { reportables: Reportables }): ReactElement {
   const go = useGo();
   const reports = useRecords((records) => records.reports);
   return (
@@ -20,9 +20,9 @@ export function ReportsScreen({ analyses }: { analyses: Analyses }): ReactElemen
       keyOf={(report) => report.id}
       renderItem={(report) => (
         <ListRow
-          icon={analyses[report.kind].icon}
+          icon={reportables[report.kind].icon}
           title={report.name}
-          detail={describeSaved(analyses[report.kind], report.createdAt)}
+          detail={describeSaved(reportables[report.kind], report.createdAt)}
           onPress={() => go.navigate('Report', { id: report.id })}
           trailing={
             <IconButton

@@ -1,4 +1,4 @@
-import type { Analysis, ReportContents } from '@/kits/analysis/analysis';
+import type { Reportable, ReportContents } from '@/kits/analysis/analysis';
 import { readBody } from '@/kits/analysis/reportBody';
 import { readReportBody } from '@/store/records';
 
@@ -8,7 +8,7 @@ export interface OpenedReport extends ReportContents {
 }
 
 /** Reads what was frozen and nothing else. Null when the body is missing or damaged. */
-export function openReport({ label, readReport }: Analysis, id: string): OpenedReport | null {
+export function openReport({ label, readReport }: Reportable, id: string): OpenedReport | null {
   const body = readBody(readReportBody(id) ?? '');
   const contents = body && readReport(body.frozen, body.version);
   return contents && { ...contents, label, sample: body.sample };

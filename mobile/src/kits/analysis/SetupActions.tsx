@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/layout';
-import { useSourceInfo } from '@/hooks/queries/source';
 import type { Setup } from '@/lib/records/analysis';
-import { nowIso, today } from '@/services/clock';
+import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
-import { format } from '@/services/locale';
 import { commit, useRecords, type SaveResult } from '@/store/records';
 import type { Analysis } from './analysis';
-import { writeBody } from './reportBody';
+import { SaveReportButton } from './SaveReportButton';
 import { setupNamed } from './setupNames';
 import { NameSheet } from './NameSheet';
 import { rememberOpen, useOpenSetup } from './openSetups';
@@ -25,14 +23,11 @@ interface Props<Params> {
 }
 
 export function SetupActions<Params>(props: Props<Params>): ReactElement {
-  const { analysis, params, freeze } = props;
-  const { kind, label } = analysis;
-  const [naming, setNaming] = useState<'setup' | 'report' | null>(null);
+  const { analysis, params, freeze, sample } = props;
+  const { kind } = analysis;
+  const [naming, setNaming] = useState(false);
   const setups = useRecords((records) => records.setups);
   const openSetup = useOpenSetup(kind);
-  const source = useSourceInfo();
-  const sample = props.sample ?? source?.sample ?? false;
-  const close = (): void => setNaming(null);
 
   function saveSetup(name: string): SaveResult {
     const id = setupNamed(setups, kind, name)?.id ?? newId();
@@ -42,22 +37,26 @@ export function SetupActions<Params>(props: Props<Params>): ReactElement {
     return result;
   }
 
-  function saveReport(name: string, frozen: unknown): SaveResult {
-    const report = { id: newId(), setupId: openSetup?.id ?? null, kind, name, createdAt: nowIso() };
-    return commit({
-      put: { reports: [report] },
-      reportBodies: { [report.id]: writeBody({ sample, frozen }) },
-    });
-  }
-
-  const button = { grow: true, variant: 'outline', disabled: !params } as const;
   return (
     <Inline>
-      <Button {...button} icon="bookmark-o" label={t('saveSetup')} onPress={() => setNaming('setup')} />
+      <Button
+        grow
+        variant="outline"
+        icon="bookmark-o"
+        label={t('saveSetup')}
+        disabled={!params}
+        onPress={() => setNaming(true)}
+      />
       {freeze && (
-        <Button {...button} icon="camera" label={t('saveReport')} onPress={() => setNaming('report')} />
+        <SaveReportButton
+          reportable={analysis}
+          freeze={freeze}
+          setup={openSetup}
+          sample={sample}
+          disabled={!params}
+        />
       )}
-      {naming === 'setup' && (
+      {naming && (
         <NameSheet
           title={t('saveSetup')}
           initialName={openSetup?.name ?? ''}
@@ -65,17 +64,7 @@ export function SetupActions<Params>(props: Props<Params>): ReactElement {
           taken={{ by: (name) => setupNamed(setups, kind, name) !== undefined, replaces: true }}
           save={saveSetup}
           savedMessage={t('setupSaved')}
-          onClose={close}
-        />
-      )}
-      {naming === 'report' && freeze && (
-        <NameSheet
-          title={t('saveReport')}
-          initialName={openSetup?.name ?? t('reportName', { kind: label, day: format.day(today()) })}
-          hint={t('reportHint')}
-          save={(name) => saveReport(name, freeze())}
-          savedMessage={t('reportSaved')}
-          onClose={close}
+          onClose={() => setNaming(false)}
         />
       )}
     </Inline>

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { minorUnits } from '../money';
 import { RATIO_DECIMALS, roundTo } from '../rounding';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
-import { type ColumnFormat, packBytes, packColumn, unpackBytes, unpackColumn } from './packing';
+import { type ColumnFormat, packBytes, packColumn, unpackBytes, unpackColumn } from '../packing';
 import { assetValuesOn, investedAfter, SHARE_DECIMALS } from './roundedFigures';
 import { byTrack } from './tracks';
 import { type BacktestResult, stepSchema, summarySchema, TRACKS, type TradeColumns } from './types';
