@@ -144,6 +144,7 @@ export function seriesPaths(
       .join('');
 
   if (shape === 'bars') return { stroke: eachPoint(() => `V${base.toFixed(1)}`) };
+  if (shape === 'points') return { stroke: '', dots: eachPoint(() => 'h0.01') };
   const curve = shape === 'step' ? curveStepAfter : curveLinear;
   const dotted = values.length === 1 || (shape === 'dots' && values.length <= MOST_DOTS);
   return {

@@ -6,8 +6,8 @@ export interface ChartSeries {
   values: ArrayLike<number>;
   /** A palette colour. An `area` without one is the violet-to-blue line; others take the series colours in turn. */
   color?: string;
-  /** `line` unless given. `dots` is a line with a dot on each point. */
-  shape?: 'area' | 'line' | 'dashed' | 'step' | 'bars' | 'dots';
+  /** `line` unless given. `dots` is a line with a dot on each point, and `points` the dots alone. */
+  shape?: 'area' | 'line' | 'dashed' | 'step' | 'bars' | 'dots' | 'points';
 }
 
 export interface ChartPanel {

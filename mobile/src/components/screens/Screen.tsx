@@ -25,6 +25,8 @@ export interface FrameProps {
   actions?: readonly (Action & { icon: Glyph })[];
   /** The round floating button. */
   add?: Action;
+  /** The same button in the header, for a page whose figures it would cover. */
+  headerAdd?: Action;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
   /** A reading width on wide screens, for forms and prose. */
@@ -53,6 +55,7 @@ export function Frame({
   title,
   actions,
   add,
+  headerAdd,
   footer,
   narrow,
   children,
@@ -81,6 +84,7 @@ export function Frame({
         {actions?.map((action) => (
           <IconButton key={action.label} tone="quiet" {...action} />
         ))}
+        {headerAdd && <AddButton inHeader {...headerAdd} />}
       </View>
       <View role="main" style={styles.fill}>
         {children}

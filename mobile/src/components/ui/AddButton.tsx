@@ -1,23 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { radius, size } from '@/constants/tokens';
+import { radius, size, space } from '@/constants/tokens';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { usePalette } from './theme';
 
-export function AddButton({ label, icon = 'plus', onPress }: Action): ReactElement {
+export function AddButton({
+  label,
+  icon = 'plus',
+  onPress,
+  inHeader,
+}: Action & { inHeader?: boolean }): ReactElement {
   const { accentFill, onAccent } = usePalette();
   return (
     <FAB
       accessibilityLabel={label}
       animated={false}
       icon={() => <Icon name={icon} color={onAccent} size={size.iconLarge} />}
-      customSize={size.fab}
+      mode={inHeader ? 'flat' : 'elevated'}
+      customSize={inHeader ? size.touch : size.fab}
       onPress={() => onPress()}
-      style={[styles.round, { backgroundColor: accentFill }]}
+      style={[styles.round, inHeader && styles.inHeader, { backgroundColor: accentFill }]}
     />
   );
 }
 
-const styles = StyleSheet.create({ round: { borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  round: { borderRadius: radius.pill },
+  inHeader: { marginLeft: space.xs, marginRight: space.snug },
+});

@@ -74,6 +74,6 @@ export function HeroCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.hero, paddingVertical: space.lg, gap: space.md },
+  card: { borderRadius: radius.hero, gap: space.snug },
   actions: { alignSelf: 'center', alignItems: 'stretch', width: '100%', maxWidth: 420 },
 });

@@ -6,7 +6,7 @@ import { useGo } from '@/hooks/useGo';
 import { type Ledger, paidInOf, type LedgerPeriod } from '@/lib/ledger';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
-import { ExplanationSheet, type Explanation } from './Explanation';
+import { ExplanationSheet, type Explanation } from '@/components/ui/Explanation';
 import { addUp, gainFact, moneyFact } from './explainTotals';
 import { t } from './strings';
 import { gainText, sharesText, spanText } from './wording';

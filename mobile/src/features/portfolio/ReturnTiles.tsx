@@ -4,7 +4,7 @@ import { type Ledger, paidInOf } from '@/lib/ledger';
 import { moneyWeightedReturn, timeWeightedReturn } from '@/lib/ledger/returns';
 import type { ValueHistory } from '@/lib/ledger/valueHistory';
 import { format } from '@/services/locale';
-import { ExplainedTile } from './Explanation';
+import { ExplainedTile } from '@/components/ui/Explanation';
 import { explainMoneyWeighted, explainTimeWeighted } from './explainReturns';
 import { explainPaidIn } from './explainTotals';
 import { t } from './strings';

@@ -10,7 +10,7 @@ import {
   type TodaysChange,
 } from '@/lib/ledger/todaysChange';
 import { format } from '@/services/locale';
-import { ExplainedTile, type Explanation } from './Explanation';
+import { ExplainedTile, type Explanation } from '@/components/ui/Explanation';
 import { addUp, gainFact, largest } from './explainTotals';
 import { explanationText } from './explanationStrings';
 import { t } from './strings';

@@ -5,7 +5,7 @@ import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
 import type { Pricing } from '@/lib/ledger';
 import { format } from '@/services/locale';
-import { ExplanationSheet } from './Explanation';
+import { ExplanationSheet } from '@/components/ui/Explanation';
 import { explainValue } from './explainTotals';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';

@@ -4,7 +4,7 @@ import { toneOf, usePalette } from '@/components/ui/theme';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
 import { format } from '@/services/locale';
-import { ExplainedTile } from './Explanation';
+import { ExplainedTile } from '@/components/ui/Explanation';
 import {
   explainCash,
   explainDividends,

@@ -9,7 +9,7 @@ import {
 import type { ValueHistory } from '@/lib/ledger/valueHistory';
 import { returnsByYear } from '@/lib/returns/calendarReturns';
 import { format } from '@/services/locale';
-import type { Explanation } from './Explanation';
+import type { Explanation } from '@/components/ui/Explanation';
 import { explanationText } from './explanationStrings';
 import { t } from './strings';
 import { gainText, rateText, rateTone, symbolList } from './wording';

@@ -4,7 +4,7 @@ import { type Ledger, paidInOf, rowsOf, type Valuation } from '@/lib/ledger';
 import { gainFraction, resultsBySymbol, type SymbolResult } from '@/lib/ledger/results';
 import { type Decimal, sum } from '@/lib/money';
 import { format } from '@/services/locale';
-import type { Explanation } from './Explanation';
+import type { Explanation } from '@/components/ui/Explanation';
 import { explanationText } from './explanationStrings';
 import { t } from './strings';
 import { gainText, markOf, rateText } from './wording';

@@ -1,8 +1,8 @@
 import { Fragment, useState, type ComponentProps, type ReactElement } from 'react';
-import { Facts, type Fact } from '@/components/ui/Facts';
-import { FigureTile } from '@/components/ui/FigureTile';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Facts, type Fact } from './Facts';
+import { FigureTile } from './FigureTile';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 /** How a figure was worked out: sentences, each followed by its sum in the user's own numbers. */
 export interface Explanation {
