@@ -24,3 +24,9 @@ test('a number in the other mark is refused, not misread', () => {
   assert.equal(readNumberCell('12,5', '.'), null);
   assert.equal(readNumberCell('12.5', ','), null);
 });
+
+test('a Unicode minus counts as a hyphen, in an exponent too', () => {
+  assert.equal(readNumberCell('4.234E−05', '.'), '4.234e-5');
+  assert.equal(readNumberCell('−4,2E−05', ','), '-4.2e-5');
+  assert.equal(readNumberCell('–12.50', '.'), '-12.50');
+});

@@ -5,6 +5,8 @@ import type { Cell } from './table';
 const MAX_NUMBER_LENGTH = 48;
 const PLAIN = /^\d+(\.\d+)?$/;
 const SCIENTIFIC = /^(-?\d(?:[.,]\d+)?)[eE]([-+]?\d{1,2})$/;
+/** The minus sign and the dashes that spreadsheets and word processors put for a hyphen. */
+const MINUS = /[−–‒﹣－]/g;
 const IN_BRACKETS = /^\((.*)\)$/;
 const NO_VALUE = /^(|null|none|nan|n\/a|#n\/a|na|[-–—]+)$/i;
 
@@ -30,7 +32,8 @@ export function findDecimalMark(cells: Iterable<Cell>): MarkFinding {
 export function readNumberCell(text: string, mark: DecimalMark): string | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
   if (mark === '.' && PLAIN.test(text)) return text;
-  const scientific = SCIENTIFIC.exec(text);
+  const hyphenated = text.replace(MINUS, '-');
+  const scientific = SCIENTIFIC.exec(hyphenated);
   if (scientific) return `${scientific[1]!.replace(',', '.')}e${Number(scientific[2])}`;
-  return readNumberText(text.replace(IN_BRACKETS, '-$1'), mark);
+  return readNumberText(hyphenated.replace(IN_BRACKETS, '-$1'), mark);
 }

@@ -44,7 +44,7 @@ for (const [layout, [text, rows]] of Object.entries(LAYOUTS)) {
 const PROBLEMS = [
   [`Date,Close${'\n'.repeat(600_000)}`, { code: 'tooManyRows', limit: 500_000 }],
   [' \n', { code: 'empty' }],
-  ['Date,Open\n1,2', { code: 'missingColumns', columns: ['close'] }],
+  ['Date,Open\n1,2', { code: 'missingColumns', columns: ['close'], found: ['Date', 'Open'] }],
   ['Date,Close,close\n1,2,3', { code: 'repeatedColumn', line: 1, heading: 'Close' }],
   ['Date,Close\n1,2\n3,"4\n5,6', { code: 'brokenQuotes', line: 3 }],
 ] as const;
@@ -59,5 +59,14 @@ test('marks a row that an unquoted decimal comma has widened', () => {
   assert.deepEqual(
     result.table.rows.map((row) => row.overflows),
     [false, true],
+  );
+});
+
+test('a long table keeps every row and its number, also where cells span lines', () => {
+  const rows = Array.from({ length: 12_000 }, (_, index) => `${index},"a\r\nb"`);
+  const found = rowsOf(['Date,Close', ...rows].join('\r\n'));
+  assert.deepEqual(
+    found,
+    rows.map((_, index) => [index + 2, String(index), 'a\r\nb']),
   );
 });

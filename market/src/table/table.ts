@@ -1,9 +1,6 @@
-import Papa from 'papaparse';
+import { cutLine, firstLines, type GridProblem, isFilled, type Line, rowsBelow, SEPARATORS } from './grid';
 
-const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_LINES_ABOVE_HEADER = 50;
-const MAX_ROWS = 500_000;
-const MAX_HEADER_LENGTH = 10_000;
 const TOTALS_LABEL = /^(grand total|totals?|sum|summe|gesamt|average|highest)\b/i;
 
 /** The headings that each column may have, best first, as `plainHeading` writes them. */
@@ -33,21 +30,12 @@ export interface Table<Key extends string> {
 
 export type TableProblem<Key extends string> =
   | { code: 'empty' }
-  | { code: 'tooManyRows'; limit: number }
-  | { code: 'missingColumns'; columns: Key[] }
-  | { code: 'repeatedColumn'; line: number; heading: string }
-  | { code: 'brokenQuotes'; line: number };
+  | GridProblem
+  | { code: 'missingColumns'; columns: Key[]; found: string[] }
+  | { code: 'repeatedColumn'; line: number; heading: string };
 
 type TableResult<Key extends string> =
   { ok: true; table: Table<Key> } | { ok: false; problem: TableProblem<Key> };
-
-interface Line {
-  number: number;
-  text: string;
-  ending: string;
-  /** Where the next line starts in the file. */
-  end: number;
-}
 
 interface Header<Key extends string> extends Pick<Table<Key>, 'separator' | 'headings' | 'columns'> {
   lastLine: Line;
@@ -58,20 +46,7 @@ export function plainHeading(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
-}
-
-const isFilled = (cell: string): boolean => cell.trim() !== '';
-
-function firstLines(text: string): Line[] {
-  const lines: Line[] = [];
-  const pattern = /([^\r\n]*)(\r\n?|\n|$)/g;
-  for (let number = 1; pattern.lastIndex < text.length && number <= MAX_LINES_ABOVE_HEADER; number++) {
-    const [, whole = '', ending = ''] = pattern.exec(text)!;
-    const line = whole.slice(0, MAX_HEADER_LENGTH);
-    if (/[^\s,;|"]/.test(line)) lines.push({ number, text: line, ending, end: pattern.lastIndex });
-  }
-  return lines;
+    .replace(/[^a-z0-9α-ωа-џ]/g, '');
 }
 
 function matchColumns<Key extends string>(
@@ -94,16 +69,15 @@ function matchColumns<Key extends string>(
 function possibleHeaders<Key extends string>(lines: Line[], names: ColumnNames<Key>): Header<Key>[] {
   return lines.flatMap((line, index) =>
     SEPARATORS.flatMap((separator) => {
-      const cut = ({ text }: Line): string[] => Papa.parse<string[]>(text, { delimiter: separator }).data[0]!;
       const headerOf = (headings: string[], lastLine: Line): Header<Key> => {
         return { separator, headings, lastLine, columns: matchColumns(headings, names) };
       };
-      const headings = cut(line);
+      const headings = cutLine(line, separator);
       if (headings.length < 2) return [];
 
       // pandas stacks a header over up to three lines, the last of which names only the date column.
       const stacked = lines.slice(index + 1, index + 3).flatMap((below) => {
-        const cells = cut(below);
+        const cells = cutLine(below, separator);
         const merged = headings.map((heading, column) => cells[column]?.trim() || heading);
         return cells.filter(isFilled).length === 1 ? [headerOf(merged, below)] : [];
       });
@@ -119,30 +93,23 @@ function repeatedHeading<Key extends string>({ headings, columns }: Header<Key>)
   return repeated === undefined ? undefined : headings[repeated];
 }
 
-function readRows<Key extends string>(body: string, header: Header<Key>): TableResult<Key> {
+function readRows<Key extends string>(text: string, header: Header<Key>): TableResult<Key> {
   const { separator, headings, columns, lastLine } = header;
-  const firstLine = lastLine.number + 1;
-  // Cutting at \n alone also reads a file whose line ends are mixed.
-  const newline = lastLine.ending === '\r' ? '\r' : '\n';
-  // Fast mode would cut up the whole text before it counts the rows.
-  const options = { delimiter: separator, newline, preview: MAX_ROWS + 2, fastMode: false } as const;
-  const { data, errors } = Papa.parse<string[]>(body, options);
-  if (data.length > MAX_ROWS + 1) return { ok: false, problem: { code: 'tooManyRows', limit: MAX_ROWS } };
-  if (errors[0])
-    return { ok: false, problem: { code: 'brokenQuotes', line: firstLine + (errors[0].row ?? 0) } };
-
   const rows: Row[] = [];
   const skippedLines: number[] = [];
-  data.forEach((cells, index) => {
-    if (!cells.some(isFilled)) return;
-    cells.push(cells.pop()!.replace(/\r$/, ''));
-    const isHeaderAgain = headings.every((heading, column) => heading === cells[column]);
-    if (isHeaderAgain) return;
-    if (cells[0]!.startsWith('# ')) return void skippedLines.push(firstLine + index);
-    const usualWidth = Math.max(headings.length, (rows[0]?.cells ?? cells).length);
-    const overflows = cells.length > usualWidth || cells.slice(headings.length).some(isFilled);
-    rows.push({ line: firstLine + index, cells, overflows });
-  });
+  for (const batch of rowsBelow(text, lastLine, separator)) {
+    if ('code' in batch) return { ok: false, problem: batch };
+    for (const { line, cells } of batch.rows) {
+      if (headings.every((heading, column) => heading === cells[column])) continue;
+      if (cells[0]!.startsWith('# ')) {
+        skippedLines.push(line);
+        continue;
+      }
+      const usualWidth = Math.max(headings.length, (rows[0]?.cells ?? cells).length);
+      const overflows = cells.length > usualWidth || cells.slice(headings.length).some(isFilled);
+      rows.push({ line, cells, overflows });
+    }
+  }
   return { ok: true, table: { separator, headings, columns, rows, skippedLines } };
 }
 
@@ -155,16 +122,18 @@ export function readTable<Key extends string>(
   if (!isFilled(text)) return { ok: false, problem: { code: 'empty' } };
 
   let missing = [...required];
-  for (const header of possibleHeaders(firstLines(text), names)) {
+  let found: string[] = [];
+  for (const header of possibleHeaders(firstLines(text, MAX_LINES_ABOVE_HEADER), names)) {
     const absent = required.filter((key) => header.columns[key] === undefined);
-    if (absent.length < missing.length) missing = absent;
+    const isLikelier = absent.length === missing.length && header.headings.length > found.length;
+    if (isLikelier || absent.length < missing.length) [missing, found] = [absent, header.headings];
     if (absent.length > 0) continue;
     const heading = repeatedHeading(header);
     if (heading)
       return { ok: false, problem: { code: 'repeatedColumn', line: header.lastLine.number, heading } };
-    return readRows(text.slice(header.lastLine.end), header);
+    return readRows(text, header);
   }
-  return { ok: false, problem: { code: 'missingColumns', columns: missing } };
+  return { ok: false, problem: { code: 'missingColumns', columns: missing, found } };
 }
 
 /** As written, bar a space that follows every separator. Empty where there is no such cell. */
