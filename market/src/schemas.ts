@@ -39,6 +39,8 @@ export const quoteSchema = z.object({
   exchangeDate: daySchema,
   /** The last year's splits; null where the source cannot tell. */
   splits: z.array(reportedSplitSchema).nullable(),
+  /** The last year's, as in a history. */
+  suspectedSplits: z.array(reportedSplitSchema).optional(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
@@ -67,7 +69,14 @@ export const historySchema = z.object({
   /** Also counts dividends. */
   adjClose: z.array(z.number()).nullable(),
   splits: z.array(reportedSplitSchema).nullable(),
+  /** Days on which the close moved as if by a split. The closes are as written, and the ratio is an estimate. */
+  suspectedSplits: z.array(reportedSplitSchema).optional(),
   dividends: z.array(reportedDividendSchema).nullable(),
+  /**
+   * The dividends were worked out from `adjClose`. They are multiplied back through `splits`, but not through a
+   * split that the closes count and the source does not know of.
+   */
+  dividendsDerived: z.boolean().optional(),
 });
 export type History = z.infer<typeof historySchema>;
 
