@@ -6,7 +6,9 @@ export const FRESH_SECONDS: Record<RouteName, number> = {
   quote: 5,
   bars: 30,
   history: 300,
-  search: 3600,
+  // Its marks make nearly every request one of a kind.
+  histories: 0,
+  search: 300,
   news: 300,
   fundamentals: 900,
   analysts: 900,

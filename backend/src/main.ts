@@ -22,9 +22,9 @@ interface OpenSource {
 
 async function listBadFiles(folder: DataFolder): Promise<void> {
   let count = 0;
-  for await (const fault of checkFolder(folder)) {
-    console.warn(`Cannot read ${fault}`);
-    count++;
+  for await (const { kind, text } of checkFolder(folder)) {
+    console.warn(`${kind === 'fault' ? 'Cannot read' : 'Rescaled'} ${text}`);
+    if (kind === 'fault') count++;
   }
   console.log(`Checked every file: ${count === 0 ? 'all can be read' : `${count} to fix, listed above`}.`);
 }
@@ -60,6 +60,7 @@ async function start(options: Options): Promise<void> {
   }
   const server = await createServer({
     source,
+    dataset: options.upstream ? undefined : (await source.info({})).dataset,
     webFolder: options.web,
     requestsPerMinute: options['rate-limit'],
     trustProxy: options['trust-proxy'],

@@ -1,7 +1,7 @@
 import etag from '@fastify/etag';
 import type { MarketData } from '@stock-research/market/marketData';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serveMarketRoutes } from './http/api';
+import { serveMarketRoutes, type ApiOptions } from './http/api';
 import { replyToError, sendError } from './http/errors';
 import { privacyPage } from './http/privacyPage';
 import { CONTENT_SECURITY_POLICY, isAppLink, sendApp, serveWebFiles } from './http/webApp';
@@ -9,17 +9,16 @@ import { CONTENT_SECURITY_POLICY, isAppLink, sendApp, serveWebFiles } from './ht
 export const DEFAULT_REQUESTS_PER_MINUTE = 6000;
 const REQUEST_TIMEOUT_MS = 15_000;
 
-interface ServerOptions {
+interface ServerOptions extends Partial<ApiOptions> {
   source: MarketData;
   /** The absolute path of the app's web build. */
   webFolder?: string;
-  requestsPerMinute?: number;
   /** Addresses of reverse proxies whose `X-Forwarded-For` names the client. */
   trustProxy?: string;
 }
 
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { source, webFolder, requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE, trustProxy } = options;
+  const { source, dataset, webFolder, requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE, trustProxy } = options;
   const app = Fastify({
     trustProxy,
     bodyLimit: 1024,
@@ -35,7 +34,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   // Weak, because one tag stands for the plain and the compressed forms of a reply.
   await app.register(etag, { weak: true });
-  await app.register(serveMarketRoutes, { prefix: '/v1', source, requestsPerMinute });
+  await app.register(serveMarketRoutes, { prefix: '/v1', source, dataset, requestsPerMinute });
 
   app.get('/privacy', async (_request, reply) => {
     reply.type('text/html; charset=utf-8');

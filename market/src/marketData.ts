@@ -6,6 +6,7 @@ import type {
   Fundamental,
   Headline,
   History,
+  HistoryBatch,
   Ipo,
   OptionChain,
   Quote,
@@ -23,6 +24,8 @@ export interface MarketData {
   quote: Call<{ symbols: string[] }, Quote[]>;
   bars: Call<{ symbol: string; timeframe: Timeframe; leadIn?: number }, Bar[]>;
   history: Call<{ symbol: string; from?: Day; to?: Day }, History>;
+  /** `marks` are those of the histories that the caller already has. */
+  histories: Call<{ symbols: string[]; from?: Day; marks?: string[] }, HistoryBatch>;
   search: Call<{ q: string }, SymbolMatch[]>;
   news: Call<{ symbol: string }, Headline[]>;
   fundamentals: Call<{ symbol: string }, Fundamental[]>;
@@ -33,8 +36,19 @@ export interface MarketData {
   economic: Call<{ week?: Day }, EconomicEvent[]>;
 }
 
+/** On each reply, the `dataset` of `info`, from a server on which that cannot change while it runs. */
+export const DATASET_HEADER = 'market-dataset';
+
 export type MarketErrorCode =
-  'badRequest' | 'unknownSymbol' | 'unreadableFile' | 'rateLimited' | 'timeout' | 'unreachable' | 'badReply';
+  | 'badRequest'
+  | 'unknownSymbol'
+  | 'unreadableFile'
+  | 'rateLimited'
+  | 'timeout'
+  | 'unreachable'
+  | 'badReply'
+  | 'downloading'
+  | 'downloadFailed';
 
 export class MarketError extends Error {
   constructor(

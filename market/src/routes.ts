@@ -7,6 +7,7 @@ import {
   economicEventSchema,
   fundamentalSchema,
   headlineSchema,
+  historyBatchSchema,
   historySchema,
   ipoSchema,
   MAX_LEAD_IN_BARS,
@@ -36,6 +37,11 @@ const symbols = z
   .describe(`Up to ${MAX_SYMBOLS_PER_CALL} symbols, separated by commas`)
   .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))].filter(Boolean))
   .pipe(z.array(symbolSchema).max(MAX_SYMBOLS_PER_CALL));
+const marks = z
+  .string()
+  .describe('The `mark` of each history that the caller has, separated by commas')
+  .transform((text) => text.split(','))
+  .pipe(z.array(z.string()).max(MAX_SYMBOLS_PER_CALL));
 const week = daySchema
   .regex(/^(19|2\d)/, 'must be from 1900 to 2999')
   .optional()
@@ -64,6 +70,11 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
       .object({ symbol, from: daySchema.optional(), to: daySchema.optional() })
       .refine(({ from, to }) => !from || !to || from <= to, { path: ['from'], error: 'is after `to`' }),
     reply: historySchema,
+  },
+  histories: {
+    summary: 'Several histories, without the days that the caller already has',
+    query: z.object({ symbols, from: daySchema.optional(), marks: marks.optional() }),
+    reply: historyBatchSchema,
   },
   search: {
     summary: 'Symbols and names that match, best first',

@@ -7,7 +7,14 @@ export const MAX_LEAD_IN_BARS = 1000;
 /** Upper case only: inputs are normalised first. It cannot start with a dot or hold a slash. */
 export const symbolSchema = z.string().regex(/^[A-Z0-9^][A-Z0-9.^=_-]{0,19}$/);
 export const daySchema = z.iso.date();
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+const CURRENCY_CODE = /^[A-Z]{3}$/;
+export const currencySchema = z.string().regex(CURRENCY_CODE);
+export const PENCE = 'GBX';
+/** A feed may write pence as `GBp`, which must not be taken for `GBP`. */
+export const quotedCurrencySchema = z
+  .string()
+  .overwrite((code) => (code === 'GBp' ? PENCE : code))
+  .regex(CURRENCY_CODE);
 /** `new:old`, such as `4:1`. */
 export const ratioSchema = z.string().regex(/^[1-9]\d{0,8}:[1-9]\d{0,8}$/);
 const instantSchema = z.iso.datetime({ offset: true });
@@ -29,7 +36,7 @@ export const quoteSchema = z.object({
   price: z.number().positive(),
   change: z.number(),
   changePct: z.number(),
-  currency: currencySchema,
+  currency: quotedCurrencySchema,
   asOf: instantSchema,
   dayHigh: z.number().nullable(),
   dayLow: z.number().nullable(),
@@ -62,7 +69,7 @@ export type Bar = z.infer<typeof barSchema>;
 
 export const historySchema = z.object({
   symbol: symbolSchema,
-  currency: currencySchema,
+  currency: quotedCurrencySchema,
   dates: z.array(z.string()),
   /** Split-adjusted. */
   close: z.array(z.number()),
@@ -80,10 +87,35 @@ export const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
+export const historyUpdateSchema = historySchema.extend({
+  /** How many of the caller's first days still hold, and are left out of `dates`, `close` and `adjClose`. */
+  kept: z.int().min(0).optional(),
+  /** Send it back to be told only what has changed since. */
+  mark: z
+    .string()
+    .regex(/^[^,]{1,48}$/)
+    .optional(),
+});
+export type HistoryUpdate = z.infer<typeof historyUpdateSchema>;
+
+/** Failures that concern one symbol, and say nothing of the next. */
+export const symbolFailureSchema = z.object({
+  symbol: z.string(),
+  code: z.enum(['unknownSymbol', 'unreadableFile', 'downloadFailed', 'badReply', 'badRequest']),
+  message: z.string(),
+});
+
+/** A symbol in neither list did not fit, or is not ready: ask for it again. At least one is always answered. */
+export const historyBatchSchema = z.object({
+  histories: z.array(historyUpdateSchema),
+  failures: z.array(symbolFailureSchema),
+});
+export type HistoryBatch = z.infer<typeof historyBatchSchema>;
+
 export const symbolMatchSchema = z.object({
   symbol: symbolSchema,
   name: z.string(),
-  currency: currencySchema,
+  currency: quotedCurrencySchema,
 });
 export type SymbolMatch = z.infer<typeof symbolMatchSchema>;
 
@@ -139,7 +171,7 @@ export const ipoSchema = z.object({
   symbol: z.string(),
   name: z.string(),
   exchange: z.string(),
-  currency: currencySchema,
+  currency: quotedCurrencySchema,
   priceLow: z.number().nullable(),
   priceHigh: z.number().nullable(),
   shares: z.number().nullable(),
@@ -167,5 +199,7 @@ export const sourceInfoSchema = z.object({
   sample: z.boolean(),
   /** Differs between data sets, so that a cache filled from one is not shown for another. */
   dataset: z.string(),
+  /** True where a symbol is downloaded when first asked for. A quote reply may then leave out one that is on its way. */
+  downloads: z.boolean().optional(),
 });
 export type SourceInfo = z.infer<typeof sourceInfoSchema>;

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { MarketError, type MarketData } from '@stock-research/market/marketData';
+import { DATASET_HEADER, MarketError, type MarketData } from '@stock-research/market/marketData';
 import { ROUTES, type RouteName } from '@stock-research/market/routes';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
@@ -14,6 +14,8 @@ const MS_PER_MINUTE = 60_000;
 
 export interface ApiOptions {
   source: MarketData;
+  /** The source's data set, if that cannot change. It spares clients asking for `info` again. */
+  dataset?: string;
   /** For each client address. */
   requestsPerMinute: number;
 }
@@ -33,12 +35,12 @@ function toJsonOnce(reply: object): string {
 
 export async function serveMarketRoutes(
   app: FastifyInstance,
-  { source, requestsPerMinute }: ApiOptions,
+  { source, dataset, requestsPerMinute }: ApiOptions,
 ): Promise<void> {
   await app.register(cors, {
     origin: '*',
     methods: ['GET', 'HEAD'],
-    exposedHeaders: ['Retry-After', 'ETag'],
+    exposedHeaders: ['Retry-After', 'ETag', DATASET_HEADER],
   });
   await app.register(rateLimit, {
     max: requestsPerMinute,
@@ -74,6 +76,7 @@ export async function serveMarketRoutes(
     app.get(`/${name}`, { schema }, async (request, reply) => {
       const body = await source[name](request.query as never);
       reply.header('cache-control', cacheControl(name));
+      if (dataset) reply.header(DATASET_HEADER, dataset);
       return body;
     });
   }

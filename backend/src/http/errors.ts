@@ -11,6 +11,8 @@ const STATUS: Record<MarketErrorCode, number> = {
   rateLimited: 429,
   unreachable: 502,
   badReply: 502,
+  downloadFailed: 502,
+  downloading: 503,
   timeout: 504,
 };
 
@@ -31,7 +33,7 @@ export function replyToError(
   reply: FastifyReply,
 ): FastifyReply {
   if (error instanceof MarketError) {
-    if (error.code === 'rateLimited')
+    if (error.code === 'rateLimited' || error.code === 'downloading')
       reply.header('retry-after', error.retryAfterSeconds ?? DEFAULT_RETRY_SECONDS);
     return sendError(reply, STATUS[error.code], error.code, error.message);
   }

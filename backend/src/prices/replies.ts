@@ -7,7 +7,8 @@ import type {
   SymbolMatch,
   Timeframe,
 } from '@stock-research/market/schemas';
-import { barAt, roundTo, type DailyPrices, type PriceSeries } from './series';
+import { LRUCache } from 'lru-cache';
+import { barAt, roundTo, rowFrom, type DailyPrices, type PriceSeries } from './series';
 
 const SESSIONS: Partial<Record<Timeframe, number>> = { '1D': 1, '5D': 5 };
 const CALENDAR_DAYS: Partial<Record<Timeframe, number>> = { '1M': 31, '6M': 183, '1Y': 365, '5Y': 1826 };
@@ -44,8 +45,7 @@ export function barsReply(series: PriceSeries, timeframe: Timeframe, leadIn = 0)
 
 /** Splits and dividends run past `to`: a close cannot be put in its day's shares without the later splits. */
 function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
-  const onOrBefore = from ? indexOnOrBefore(daily.times, from) : -1;
-  const start = from && daily.times[onOrBefore] === from ? onOrBefore : onOrBefore + 1;
+  const start = from ? rowFrom(daily.times, from) : 0;
   const end = to ? indexOnOrBefore(daily.times, to) + 1 : daily.times.length;
   const isInRange = ({ date }: { date: Day }): boolean => !from || date >= from;
   return {
@@ -55,11 +55,13 @@ function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?:
     close: daily.close.slice(start, end),
     adjClose: daily.adjClose?.slice(start, end) ?? null,
     splits: daily.splits,
+    suspectedSplits: daily.suspectedSplits ?? [],
     dividends: daily.dividends?.filter(isInRange) ?? null,
+    dividendsDerived: daily.dividendsDerived ?? false,
   };
 }
 
-const latestHistories = new WeakMap<DailyPrices, { key: string; history: History }>();
+const latestHistories = new LRUCache<DailyPrices, { key: string; history: History }>({ max: 16 });
 
 /** The same object for the same question, so that its JSON can be written once. */
 export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {

@@ -1,3 +1,4 @@
+import { indexOnOrBefore } from '@stock-research/market/day';
 import type { Bar, ReportedDividend, ReportedSplit } from '@stock-research/market/schemas';
 import { ratioFactor } from '@stock-research/market/splitRatio';
 
@@ -15,7 +16,9 @@ export interface PriceSeries {
 export interface DailyPrices extends PriceSeries {
   adjClose: number[] | null;
   splits: ReportedSplit[] | null;
+  suspectedSplits?: ReportedSplit[];
   dividends: ReportedDividend[] | null;
+  dividendsDerived?: boolean;
 }
 
 export function emptySeries(): PriceSeries {
@@ -42,6 +45,12 @@ export function barAt(series: PriceSeries, index: number): Bar {
   };
 }
 
+/** The first row on or after the day; the number of rows if there is none. */
+export function rowFrom(times: readonly string[], day: string): number {
+  const before = indexOnOrBefore(times, day);
+  return times[before] === day ? before : before + 1;
+}
+
 export function roundTo(value: number, decimals: number): number {
   const scale = 10 ** decimals;
   return Math.round(value * scale) / scale;
@@ -55,17 +64,27 @@ export function laterSplitFactor(splits: readonly ReportedSplit[], time: string)
   );
 }
 
+/** Each bar's prices divided by its own factor. */
+export function dividedBy(series: PriceSeries, factors: readonly number[]): PriceSeries {
+  const divided = (prices: number[]): number[] => prices.map((price, index) => price / factors[index]!);
+  const { times, open, high, low, close, volume } = series;
+  return {
+    times,
+    open: divided(open),
+    high: divided(high),
+    low: divided(low),
+    close: divided(close),
+    volume,
+  };
+}
+
 /** Turns bars as traded into bars in today's shares. */
 export function adjustForSplits(traded: PriceSeries, splits: readonly ReportedSplit[]): PriceSeries {
   if (splits.length === 0) return traded;
-  const factors = traded.times.map((time) => laterSplitFactor(splits, time));
-  const divided = (prices: number[]): number[] => prices.map((price, index) => price / factors[index]!);
-  return {
-    times: traded.times,
-    open: divided(traded.open),
-    high: divided(traded.high),
-    low: divided(traded.low),
-    close: divided(traded.close),
-    volume: traded.volume.map((shares, index) => Math.round(shares * factors[index]!)),
-  };
+  const factorFrom = [...splits.map(({ date }) => date), '']
+    .map((date) => ({ date, factor: laterSplitFactor(splits, date) }))
+    .sort((a, b) => b.date.localeCompare(a.date));
+  const factors = traded.times.map((time) => factorFrom.find(({ date }) => date <= time)!.factor);
+  const volume = traded.volume.map((shares, index) => Math.round(shares * factors[index]!));
+  return { ...dividedBy(traded, factors), volume };
 }

@@ -1,10 +1,8 @@
-import type { MarketData } from '@stock-research/market/marketData';
-import type { History } from '@stock-research/market/schemas';
+import { PENCE, type History } from '@stock-research/market/schemas';
+import { rescaled } from '../prices/repair/penceRuns';
+import type { Source } from './source';
 
-export const PENCE = 'GBX';
-
-/** Rounded to 15 digits, so that 7.07 pence is 0.0707 and not 0.07070000000000001. */
-const pounds = (pence: number): number => Number((pence / 100).toPrecision(15));
+const pounds = (pence: number): number => rescaled(pence, 0.01);
 
 function withPounds<Item>(item: Item, fields: readonly (keyof Item)[]): Item {
   const converted = fields.flatMap((field) => {
@@ -33,9 +31,9 @@ function historyInPounds(history: History): History {
 
 /** Turns every price of a symbol quoted in pence into pounds. `currencyOf` is for replies that name none. */
 export function inPounds(
-  source: MarketData,
+  source: Source,
   currencyOf: (symbol: string) => Promise<string | undefined>,
-): MarketData {
+): Source {
   function converting<Query extends { symbol: string }, Reply>(
     call: (query: Query) => Promise<Reply>,
     convert: (reply: Reply) => Reply,

@@ -1,27 +1,36 @@
-import { MarketError } from '@stock-research/market/marketData';
-import type { Quote, SymbolMatch } from '@stock-research/market/schemas';
+import type { Quote, ReportedSplit, SymbolMatch } from '@stock-research/market/schemas';
 import { createSearch } from '../../prices/search';
 import type { DataFolder } from './dataFolder';
 import type { Directory, FileNames } from './directory';
-import { unreadable } from './fileCache';
+import { unlessUnreadable, unreadable } from './fileCache';
 import { FileError } from './fileError';
 import type { GivenQuote } from './jsonFiles';
-import { newestQuote } from './lastClose';
+import type { LastClose } from './lastClose';
+import { newestQuote } from './newestQuote';
+import type { GivenSplits } from './splitsFile';
 import { DEFAULT_CURRENCY, type Listings } from './symbolsFile';
 
 const NO_LISTINGS: Listings = new Map();
+const NO_SPLITS: GivenSplits = new Map();
 const NO_QUOTES = new Map<string, GivenQuote>();
+
+export interface Entry {
+  listing: SymbolMatch;
+  files: FileNames;
+  /** From `splits.csv`. */
+  splits?: ReportedSplit[];
+}
 
 /** The symbols that a folder has now. */
 export interface Catalogue {
-  find(symbol: string): { listing: SymbolMatch; files: FileNames } | undefined;
+  find(symbol: string): Entry | undefined;
   quote(symbol: string): Quote | undefined;
   search(text: string): SymbolMatch[];
 }
 
-type Parts = [directory: Directory, listings: Listings, quotes: Map<string, GivenQuote>];
+type Parts = [directory: Directory, listings: Listings, splits: GivenSplits, quotes: Map<string, GivenQuote>];
 
-function createCatalogue(folder: DataFolder, [directory, listings, quotes]: Parts): Catalogue {
+function createCatalogue(folder: DataFolder, [directory, listings, givenSplits, quotes]: Parts): Catalogue {
   const unlisted = (symbol: string): SymbolMatch => {
     const { name = symbol, currency = DEFAULT_CURRENCY } = quotes.get(symbol) ?? {};
     return { symbol, name, currency };
@@ -32,15 +41,22 @@ function createCatalogue(folder: DataFolder, [directory, listings, quotes]: Part
     if (!files && !quotes.has(symbol)) return undefined;
     const listing = listings.get(symbol) ?? unlisted(symbol);
     if (listing instanceof FileError) throw unreadable(directory.shared.symbols![0]!, listing);
-    return { listing, files: files ?? {} };
+    const splits = givenSplits.get(symbol);
+    if (splits instanceof FileError) throw unreadable(directory.shared.splits![0]!, splits);
+    return { listing, files: files ?? {}, splits };
   };
 
   function quote(symbol: string): Quote | undefined {
     const found = find(symbol);
     if (!found) return undefined;
-    const { daily, '1m': minutes = found.files['5m'] } = found.files;
-    const last = daily ? folder.lastClose.daily(daily) : minutes && folder.lastClose.intraday(minutes);
-    return newestQuote(found.listing, last, quotes.get(symbol));
+    const { listing, files, splits } = found;
+    const daily = files.daily && folder.lastClose.daily(files.daily, splits);
+    // Without its intraday bars or the quotes file, a symbol still has a last close, dated as such.
+    const intraday = [files['1m'], files['5m']].flatMap((names) => {
+      const read = (): LastClose[] => (names ? [folder.lastClose.intraday(names, splits)] : []);
+      return daily ? unlessUnreadable(read, []) : read();
+    });
+    return newestQuote(listing, { daily, intraday, given: quotes.get(symbol) }, folder.now());
   }
 
   function searchableListings(): SymbolMatch[] {
@@ -58,26 +74,17 @@ function createCatalogue(folder: DataFolder, [directory, listings, quotes]: Part
   };
 }
 
-/** Without its quotes file a folder still has last closes, dated as such. */
-function givenQuotes(folder: DataFolder, names?: string[]): Map<string, GivenQuote> {
-  try {
-    return names ? folder.quotes(names) : NO_QUOTES;
-  } catch (error) {
-    if (error instanceof MarketError) return NO_QUOTES;
-    throw error;
-  }
-}
-
-/** An unreadable `symbols.csv` throws, since every price could otherwise be in the wrong currency. */
+/** An unreadable `symbols.csv` or `splits.csv` throws, since any price could otherwise be in the wrong unit. */
 export function watchCatalogue(folder: DataFolder): () => Catalogue {
   let current: { parts: Parts; catalogue: Catalogue } | undefined;
   return () => {
     const directory = folder.directory();
-    const { symbols, quotes } = directory.shared;
+    const { symbols, splits, quotes } = directory.shared;
     const parts: Parts = [
       directory,
       symbols ? folder.symbols(symbols) : NO_LISTINGS,
-      givenQuotes(folder, quotes),
+      splits ? folder.splits(splits) : NO_SPLITS,
+      quotes ? unlessUnreadable(() => folder.quotes(quotes), NO_QUOTES) : NO_QUOTES,
     ];
     if (!current?.parts.every((part, index) => part === parts[index])) {
       current = { parts, catalogue: createCatalogue(folder, parts) };

@@ -1,39 +1,61 @@
 import { MarketError } from '@stock-research/market/marketData';
+import type { ReportedSplit } from '@stock-research/market/schemas';
 import { setTimeout } from 'node:timers/promises';
 import type { DataFolder } from './dataFolder';
 import type { FileKind } from './directory';
-import { unreadable } from './fileCache';
+import { unlessUnreadable, unreadable } from './fileCache';
 import { FileError } from './fileError';
 
 const BUSY_MS = 20;
 
-function faultsOf(folder: DataFolder, kind: FileKind, names: string[]): string[] {
+export interface Finding {
+  /** `notice` is for a file that is served all the same. */
+  kind: 'fault' | 'notice';
+  text: string;
+}
+
+const fault = (text: string): Finding => ({ kind: 'fault', text });
+
+function findingsOf(folder: DataFolder, kind: FileKind, names: string[], symbol?: string): Finding[] {
   try {
-    if (kind === 'symbols') {
-      const badRows = [...folder.symbols(names).values()].filter((row) => row instanceof FileError);
-      return badRows.map((row) => unreadable(names[0]!, row).message);
+    if (kind === 'symbols' || kind === 'splits') {
+      const badRows = [...folder[kind](names).values()].filter((row) => row instanceof FileError);
+      return badRows.map((row) => fault(unreadable(names[0]!, row).message));
     }
-    if (kind === 'daily') folder.lastClose.daily(names);
-    else if (kind === '1m' || kind === '5m') folder.lastClose.intraday(names);
-    else folder[kind](names);
+    if (kind === 'daily' || kind === '1m' || kind === '5m') {
+      const { notes } = folder.lastClose[kind === 'daily' ? kind : 'intraday'](
+        names,
+        givenSplits(folder, symbol!),
+      );
+      return notes.map((note) => ({ kind: 'notice', text: `${names[0]}: ${note}.` }));
+    }
+    folder[kind](names);
     return [];
   } catch (error) {
-    if (error instanceof MarketError) return [error.message];
+    if (error instanceof MarketError) return [fault(error.message)];
     throw error;
   }
 }
 
+/** What is wrong with `splits.csv` is listed once, under its own name. */
+function givenSplits(folder: DataFolder, symbol: string): ReportedSplit[] | undefined {
+  const names = folder.directory().shared.splits;
+  const splits = names && unlessUnreadable(() => folder.splits(names).get(symbol), undefined);
+  return splits instanceof FileError ? undefined : splits;
+}
+
 /**
- * Reads every file once and yields what is wrong with each bad one, which also readies every quote. It rests
+ * Reads every file once and yields what is wrong with it or was put right, which also readies every quote. It rests
  * for as long as it works, so that the server answers meanwhile.
  */
-export async function* checkFolder(folder: DataFolder): AsyncGenerator<string> {
+export async function* checkFolder(folder: DataFolder): AsyncGenerator<Finding> {
   const { shared, bySymbol, misnamed } = folder.directory();
-  for (const name of misnamed) yield `${name}: the name is not SYMBOL.csv or another that is read.`;
+  for (const name of misnamed) yield fault(`${name}: the name is not SYMBOL.csv or another that is read.`);
 
   let busySince = performance.now();
-  for (const files of [shared, ...bySymbol.values()]) {
-    for (const [kind, names] of Object.entries(files)) yield* faultsOf(folder, kind as FileKind, names);
+  for (const [symbol, files] of [[undefined, shared] as const, ...bySymbol]) {
+    for (const [kind, names] of Object.entries(files))
+      yield* findingsOf(folder, kind as FileKind, names, symbol);
     const busyMs = performance.now() - busySince;
     if (busyMs > BUSY_MS) {
       await setTimeout(busyMs);

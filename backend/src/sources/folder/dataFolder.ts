@@ -1,12 +1,13 @@
 import type { Day } from '@stock-research/market/day';
+import type { ReportedSplit } from '@stock-research/market/schemas';
 import { realpathSync } from 'node:fs';
-import type { DailyPrices } from '../../prices/series';
 import { listDirectory, type Directory } from './directory';
 import { asFileError, cachedReader, unreadable, lookAt, type CacheLimit, type FileReader } from './fileCache';
 import { JSON_READERS } from './jsonFiles';
 import { lastCloseOf, type LastClose } from './lastClose';
-import { readPriceFile } from './priceFile';
+import { readPriceFile, type FilePrices } from './priceFile';
 import type { Interval } from './priceRows';
+import { readSplitsFile, type GivenSplits } from './splitsFile';
 import { readSymbolsFile, type Listings } from './symbolsFile';
 
 const MEGABYTE = 1024 * 1024;
@@ -17,7 +18,18 @@ const upToMegabytes = (megabytes: number): CacheLimit => ({
   maxSize: megabytes * MEGABYTE,
   sizeOf: (fileBytes) => fileBytes + ENTRY_OVERHEAD_BYTES,
 });
+const BYTES_PER_BAR = { daily: 80, intraday: 160 };
+const pricesUpTo = (megabytes: number, interval: Interval): CacheLimit<FilePrices> => ({
+  maxSize: megabytes * MEGABYTE,
+  sizeOf: (_, prices) =>
+    Math.min(
+      megabytes * MEGABYTE,
+      (prices?.times.length ?? 0) * BYTES_PER_BAR[interval] + ENTRY_OVERHEAD_BYTES,
+    ),
+});
 const upToFiles = (files: number): CacheLimit => ({ maxSize: files, sizeOf: () => 1 });
+
+type PriceReader<Value> = FileReader<Value, ReportedSplit[]>;
 
 type JsonReaders = {
   [Kind in keyof typeof JSON_READERS]: FileReader<ReturnType<(typeof JSON_READERS)[Kind]>>;
@@ -26,20 +38,30 @@ type JsonReaders = {
 /** The operator's files. Each is read when first needed, and again when it changes. */
 export interface DataFolder extends JsonReaders {
   path: string;
+  now(): number;
   today(): Day;
   directory(): Directory;
   symbols: FileReader<Listings>;
-  prices: Record<Interval, FileReader<DailyPrices>>;
-  lastClose: Record<Interval, FileReader<LastClose>>;
+  splits: FileReader<GivenSplits>;
+  prices: Record<Interval, PriceReader<FilePrices>>;
+  lastClose: Record<Interval, PriceReader<LastClose>>;
 }
 
 export function openDataFolder(folder: string, now: () => number = Date.now): DataFolder {
   const path = realpathSync(folder);
   const today = (): Day => new Date(now()).toISOString().slice(0, 10);
-  const prices = (interval: Interval, megabytes: number): FileReader<DailyPrices> =>
-    cachedReader(path, (text) => readPriceFile(text, interval, today()), upToMegabytes(megabytes));
-  const lastClose = (interval: Interval): FileReader<LastClose> =>
-    cachedReader(path, (text) => lastCloseOf(readPriceFile(text, interval, today())), upToFiles(100_000));
+  const prices = (interval: Interval, megabytes: number): PriceReader<FilePrices> =>
+    cachedReader(
+      path,
+      (text, _, splits) => readPriceFile(text, interval, today(), splits),
+      pricesUpTo(megabytes, interval),
+    );
+  const lastClose = (interval: Interval): PriceReader<LastClose> =>
+    cachedReader(
+      path,
+      (text, writtenAt, splits) => lastCloseOf(readPriceFile(text, interval, today(), splits), writtenAt),
+      upToFiles(100_000),
+    );
   const json = <Value>(read: (text: string) => Value): FileReader<Value> =>
     cachedReader(path, read, upToMegabytes(17));
 
@@ -56,10 +78,12 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
 
   return {
     path,
+    now,
     today,
     directory,
     symbols: cachedReader(path, readSymbolsFile, upToFiles(1)),
-    prices: { daily: prices('daily', 24), intraday: prices('intraday', 17) },
+    splits: cachedReader(path, (text) => readSplitsFile(text, today()), upToFiles(1)),
+    prices: { daily: prices('daily', 64), intraday: prices('intraday', 24) },
     lastClose: { daily: lastClose('daily'), intraday: lastClose('intraday') },
     quotes: json(JSON_READERS.quotes),
     ipos: json(JSON_READERS.ipos),

@@ -1,5 +1,6 @@
 import { MarketError } from '@stock-research/market/marketData';
 import { LRUCache } from 'lru-cache';
+import { isUtf8 } from 'node:buffer';
 import { readFileSync, realpathSync, statSync, type Stats } from 'node:fs';
 import { join, sep } from 'node:path';
 import { FileError } from './fileError';
@@ -20,14 +21,26 @@ export function lookAt(path: string): { stats: Stats; version: string } {
     const { ino, size, mtimeMs, ctimeMs } = stats;
     const isSettled = Math.abs(Date.now() - ctimeMs) > SETTLING_MS;
     const version = `${ino} ${size} ${mtimeMs} ${ctimeMs} ${isSettled ? '' : performance.now()}`;
-    if (seenThisTurn.size === 0) setImmediate(() => seenThisTurn.clear());
+    if (seenThisTurn.size === 0) setImmediate(lookAgain);
     seenThisTurn.set(path, { stats, version });
   }
   return seenThisTurn.get(path)!;
 }
 
+/** For after a write, which the rest of this turn must see. */
+export const lookAgain = (): void => seenThisTurn.clear();
+
 export function unreadable(name: string, { message, line }: FileError): MarketError {
   return new MarketError('unreadableFile', `${name}${line ? `, line ${line}` : ''}: ${message}.`);
+}
+
+export function unlessUnreadable<Value>(read: () => Value, otherwise: Value): Value {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof MarketError) return otherwise;
+    throw error;
+  }
 }
 
 /** Says what the system refused without the path, which is not for clients to know. */
@@ -38,41 +51,56 @@ export function asFileError(error: unknown): FileError {
   return new FileError(`it cannot be opened (${code})`);
 }
 
-function readText(folder: string, name: string, stats: Stats): string {
+const UTF_8 = new TextDecoder();
+const NOT_UTF_8 =
+  'it is not UTF-8 text; save it again as "CSV UTF-8" in a spreadsheet, or as UTF-8 in an editor';
+
+function decode(bytes: Uint8Array): string {
+  // UTF-16 without its mark would pass, with a zero in every other byte.
+  if (bytes.includes(0) || !isUtf8(bytes)) throw new FileError(NOT_UTF_8);
+  return UTF_8.decode(bytes);
+}
+
+export function readText(folder: string, name: string, stats: Stats): string {
   const path = realpathSync(join(folder, name));
   if (!path.startsWith(join(folder, sep))) throw new FileError('it is a link to a file outside the folder');
   if (!stats.isFile()) throw new FileError('it is not a file');
   if (stats.size > MAX_FILE_BYTES)
     throw new FileError(`it is larger than ${MAX_FILE_BYTES / 1024 / 1024} MB`);
-  return new TextDecoder().decode(readFileSync(path));
+  return decode(readFileSync(path));
 }
 
 type Entry<Value> = { version: string; size: number } & ({ value: Value } | { error: FileError });
 
-export interface CacheLimit {
+export interface CacheLimit<Value = unknown> {
   maxSize: number;
-  sizeOf(fileBytes: number): number;
+  sizeOf(fileBytes: number, value?: Value): number;
 }
 
-/** Reads the one file of `names`, again only when it has changed. Throws a `MarketError` that names the file. */
-export type FileReader<Value> = (names: readonly string[]) => Value;
+/**
+ * Reads the one file of `names`, again only when it has changed or the `given` facts that bear on it have.
+ * Throws a `MarketError` that names the file.
+ */
+export type FileReader<Value, Given = never> = (names: readonly string[], given?: Given) => Value;
 
-export function cachedReader<Value>(
+export function cachedReader<Value, Given = never>(
   folder: string,
-  parse: (text: string) => Value,
-  limit: CacheLimit,
-): FileReader<Value> {
+  parse: (text: string, writtenAt: number, given?: Given) => Value,
+  limit: CacheLimit<NoInfer<Value>>,
+): FileReader<Value, Given> {
   const cache = new LRUCache<string, Entry<Value>>({
     maxSize: limit.maxSize,
     sizeCalculation: ({ size }) => size,
   });
 
-  function entryOf(name: string): Entry<Value> {
-    const { stats, version } = lookAt(`${folder}${sep}${name}`);
+  function entryOf(name: string, given?: Given): Entry<Value> {
+    const { stats, version: onDisk } = lookAt(`${folder}${sep}${name}`);
+    const version = given ? onDisk + JSON.stringify(given) : onDisk;
     let entry = cache.get(name);
     if (entry?.version === version) return entry;
     try {
-      entry = { version, size: limit.sizeOf(stats.size), value: parse(readText(folder, name, stats)) };
+      const value = parse(readText(folder, name, stats), stats.mtimeMs, given);
+      entry = { version, size: limit.sizeOf(stats.size, value), value };
     } catch (error) {
       if (!(error instanceof FileError)) throw error;
       entry = { version, size: limit.sizeOf(0), error };
@@ -81,10 +109,10 @@ export function cachedReader<Value>(
     return entry;
   }
 
-  return ([name = '', rival]) => {
+  return ([name = '', rival], given) => {
     try {
       if (rival) throw new FileError(`${rival} is there for the same data; keep one of them`);
-      const entry = entryOf(name);
+      const entry = entryOf(name, given);
       if ('error' in entry) throw entry.error;
       return entry.value;
     } catch (error) {

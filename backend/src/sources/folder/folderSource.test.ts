@@ -115,7 +115,7 @@ test('the start-up check lists every bad file', async (t) => {
   });
   truncateSync(join(path, 'BIG.csv'), MAX_FILE_BYTES + 1);
   const faults = [];
-  for await (const fault of checkFolder(folder)) faults.push(fault);
+  for await (const { text } of checkFolder(folder)) faults.push(text);
   const expected = [
     /^ABC \(1\).csv: the name/,
     /^ABC.news.json: .* at \[0\].id/,

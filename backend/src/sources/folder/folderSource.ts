@@ -7,10 +7,10 @@ import { barsReply, historyReply, isIntraday } from '../../prices/replies';
 import { emptySeries, type DailyPrices } from '../../prices/series';
 import { datasetName } from '../dataset';
 import { inPounds } from '../pence';
+import { withHistories, type Source } from '../source';
 import { unknownSymbol } from '../unknownSymbol';
-import { watchCatalogue, type Catalogue } from './catalogue';
+import { watchCatalogue, type Catalogue, type Entry } from './catalogue';
 import type { DataFolder } from './dataFolder';
-import type { FileNames } from './directory';
 import type { FileReader } from './fileCache';
 
 const NO_PRICES: DailyPrices = { ...emptySeries(), adjClose: null, splits: null, dividends: null };
@@ -44,18 +44,20 @@ export function createFolderSource(folder: DataFolder): MarketData {
   const catalogue = watchCatalogue(folder);
   const dataset = datasetName('folder', folder.path);
 
-  function known(symbol: string): NonNullable<ReturnType<Catalogue['find']>> {
+  function known(symbol: string): Entry {
     const found = catalogue().find(symbol);
     if (!found) throw unknownSymbol(symbol);
     return found;
   }
 
-  const dailyPrices = ({ daily }: FileNames): DailyPrices => (daily ? folder.prices.daily(daily) : NO_PRICES);
+  const dailyPrices = ({ files, splits }: Entry): DailyPrices =>
+    files.daily ? folder.prices.daily(files.daily, splits) : NO_PRICES;
 
-  function chartPrices(files: FileNames, timeframe: Timeframe): DailyPrices {
+  function chartPrices(entry: Entry, timeframe: Timeframe): DailyPrices {
+    const { files, splits } = entry;
     const intraday = timeframe === '1D' ? (files['1m'] ?? files['5m']) : (files['5m'] ?? files['1m']);
-    if (isIntraday(timeframe) && intraday) return folder.prices.intraday(intraday);
-    return timeframe === '1D' ? NO_PRICES : dailyPrices(files);
+    if (isIntraday(timeframe) && intraday) return folder.prices.intraday(intraday, splits);
+    return timeframe === '1D' ? NO_PRICES : dailyPrices(entry);
   }
 
   function inWeek<Item extends { date: Day }>(items: Item[], week = folder.today()): Item[] {
@@ -63,14 +65,14 @@ export function createFolderSource(folder: DataFolder): MarketData {
     return items.filter(({ date }) => mondayOf(date) === monday).sort((a, b) => a.date.localeCompare(b.date));
   }
 
-  const source: MarketData = {
+  const source: Source = {
     info: async () => ({ source: 'folder', sample: false, dataset }),
     quote: async ({ symbols }) => quotesOf(catalogue(), symbols),
     bars: async ({ symbol, timeframe, leadIn }) =>
-      barsReply(chartPrices(known(symbol).files, timeframe), timeframe, leadIn),
+      barsReply(chartPrices(known(symbol), timeframe), timeframe, leadIn),
     history: async ({ symbol, from, to }) => {
-      const { listing, files } = known(symbol);
-      return historyReply(listing, dailyPrices(files), from, to);
+      const entry = known(symbol);
+      return historyReply(entry.listing, dailyPrices(entry), from, to);
     },
     search: async ({ q }) => catalogue().search(q),
     news: async ({ symbol }) =>
@@ -89,5 +91,5 @@ export function createFolderSource(folder: DataFolder): MarketData {
     ipos: async ({ week }) => inWeek(listIn(folder.ipos, folder.directory().shared.ipos), week),
     economic: async ({ week }) => inWeek(listIn(folder.economic, folder.directory().shared.economic), week),
   };
-  return inPounds(source, async (symbol) => known(symbol).listing.currency);
+  return withHistories(inPounds(source, async (symbol) => known(symbol).listing.currency));
 }

@@ -11,16 +11,14 @@ import {
   symbolSchema,
 } from '@stock-research/market/schemas';
 import { z } from 'zod';
-import { PENCE } from '../pence';
 import { FileError } from './fileError';
 
 /** Only the six fields of a bare quote are required. */
 const givenQuoteSchema = quoteSchema
   .partial()
-  .required({ price: true, change: true, changePct: true, asOf: true })
+  .required({ price: true, change: true, changePct: true, currency: true, asOf: true })
   .extend({
     symbol: z.string().overwrite(normalizeSymbol).pipe(symbolSchema),
-    currency: z.union([z.literal('GBp').transform(() => PENCE), quoteSchema.shape.currency]),
   });
 export type GivenQuote = z.infer<typeof givenQuoteSchema>;
 

@@ -2,7 +2,9 @@ import { addDays } from '@stock-research/market/day';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { readPlainRows } from './plainRows';
 import { readPriceFile } from './priceFile';
+import { readAnyRows, readWrittenPrices } from './writtenPrices';
 
 const read = (...lines: string[]) => readPriceFile(lines.join('\n'), 'daily', '2026-01-01');
 
@@ -54,9 +56,14 @@ test('a split on a day without a price still counts', () => {
 });
 
 test('a jump in Close ÷ Adj Close is a split', () => {
-  const prices = read('Date,Close,Adj Close,splitFactor', '2024-01-02,150,90,', '2024-01-03,101,90.9,');
+  const prices = read(
+    'Date,Close,Adj Close,splitFactor',
+    '2024-01-02,150,90,',
+    '2024-01-03,101,90.9,',
+    '2024-01-04,100,90,',
+  );
   assert.deepEqual(prices.splits, [{ date: '2024-01-03', ratio: '3:2' }]);
-  assert.deepEqual(prices.close, [100, 101]);
+  assert.deepEqual(prices.close, [100, 101, 100]);
 });
 
 test('a crash, a special dividend and a rounded Adj Close are not splits', () => {
@@ -65,7 +72,8 @@ test('a crash, a special dividend and a rounded Adj Close are not splits', () =>
     ['100,79', '79,79'],
     ['1,0.02', '1,0.04'],
   ]) {
-    assert.equal(read('Date,Close,Adj Close', `2024-01-02,${before}`, `2024-01-03,${after}`).splits, null);
+    const rows = [`2024-01-02,${before}`, `2024-01-03,${after}`, `2024-01-04,${after}`];
+    assert.equal(read('Date,Close,Adj Close', ...rows).splits, null);
   }
 });
 
@@ -78,6 +86,19 @@ test('intraday bars keep their offset, or a time from its own column', () => {
   assert.deepEqual(timesOf('Datetime,Close\n2024-01-02 23:30:00-05:00,1'), ['2024-01-02T23:30:00-05:00']);
   assert.deepEqual(timesOf('<DATE>,<TIME>,<CLOSE>\n20240102,093500,1'), ['2024-01-02T09:35:00']);
 });
+
+for (const header of [
+  'Datum,Laatste',
+  'Data,Zamknięcie',
+  'Data,Zamkniecie',
+  'As Of,NAV',
+  'Date,Valeur liquidative',
+  'Data,Chiusura',
+  'Dato,Sluttkurs',
+  'Päivämäärä,Päätöskurssi',
+]) {
+  test(`reads ${header}`, () => assert.deepEqual(read(header, '2024-01-02,12.5').close, [12.5]));
+}
 
 const REFUSALS: [cause: RegExp, line: number | undefined, text: string][] = [
   [/could be 2024-02-01 or 2024-01-02/, 2, 'Date,Close\n01/02/2024,1\n01/03/2024,2'],
@@ -126,9 +147,53 @@ test('a file saved again in any usual way gives the same bars', () => {
       const lines = [['DATE', 'close'], ...(newestFirst ? rows.reverse() : rows)].map((cells) =>
         cells.map((cell) => (cell.includes(separator) ? `"${cell}"` : cell)).join(separator),
       );
-      const { times, close } = read(title + lines.join(newline));
-      assert.deepEqual([times, close], [days, cents.map((price) => price / 100)]);
+      const written = readWrittenPrices(title + lines.join(newline), 'daily', '2026-01-01');
+      assert.deepEqual(
+        written.rows.map(({ time, bar }) => [time, bar.c]),
+        cents.map((price, index) => [days[index], price / 100]),
+      );
     }),
     { seed: 1, numRuns: 150 },
   );
+});
+
+test('the quick reader gives the rows of the full one, or leaves the file to it', () => {
+  const figure = fc.oneof(
+    { weight: 30, arbitrary: fc.double({ min: 0.001, max: 1e6, noNaN: true }).map(String) },
+    { weight: 9, arbitrary: fc.constantFrom('0', '0.0', '1', '2', '1.234', '007', '', 'null') },
+    fc.constantFrom('-1', '1e3', ' 5', '"1,5"', 'x', '1,1'),
+  );
+  const file = fc.record({
+    title: fc.constantFrom('', 'Prices\n', '\n# Note\n'),
+    others: fc.shuffledSubarray([
+      'Open',
+      'High',
+      'Low',
+      'Adj Close',
+      'Volume',
+      'Dividends',
+      'Stock Splits',
+      'X',
+    ]),
+    rows: fc.array(fc.array(figure, { minLength: 9, maxLength: 9 }), { minLength: 1, maxLength: 6 }),
+    clock: fc.constantFrom('', ' 00:00:00-05:00', 'T23:00:00Z'),
+    newline: fc.constantFrom('\n', '\r\n'),
+    ending: fc.constantFrom('', '\n', '\nTotal,5'),
+  });
+  let quick = 0;
+  fc.assert(
+    fc.property(file, ({ title, others, rows, clock, newline, ending }) => {
+      const lines = rows.map((cells, index) => [
+        addDays('2024-02-27', index) + clock,
+        ...cells.slice(0, others.length + 1),
+      ]);
+      const text = title + [['Date', 'Close', ...others], ...lines].join(newline) + ending;
+      const plain = readPlainRows(text);
+      if (!plain) return;
+      quick += 1;
+      assert.deepEqual(plain.rows, readAnyRows(text, 'daily', '2026-01-01').rows);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+  assert.ok(quick > 80, `only ${quick} files were plain`);
 });

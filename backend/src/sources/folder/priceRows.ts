@@ -3,7 +3,7 @@ import type { Bar } from '@stock-research/market/schemas';
 import { ratioOfFactor } from '@stock-research/market/splitRatio';
 import { cellOf, cellsOf, type Row } from '@stock-research/market/table/table';
 import { cellError, FileError, overflowError, quoted } from './fileError';
-import type { PriceTable } from './priceColumns';
+import type { PriceColumn, PriceTable } from './priceColumns';
 import { settleSpelling, type PriceSpelling } from './priceSpelling';
 
 export type Interval = 'daily' | 'intraday';
@@ -20,23 +20,34 @@ export interface PriceRow {
 
 const positive = (value: number | null): number | null => (value !== null && value > 0 ? value : null);
 
+type Figure = number | null;
+
+/** A price that the row lacks is taken from those that it has. */
+export function barOf(t: string, open: Figure, high: Figure, low: Figure, c: number, volume: Figure): Bar {
+  const o = positive(open) ?? c;
+  const [h, l] = [positive(high) ?? Math.max(o, c), positive(low) ?? Math.min(o, c)];
+  return { t, o, h, l, c, v: Math.round(volume ?? 0) };
+}
+
+export const splitRatioOf = (factor: number | null): string | null =>
+  factor && factor !== 1 ? ratioOfFactor(factor) : null;
+
 function readBar(table: PriceTable, spelling: PriceSpelling, row: Row, time: string): Bar | null {
   const close = spelling.number(row, 'close');
   if (!close) return null;
   if (close < 0) throw cellError(cellOf(table, row, 'close'), 'is a close below zero');
-  const open = positive(spelling.number(row, 'open')) ?? close;
-  const high = positive(spelling.number(row, 'high')) ?? Math.max(open, close);
-  const low = positive(spelling.number(row, 'low')) ?? Math.min(open, close);
+  const read = (column: PriceColumn): Figure => spelling.number(row, column);
+  const bar = barOf(time, read('open'), read('high'), read('low'), close, read('volume'));
 
   // Spreadsheets drop empty cells from the end of a row, but so does a download that was cut off.
   const isShort = row.cells.length < table.headings.length;
   const lacksPrices = (['open', 'high', 'low', 'adjClose'] as const).some(
     (key) => (table.columns[key] ?? 0) >= row.cells.length,
   );
-  if (isShort && (lacksPrices || close < low || close > high)) {
+  if (isShort && (lacksPrices || close < bar.l || close > bar.h)) {
     throw new FileError('the row has fewer cells than the header, and looks cut off', row.line);
   }
-  return { t: time, o: open, h: high, l: low, c: close, v: Math.round(spelling.number(row, 'volume') ?? 0) };
+  return bar;
 }
 
 function readSplit(table: PriceTable, spelling: PriceSpelling, row: Row): string | null {
@@ -45,7 +56,7 @@ function readSplit(table: PriceTable, spelling: PriceSpelling, row: Row): string
   const sides = /^(\d+) ?[:/] ?(\d+)$/.exec(cell.text);
   const factor = sides ? Number(sides[1]) / Number(sides[2]) : spelling.number(row, column);
   if (factor !== null && factor < 0) throw cellError(cell, 'is not a split ratio');
-  return factor && factor !== 1 ? ratioOfFactor(factor) : null;
+  return splitRatioOf(factor);
 }
 
 function refuseSeveralSymbols(table: PriceTable): void {
@@ -55,9 +66,10 @@ function refuseSeveralSymbols(table: PriceTable): void {
     throw cellError(other, `is a second symbol, after ${quoted(first!.text)}; give each its own file`);
 }
 
-function withoutRepeats(sorted: PriceRow[]): PriceRow[] {
+/** Oldest first, one row for each time. */
+export function inOrder(rows: PriceRow[]): PriceRow[] {
   const kept: PriceRow[] = [];
-  for (const row of sorted) {
+  for (const row of rows.sort((a, b) => (a.time < b.time ? -1 : Number(a.time > b.time)))) {
     const twin = kept.at(-1);
     if (twin?.time !== row.time) {
       kept.push(row);
@@ -78,11 +90,10 @@ function withoutRepeats(sorted: PriceRow[]): PriceRow[] {
   return kept;
 }
 
-/** Oldest first, one row for each time. */
 export function readPriceRows(table: PriceTable, interval: Interval, today: Day): PriceRow[] {
   refuseSeveralSymbols(table);
   const spelling = settleSpelling(table, today);
-  const rows = table.rows.map((row): PriceRow => {
+  return table.rows.map((row): PriceRow => {
     if (row.overflows) throw overflowError(row.line);
     const time = interval === 'daily' ? spelling.day(row) : spelling.day(row) + spelling.clock(row);
     return {
@@ -94,5 +105,4 @@ export function readPriceRows(table: PriceTable, interval: Interval, today: Day)
       splitRatio: readSplit(table, spelling, row),
     };
   });
-  return withoutRepeats(rows.sort((a, b) => (a.time < b.time ? -1 : Number(a.time > b.time))));
 }

@@ -3,7 +3,7 @@ import { provenDecimalMark, type DecimalMark } from '@stock-research/market/numb
 import { findDateOrders, readClock, readDay, type DateOrder } from '@stock-research/market/table/dates';
 import { findDecimalMark, isNoValue, readNumberCell } from '@stock-research/market/table/numbers';
 import { cellOf, cellsOf, type Cell, type Row } from '@stock-research/market/table/table';
-import { cellError, quoted } from './fileError';
+import { cellError, quoted, type FileError } from './fileError';
 import type { PriceColumn, PriceTable } from './priceColumns';
 
 const NUMBER_COLUMNS = ['close', 'open', 'high', 'low', 'adjClose', 'volume', 'dividend'] as const;
@@ -41,6 +41,14 @@ function settleDecimalMark(table: PriceTable): { mark: DecimalMark; provenBy?: C
   );
 }
 
+export function ambiguousDate(cell: Cell, orders: DateOrder[], today: Day): FileError {
+  const readings = orders.map((order) => readDay(cell.text, order, today)).filter(Boolean);
+  return cellError(
+    cell,
+    `could be ${readings.join(' or ')}, and no other date settles it; write the dates as YYYY-MM-DD`,
+  );
+}
+
 function settleDateOrder(table: PriceTable, today: Day): DateOrder {
   const cells = [...cellsOf(table, ['date'])];
   const { orders, example } = findDateOrders(cells, today);
@@ -53,11 +61,7 @@ function settleDateOrder(table: PriceTable, today: Day): DateOrder {
   };
   const sorted = orders.filter(isSortedIn);
   if (sorted.length === 1) return sorted[0]!;
-  const readings = orders.map((order) => readDay(example.text, order, today)).filter(Boolean);
-  throw cellError(
-    example,
-    `could be ${readings.join(' or ')}, and no other date settles it; write the dates as YYYY-MM-DD`,
-  );
+  throw ambiguousDate(example, orders, today);
 }
 
 export function settleSpelling(table: PriceTable, today: Day): PriceSpelling {

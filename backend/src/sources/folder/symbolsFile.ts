@@ -1,6 +1,5 @@
-import { currencySchema, normalizeSymbol, type SymbolMatch } from '@stock-research/market/schemas';
+import { currencySchema, normalizeSymbol, PENCE, type SymbolMatch } from '@stock-research/market/schemas';
 import { cellOf, readTable } from '@stock-research/market/table/table';
-import { PENCE } from '../pence';
 import { cellError, FileError, overflowError, tableError } from './fileError';
 
 export const DEFAULT_CURRENCY = 'USD';

@@ -4,6 +4,7 @@ import type { Quote } from '@stock-research/market/schemas';
 import { LRUCache } from 'lru-cache';
 import { createSearch } from '../../prices/search';
 import type { DailyPrices } from '../../prices/series';
+import { withHistories } from '../source';
 import { unknownSymbol } from '../unknownSymbol';
 import { iposInWeek, releasesInWeek } from './calendars';
 import { COMPANIES, listingOf } from './companies';
@@ -54,7 +55,7 @@ export function createSampleSource(now: () => number = Date.now): MarketData {
     return quotes.get(symbol);
   }
 
-  return {
+  return withHistories({
     info: async () => ({ source: 'sample', sample: true, dataset: 'sample-1' }),
     quote: async ({ symbols }) => symbols.flatMap((symbol) => findQuote(symbol) ?? []),
     bars: async ({ symbol, timeframe, leadIn }) => barsAt(momentOf(symbol), timeframe, leadIn),
@@ -69,5 +70,5 @@ export function createSampleSource(now: () => number = Date.now): MarketData {
       const { session } = thisMinute();
       return releasesInWeek(week ?? session.today, session);
     },
-  };
+  });
 }

@@ -1,10 +1,15 @@
 import { createHttpClient } from '@stock-research/market/httpClient';
 import { MarketError, type MarketData } from '@stock-research/market/marketData';
 import type { RouteName } from '@stock-research/market/routes';
+import type { History } from '@stock-research/market/schemas';
 import { LRUCache } from 'lru-cache';
 import { FRESH_SECONDS } from '../../freshness';
+import { paidByRow } from '../../prices/repair/dividends';
+import { quoteWithoutNoise } from '../../prices/repair/floatNoise';
+import { findSuspectedSplits } from '../../prices/repair/suspectedSplits';
 import { datasetName } from '../dataset';
 import { inPounds } from '../pence';
+import { withHistories, type Source } from '../source';
 
 /** Short of the app's 10 s, so that the app hears why. */
 const TIMEOUT_MS = 8000;
@@ -21,7 +26,20 @@ interface UpstreamOptions {
   now?: () => number;
 }
 
-/** A caching relay. It sees only the checked query, so no client's address or header can be passed on. */
+/** For a feed that says nothing of splits. */
+function withSuspects(history: History): History {
+  if (history.splits || history.suspectedSplits) return history;
+  const { dates: times, close, dividends } = history;
+  return {
+    ...history,
+    suspectedSplits: findSuspectedSplits({ times, close }, paidByRow(times, dividends ?? [])),
+  };
+}
+
+/**
+ * A caching relay. It sees only the checked query, so no client's address or header can be passed on. It asks for
+ * histories one by one, so that each is cached for every client and the feed needs no route for several.
+ */
 export function createUpstreamSource(options: UpstreamOptions): MarketData {
   const { address, timeoutMs = TIMEOUT_MS, cacheCharacters = CACHE_CHARACTERS, now = Date.now } = options;
   const upstream = createHttpClient({ address, timeoutMs });
@@ -66,18 +84,21 @@ export function createUpstreamSource(options: UpstreamOptions): MarketData {
   }
 
   const info = relay('info');
-  const quote = relay('quote');
-  const source: MarketData = {
+  const history = relay('history');
+  const anyQuotes = relay('quote');
+  const quote: Source['quote'] = async (query) =>
+    (await anyQuotes(query)).filter(({ symbol }) => query.symbols.includes(symbol)).map(quoteWithoutNoise);
+  const source: Source = {
     async info() {
-      const { sample, dataset } = await info({});
+      const { dataset, ...kind } = await info({});
       // Replies from the feed's former data must not be served under the new one's name.
       if (dataset !== (upstreamDataset ?? dataset)) replies.clear();
       upstreamDataset = dataset;
-      return { source: 'upstream', sample, dataset: datasetName('upstream', `${address} ${dataset}`) };
+      return { ...kind, source: 'upstream', dataset: datasetName('upstream', `${address} ${dataset}`) };
     },
     quote,
     bars: relay('bars'),
-    history: relay('history'),
+    history: async (query) => withSuspects(await history(query)),
     search: relay('search'),
     news: relay('news'),
     fundamentals: relay('fundamentals'),
@@ -86,5 +107,5 @@ export function createUpstreamSource(options: UpstreamOptions): MarketData {
     ipos: relay('ipos'),
     economic: relay('economic'),
   };
-  return inPounds(source, async (symbol) => (await quote({ symbols: [symbol] }))[0]?.currency);
+  return withHistories(inPounds(source, async (symbol) => (await quote({ symbols: [symbol] }))[0]?.currency));
 }

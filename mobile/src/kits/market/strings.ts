@@ -9,6 +9,8 @@ export const t = defineStrings('market', {
   timeout: 'The market server did not answer in time.',
   unreachable: 'The market server cannot be reached.',
   badReply: 'The reply was not market data. Check the server address under More.',
+  downloading: 'The market server is still downloading prices.',
+  downloadFailed: '{{cause}}',
   noAddress: 'No market server is set. Add its address under More.',
   offline: 'You are offline.',
   slow: 'The market server is slow to answer.',
