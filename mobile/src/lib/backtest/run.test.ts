@@ -1,5 +1,5 @@
 import { allTrades, inspectDay } from './roundedFigures';
-import { contributionTable, effectsTable, extremeYears, worstDrawdownContributions } from './tables';
+import { contributionTable, effectsTable, worstDrawdownContributions } from './tables';
 import { historyOf, problemOf, resultOf, weekdays } from './testing/market';
 
 const QUARTER = weekdays(64);
@@ -54,7 +54,7 @@ test('a deposit between rebalances buys by the original weights, and is not a ga
 test('under a year nothing is annualised, and the year is marked as partial', () => {
   const result = resultOf([doublesInFebruary]);
   expect(result.metrics.portfolio).toMatchObject({ cagr: null, moneyWeightedReturn: null, sortino: null });
-  expect(extremeYears(result, 'portfolio').best).toMatchObject({ year: 2020, partial: true });
+  expect(result.years[0]).toMatchObject({ year: 2020, partial: true });
   expect(result.years[0]!.months.slice(0, 4)).toEqual([0, 1, 0, null]);
 });
 
