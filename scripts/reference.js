@@ -1,6 +1,6 @@
 import { run } from './run.js';
 
-const SUITES = ['ledger', 'backtests', 'indicators', 'price-files'];
+const SUITES = ['ledger', 'events', 'backtests', 'indicators', 'price-files'];
 const named = process.argv.slice(2);
 const unknown = named.find((suite) => !SUITES.includes(suite));
 

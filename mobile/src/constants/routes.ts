@@ -1,7 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { AnalysisKind } from '@/lib/records/analysis';
 import type { TrackerEntry } from '@/lib/records/trackerEntry';
-import { isTradeType, type TransactionType, TYPE_NAMES } from '@/lib/records/transactionTypes';
+import { ENTRY_TYPES, type TransactionType } from '@/lib/records/transactionTypes';
 
 export const TAB_NAMES = ['Research', 'Portfolio', 'Analytics', 'Tracker', 'More'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -21,8 +21,6 @@ function page<Params = undefined>(tab: TabName, path: string, kind: 'page' | 'sh
   return { tab, path, kind };
 }
 
-const ENTRY_TYPES = TYPE_NAMES.filter((type) => !isTradeType(type));
-
 interface EntryParams {
   type: Exclude<TransactionType, 'buy' | 'sell'>;
   editId?: string;
@@ -30,6 +28,8 @@ interface EntryParams {
   date?: Day;
   amount?: string;
   ratio?: string;
+  /** Of the reported dividend that the entry answers. */
+  exDate?: Day;
 }
 
 export const TARGET_USERS = ['Rebalance', 'Scenario'] as const;

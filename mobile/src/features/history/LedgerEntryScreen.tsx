@@ -1,33 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isDay } from '@stock-research/market/day';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
-import { ChoiceField } from '@/components/form/ChoiceField';
+import { useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { SheetScreen } from '@/components/screens/SheetScreen';
 import { Button } from '@/components/ui/Button';
-import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { findRow } from '@/lib/ledger';
+import { isTrade } from '@/lib/records/transactionTypes';
 import { useToday } from '@/hooks/useToday';
 import { newId } from '@/services/ids';
-import { useLedger } from '@/store/records';
-import { SymbolField } from '@/kits/symbols/SymbolField';
+import { getLedger, useLedger } from '@/store/records';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { actionOfType, nameOfType } from '@/kits/transactions/describeTransaction';
-import { entrySchema, startingValues, type Entry, type EntryValues } from './entryForm';
+import { EntryFields } from './EntryFields';
+import { entrySchema, startingValues, type Entry, type EntryPlace, type EntryValues } from './entryForm';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { t } from './strings';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 
 export function LedgerEntryScreen({ route: { params } }: ScreenProps<'LedgerEntry'>): ReactElement {
-  const ledger = useLedger();
+  // Read once, so that the form stays up if another tab deletes the row.
+  const [tx] = useState(() => findRow(getLedger(), params.editId ?? '')?.tx);
   if (!params.editId) return <EntrySheet source={params} />;
-  const tx = findRow(ledger, params.editId)?.tx;
-  if (tx && !('qty' in tx)) return <EntrySheet source={tx} />;
+  if (tx && !isTrade(tx)) return <EntrySheet source={tx} />;
   return (
     <SheetScreen title={t('edit')}>
       <MissingTransaction />
@@ -45,8 +44,12 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
   const { currency } = useLedger();
   const today = useToday();
   const editing = 'id' in source;
-  const [newPlace] = useState(() => ({ id: newId() }));
-  const schema = entrySchema(currency, editing ? source : newPlace);
+  const [place] = useState((): EntryPlace => {
+    if (editing) return { id: source.id, date: source.date };
+    const { symbol, exDate = '' } = source;
+    return { id: newId(), answers: isDay(exDate) ? { symbol, exDate } : undefined };
+  });
+  const schema = entrySchema(currency, place);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: startingValues(source),
     resolver: zodResolver(schema),
@@ -83,50 +86,5 @@ function EntrySheet({ source }: { source: RouteParams['LedgerEntry'] | Entry }):
       <TextField control={control} name="note" label={t('optionalNote')} />
       {plan && <ChangeReview plan={plan} ownId={entry?.id} />}
     </SheetScreen>
-  );
-}
-
-interface FieldsProps {
-  control: Control<EntryValues, unknown, Entry>;
-  type: Entry['type'];
-  currency: string;
-  onSubmit: () => void;
-}
-
-function EntryFields({ control, type, currency, onSubmit }: FieldsProps): ReactElement | null {
-  if (type === 'reset') return null;
-  const directions = (['deposit', 'withdraw'] as const).map((value) => ({
-    value,
-    label: actionOfType(value),
-  }));
-  return (
-    <>
-      {type === 'deposit' || type === 'withdraw' ? (
-        <ChoiceField control={control} name="type" label={t('direction')} hideLabel options={directions} />
-      ) : (
-        <SymbolField control={control} name="symbol" label={t('symbol')} />
-      )}
-      {type === 'split' ? (
-        <Stack gap="xs">
-          <Inline top gap="snug">
-            <TextField grow numeric control={control} name="newShares" label={t('newShares')} />
-            <TextField grow numeric control={control} name="oldShares" label={t('oldShares')} />
-          </Inline>
-          <Text variant="caption" tone="quiet">
-            {t('splitHint')}
-          </Text>
-        </Stack>
-      ) : (
-        <TextField
-          numeric
-          control={control}
-          name="amount"
-          label={t('amount')}
-          unit={currency}
-          hint={type === 'dividend' ? t('dividendHint') : undefined}
-          onSubmitEditing={() => onSubmit()}
-        />
-      )}
-    </>
   );
 }

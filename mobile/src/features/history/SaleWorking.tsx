@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
 import type { Match, Sale } from '@/lib/ledger';
-import type { Trade } from '@/lib/records/transaction';
+import type { Transaction } from '@/lib/records/transaction';
 import { termOf } from '@/lib/tax/term';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
@@ -22,20 +22,24 @@ function shareOfLot({ lot, qty }: Match, currency: string): string {
   return t('lotPart', { cost: format.money(lot.cost, currency), sold: format.quantity(qty), remaining });
 }
 
-/** How a sell came to its realized P&L, and the lots that it took its shares from. */
+/** How a sell or a write-off came to its realized P&L, and the lots that it took its shares from. */
 export function SaleWorking({
   tx,
   sale,
   currency,
 }: {
-  tx: Trade;
+  tx: Transaction;
   sale: Sale;
   currency: string;
 }): ReactElement {
   const go = useGo();
   const longTermDays = useRecords((records) => records.settings.longTermDays);
   const [shown, setShown] = useState(LOTS_AT_A_TIME);
-  const gross = t('gross', { qty: format.quantity(tx.qty), price: format.price(tx.price, currency) });
+  const qty = format.quantity(sale.qty);
+  const gross =
+    tx.type === 'sell'
+      ? t('gross', { qty, price: format.price(tx.price, currency) })
+      : t('nothingReceived', { qty });
   return (
     <Stack>
       <Section title={t('realized')}>
@@ -43,7 +47,9 @@ export function SaleWorking({
           <Facts
             facts={[
               { label: gross, value: format.money(sale.gross, currency) },
-              { label: t('fee'), value: format.money(sale.fee.negated(), currency) },
+              ...(tx.type === 'sell'
+                ? [{ label: t('fee'), value: format.money(sale.fee.negated(), currency) }]
+                : []),
               { label: t('matchedCost'), value: format.money(sale.cost.negated(), currency) },
               {
                 label: t('realized'),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Ledger, LedgerRow } from '@/lib/ledger';
+import { symbolOf } from '@/lib/records/transactionTypes';
 import { format } from '@/services/locale';
 import { describeTransaction } from '@/kits/transactions/describeTransaction';
 import { TRANSACTION_LOOK } from '@/kits/transactions/looks';
@@ -22,13 +23,19 @@ export function TransactionRow({ row, ledger, onPress }: Props): ReactElement {
       icon={icon}
       iconTone={tone}
       title={title}
-      symbol={'symbol' in tx}
+      symbol={symbolOf(tx) !== undefined}
       badge={row.period < ledger.current.index && <Badge label={t('earlierPeriod')} tone="quiet" />}
       detail={[summary, [format.day(tx.date), tx.note].filter(Boolean).join(' · ')]
         .filter(Boolean)
         .join('\n')}
       detailLines={3}
-      value={tx.type === 'split' ? tx.ratio : format.money(cashChange, ledger.currency, { signed: true })}
+      value={
+        tx.type === 'split'
+          ? tx.ratio
+          : tx.type === 'rename'
+            ? tx.newSymbol
+            : format.money(cashChange, ledger.currency, { signed: true })
+      }
       valueTone={cashChange.greaterThan(0) ? 'gain' : 'text'}
       subvalue={t('cashAfterRow', { cash: format.money(cash, ledger.currency) })}
       onPress={onPress}

@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { findRow, type LedgerRow } from '@/lib/ledger';
+import { latestName, renamesOf } from '@/lib/ledger/renames';
+import { isTrade, rulesOf, symbolOf } from '@/lib/records/transactionTypes';
 import { useLedger } from '@/store/records';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { nameOfType } from '@/kits/transactions/describeTransaction';
@@ -33,8 +35,10 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
   }
 
   const { tx, sale } = row;
+  const own = symbolOf(tx);
+  const symbol = own && latestName(renamesOf(ledger, ledger.periods[row.period]), own, tx.date);
   function edit(): void {
-    if ('qty' in tx) go.navigate('Order', { editId: tx.id });
+    if (isTrade(tx)) go.navigate('Order', { editId: tx.id });
     else go.navigate('LedgerEntry', { type: tx.type, editId: tx.id });
   }
   const footer = (
@@ -47,8 +51,8 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
   return (
     <Screen narrow title={nameOfType(tx.type)} footer={footer}>
       <TransactionRow row={row} ledger={ledger} />
-      {sale && 'qty' in tx && <SaleWorking tx={tx} sale={sale} currency={ledger.currency} />}
-      {tx.type !== 'split' && (
+      {sale && <SaleWorking tx={tx} sale={sale} currency={ledger.currency} />}
+      {(tx.type === 'reset' || rulesOf(tx.type).cashSign !== 0) && (
         <Section title={t('howCash')}>
           <Card>
             <Facts facts={cashFacts(row, ledger.currency)} />
@@ -58,10 +62,10 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
       <Section
         title={t('details')}
         action={
-          'symbol' in tx
+          symbol
             ? {
-                label: t('openHolding', { symbol: tx.symbol }),
-                onPress: () => go.push('Holding', { symbol: tx.symbol }),
+                label: t('openHolding', { symbol }),
+                onPress: () => go.push('Holding', { symbol }),
               }
             : undefined
         }

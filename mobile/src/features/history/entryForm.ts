@@ -5,6 +5,7 @@ import type { RouteParams } from '@/constants/routes';
 import { minorUnits } from '@/lib/money';
 import type { RowDraft } from '@/lib/records/collections';
 import type { Trade, Transaction } from '@/lib/records/transaction';
+import { ENTRY_TYPES, type Field, fieldsOf, rulesOf } from '@/lib/records/transactionTypes';
 import { today } from '@/services/clock';
 import { format } from '@/services/locale';
 import { symbolRule } from '@/kits/symbols/SymbolField';
@@ -13,55 +14,79 @@ import { t } from './strings';
 /** Any transaction but a trade, which has the order sheet. */
 export type Entry = RowDraft<Exclude<Transaction, Trade>>;
 
-export type EntryValues = { type: Entry['type'] } & Record<
-  'date' | 'note' | 'symbol' | 'amount' | 'newShares' | 'oldShares',
+export type EntryValues = { type: Entry['type']; way: 'paid' | 'refunded' } & Record<
+  'date' | 'note' | 'symbol' | 'newSymbol' | 'amount' | 'newShares' | 'oldShares',
   string
 >;
 
 const MOST_SHARES_IN_RATIO = 999_999_999;
 
 export function startingValues(source: RouteParams['LedgerEntry'] | Entry): EntryValues {
-  const given: Partial<RouteParams['LedgerEntry']> & { note?: string } = source;
+  const given: Partial<RouteParams['LedgerEntry']> & { note?: string; newSymbol?: string } = source;
   const [newShares, oldShares] = given.ratio ? ratioParts(given.ratio).map(String) : [];
   return {
     type: source.type,
     date: (source.type === 'reset' && !('id' in source) ? undefined : given.date) ?? today(),
     note: given.note ?? '',
     symbol: given.symbol ?? '',
-    amount: format.editable(given.amount ?? ''),
+    newSymbol: given.newSymbol ?? '',
+    // A phone's number pad has no minus.
+    way: given.amount?.startsWith('-') ? 'refunded' : 'paid',
+    amount: format.editable(given.amount?.replace('-', '') ?? ''),
     newShares: newShares ?? '',
     oldShares: oldShares ?? '1',
   };
 }
 
-/** Typed values in, the transaction out. `place` is its id, and the date it already has. */
+function schemaOf(type: Entry['type'], currency: string, keptDate: string | undefined): z.ZodObject {
+  const has = (field: Field): boolean => fieldsOf(type).includes(field);
+  const { symbolOptional, refundable } = rulesOf(type);
+  const shares = numberRule({ positive: true, decimals: 0, max: MOST_SHARES_IN_RATIO });
+  const optional = z.string().transform((text) => text || undefined);
+  return z.object({
+    type: z.literal(type),
+    date: dayRule(keptDate),
+    note: noteRule.pipe(optional),
+    ...(has('symbol') && {
+      symbol: symbolOptional ? z.literal('').or(symbolRule).pipe(optional) : symbolRule,
+    }),
+    ...(has('newSymbol') && { newSymbol: symbolRule }),
+    ...(has('amount') && { amount: numberRule({ positive: true, decimals: minorUnits(currency) }) }),
+    ...(has('ratio') && { newShares: shares, oldShares: shares }),
+    ...(refundable && { way: z.string() }),
+  });
+}
+
+/** What an entry has before anything is typed. `date` is that of the row being edited. */
+export interface EntryPlace {
+  id: string;
+  date?: string;
+  /** The reported dividend that a new entry answers. */
+  answers?: { symbol?: string; exDate: string };
+}
+
+/** Typed values in, the transaction out. */
 export function entrySchema(
   currency: string,
-  place: { id: string; date?: string },
+  { id, date, answers }: EntryPlace,
 ): z.ZodType<Entry, EntryValues> {
-  const common = z.object({
-    date: dayRule(place.date),
-    note: noteRule.transform((note) => note || undefined),
-  });
-  const amount = numberRule({ positive: true, decimals: minorUnits(currency) });
-  const shares = numberRule({ positive: true, decimals: 0, max: MOST_SHARES_IN_RATIO });
+  const byType = ENTRY_TYPES.map((type) => schemaOf(type, currency, date)) as [z.ZodObject];
   const schema = z
-    .discriminatedUnion('type', [
-      common.extend({ type: z.enum(['deposit', 'withdraw']), amount }),
-      common.extend({ type: z.literal('dividend'), symbol: symbolRule, amount }),
-      common.extend({ type: z.literal('reset') }),
-      common
-        .extend({ type: z.literal('split'), symbol: symbolRule, newShares: shares, oldShares: shares })
-        .refine((split) => split.newShares !== split.oldShares, {
-          path: ['oldShares'],
-          error: t('sameShares'),
-        }),
-    ])
-    .transform((values): Entry => {
-      const { id } = place;
-      if (values.type !== 'split') return { id, ...values };
-      const { newShares, oldShares, ...rest } = values;
-      return { id, ...rest, ratio: `${newShares}:${oldShares}` };
-    });
+    .discriminatedUnion('type', byType)
+    .refine(({ newShares, oldShares }) => !newShares || newShares !== oldShares, {
+      path: ['oldShares'],
+      error: t('sameShares'),
+    })
+    .refine(({ symbol, newSymbol }) => !newSymbol || newSymbol !== symbol, {
+      path: ['newSymbol'],
+      error: t('sameSymbol'),
+    })
+    .transform(({ way, newShares, oldShares, ...values }) => ({
+      id,
+      ...values,
+      ...(way === 'refunded' && { amount: `-${values.amount}` }),
+      ...(newShares !== undefined && { ratio: `${newShares}:${oldShares}` }),
+      ...(answers && answers.symbol === values.symbol && { exDate: answers.exDate }),
+    }));
   return schema as unknown as z.ZodType<Entry, EntryValues>;
 }

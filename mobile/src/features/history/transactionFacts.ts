@@ -30,12 +30,20 @@ export function cashFacts({ tx, cash, cashChange }: LedgerRow, currency: string)
   ];
 }
 
-export function detailFacts({ tx, position, period }: LedgerRow, { current }: Ledger): Fact[] {
+export function detailFacts({ tx, position, period }: LedgerRow, { current, currency }: Ledger): Fact[] {
   const facts: Fact[] = [{ label: t('date'), value: format.day(tx.date, 'weekday') }];
   if ('qty' in tx && tx.origin) facts.push({ label: t('priceOrigin'), value: describeOrigin(tx.origin) });
+  if ('qty' in tx && tx.reinvests) facts.push({ label: t('reinvests'), value: format.day(tx.reinvests) });
+  if (tx.type === 'dividend' && tx.exDate) facts.push({ label: t('exDate'), value: format.day(tx.exDate) });
+  if (tx.type === 'dividend' && tx.shares && tx.perShare) {
+    const value = t('gross', { qty: format.quantity(tx.shares), price: format.price(tx.perShare, currency) });
+    facts.push({ label: t('earned'), value, note: t('follows') });
+  }
   if (position) facts.push({ label: t('heldAfter'), value: format.quantity(position.qty) });
   if (tx.type === 'buy' && period === current.index) {
-    const lot = current.positions.get(tx.symbol)?.lots.find(({ openTxId }) => openTxId === tx.id);
+    const lot = [...current.positions.values()]
+      .flatMap(({ lots }) => lots)
+      .find(({ openTxId }) => openTxId === tx.id);
     facts.push({ label: t('stillOpen'), value: format.quantity(lot?.qty ?? 0) });
   }
   return facts;

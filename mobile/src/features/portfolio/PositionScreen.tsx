@@ -4,9 +4,8 @@ import { Screen } from '@/components/screens/Screen';
 import { Section } from '@/components/ui/Card';
 import { Menu } from '@/components/ui/Sheet';
 import { Blank } from '@/components/ui/states';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteParams, ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
-import { rowsOf } from '@/lib/ledger';
 import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
 import { LotCard } from './LotCard';
 import { positionText } from './positionStrings';
@@ -21,7 +20,7 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
   const { ledger, valuation } = portfolio;
   const { currency } = ledger;
   const holding = valuation.holdings.find((held) => held.symbol === symbol);
-  const [result] = resultsBySymbol(rowsOf(ledger).filter(({ tx }) => 'symbol' in tx && tx.symbol === symbol));
+  const [result] = resultsBySymbol(ledger, (name) => name === symbol);
 
   if (!result) {
     const buy = {
@@ -78,7 +77,8 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
 
 function SymbolMenu({ symbol, onClose }: { symbol: string; onClose: () => void }): ReactElement {
   const go = useGo();
-  const enter = (type: 'dividend' | 'split') => (): void => go.navigate('LedgerEntry', { type, symbol });
+  const enter = (type: RouteParams['LedgerEntry']['type']) => (): void =>
+    go.navigate('LedgerEntry', { type, symbol });
   return (
     <Menu
       title={symbol}
@@ -91,6 +91,8 @@ function SymbolMenu({ symbol, onClose }: { symbol: string; onClose: () => void }
         },
         { label: positionText('recordDividend'), icon: 'gift', onPress: enter('dividend') },
         { label: positionText('recordSplit'), icon: 'code-fork', onPress: enter('split') },
+        { label: positionText('recordRename'), icon: 'tag', onPress: enter('rename') },
+        { label: positionText('recordWriteOff'), icon: 'ban', onPress: enter('writeOff') },
       ]}
     />
   );

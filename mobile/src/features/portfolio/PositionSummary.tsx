@@ -13,7 +13,7 @@ import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import type { SymbolResult } from '@/lib/ledger/results';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
-import { addUp, gainFact, realizedNote } from './explainTotals';
+import { addUp, gainFact, otherResults, realizedNote } from './explainTotals';
 import { positionText } from './positionStrings';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
@@ -120,6 +120,7 @@ export function ResultsSoFar({
       note: result.sells > 0 ? realizedNote(result, currency) : undefined,
     },
     { label: t('dividends'), amount: result.dividends },
+    ...otherResults(result),
   ];
   const note = positionText('feesNote', {
     fees: format.money(result.buyFees.plus(result.sellFees), currency),

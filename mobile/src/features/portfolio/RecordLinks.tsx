@@ -7,7 +7,7 @@ import { type Ledger, paidInOf, type LedgerPeriod } from '@/lib/ledger';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import { ExplanationSheet, type Explanation } from '@/components/ui/Explanation';
-import { addUp, gainFact, moneyFact } from './explainTotals';
+import { addUp, gainFact, moneyFact, otherResults } from './explainTotals';
 import { t } from './strings';
 import { gainText, sharesText, spanText } from './wording';
 
@@ -25,6 +25,7 @@ function explainPeriod(ledger: Ledger, period: LedgerPeriod): Explanation {
     moneyFact({ label: t('paidIn'), amount: paidInOf(period) }, currency),
     gainFact({ label: t('realized'), amount: period.realizedPnL }, currency),
     moneyFact({ label: t('dividends'), amount: period.dividends }, currency),
+    ...otherResults(period).map((part) => gainFact(part, currency)),
     moneyFact({ label: t('fees'), amount: period.fees, note: t('feesDetail') }, currency),
   ];
   const left = [

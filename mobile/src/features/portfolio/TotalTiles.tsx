@@ -6,11 +6,13 @@ import { gainFraction } from '@/lib/ledger/results';
 import { format } from '@/services/locale';
 import { ExplainedTile } from '@/components/ui/Explanation';
 import {
+  costsOf,
   explainCash,
-  explainDividends,
-  explainFees,
+  explainCosts,
+  explainIncome,
   explainRealized,
   explainUnrealized,
+  incomeOf,
 } from './explainTotals';
 import { t } from './strings';
 import { TodayTile } from './TodayTile';
@@ -21,6 +23,7 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
   const [blue, violet, pink, orange] = usePalette().series;
   const { current, currency } = ledger;
   const onCost = gainFraction(valuation.unrealizedPnL, valuation.holdingsCost);
+  const [income, costs] = [incomeOf(ledger), costsOf(ledger)];
   return (
     <TileGrid>
       <ExplainedTile
@@ -50,20 +53,20 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
         explain={() => explainRealized(ledger)}
       />
       <ExplainedTile
-        label={t('dividends')}
+        label={income.label}
         icon="gift"
         color={pink}
-        value={format.money(current.dividends, currency)}
-        detail={t('dividendsDetail')}
-        explain={() => explainDividends(ledger)}
+        value={format.money(income.amount, currency)}
+        detail={income.note}
+        explain={() => explainIncome(ledger)}
       />
       <ExplainedTile
-        label={t('fees')}
+        label={costs.label}
         icon="ticket"
         color={orange}
-        value={format.money(current.fees, currency)}
-        detail={t('feesDetail')}
-        explain={() => explainFees(ledger)}
+        value={format.money(costs.amount, currency)}
+        detail={costs.note}
+        explain={() => explainCosts(ledger)}
       />
     </TileGrid>
   );

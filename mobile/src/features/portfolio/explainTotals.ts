@@ -2,7 +2,7 @@ import type { Fact } from '@/components/ui/Facts';
 import { toneOf } from '@/components/ui/theme';
 import { type Ledger, paidInOf, rowsOf, type Valuation } from '@/lib/ledger';
 import { gainFraction, resultsBySymbol, type SymbolResult } from '@/lib/ledger/results';
-import { type Decimal, sum } from '@/lib/money';
+import { type Decimal, sum, ZERO } from '@/lib/money';
 import { format } from '@/services/locale';
 import type { Explanation } from '@/components/ui/Explanation';
 import { explanationText } from './explanationStrings';
@@ -56,6 +56,17 @@ const single = (title: string, words: string, facts: Fact[]): Explanation => ({
 const totalOf = (results: SymbolResult[], amountOf: (result: SymbolResult) => Decimal): Decimal =>
   sum(results.map(amountOf));
 
+const unlessZero = (parts: Part[]): Part[] => parts.filter((part) => !part.amount.isZero());
+
+/** Interest, and what `fee` and `tax` rows took, where there is any. */
+export function otherResults(totals: { interest?: Decimal; charges: Decimal; taxes: Decimal }): Part[] {
+  return unlessZero([
+    { label: explanationText('interest'), amount: totals.interest ?? ZERO },
+    { label: explanationText('charges'), amount: totals.charges.negated() },
+    { label: explanationText('taxes'), amount: totals.taxes.negated() },
+  ]);
+}
+
 export function explainValue({ current, currency }: Ledger, valuation: Valuation): Explanation {
   const holdings = valuation.holdings.map(({ symbol, qty, value, pricing }) => ({
     label: symbol,
@@ -73,6 +84,7 @@ export function explainValue({ current, currency }: Ledger, valuation: Valuation
     { label: t('realized'), amount: current.realizedPnL },
     { label: t('unrealized'), amount: valuation.unrealizedPnL },
     { label: t('dividends'), amount: current.dividends },
+    ...otherResults(current),
   ];
   const rate = gainFraction(valuation.gain, current.deposits);
   const deposits = format.money(current.deposits, currency);
@@ -109,6 +121,7 @@ export function explainCash(ledger: Ledger): Explanation {
     { label: explanationText('buys'), amount: movedBy('buy') },
     { label: explanationText('sells'), amount: movedBy('sell') },
     { label: t('dividends'), amount: current.dividends },
+    ...otherResults(current),
   ];
   return single(
     t('cash'),
@@ -154,7 +167,7 @@ export function realizedNote({ proceeds, sellFees, costSold }: SymbolResult, cur
 
 export function explainRealized(ledger: Ledger): Explanation {
   const { current, currency } = ledger;
-  const parts = resultsBySymbol(rowsOf(ledger))
+  const parts = resultsBySymbol(ledger)
     .filter((result) => result.sells > 0)
     .map((result) => ({
       label: result.symbol,
@@ -169,25 +182,46 @@ export function explainRealized(ledger: Ledger): Explanation {
   );
 }
 
-export function explainDividends(ledger: Ledger): Explanation {
-  const parts = resultsBySymbol(rowsOf(ledger).filter((row) => row.tx.type === 'dividend')).map((result) => ({
+export function explainIncome(ledger: Ledger): Explanation {
+  const { dividends, interest } = ledger.current;
+  const bySymbol = resultsBySymbol(ledger, (_, tx) => tx.type === 'dividend').map((result) => ({
     label: result.symbol,
     amount: result.dividends,
   }));
-  const total = { label: t('dividends'), amount: ledger.current.dividends };
+  const others = unlessZero([
+    { label: explanationText('noSymbol'), amount: dividends.minus(sum(bySymbol.map((part) => part.amount))) },
+    { label: explanationText('interest'), amount: interest },
+  ]);
+  const total = incomeOf(ledger);
   return single(
     total.label,
-    explanationText('dividendsIntro'),
-    addUp(largest(parts), total, ledger.currency),
+    explanationText('incomeIntro'),
+    addUp([...largest(bySymbol), ...others], total, ledger.currency),
   );
 }
 
-export function explainFees(ledger: Ledger): Explanation {
-  const results = resultsBySymbol(rowsOf(ledger));
+export function explainCosts(ledger: Ledger): Explanation {
+  const { charges, taxes } = ledger.current;
+  const results = resultsBySymbol(ledger);
   const parts = [
     { label: explanationText('buyFees'), amount: totalOf(results, (result) => result.buyFees) },
     { label: explanationText('sellFees'), amount: totalOf(results, (result) => result.sellFees) },
+    ...otherResults({ charges, taxes }).map((part) => ({ ...part, amount: part.amount.negated() })),
   ];
-  const total = { label: t('fees'), amount: ledger.current.fees };
+  const total = costsOf(ledger);
   return single(total.label, explanationText('feesIntro'), addUp(parts, total, ledger.currency));
+}
+
+export function incomeOf({ current: { dividends, interest } }: Ledger): Part {
+  const label = t(interest.isZero() ? 'dividends' : 'income');
+  return {
+    label,
+    amount: dividends.plus(interest),
+    note: t(interest.isZero() ? 'dividendsDetail' : 'incomeDetail'),
+  };
+}
+
+export function costsOf({ current: { fees, charges, taxes } }: Ledger): Part {
+  const note = t(charges.isZero() && taxes.isZero() ? 'feesDetail' : 'costsDetail');
+  return { label: t(taxes.isZero() ? 'fees' : 'feesAndTax'), amount: sum([fees, charges, taxes]), note };
 }

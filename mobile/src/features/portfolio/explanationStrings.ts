@@ -4,7 +4,7 @@ export const explanationText = defineStrings('explanations', {
   valueIntro: 'Each holding’s quantity × its latest price, plus cash.',
   valueOfHolding: '{{qty}} × {{price}}',
   atCost: 'At cost: {{mark}}',
-  gainIntro: 'The gain is the total value less the {{paidIn}} paid in. It has three parts.',
+  gainIntro: 'The gain is the total value less the {{paidIn}} paid in. These are its parts.',
   gainNote: '{{percent}} of the {{deposits}} deposited',
 
   cashIntro: 'All that has come in and gone out since the start of this period.',
@@ -19,9 +19,13 @@ export const explanationText = defineStrings('explanations', {
   realizedIntro:
     'What your sells brought in, less their fees and the cost of the shares sold. The oldest shares are sold first.',
   realizedOfSymbol: '{{proceeds}} proceeds − {{fees}} fees − {{cost}} cost',
-  dividendsIntro:
-    'The dividends that you have recorded. They add to cash, and are kept apart from realized P&L.',
-  feesIntro: 'A buy’s fee is part of the cost of its lot, and a sell’s fee comes off its realized P&L.',
+  interest: 'Interest',
+  charges: 'Other fees',
+  taxes: 'Tax',
+  noSymbol: 'Dividends with no symbol',
+  incomeIntro: 'Dividends, and any interest. They add to cash, and are kept apart from realized P&L.',
+  feesIntro:
+    'A buy’s fee is part of the cost of its lot, and a sell’s fee comes off its realized P&L. Other fees and tax come off the gain by themselves.',
   buyFees: 'On buys',
   sellFees: 'On sells',
 

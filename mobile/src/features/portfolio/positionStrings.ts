@@ -19,6 +19,8 @@ export const positionText = defineStrings('positions', {
   transactions: 'Transactions of {{symbol}}',
   recordDividend: 'Record a dividend',
   recordSplit: 'Record a split',
+  recordRename: 'Change its symbol',
+  recordWriteOff: 'Write it off',
   closedLabel: 'Closed position · Realized P&L',
   sharesAt: '{{shares}} at {{price}}',
   sharesAtCost: '{{shares}} at cost · {{mark}}',

@@ -23,7 +23,7 @@ export function TaxSummary({ statement, selection, onIncludeBeforeReset }: Props
   const [editingRates, setEditingRates] = useState(false);
   const [, , , orange] = usePalette().series;
   const settings = useRecords((records) => records.settings);
-  const { short, long, estimate, buyFees, sellFees, years, sellsBeforeReset } = statement;
+  const { short, long, estimate, buyFees, sellFees, charges, taxPaid, years, sellsBeforeReset } = statement;
   const { symbol, includeBeforeReset } = selection;
   const money = (amount: Decimal): string => format.money(amount, settings.baseCurrency);
   const gain = (amount: Decimal): string => format.money(amount, settings.baseCurrency, { signed: true });
@@ -64,6 +64,24 @@ export function TaxSummary({ statement, selection, onIncludeBeforeReset }: Props
           value={money(buyFees.plus(sellFees))}
           detail={t('feesDetail', { buys: money(buyFees), sells: money(sellFees) })}
         />
+        {!charges.isZero() && (
+          <FigureTile
+            icon="ticket"
+            color={orange}
+            label={t('charges')}
+            value={money(charges)}
+            detail={t('chargesDetail')}
+          />
+        )}
+        {!taxPaid.isZero() && (
+          <FigureTile
+            icon="percent"
+            color={orange}
+            label={t('taxPaid')}
+            value={money(taxPaid)}
+            detail={t('taxPaidDetail')}
+          />
+        )}
       </TileGrid>
       <Notice
         message={t('notAdvice')}

@@ -9,6 +9,10 @@ interface Words {
   action?: string;
   /** Under a row's title. */
   summary?: string;
+  /** The summary where the amount is negative. */
+  refund?: string;
+  /** The summary of a reported dividend, and of the buy that reinvests one. */
+  reported?: string;
   /** Within a sentence. */
   phrase: string;
 }
@@ -20,6 +24,7 @@ export const TRANSACTION_LOOK: Record<TransactionType, { icon: Glyph; tone: Tone
     words: {
       name: 'Buy',
       summary: 'Buy {{qty}} at {{price}}',
+      reported: 'Reinvest {{qty}} at {{price}}',
       phrase: 'the buy of {{qty}} {{symbol}} on {{date}}',
     },
   },
@@ -45,7 +50,27 @@ export const TRANSACTION_LOOK: Record<TransactionType, { icon: Glyph; tone: Tone
   dividend: {
     icon: 'gift',
     tone: 'gain',
-    words: { name: 'Dividend', summary: 'Dividend', phrase: 'the {{symbol}} dividend on {{date}}' },
+    words: {
+      name: 'Dividend',
+      summary: 'Dividend',
+      reported: 'Dividend {{shares}} × {{perShare}}',
+      phrase: 'the dividend of {{amount}} on {{date}}',
+    },
+  },
+  interest: {
+    icon: 'bank',
+    tone: 'gain',
+    words: { name: 'Interest', phrase: 'the interest of {{amount}} on {{date}}' },
+  },
+  fee: {
+    icon: 'ticket',
+    tone: 'loss',
+    words: { name: 'Fee', summary: 'Fee', refund: 'Fee refund', phrase: 'the fee of {{amount}} on {{date}}' },
+  },
+  tax: {
+    icon: 'percent',
+    tone: 'loss',
+    words: { name: 'Tax', summary: 'Tax', refund: 'Tax refund', phrase: 'the tax of {{amount}} on {{date}}' },
   },
   split: {
     icon: 'code-fork',
@@ -55,6 +80,20 @@ export const TRANSACTION_LOOK: Record<TransactionType, { icon: Glyph; tone: Tone
       summary: '{{ratio}} split',
       phrase: 'the {{ratio}} split of {{symbol}} on {{date}}',
     },
+  },
+  rename: {
+    icon: 'tag',
+    tone: 'quiet',
+    words: {
+      name: 'Symbol change',
+      summary: 'Became {{newSymbol}}',
+      phrase: 'the change from {{symbol}} to {{newSymbol}} on {{date}}',
+    },
+  },
+  writeOff: {
+    icon: 'ban',
+    tone: 'loss',
+    words: { name: 'Write-off', summary: 'Written off', phrase: 'the write-off of {{symbol}} on {{date}}' },
   },
   reset: {
     icon: 'undo',

@@ -1,4 +1,5 @@
 import type { Trade } from '../records/transaction';
+import { compareReplayOrder } from './replayOrder';
 import { Lot, type Match, Position } from './rows';
 import type { OpenPosition } from './types';
 import { afterSplit, proportion, toUnits, type Units } from './units';
@@ -47,13 +48,35 @@ export class Account {
     return taken;
   }
 
-  /** False where a lot that has a cost is rounded down to no shares. */
+  /** Rounds the holding down, and each lot but the newest. False where a lot that has a cost is left with no shares. */
   split(ratio: string): boolean {
-    const lots = this.lots.map((lot) => new Lot(lot.buy, afterSplit(lot.qtyUnits, ratio), lot.costUnits));
-    this.queue = lots.filter((lot) => lot.qtyUnits > 0n);
-    this.first = 0;
-    this.changePosition(lots.reduce((total, lot) => total + lot.qtyUnits, 0n) - this.position.qtyUnits, 0n);
+    const total = afterSplit(this.position.qtyUnits, ratio);
+    let left = total;
+    const lots = this.lots.map((lot, index, { length }) => {
+      const qty = index === length - 1 ? left : afterSplit(lot.qtyUnits, ratio);
+      left -= qty;
+      return new Lot(lot.buy, qty, lot.costUnits);
+    });
+    this.hold(
+      lots.filter((lot) => lot.qtyUnits > 0n),
+      total - this.position.qtyUnits,
+      0n,
+    );
     return lots.every((lot) => lot.qtyUnits > 0n || lot.costUnits === 0n);
+  }
+
+  /** Takes over all of another symbol's lots, each at its place by the date of its buy. */
+  absorb(other: Account): void {
+    const { qtyUnits, costUnits } = other.position;
+    const lots = [...this.lots, ...other.lots].sort((a, b) => compareReplayOrder(a.buy, b.buy));
+    this.hold(lots, qtyUnits, costUnits);
+    other.hold([], -qtyUnits, -costUnits);
+  }
+
+  private hold(lots: Lot[], qtyChange: Units, costChange: Units): void {
+    this.queue = lots;
+    this.first = 0;
+    this.changePosition(qtyChange, costChange);
   }
 
   private takeFromFirstLot(wanted: Units, minorUnit: Units): Match<Units> {

@@ -75,7 +75,8 @@ export class Book {
     if (fault) return { code: fault, tx };
     if (taken) this.added.realizedPnL += change - taken.cost;
     const sale = taken && new Sale(taken.matches, taken.qty, taken.cost, gross, fee);
-    return this.addRow(tx, change, this.shares.of(tx.symbol).position, sale);
+    const { position } = this.shares.of(tx.type === 'rename' ? tx.newSymbol : tx.symbol);
+    return this.addRow(tx, change, position, sale);
   }
 
   private moveCash(tx: Extract<Transaction, { amount: string }>): LedgerRefusal | undefined {

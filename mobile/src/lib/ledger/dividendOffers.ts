@@ -29,7 +29,8 @@ export function dividendOffers(
   today: Day,
 ): DividendOffer[] {
   const { ids, datesBySymbol } = recordedDividends(ledger);
-  for (const { kind, symbol, date } of dismissals) if (kind === 'dividend') ids.add(offerId(symbol, date));
+  for (const { kind, symbol, date } of dismissals)
+    if (kind === 'dividend' && symbol) ids.add(offerId(symbol, date));
 
   const offers: DividendOffer[] = [];
   for (const [symbol, rows] of rowsByHolding(rowsOf(ledger))) {
@@ -56,7 +57,7 @@ function recordedDividends(ledger: Ledger): { ids: Set<string>; datesBySymbol: M
   const ids = new Set<string>();
   const datesBySymbol = new Map<string, Day[]>();
   for (const { tx } of ledger.rows) {
-    if (tx.type !== 'dividend') continue;
+    if (tx.type !== 'dividend' || !tx.symbol) continue;
     ids.add(tx.id);
     if (!datesBySymbol.has(tx.symbol)) datesBySymbol.set(tx.symbol, []);
     datesBySymbol.get(tx.symbol)!.push(tx.date);

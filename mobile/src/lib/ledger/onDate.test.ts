@@ -1,5 +1,5 @@
 import { positionsOn, sellableQty, spendableCash } from '.';
-import { buy, deposit, ledgerOf, reset, sell, split, withdraw } from './testing/build';
+import { buy, deposit, ledgerOf, rename, reset, sell, split, withdraw } from './testing/build';
 
 const [JAN, FEB, MAR, APR] = ['2025-01-02', '2025-02-03', '2025-03-03', '2025-04-01'];
 
@@ -23,8 +23,13 @@ describe('spendable cash', () => {
     ]);
   });
 
-  it('does not look past a reset', () => {
-    expect(spendableCash(ledgerOf(deposit(JAN, 1000), reset(MAR)), FEB).toString()).toBe('1000');
+  it('is the new period’s for a new row, and the old one’s for an edit there', () => {
+    const edited = withdraw(JAN, 1);
+    const ledger = ledgerOf({ ...deposit(JAN, 1000), seq: 0 }, edited, reset(MAR), deposit(JAN, 5));
+    expect([spendableCash(ledger, FEB), spendableCash(ledger, FEB, edited.id)].map(String)).toEqual([
+      '5',
+      '1000',
+    ]);
   });
 });
 
@@ -37,6 +42,19 @@ describe('sellable quantity', () => {
       sell(APR, 'AAA', 30, 100),
     );
     expect([FEB, MAR].map((day) => sellableQty(ledger, 'AAA', day).toString())).toEqual(['2.5', '10']);
+  });
+
+  it('leaves the shares that a sell under a later name needs', () => {
+    const ledger = ledgerOf(
+      deposit(JAN, 10),
+      buy(JAN, 'OLD', 10, 1),
+      rename(MAR, 'OLD', 'NEW'),
+      sell(APR, 'NEW', 4, 1),
+    );
+    expect([sellableQty(ledger, 'OLD', FEB), sellableQty(ledger, 'NEW', MAR)].map(String)).toEqual([
+      '6',
+      '6',
+    ]);
   });
 
   it('counts the shares of the sell being edited', () => {

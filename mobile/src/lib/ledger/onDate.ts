@@ -1,9 +1,10 @@
 import type { Day } from '@stock-research/market/day';
 import { Decimal, ZERO } from '../money';
 import { isTrade, movesShares, type ShareMove } from '../records/transactionTypes';
-import { endOfDay, findRow, periodAfter, rowsUpTo } from './replayOrder';
+import { linkedNames, renamesIn } from './renames';
+import { endOfDay, findRow, periodOf, rowsUpTo } from './replayOrder';
 import { Shares } from './shares';
-import type { Ledger, LedgerRow, Position } from './types';
+import type { Ledger, LedgerPeriod, LedgerRow, Position } from './types';
 import { toDecimal, type Units } from './units';
 
 export interface DayEnd {
@@ -13,16 +14,19 @@ export interface DayEnd {
   positions: Map<string, Position>;
 }
 
-/** Cash and holdings at the end of `date`. */
+/** Cash and holdings at the end of `date`, in the latest period that had begun by then, by its reset or by a backdated row. */
 export function positionsOn(ledger: Ledger, date: Day): DayEnd {
-  const end = rowsUpTo(ledger.rows, endOfDay(date));
-  const period = periodAfter(ledger, end);
+  const { rows, periods } = ledger;
+  const hasBegun = ({ firstRow, endRow }: LedgerPeriod): boolean =>
+    rows.slice(firstRow, Math.min(firstRow + 2, endRow)).some(({ tx }) => tx.date <= date);
+  const period = periods.filter(hasBegun).at(-1) ?? periods[0]!;
+  const upToDate = rows.slice(period.firstRow, rowsUpTo(ledger, period, endOfDay(date)));
   const positions = new Map<string, Position>();
-  for (const { position } of ledger.rows.slice(period.firstRow, end)) {
-    if (position?.qtyUnits === 0n) positions.delete(position.symbol);
-    else if (position) positions.set(position.symbol, position);
+  for (const position of upToDate.flatMap((row) => row.positions)) {
+    if (position.qtyUnits === 0n) positions.delete(position.symbol);
+    else positions.set(position.symbol, position);
   }
-  return { period: period.index, cash: ledger.rows[end - 1]?.cash ?? ZERO, positions };
+  return { period: period.index, cash: upToDate.at(-1)?.cash ?? ZERO, positions };
 }
 
 interface Surroundings {
@@ -34,8 +38,10 @@ interface Surroundings {
 /** The rows of its period on either side of an entry dated `date`. An edit keeps its entry order. */
 function surroundings(ledger: Ledger, date: Day, editId: string | undefined): Surroundings {
   const edited = editId === undefined ? undefined : findRow(ledger, editId);
-  const at = rowsUpTo(ledger.rows, edited ? { ...edited.tx, date } : endOfDay(date));
-  const { firstRow, endRow } = periodAfter(ledger, at);
+  const slot = edited ? { ...edited.tx, date } : endOfDay(date);
+  const period = periodOf(ledger, slot);
+  const { firstRow, endRow } = period;
+  const at = rowsUpTo(ledger, period, slot);
   return { before: ledger.rows.slice(firstRow, at), after: ledger.rows.slice(at, endRow), edited };
 }
 
@@ -54,8 +60,9 @@ export function spendableCash(ledger: Ledger, date: Day, editId?: string): Decim
 /** The most shares, in that day's shares, that can be sold on `date` without breaking a later row. */
 export function sellableQty(ledger: Ledger, symbol: string, date: Day, editId?: string): Decimal {
   const { before, after, edited } = surroundings(ledger, date, editId);
+  const names = linkedNames(renamesIn([...before, ...after].map((row) => row.tx)), [symbol]);
   const ofSymbol = (rows: LedgerRow[]): ShareMove[] =>
-    rows.flatMap(({ tx }) => (movesShares(tx) && tx.symbol === symbol && tx !== edited?.tx ? tx : []));
+    rows.flatMap(({ tx }) => (movesShares(tx) && names.has(tx.symbol) && tx !== edited?.tx ? tx : []));
   const shares = new Shares();
   if (ofSymbol(before).some((tx) => shares.move(tx).fault)) return ZERO;
   const start = shares.toPositions();
@@ -74,7 +81,7 @@ export function sellableQty(ledger: Ledger, symbol: string, date: Day, editId?: 
     return least;
   }
   if (later.every(isTrade)) return Decimal.max(toDecimal(leastLeft(0n)), ZERO);
-  // A split rounds, so no formula gives the limit to the last decimal.
+  // A split rounds and a rename merges, so no formula gives the limit to the last decimal.
   return toDecimal(largestThatFits(shares.of(symbol).position.qtyUnits, (qty) => leastLeft(qty) >= 0n));
 }
 

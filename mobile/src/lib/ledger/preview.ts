@@ -1,5 +1,5 @@
 import type { Decimal } from '../money';
-import { periodAfter, rowsUpTo } from './replayOrder';
+import { periodOf } from './replayOrder';
 import { applyChange } from './replay';
 import type { Ledger, LedgerChange, LedgerRefusal, LedgerPeriod } from './types';
 
@@ -42,10 +42,10 @@ function effect(before: LedgerPeriod, after: LedgerPeriod): PeriodEffect {
   };
 }
 
-function firstPeriodTouched(ledger: Ledger, { put = [], remove = [] }: LedgerChange): number {
+export function firstPeriodTouched(ledger: Ledger, { put = [], remove = [] }: LedgerChange): number {
   if (ledger.current.index === 0) return 0;
   const ids = new Set([...remove, ...put.map((tx) => tx.id)]);
   let first = ledger.rows.find((row) => ids.has(row.tx.id))?.period ?? ledger.current.index;
-  for (const tx of put) first = Math.min(first, periodAfter(ledger, rowsUpTo(ledger.rows, tx)).index);
+  for (const tx of put) first = Math.min(first, periodOf(ledger, tx).index);
   return first;
 }

@@ -3,15 +3,19 @@ import { applyChange, type Ledger, MAX_TRANSACTIONS, previewChange, replay } fro
 import {
   accepted,
   buy,
+  cost,
   deposit,
   dividend,
+  interest,
   ledgerOf,
   plain,
   refused,
+  rename,
   reset,
   sell,
   split,
   withdraw,
+  writeOff,
 } from './testing/build';
 
 const [JAN, FEB, MAR, APR] = ['2025-01-02', '2025-02-03', '2025-03-03', '2025-04-01'];
@@ -91,14 +95,20 @@ describe('buying and selling', () => {
 });
 
 describe('splits', () => {
-  it('multiplies each lot, rounding down, and keeps its cost and date', () => {
+  it('rounds the holding down, gives the newest lot what is left, and keeps costs and dates', () => {
     const ledger = ledgerOf(
       deposit(JAN, 100),
       buy(JAN, 'AAA', 2, 10),
       buy(FEB, 'AAA', 2, 20),
       split(MAR, 'AAA', '1:3'),
     );
-    expect(lotsOf(ledger)).toEqual([`0.66666666 for 20 from ${JAN}`, `0.66666666 for 40 from ${FEB}`]);
+    expect(lotsOf(ledger)).toEqual([`0.66666666 for 20 from ${JAN}`, `0.66666667 for 40 from ${FEB}`]);
+  });
+
+  it('leaves 10 to sell of three lots of 10 after 1 for 3', () => {
+    const bought = [deposit(JAN, 300), ...[1, 2, 3].map(() => buy(JAN, 'AAA', 10, 10))];
+    const ledger = ledgerOf(...bought, split(FEB, 'AAA', '1:3'), sell(MAR, 'AAA', 10, 33));
+    expect([gainsOf(ledger), ledger.current.positions.size]).toEqual([['30'], 0]);
   });
 
   it('comes before the trades of its day, whenever it was entered', () => {
@@ -113,6 +123,64 @@ describe('splits', () => {
 
   it('does nothing where nothing is held', () => {
     expect(ledgerOf(split(JAN, 'AAA', '2:1')).current.positions.size).toBe(0);
+  });
+});
+
+describe('interest, fees and tax', () => {
+  it('move cash and have totals of their own, a negative amount being a refund', () => {
+    const rows = [
+      interest(FEB, 1.25),
+      cost('fee', FEB, 4),
+      cost('tax', MAR, 1.5, 'AAA'),
+      cost('tax', APR, -0.5),
+    ];
+    expect(plain(ledgerOf(deposit(JAN, 100), ...rows).current)).toMatchObject({
+      cash: '96.25',
+      interest: '1.25',
+      charges: '4',
+      taxes: '1',
+      fees: '0',
+      withdrawals: '0',
+    });
+  });
+
+  it('need cash', () => {
+    expect(refusalOf(cost('fee', JAN, 0.01))).toMatchObject({ code: 'notEnoughCash', shortfall: '0.01' });
+  });
+});
+
+describe('a write-off', () => {
+  it('closes every lot and realizes its cost as a loss', () => {
+    const ledger = ledgerOf(
+      deposit(JAN, 100),
+      buy(JAN, 'AAA', 2, 10, 1),
+      buy(FEB, 'AAA', 1, 5),
+      writeOff(MAR, 'AAA'),
+    );
+    expect(plain(ledger.current)).toMatchObject({ cash: '74', realizedPnL: '-26' });
+    expect(lotsOf(ledger)).toBeUndefined();
+  });
+});
+
+describe('a rename', () => {
+  const opening = [
+    deposit(JAN, 100),
+    buy(JAN, 'OLD', 1, 10),
+    buy(FEB, 'AAA', 1, 20),
+    buy(MAR, 'OLD', 1, 30),
+    rename(APR, 'OLD', 'AAA'),
+  ];
+
+  it('moves the lots, oldest first across both symbols', () => {
+    expect(lotsOf(ledgerOf(...opening))).toEqual([
+      `1 for 10 from ${JAN}`,
+      `1 for 20 from ${FEB}`,
+      `1 for 30 from ${MAR}`,
+    ]);
+  });
+
+  it('leaves nothing to sell under the old symbol', () => {
+    expect(refusalOf(...opening, sell(APR, 'OLD', 1, 10))).toMatchObject({ code: 'notEnoughShares' });
   });
 });
 
@@ -136,16 +204,26 @@ describe('a reset', () => {
     expect(refusalOf(...opening, sell(APR, 'AAA', 1, 12))).toMatchObject({ code: 'notEnoughShares' });
   });
 
+  it('owns what is entered after it, whatever the date', () => {
+    const { periods } = ledgerOf(...opening, deposit('2020-01-02', 200), buy(JAN, 'AAA', 1, 10));
+    expect(plain(periods)).toMatchObject([
+      { cash: '959' },
+      { cash: '190', positions: { AAA: { qty: '1' } } },
+    ]);
+  });
+
   it('flags a change that writes into the earlier period', () => {
     const ledger = ledgerOf(...opening);
-    expect(plain(previewChange(ledger, { put: [deposit(FEB, 1)] }))).toMatchObject({
+    expect(
+      plain(previewChange(ledger, { put: [{ ...opening[0]!, amount: '1001' } as Transaction] })),
+    ).toMatchObject({
       cash: { before: '0', after: '0' },
       earlierPeriod: { index: 0, cash: { before: '959', after: '960' } },
     });
     expect(previewChange(ledger, { remove: [opening[2]!.id] })).toMatchObject({
       earlierPeriod: { index: 0 },
     });
-    expect(previewChange(ledger, { put: [deposit(MAR, 1)] })).toMatchObject({ earlierPeriod: undefined });
+    expect(previewChange(ledger, { put: [deposit(FEB, 1)] })).toMatchObject({ earlierPeriod: undefined });
   });
 });
 

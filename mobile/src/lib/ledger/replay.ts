@@ -1,6 +1,6 @@
 import type { Transaction } from '../records/transaction';
 import { Book, emptyPeriod } from './book';
-import { compareReplayOrder } from './replayOrder';
+import { byPeriod, compareReplayOrder, periodOf } from './replayOrder';
 import type { Ledger, LedgerChange, ReplayResult } from './types';
 
 export const MAX_TRANSACTIONS = 200_000;
@@ -19,9 +19,10 @@ export function replay(transactions: readonly Transaction[], currency: string): 
 export function applyChange(ledger: Ledger, { put = [], remove = [] }: LedgerChange): ReplayResult {
   const replaced = new Set([...remove, ...put.map((tx) => tx.id)]);
   const last = ledger.rows.at(-1);
-  const appends =
-    !ledger.rows.some((row) => replaced.has(row.tx.id)) &&
-    put.every((tx) => !last || compareReplayOrder(last.tx, tx) <= 0);
+  const comesLast = (tx: Transaction): boolean =>
+    !last ||
+    (tx.type !== 'reset' && periodOf(ledger, tx) === ledger.current && compareReplayOrder(last.tx, tx) <= 0);
+  const appends = !ledger.rows.some((row) => replaced.has(row.tx.id)) && put.every(comesLast);
   if (appends) return continueReplay(ledger, put);
   const kept = ledger.rows.map((row) => row.tx).filter((tx) => !replaced.has(tx.id));
   return replay([...kept, ...put], ledger.currency);
@@ -32,9 +33,11 @@ function continueReplay(from: Ledger, transactions: readonly Transaction[]): Rep
     return { ok: false, refusal: { code: 'tooManyTransactions', limit: MAX_TRANSACTIONS } };
   }
   const book = new Book(from);
-  for (const tx of transactions.slice().sort(compareReplayOrder)) {
-    const refusal = book.post(tx);
-    if (refusal) return { ok: false, refusal };
+  for (const period of byPeriod(transactions)) {
+    for (const tx of period.sort(compareReplayOrder)) {
+      const refusal = book.post(tx);
+      if (refusal) return { ok: false, refusal };
+    }
   }
   return { ok: true, ledger: book.toLedger() };
 }

@@ -4,33 +4,58 @@ import type { Ledger, LedgerRow, LedgerPeriod } from './types';
 
 export type Slot = Pick<Transaction, 'date' | 'type' | 'seq' | 'id'>;
 
-/** By date; within a date splits first, then entry order. Two tabs can take the same `seq`, so the id has the last word. */
-export function compareReplayOrder(a: Slot, b: Slot): number {
-  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-  if ((a.type === 'split') !== (b.type === 'split')) return a.type === 'split' ? -1 : 1;
+/** Two tabs can take the same `seq`, so the id has the last word. */
+export function compareEntryOrder(a: Slot, b: Slot): number {
   return a.seq - b.seq || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 }
 
-/** The place of a row entered now and dated `date`: after all that the day already has. */
+/** Within a period: its reset, then by date; within a date splits first, then entry order. */
+export function compareReplayOrder(a: Slot, b: Slot): number {
+  if ((a.type === 'reset') !== (b.type === 'reset')) return a.type === 'reset' ? -1 : 1;
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  if ((a.type === 'split') !== (b.type === 'split')) return a.type === 'split' ? -1 : 1;
+  return compareEntryOrder(a, b);
+}
+
+/** A row belongs to the last reset that was entered before it, whatever their dates. */
+function periodIndex(resetAt: (index: number) => Slot, resets: number, slot: Slot): number {
+  return countWhile(resets, (index) => compareEntryOrder(resetAt(index), slot) <= 0);
+}
+
+/** The transactions of each period, in the order given. The last is the current one. */
+export function byPeriod(transactions: readonly Transaction[]): Transaction[][] {
+  const resets = transactions.filter((tx) => tx.type === 'reset').sort(compareEntryOrder);
+  if (resets.length === 0) return [transactions.slice()];
+  const periods = Array.from({ length: resets.length + 1 }, (): Transaction[] => []);
+  for (const tx of transactions) periods[periodIndex((index) => resets[index]!, resets.length, tx)]!.push(tx);
+  return periods;
+}
+
+export function periodOf({ rows, periods }: Ledger, slot: Slot): LedgerPeriod {
+  return periods[periodIndex((index) => rows[periods[index + 1]!.firstRow]!.tx, periods.length - 1, slot)]!;
+}
+
+/** The place of a row entered now and dated `date`: in the current period, after all that the day already has. */
 export function endOfDay(date: Day): Slot {
   return { date, type: 'buy', seq: Number.MAX_SAFE_INTEGER, id: '' };
 }
 
-/** How many rows replay no later than `slot`. */
-export function rowsUpTo(rows: readonly LedgerRow[], slot: Slot): number {
+/** The index after the last row of `period` that replays no later than `slot`. */
+export function rowsUpTo({ rows }: Ledger, { firstRow, endRow }: LedgerPeriod, slot: Slot): number {
+  const isBefore = (index: number): boolean => compareReplayOrder(rows[firstRow + index]!.tx, slot) <= 0;
+  return firstRow + countWhile(endRow - firstRow, isBefore);
+}
+
+/** A binary search: `holds` is true of the first so many indexes, and of no later one. */
+function countWhile(length: number, holds: (index: number) => boolean): number {
   let low = 0;
-  let high = rows.length;
+  let high = length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (compareReplayOrder(rows[middle]!.tx, slot) <= 0) low = middle + 1;
+    if (holds(middle)) low = middle + 1;
     else high = middle;
   }
   return low;
-}
-
-/** The period that is running once `rowCount` rows have been replayed. */
-export function periodAfter(ledger: Ledger, rowCount: number): LedgerPeriod {
-  return ledger.periods[ledger.rows[rowCount - 1]?.period ?? 0]!;
 }
 
 export function rowsOf(ledger: Ledger, period: LedgerPeriod = ledger.current): LedgerRow[] {

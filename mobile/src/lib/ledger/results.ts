@@ -1,7 +1,9 @@
 import { type Day, daysBetween } from '@stock-research/market/day';
 import { type Decimal, grossOf, ZERO } from '../money';
-import { isTrade } from '../records/transactionTypes';
-import type { Ledger, LedgerRow, Lot } from './types';
+import type { Transaction } from '../records/transaction';
+import { isTrade, movesShares, symbolOf, TRANSACTION_TYPES } from '../records/transactionTypes';
+import type { Ledger, Lot } from './types';
+import { latestName, renamesOf } from './renames';
 import { rowsOf } from './replayOrder';
 import type { Holding } from './valuation';
 
@@ -18,6 +20,9 @@ export interface SymbolResult {
   buyFees: Decimal;
   realizedPnL: Decimal;
   dividends: Decimal;
+  /** Its `fee` and `tax` rows. */
+  charges: Decimal;
+  taxes: Decimal;
 }
 
 const NOTHING_YET = {
@@ -29,16 +34,28 @@ const NOTHING_YET = {
   buyFees: ZERO,
   realizedPnL: ZERO,
   dividends: ZERO,
+  charges: ZERO,
+  taxes: ZERO,
 };
 
-export function resultsBySymbol(rows: readonly LedgerRow[]): SymbolResult[] {
+/** Of the current period's rows that `wanted` keeps. What a holding brought before a rename is under its latest name. */
+export function resultsBySymbol(
+  ledger: Ledger,
+  wanted: (symbol: string, tx: Transaction) => boolean = () => true,
+): SymbolResult[] {
+  const renames = renamesOf(ledger);
   const results = new Map<string, SymbolResult>();
-  for (const { tx, sale } of rows) {
-    if (!isTrade(tx) && tx.type !== 'dividend') continue;
-    const result = results.get(tx.symbol) ?? { symbol: tx.symbol, firstDate: tx.date, ...NOTHING_YET };
-    results.set(tx.symbol, result);
-    if (tx.type === 'dividend') result.dividends = result.dividends.plus(tx.amount);
-    else result.lastTradeDate = tx.date;
+  for (const { tx, sale } of rowsOf(ledger)) {
+    const own = symbolOf(tx);
+    if (own === undefined || (movesShares(tx) && !isTrade(tx) && !sale)) continue;
+    const symbol = latestName(renames, own, tx.date);
+    if (!wanted(symbol, tx)) continue;
+    const result = results.get(symbol) ?? { symbol, firstDate: tx.date, ...NOTHING_YET };
+    results.set(symbol, result);
+    if (tx.type === 'dividend' || tx.type === 'fee' || tx.type === 'tax') {
+      const { total } = TRANSACTION_TYPES[tx.type];
+      result[total] = result[total].plus(tx.amount);
+    } else result.lastTradeDate = tx.date;
     if (tx.type === 'buy') result.buyFees = result.buyFees.plus(tx.fee);
     if (sale) {
       result.sells += 1;
@@ -53,10 +70,9 @@ export function resultsBySymbol(rows: readonly LedgerRow[]): SymbolResult[] {
   }));
 }
 
-/** Symbols sold out in the current period, the latest first. */
+/** Symbols sold out or written off in the current period, the latest first. */
 export function closedPositions(ledger: Ledger): SymbolResult[] {
-  const isClosed = ({ tx }: LedgerRow): boolean => 'symbol' in tx && !ledger.current.positions.has(tx.symbol);
-  return resultsBySymbol(rowsOf(ledger).filter(isClosed))
+  return resultsBySymbol(ledger, (symbol) => !ledger.current.positions.has(symbol))
     .filter((result) => result.sells > 0)
     .sort((a, b) => daysBetween(a.lastTradeDate!, b.lastTradeDate!));
 }

@@ -91,10 +91,17 @@ export class LedgerRow {
     readonly period: number,
     readonly cashChangeUnits: Units,
     readonly cashUnits: Units,
-    /** The holding after a row that moves shares. */
+    /** The holding after a row that moves shares; after a rename, that of the new symbol. */
     readonly position: Position | undefined,
     readonly sale: Sale | undefined,
   ) {}
+
+  /** Every holding that the row changed, as it left it. A rename changes two. */
+  get positions(): Position[] {
+    const { tx, position } = this;
+    if (!position) return [];
+    return tx.type === 'rename' ? [new Position(tx.symbol, 0n, 0n), position] : [position];
+  }
 
   get cashChange(): Decimal {
     return toDecimal(this.cashChangeUnits);

@@ -4,7 +4,7 @@ import type { OpenPosition } from './types';
 import { toUnits, type Units } from './units';
 
 export interface Moved {
-  /** Of a sell. */
+  /** Of a sell or a write-off. */
   taken?: Taken;
   /** The move was still made as far as it goes, for those who look past a fault. */
   fault?: 'notEnoughShares' | 'splitErasesLot';
@@ -41,6 +41,13 @@ export class Shares {
       }
       case 'split':
         return account.split(tx.ratio) ? MOVED : { fault: 'splitErasesLot' };
+      case 'writeOff': {
+        const held = account.position.qtyUnits;
+        return held > 0n ? { taken: account.take(held, this.minorUnit) } : MOVED;
+      }
+      case 'rename':
+        this.of(tx.newSymbol).absorb(account);
+        return MOVED;
     }
   }
 

@@ -1,7 +1,9 @@
 import { type Day, weekdaysBetween } from '@stock-research/market/day';
 import { localDay } from '../calendar';
 import { Decimal, grossOf, sum, ZERO } from '../money';
-import type { Trade } from '../records/transaction';
+import type { Rename, Trade } from '../records/transaction';
+import { isTrade } from '../records/transactionTypes';
+import { latestName } from './renames';
 import type { Ledger } from './types';
 import type { MarketPrice, Pricing } from './valuation';
 
@@ -26,15 +28,18 @@ export interface TodaysChange {
   leftOut: string[];
 }
 
-/** The current period's trades from `today` on, by symbol. */
+/** The current period's trades from `today` on, by their symbol's latest name. */
 export function tradesSince({ rows, current }: Ledger, today: Day): Map<string, Trade[]> {
   const trades = new Map<string, Trade[]>();
+  const renames: Rename[] = [];
   for (let index = rows.length - 1; index >= current.firstRow; index -= 1) {
     const { tx } = rows[index]!;
     if (tx.date < today) break;
-    if (tx.type !== 'buy' && tx.type !== 'sell') continue;
-    if (!trades.has(tx.symbol)) trades.set(tx.symbol, []);
-    trades.get(tx.symbol)!.push(tx);
+    if (tx.type === 'rename') renames.unshift(tx);
+    if (!isTrade(tx)) continue;
+    const symbol = latestName(renames, tx.symbol, tx.date);
+    if (!trades.has(symbol)) trades.set(symbol, []);
+    trades.get(symbol)!.push(tx);
   }
   return trades;
 }

@@ -36,7 +36,7 @@ export interface Valuation {
   value: Decimal;
   unrealizedPnL: Decimal;
   paidIn: Decimal;
-  /** Value − paid in, which is also realized + unrealized + dividends. */
+  /** Value − paid in, which is also realized + unrealized + dividends + interest − charges − taxes. */
   gain: Decimal;
 }
 

@@ -1,5 +1,6 @@
-import { previewChange, type PreviewResult } from '../ledger/preview';
+import { firstPeriodTouched, previewChange, type PreviewResult } from '../ledger/preview';
 import { emptyLedger } from '../ledger/replay';
+import type { Ledger, LedgerChange } from '../ledger/types';
 import type { ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
@@ -17,12 +18,22 @@ function numbered(rows: readonly RowDraft[], recorded: readonly Transaction[]): 
   return rows.map((row) => ({ ...row, seq: kept.get(row.id) ?? next++ }));
 }
 
+function earlierPeriod(ledger: Ledger, change: LedgerChange): JoinContext['earlier'] {
+  const index = firstPeriodTouched(ledger, change);
+  const next = ledger.periods[index + 1];
+  return next && { period: index - ledger.periods.length, seq: ledger.rows[next.firstRow]!.tx.seq - 1 };
+}
+
 /** Every change to the ledger is made here: its rows are numbered, joined by reported splits, and replayed. */
 export function planChange({ recheck, ...draft }: ChangeDraft, given: JoinContext): ChangePlan {
   const { records, ledger } = given;
   const currency = draft.settings?.baseCurrency;
-  const context = currency && ledger.rows.length === 0 ? { ...given, ledger: emptyLedger(currency) } : given;
   const transactions = numbered(draft.put?.transactions ?? [], records.transactions);
+  const context: JoinContext = {
+    ...given,
+    ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
+    earlier: earlierPeriod(ledger, { put: transactions, remove: draft.remove?.transactions }),
+  };
   const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, recheck);
   const { put, remove } = joined.change;
   return {

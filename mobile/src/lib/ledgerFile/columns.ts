@@ -14,6 +14,13 @@ export const LEDGER_COLUMNS = {
   price_origin: ['priceorigin'],
   market_price: ['marketprice'],
   market_date: ['marketdate'],
+  new_symbol: ['newsymbol'],
+  ex_date: ['exdate'],
+  dividend_shares: ['dividendshares'],
+  per_share: ['pershare'],
+  reinvests: ['reinvests'],
+  until: ['until'],
+  period: ['period'],
 } as const;
 
 export type LedgerColumn = keyof typeof LEDGER_COLUMNS;

@@ -87,7 +87,11 @@ export function readEntry(cells: RowReader, id: string): Transaction | Dismissal
   const outgoing = TRANSACTION_TYPES[type].cashSign < 0;
   const values = fieldsOf(type).map((field) => [
     field,
-    field === 'symbol' || field === 'ratio' ? cells[field]() : cells.number(field, { money: true, outgoing }),
+    field === 'newSymbol'
+      ? cells.refuse('type', 'unknownType')
+      : field === 'symbol' || field === 'ratio'
+        ? cells[field]()
+        : cells.number(field, { money: true, outgoing }),
   ]);
   return { ...common, type, ...Object.fromEntries(values) };
 }

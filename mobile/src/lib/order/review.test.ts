@@ -48,8 +48,7 @@ describe('moving the first deposit', () => {
 
   test('is not offered where the cash would still be short, or lies beyond a reset', () => {
     expect(moveFor([deposit('2024-06-03', 999)], buy('2024-01-02', 'ALFA', 10, 100))).toBeUndefined();
-    expect(
-      moveFor([reset('2024-03-01'), deposit('2024-06-03', 1000)], buy('2024-01-02', 'ALFA', 1, 1)),
-    ).toBeUndefined();
+    const edited = buy('2024-01-02', 'ALFA', 1, 1);
+    expect(moveFor([reset('2024-03-01'), deposit('2024-06-03', 1000)], edited)).toBeUndefined();
   });
 });

@@ -9,7 +9,7 @@ import {
   rowsOf,
   valueLedger,
 } from '../ledger';
-import { periodAfter, rowsUpTo } from '../ledger/replayOrder';
+import { periodOf } from '../ledger/replayOrder';
 import { type Decimal, grossOf, ZERO } from '../money';
 import type { Trade, Transaction } from '../records/transaction';
 import { taxRowsOf } from '../tax/rows';
@@ -72,7 +72,7 @@ export interface DepositMove {
 
 /** Where a buy in `change` fails only because its period's first deposit comes later: that deposit, moved before it. */
 export function depositToMove(ledger: Ledger, buy: Trade, change: LedgerChange): DepositMove | undefined {
-  const period = periodAfter(ledger, rowsUpTo(ledger.rows, buy));
+  const period = periodOf(ledger, buy);
   const first = rowsOf(ledger, period).find((row) => row.tx.type === 'deposit')?.tx;
   if (first?.type !== 'deposit' || compareReplayOrder(first, buy) < 0) return undefined;
   const moved = { ...first, date: first.seq < buy.seq ? buy.date : addDays(buy.date, -1) };

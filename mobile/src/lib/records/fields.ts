@@ -18,3 +18,9 @@ export function nextSeq(entered: readonly { seq: number }[]): number {
 /** Zero or more, as plain decimal text: up to 12 whole digits and 8 decimals. */
 export const decimalSchema = z.string().regex(/^\d{1,12}(\.\d{1,8})?$/);
 export const positiveDecimalSchema = decimalSchema.regex(/[1-9]/);
+
+/** Not zero. Below it, a refund. */
+export const signedDecimalSchema = z
+  .string()
+  .regex(/^-?\d{1,12}(\.\d{1,8})?$/)
+  .regex(/[1-9]/);

@@ -12,6 +12,8 @@ export const settingsSchema = z.object({
   taxRateShortPct: percentSchema,
   taxRateLongPct: percentSchema,
   longTermDays: z.int().min(0).max(MAX_LONG_TERM_DAYS),
+  /** What a reported dividend becomes. Records from before the setting are `unasked`, and get none until they choose. */
+  dividends: z.enum(['cash', 'reinvest', 'ask', 'unasked']),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -21,4 +23,5 @@ export const DEFAULT_SETTINGS: Settings = {
   taxRateShortPct: '24',
   taxRateLongPct: '15',
   longTermDays: 365,
+  dividends: 'cash',
 };

@@ -1,6 +1,13 @@
 import { daySchema, ratioSchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
-import { decimalSchema, idSchema, noteSchema, positiveDecimalSchema, seqSchema } from './fields';
+import {
+  decimalSchema,
+  idSchema,
+  noteSchema,
+  positiveDecimalSchema,
+  seqSchema,
+  signedDecimalSchema,
+} from './fields';
 
 const common = { id: idSchema, seq: seqSchema, date: daySchema, note: noteSchema.optional() };
 
@@ -23,6 +30,8 @@ const tradeSchema = z.object({
   marketPrice: positiveDecimalSchema.optional(),
   /** The day that `marketPrice` is from, where that is not the trade's date. */
   marketDay: daySchema.optional(),
+  /** The ex-date of the dividend that this buy spends, and whose amount it follows. */
+  reinvests: daySchema.optional(),
 });
 export type Trade = z.infer<typeof tradeSchema>;
 
@@ -34,21 +43,52 @@ const splitSchema = z.object({
 });
 export type Split = z.infer<typeof splitSchema>;
 
+const dividendSchema = z.object({
+  ...common,
+  type: z.literal('dividend'),
+  symbol: symbolSchema.optional(),
+  amount: positiveDecimalSchema,
+  /** The reported dividend that it answers. */
+  exDate: daySchema.optional(),
+  /** Both are set while its amount follows the trades that earned it. */
+  shares: positiveDecimalSchema.optional(),
+  perShare: positiveDecimalSchema.optional(),
+});
+export type Dividend = z.infer<typeof dividendSchema>;
+
+const renameSchema = z
+  .object({ ...common, type: z.literal('rename'), symbol: symbolSchema, newSymbol: symbolSchema })
+  .refine(({ symbol, newSymbol }) => symbol !== newSymbol, { path: ['newSymbol'] });
+export type Rename = z.infer<typeof renameSchema>;
+
 export const transactionSchema = z.discriminatedUnion('type', [
   tradeSchema,
   splitSchema,
-  z.object({ ...common, type: z.enum(['deposit', 'withdraw']), amount: positiveDecimalSchema }),
-  z.object({ ...common, type: z.literal('dividend'), symbol: symbolSchema, amount: positiveDecimalSchema }),
+  dividendSchema,
+  renameSchema,
+  z.object({ ...common, type: z.enum(['deposit', 'withdraw', 'interest']), amount: positiveDecimalSchema }),
+  z.object({
+    ...common,
+    type: z.enum(['fee', 'tax']),
+    symbol: symbolSchema.optional(),
+    amount: signedDecimalSchema,
+  }),
+  z.object({ ...common, type: z.literal('writeOff'), symbol: symbolSchema }),
   z.object({ ...common, type: z.literal('reset') }),
 ]);
 export type Transaction = z.infer<typeof transactionSchema>;
 
-/** A reported split or dividend that the user edited, deleted or declined, so that it is not offered again. */
+/** Keeps reported splits or dividends from being recorded. */
 export const dismissalSchema = z.object({
   id: idSchema,
-  kind: z.enum(['split', 'dividend']),
-  symbol: symbolSchema,
+  /** A split or dividend that the user edited, deleted or declined, or an imported statement that lists dividends. */
+  kind: z.enum(['split', 'dividend', 'statement']),
+  symbol: symbolSchema.optional(),
   date: daySchema,
   ratio: ratioSchema.optional(),
+  /** A statement's last day. */
+  until: daySchema.optional(),
+  /** How many resets came before it. After a further one, the dividends that it kept out are due again. */
+  period: z.int().nonnegative().optional(),
 });
 export type Dismissal = z.infer<typeof dismissalSchema>;

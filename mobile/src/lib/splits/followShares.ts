@@ -4,20 +4,19 @@ import type { Trade } from '../records/transaction';
 import { isTrade } from '../records/transactionTypes';
 import { agreementOf } from './agreement';
 import { type MarketFacts, type UnrecordedSplit, unrecordedSplits } from './reported';
-import type { BookRow, SymbolBook } from './symbolBook';
+import type { SymbolBook } from './symbolBook';
 
-const openBuys = (shares: Shares, symbol: string): Trade[] => shares.of(symbol).lots.map((lot) => lot.buy);
+// Unlike a replay, these carry on past a sell of too many: the missing split may be what it lacks.
 
-/** Unlike a replay, this carries on past a sell of too many: the missing split may be what it lacks. */
-function follow(shares: Shares, row: BookRow): Shares {
-  if (row.type === 'reset') return new Shares();
-  shares.move(row);
-  return shares;
-}
+const namesHeld = (shares: Shares, { names }: SymbolBook): string[] =>
+  names.filter((name) => shares.of(name).position.qtyUnits > 0n);
+
+const openBuys = (shares: Shares, { names }: SymbolBook): Trade[] =>
+  names.flatMap((name) => shares.of(name).lots.map((lot) => lot.buy));
 
 interface SplitVerdicts {
   /** Shares lived through these, and recording them keeps every trade agreeing with the source. */
-  toRecord: ReportedSplit[];
+  toRecord: (ReportedSplit & { symbol: string })[];
   /** Overruled by the user, or already counted in the shares that were held. */
   leftOut: ReportedSplit[];
 }
@@ -28,24 +27,26 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
   const waiting = unrecordedSplits(book, facts);
   if (waiting.length === 0) return verdicts;
   const agreement = agreementOf(book, facts);
-  let shares = new Shares();
+  const shares = new Shares();
 
   function judge({ overruled, ...split }: UnrecordedSplit): void {
     const needsIt = (buy: Trade): boolean =>
       (trustReports && !buy.marketPrice) ||
       agreement(buy).predates.some(({ date, ratio }) => date === split.date && ratio === split.ratio);
-    const buys = openBuys(shares, book.symbol);
+    const buys = openBuys(shares, book);
     if (overruled || !buys.every(needsIt)) {
       verdicts.leftOut.push(split);
-    } else if (buys.length > 0) {
-      verdicts.toRecord.push(split);
-      shares.of(book.symbol).split(split.ratio);
+      return;
+    }
+    for (const symbol of namesHeld(shares, book)) {
+      verdicts.toRecord.push({ ...split, symbol });
+      shares.of(symbol).split(split.ratio);
     }
   }
 
   for (const row of book.rows) {
     while (waiting[0] && waiting[0].date <= row.date) judge(waiting.shift()!);
-    shares = follow(shares, row);
+    shares.move(row);
   }
   waiting.forEach(judge);
   return verdicts;
@@ -53,13 +54,12 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
 
 /** The buys that are still held as the ledger stands, and the trades of the latest holding, open or sold out. */
 export function latestHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
-  let shares = new Shares();
+  const shares = new Shares();
   let trades: Trade[] = [];
   for (const row of book.rows) {
-    const opens = row.type === 'buy' && shares.of(book.symbol).position.qtyUnits === 0n;
-    if (opens || row.type === 'reset') trades = [];
+    if (row.type === 'buy' && namesHeld(shares, book).length === 0) trades = [];
     if (isTrade(row)) trades.push(row);
-    shares = follow(shares, row);
+    shares.move(row);
   }
-  return { openBuys: openBuys(shares, book.symbol), trades };
+  return { openBuys: openBuys(shares, book), trades };
 }

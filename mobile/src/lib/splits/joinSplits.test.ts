@@ -52,8 +52,9 @@ describe('a reported split joins a change', () => {
   });
 
   test('when the sell or the reset that came before it is deleted', () => {
+    const bought = tenAt400();
     for (const row of [sell('2024-02-20', SYMBOL, 10, 400), reset('2024-02-20')]) {
-      const context = contextOf([cash, tenAt400(), row], reporting);
+      const context = contextOf([cash, bought, row], reporting);
       expect(sharesHeld(save(context, { remove: { transactions: [row.id] } }))).toBe('40');
     }
   });

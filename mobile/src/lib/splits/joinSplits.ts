@@ -1,6 +1,8 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { isSameRatio } from '@stock-research/market/splitRatio';
+import { linkedNames, renamesIn } from '../ledger/renames';
 import { applyChange } from '../ledger/replay';
+import { byPeriod } from '../ledger/replayOrder';
 import type { Ledger } from '../ledger/types';
 import type { Change, ChangeDraft, Records } from '../records/collections';
 import { nextSeq } from '../records/fields';
@@ -15,6 +17,8 @@ export interface JoinContext {
   ledger: Ledger;
   factsOf: (symbol: string) => MarketFacts;
   newId: () => string;
+  /** Set for a change to an earlier period: its place counted from the end, and the entry order of rows that join it. */
+  earlier?: { period: number; seq: number };
 }
 
 export interface JoinedChange {
@@ -31,13 +35,14 @@ function replacedIds(change: ChangeDraft): Set<string> {
   return new Set([...(change.remove?.transactions ?? []), ...put.map((tx) => tx.id)]);
 }
 
-/** The symbols whose shares a change touches. Deleting a reset brings back shares of any symbol. */
+/** The symbols whose shares or dividends a change touches, by all their names. Deleting a reset brings back shares of any symbol. */
 export function symbolsTouched(transactions: readonly Transaction[], change: ChangeDraft): string[] {
   const ids = replacedIds(change);
   const replaced = transactions.filter((tx) => ids.has(tx.id));
   const old = replaced.some((tx) => tx.type === 'reset') ? transactions : replaced;
   const rows = [...old, ...((change.put?.transactions ?? []) as Transaction[])];
-  return [...new Set(rows.filter(movesShares).map((tx) => tx.symbol))].sort();
+  const symbols = rows.flatMap((tx) => (movesShares(tx) || tx.type === 'dividend' ? (tx.symbol ?? []) : []));
+  return [...linkedNames([...renamesIn(transactions), ...renamesIn(rows)], symbols)].sort();
 }
 
 export function dismissalOf(symbol: string, { date, ratio }: ReportedSplit, id: string): Dismissal {
@@ -55,15 +60,17 @@ function dismissalsFor(change: Change, { records, newId }: JoinContext): Dismiss
 }
 
 function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context: JoinContext): Split[] {
-  const recorded = new Map<string, Split[]>();
-  const record = (split: Split): void =>
-    void recorded.set(split.symbol, [...(recorded.get(split.symbol) ?? []), split]);
-  kept.filter(isSplit).forEach(record);
-  return put.filter(isSplit).filter((split) => {
-    const { history } = context.factsOf(split.symbol);
-    const isRepeat = (recorded.get(split.symbol) ?? []).some((other) => isSameSplit(split, other, history));
-    if (!isRepeat) record(split);
-    return isRepeat;
+  const given = new Set(put.filter(isSplit));
+  if (given.size === 0) return [];
+  return byPeriod([...kept, ...put]).flatMap((period) => {
+    const recorded = new Map<string, Split[]>();
+    return period.filter(isSplit).filter((split) => {
+      const others = recorded.get(split.symbol) ?? [];
+      const { history } = context.factsOf(split.symbol);
+      const isRepeat = given.has(split) && others.some((other) => isSameSplit(split, other, history));
+      if (!isRepeat) recorded.set(split.symbol, [...others, split]);
+      return isRepeat;
+    });
   });
 }
 
@@ -71,21 +78,27 @@ function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context:
 function missingSplits(
   symbols: readonly string[],
   records: SplitRecords,
-  { factsOf, newId }: JoinContext,
+  { factsOf, newId, earlier }: JoinContext,
   trustReports = false,
 ): Split[] {
-  const missing = symbols.flatMap((symbol) => {
-    const { toRecord } = judgeSplits(symbolBook(records, symbol), factsOf(symbol), trustReports);
-    return toRecord.map((split) => ({ symbol, ...split }));
-  });
-  if (missing.length === 0) return [];
+  // The same id everywhere, so that two browser tabs that see a split at once record it once.
+  const missing = new Map(
+    symbols
+      .flatMap(
+        (symbol) =>
+          judgeSplits(symbolBook(records, symbol, earlier?.period), factsOf(symbol), trustReports).toRecord,
+      )
+      .map((split) => [`split:${split.symbol}:${split.date}:${split.ratio}`, split]),
+  );
+  if (missing.size === 0) return [];
   const firstSeq = nextSeq(records.transactions);
   const taken = new Set(records.transactions.filter(isSplit).map((tx) => tx.id));
-  return missing.map((split, index) => {
-    // The same id everywhere, so that two browser tabs that see a split at once record it once.
-    const id = `split:${split.symbol}:${split.date}:${split.ratio}`;
-    return { id: taken.has(id) ? newId() : id, seq: firstSeq + index, type: 'split', ...split };
-  });
+  return [...missing].map(([id, split], index) => ({
+    id: taken.has(id) ? newId() : id,
+    seq: earlier?.seq ?? firstSeq + index,
+    type: 'split',
+    ...split,
+  }));
 }
 
 /** Of the missing splits, those of each symbol that the ledger as it stands accepts. */

@@ -1,9 +1,10 @@
 import type { Day } from '@stock-research/market/day';
 import type { LedgerRow, Match } from '../ledger';
 import { type Decimal, roundMoney, sum } from '../money';
+import { movesShares } from '../records/transactionTypes';
 import { termOf, type Term } from './term';
 
-/** The part of one sell that has one term. Gain = proceeds − cost − fee. */
+/** The part of one sell or write-off that has one term. Gain = proceeds − cost − fee. */
 export interface TaxRow {
   txId: string;
   date: Day;
@@ -19,7 +20,7 @@ export interface TaxRow {
 }
 
 function rowsOfSell({ tx, sale }: LedgerRow, currency: string, longTermDays: number): TaxRow[] {
-  if (tx.type !== 'sell' || !sale) return [];
+  if (!sale || !movesShares(tx)) return [];
   const { id: txId, date, symbol } = tx;
 
   function row(term: Term, matches: readonly Match[], proceeds: Decimal, fee: Decimal): TaxRow {
@@ -35,7 +36,7 @@ function rowsOfSell({ tx, sale }: LedgerRow, currency: string, longTermDays: num
   if (long.length === sale.matches.length) return [row('long', long, sale.gross, sale.fee)];
 
   const longQty = sum(long.map((match) => match.qty));
-  const longShare = (amount: Decimal): Decimal => roundMoney(amount.times(longQty).div(tx.qty), currency);
+  const longShare = (amount: Decimal): Decimal => roundMoney(amount.times(longQty).div(sale.qty), currency);
   const longRow = row('long', long, longShare(sale.gross), longShare(sale.fee));
   return [
     longRow,

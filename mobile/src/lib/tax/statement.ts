@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import type { Ledger, LedgerRow } from '../ledger';
 import { Decimal, sum } from '../money';
 import type { Settings } from '../records/settings';
-import type { Trade } from '../records/transaction';
+import { symbolOf, type TransactionType, valuesOf } from '../records/transactionTypes';
 import {
   estimateByYear,
   totalOfYears,
@@ -26,18 +26,22 @@ export interface TaxStatement extends TaxTotals {
   years: TaxYear[];
   buyFees: Decimal;
   sellFees: Decimal;
+  /** The `fee` and `tax` rows, less refunds. Neither changes a gain or the estimate. */
+  charges: Decimal;
+  taxPaid: Decimal;
   /** Selected sells from before the last reset, whether or not they were included. */
   sellsBeforeReset: number;
 }
 
-type TradeRow = LedgerRow & { tx: Trade };
-
-function tradesOf(ledger: Ledger): TradeRow[] {
-  return ledger.rows.filter((row): row is TradeRow => row.tx.type === 'buy' || row.tx.type === 'sell');
+/** Trades, write-offs, and what was charged apart from them. */
+function rowsThatCount(ledger: Ledger): LedgerRow[] {
+  return ledger.rows.filter(
+    ({ tx, sale }) => sale || tx.type === 'buy' || tx.type === 'fee' || tx.type === 'tax',
+  );
 }
 
-function feesOf(trades: readonly TradeRow[], type: Trade['type']): Decimal {
-  return sum(trades.filter(({ tx }) => tx.type === type).map(({ tx }) => new Decimal(tx.fee)));
+function totalOf(rows: readonly LedgerRow[], type: TransactionType, field: 'fee' | 'amount'): Decimal {
+  return sum(rows.filter(({ tx }) => tx.type === type).map(({ tx }) => new Decimal(valuesOf(tx)[field]!)));
 }
 
 export function taxStatement(
@@ -45,8 +49,8 @@ export function taxStatement(
   { from, to, symbol, includeBeforeReset }: TaxSelection,
   settings: TaxRates & Pick<Settings, 'longTermDays'>,
 ): TaxStatement {
-  const selected = tradesOf(ledger).filter(
-    ({ tx }) => tx.date >= from && tx.date <= to && (symbol === null || tx.symbol === symbol),
+  const selected = rowsThatCount(ledger).filter(
+    ({ tx }) => tx.date >= from && tx.date <= to && (symbol === null || symbolOf(tx) === symbol),
   );
   const isCurrent = (row: LedgerRow): boolean => row.period === ledger.current.index;
   const counted = includeBeforeReset ? selected : selected.filter(isCurrent);
@@ -56,14 +60,16 @@ export function taxStatement(
     ...totalOfYears(years),
     rows,
     years,
-    buyFees: feesOf(counted, 'buy'),
-    sellFees: feesOf(counted, 'sell'),
+    buyFees: totalOf(counted, 'buy', 'fee'),
+    sellFees: totalOf(counted, 'sell', 'fee'),
+    charges: totalOf(counted, 'fee', 'amount'),
+    taxPaid: totalOf(counted, 'tax', 'amount'),
     sellsBeforeReset: selected.filter((row) => row.sale && !isCurrent(row)).length,
   };
 }
 
 interface TaxChoices {
-  /** This year and those with a trade, newest first. */
+  /** This year and those with a trade, fee or tax, newest first. */
   years: string[];
   symbols: string[];
   /** The year of the latest sell, else this year. */
@@ -71,11 +77,11 @@ interface TaxChoices {
 }
 
 export function taxChoices(ledger: Ledger, today: Day): TaxChoices {
-  const trades = tradesOf(ledger).map((row) => row.tx);
-  const years = new Set([yearOf(today), ...trades.map((trade) => yearOf(trade.date))]);
+  const rows = rowsThatCount(ledger);
+  const years = new Set([yearOf(today), ...rows.map(({ tx }) => yearOf(tx.date))]);
   return {
     years: [...years].sort().reverse(),
-    symbols: [...new Set(trades.map((trade) => trade.symbol))].sort(),
-    firstShown: yearOf(trades.filter((trade) => trade.type === 'sell').at(-1)?.date ?? today),
+    symbols: [...new Set(rows.flatMap(({ tx }) => symbolOf(tx) ?? []))].sort(),
+    firstShown: yearOf(rows.filter((row) => row.sale).at(-1)?.tx.date ?? today),
   };
 }

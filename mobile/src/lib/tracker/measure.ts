@@ -13,6 +13,8 @@ export interface Price {
 }
 
 export interface PortfolioOnDay {
+  /** Of the ledger; the current one unless set. */
+  period?: number;
   cash: Decimal;
   holdings: readonly { symbol: string; qty: Decimal }[];
   currency: string;

@@ -12,13 +12,14 @@ export type DayPricing = ({ status: 'priced' } & Price) | MissingPrice;
 
 /** The portfolio at the end of `date`, or as it stands where no date is given. */
 export function portfolioOn(ledger: Ledger, date?: Day): PortfolioOnDay {
-  const { cash, positions } = date === undefined ? ledger.current : positionsOn(ledger, date);
-  return { cash, holdings: [...positions.values()], currency: ledger.currency };
+  const { cash, positions, period } =
+    date === undefined ? { ...ledger.current, period: -1 } : positionsOn(ledger, date);
+  return { period, cash, holdings: [...positions.values()], currency: ledger.currency };
 }
 
 /** Each holding's close on `date`, in the shares that the ledger held then. */
 export function priceAtClose(
-  { holdings, currency }: PortfolioOnDay,
+  { holdings, currency, period }: PortfolioOnDay,
   date: Day,
   records: SplitRecords,
   histories: ReadonlyMap<string, History>,
@@ -27,7 +28,7 @@ export function priceAtClose(
     const history = histories.get(symbol);
     if (!history) return { status: 'noPrice' };
     if (history.currency !== currency) return { status: 'noPrice', currency: history.currency };
-    const book = symbolBook(records, symbol);
+    const book = symbolBook(records, symbol, period);
     if (checkSplit(book, { history })) return { status: 'checkSplit' };
     const found = closeInLedgerShares(history, book, date);
     return found

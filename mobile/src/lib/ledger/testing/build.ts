@@ -39,6 +39,22 @@ export function dividend(date: Day, symbol: string, amount: Figure): Transaction
   return { ...entry(date), type: 'dividend', symbol, amount: String(amount) };
 }
 
+export function interest(date: Day, amount: Figure): Transaction {
+  return { ...entry(date), type: 'interest', amount: String(amount) };
+}
+
+export function cost(type: 'fee' | 'tax', date: Day, amount: Figure, symbol?: string): Transaction {
+  return { ...entry(date), type, amount: String(amount), ...(symbol && { symbol }) };
+}
+
+export function writeOff(date: Day, symbol: string): Transaction {
+  return { ...entry(date), type: 'writeOff', symbol };
+}
+
+export function rename(date: Day, symbol: string, newSymbol: string): Transaction {
+  return { ...entry(date), type: 'rename', symbol, newSymbol };
+}
+
 export function split(date: Day, symbol: string, ratio: string): Split {
   return { ...entry(date), type: 'split', symbol, ratio };
 }

@@ -13,12 +13,20 @@ interface PlainLot {
   cost: DecimalJs;
 }
 
+const sharesIn = (lots: PlainLot[]): DecimalJs => Exact.sum(0, ...lots.map((lot) => lot.qty));
+
 /** The current period in US dollars, or the id of the first row that cannot be booked. */
 export function decimalReplay(transactions: readonly Transaction[]): object {
+  const periodOf = (tx: Transaction): number =>
+    transactions.filter((other) => other.type === 'reset' && other.seq <= tx.seq).length;
+  const first = (type: string, a: Transaction, b: Transaction): number =>
+    Number(b.type === type) - Number(a.type === type);
   const ordered = [...transactions].sort(
     (a, b) =>
+      periodOf(a) - periodOf(b) ||
+      first('reset', a, b) ||
       a.date.localeCompare(b.date) ||
-      Number(b.type === 'split') - Number(a.type === 'split') ||
+      first('split', a, b) ||
       a.seq - b.seq,
   );
   let [cash, realized] = [new Exact(0), new Exact(0)];
@@ -27,11 +35,18 @@ export function decimalReplay(transactions: readonly Transaction[]): object {
   for (const tx of ordered) {
     const held = lots.filter((lot) => 'symbol' in tx && lot.symbol === tx.symbol);
     if (tx.type === 'reset') [cash, realized, lots] = [new Exact(0), new Exact(0), []];
-    if (tx.type === 'deposit' || tx.type === 'dividend') cash = cash.plus(tx.amount);
-    if (tx.type === 'withdraw') cash = cash.minus(tx.amount);
-    if (tx.type === 'split') {
+    if (tx.type === 'deposit' || tx.type === 'dividend' || tx.type === 'interest')
+      cash = cash.plus(tx.amount);
+    if (tx.type === 'withdraw' || tx.type === 'fee' || tx.type === 'tax') cash = cash.minus(tx.amount);
+    if (tx.type === 'rename') for (const lot of held) lot.symbol = tx.newSymbol;
+    if (tx.type === 'writeOff') realized = realized.minus(takeOldestFirst(held, sharesIn(held))!);
+    if (tx.type === 'split' && held.length > 0) {
       const [more, fewer] = tx.ratio.split(':') as [string, string];
-      for (const lot of held) lot.qty = lot.qty.times(more).div(fewer).toDecimalPlaces(8, Exact.ROUND_DOWN);
+      const after = (qty: DecimalJs): DecimalJs =>
+        qty.times(more).div(fewer).toDecimalPlaces(8, Exact.ROUND_DOWN);
+      const total = after(sharesIn(held));
+      for (const lot of held) lot.qty = after(lot.qty);
+      held.at(-1)!.qty = total.minus(sharesIn(held.slice(0, -1)));
       if (held.some((lot) => lot.qty.isZero() && !lot.cost.isZero())) return { refusedAt: tx.id };
     }
     if (tx.type === 'buy' || tx.type === 'sell') {

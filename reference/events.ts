@@ -1,0 +1,3 @@
+import { testLedgerCases } from './ledgerCases';
+
+testLedgerCases('events.json');
