@@ -3,14 +3,16 @@ import { button, expect, expectAccessible, field, test } from '../support/test';
 import { seedWatchlist } from '../support/watchlist';
 
 /** A real finger: the browser decides between scrolling and the gesture, as it does on a phone. */
-async function touch(page, target, { dx = 0, dy = 0, holdMs = 100 }) {
+async function touch(page, target, { dx = 0, dy = 0, holdMs = 100, down = 0.5 }) {
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const send = (type, progress) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: [{ x: box.x + box.width / 2 + dx * progress, y: box.y + box.height / 2 + dy * progress }],
+      touchPoints: [
+        { x: box.x + box.width / 2 + dx * progress, y: box.y + box.height * down + dy * progress },
+      ],
     });
   await send('touchStart', 0);
   await page.waitForTimeout(holdMs);
@@ -83,7 +85,7 @@ test('every timeframe draws, and a long press reads every indicator at the left 
   await button(page, 'Apply').click();
 
   await page.reload();
-  await touch(page, chart('1M'), { dx: -160, holdMs: 800 });
+  await touch(page, chart('1M'), { dx: -160, holdMs: 800, down: 0.25 });
   for (const line of ['Close', 'EMA (200)', 'Upper band', 'Histogram', 'RSI', 'J', 'Open', 'Volume']) {
     await expect(page.getByTestId('chart-reading').getByText(line, { exact: true })).toBeVisible();
   }
@@ -91,7 +93,7 @@ test('every timeframe draws, and a long press reads every indicator at the left 
   await page.getByText(/^KDJ \(/).evaluate((title) => title.scrollIntoView());
   const title = await page.getByText(/^KDJ \(/).boundingBox();
   await page.mouse.move(150, title.y + 70);
-  await expect(page.getByTestId('chart-reading')).toHaveText(/\d{4}Close[\d.]+K[\d.]+D[\d.]+J/);
+  await expect(page.getByTestId('chart-reading')).toHaveText(/\d{4}( \d\d:\d\d)?Close[\d.]+K[\d.]+D[\d.]+J/);
   await expect(page.getByTestId('chart-reading')).toBeInViewport({ ratio: 1 });
 });
 

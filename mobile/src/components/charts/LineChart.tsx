@@ -97,7 +97,7 @@ function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNod
     const readings = lower
       ? [...all.slice(0, 1), ...readingsAt([lower], at)]
       : [...all, ...(moreReadings?.(at) ?? [])];
-    return { index: at, title: titleAt(at), top: lower ? lower.top - space.lg : 0, readings };
+    return { index: at, title: titleAt(at), top: lower ? lower.top - space.md : 0, readings };
   }
 
   const card = index === null ? null : cardAt(index);

@@ -48,7 +48,7 @@ export const t = defineStrings('tax', {
   noSells: 'No sells in this selection.',
   lossDetail: 'Bought {{day}} · {{qty}} worth {{value}}\nCost {{cost}}\n{{turn}}',
   soldFirst: 'A sell takes this lot first',
-  soldLater: 'A sell takes {{qty}} older first',
+  soldLater: 'Older shares that a sell takes first: {{qty}}',
   lossTotal: 'Total at the latest prices',
   noLosses: 'No lot in this selection is worth less than it cost.',
   unpriced: 'Left out for lack of a usable price: {{symbols}}.',
