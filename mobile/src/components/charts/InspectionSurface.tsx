@@ -12,6 +12,7 @@ export function InspectionSurface({
   spokenReading,
   onPoint,
   onStep,
+  onTap,
   children,
 }: SurfaceProps): ReactElement {
   const finger = useSharedValue<Pixel | null>(null);
@@ -26,9 +27,10 @@ export function InspectionSurface({
     'worklet';
     finger.set({ x: Math.round(event.x), y: Math.round(event.y) });
   }
-  function release(): void {
+  function release({ x, y }: Pixel): void {
     'worklet';
     finger.set(null);
+    if (onTap) scheduleOnRN(onTap, { x, y });
   }
   const hold = Gesture.Pan()
     .withTestId('chart-hold')

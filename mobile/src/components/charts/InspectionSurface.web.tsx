@@ -35,6 +35,7 @@ export function InspectionSurface({
   spokenReading,
   onPoint,
   onStep,
+  onTap,
   children,
 }: SurfaceProps): ReactElement {
   const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -53,10 +54,14 @@ export function InspectionSurface({
   }
   function lift(event: PointerEvent): void {
     cancelHold();
-    if (event.pointerType !== 'mouse' && !holding.current) onPoint(null);
+    const touched = event.pointerType !== 'mouse';
+    if (touched && holding.current) return;
+    if (touched) onPoint(null);
+    if (event.button === 0) onTap?.(pixelOf(event));
   }
   function step({ key }: KeyboardEvent): void {
     if (key === 'ArrowLeft' || key === 'ArrowRight') onStep(key === 'ArrowRight' ? 1 : -1);
+    if (key === 'Enter') onTap?.(null);
   }
 
   return (

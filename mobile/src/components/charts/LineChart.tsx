@@ -19,6 +19,7 @@ interface Inspection {
   /** Lines for the floating card, after each series' own. */
   moreReadings?: (index: number) => readonly Reading[];
   onInspect?: (index: number | null) => void;
+  onPressPoint?: (index: number) => void;
 }
 
 interface Props extends Inspection, ChartAxis, ChartMarks {
@@ -40,7 +41,9 @@ export function LineChart(props: Props): ReactElement {
   const [measured, setMeasured] = useState<number | null>(null);
   const layout = layOutChart(panels, { positions, span }, measured ?? guess, palette);
   const named = layout.panels.flatMap(({ panel, colors }) =>
-    panel.series.length > 1 ? panel.series.map(({ label }, index) => ({ label, color: colors[index]! })) : [],
+    panel.series.length > 1 && !panel.sharesLegend
+      ? panel.series.map(({ label }, index) => ({ label, color: colors[index]! }))
+      : [],
   );
   const legend = [...named, ...moreLegend];
   return (
@@ -53,6 +56,7 @@ export function LineChart(props: Props): ReactElement {
           titleAt={props.titleAt}
           moreReadings={props.moreReadings}
           onInspect={props.onInspect}
+          onPressPoint={props.onPressPoint}
         >
           <Plot layout={layout} formatPosition={formatPosition} shades={shades} markers={markers} />
         </Inspector>
@@ -73,7 +77,7 @@ function readingsAt(panels: readonly PanelLayout[], index: number): Reading[] {
 }
 
 function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNode }): ReactElement {
-  const { layout, summary, titleAt, moreReadings, onInspect, children } = props;
+  const { layout, summary, titleAt, moreReadings, onInspect, onPressPoint, children } = props;
   const { count, indexAt } = layout.across;
   const [chosen, setChosen] = useState<number | null>(null);
   const [panelOrder, setPanelOrder] = useState(0);
@@ -88,6 +92,11 @@ function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNod
   function point(pixel: Pixel | null): void {
     setPanelOrder(pixel ? layout.panels.findLastIndex(({ top }) => top <= pixel.y) : 0);
     choose(pixel && indexAt(pixel.x));
+  }
+
+  function tap(pixel: Pixel | null): void {
+    const tapped = pixel ? indexAt(pixel.x) : index;
+    if (tapped !== null) onPressPoint?.(tapped);
   }
 
   // The first panel may have scrolled out of sight, so a lower one gets a short card of its own.
@@ -108,6 +117,7 @@ function Inspector(props: Inspection & { layout: ChartLayout; children: ReactNod
       summary={summary}
       spokenReading={spoken ?? undefined}
       onPoint={point}
+      onTap={onPressPoint && tap}
       onStep={(direction) =>
         choose(index === null ? count - 1 : Math.min(count - 1, Math.max(0, index + direction)))
       }

@@ -11,6 +11,8 @@ export interface SurfaceProps {
   spokenReading: string | undefined;
   /** The pixel under the finger or pointer; null puts the crosshair away. */
   onPoint: (pixel: Pixel | null) => void;
+  /** A tap, a click, or Enter, which has no pixel. */
+  onTap?: (pixel: Pixel | null) => void;
   onStep: (direction: -1 | 1) => void;
   children: ReactNode;
 }

@@ -15,6 +15,8 @@ export interface ChartPanel {
   series: readonly ChartSeries[];
   height?: number;
   log?: boolean;
+  /** Its series have the colours of the panel above. */
+  sharesLegend?: boolean;
   /** Values that the axis must reach, such as 0. */
   include?: readonly number[];
   /** A shaded range of values. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, space } from '@/constants/tokens';
 import type { Action } from './Button';
 import { type Glyph, Icon } from './Icon';
@@ -79,14 +79,22 @@ export function Chips<Value>(props: ChoiceProps<Value> & { oneLine?: boolean }):
   return oneLine ? <ScrollView horizontal>{group}</ScrollView> : group;
 }
 
+const MOST_IN_A_NARROW_ROW = 5;
+const NARROW_WIDTH = 380;
+
 /** One choice among a few, side by side on a track. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const palette = usePalette();
+  const twoRows = useWindowDimensions().width < NARROW_WIDTH && options.length > MOST_IN_A_NARROW_ROW;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.field, borderColor: palette.border }]}
+      style={[
+        styles.track,
+        twoRows && styles.wrapped,
+        { backgroundColor: palette.field, borderColor: palette.border },
+      ]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -97,7 +105,11 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}
+            style={[
+              styles.segment,
+              twoRows && styles.third,
+              chosen && { backgroundColor: palette.accentFill },
+            ]}
           >
             <Text
               variant="smallStrong"
@@ -127,6 +139,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   track: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.card },
+  wrapped: { flexWrap: 'wrap' },
+  third: { flexBasis: '33%' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

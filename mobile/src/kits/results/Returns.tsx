@@ -24,7 +24,7 @@ export interface ReturnsProps {
 
 const monthNames = (): string[] => Array.from({ length: 12 }, (_, month) => monthName(month));
 const monthText = (change: number): string => format.percent(change, { decimals: 1 });
-const partYearNotes = (outcomes: readonly Outcome[]): string[] =>
+export const partYearNotes = (outcomes: readonly Outcome[]): string[] =>
   outcomes[0]!.years.some((year) => year.partial) ? [t('partYearNote')] : [];
 
 export function YearlyReturns({ outcomes }: Pick<ReturnsProps, 'outcomes'>): ReactElement {

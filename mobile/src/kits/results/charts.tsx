@@ -6,16 +6,18 @@ import { Chips } from '@/components/ui/Chips';
 import { usePalette } from '@/components/ui/theme';
 import { seriesColor } from '@/constants/palette';
 import { format } from '@/services/locale';
-import type { Timeline } from './sections';
+import type { Timeline, Track } from './sections';
 import { t } from './strings';
 import { moneyWords, percentText, percentTick, spanText } from './words';
 
 const MOST_DAYS_WITH_DATES = 260;
 
-/** After the first track's violet: green, orange, pink, cyan. */
-const LATER_HUES = [4, 3, 2, 5];
+/** Lines that run close together get hues far apart: violet, green, orange, pink, cyan, blue. */
+export const TRACK_HUES = [1, 4, 3, 2, 5, 0];
 
-function chartDates(days: readonly Day[]): Record<'titleAt' | 'formatPosition', (day: number) => string> {
+export function chartDates(
+  days: readonly Day[],
+): Record<'titleAt' | 'formatPosition', (day: number) => string> {
   const style = days.length > MOST_DAYS_WITH_DATES ? 'monthYear' : 'medium';
   return { titleAt: (day) => format.day(days[day]!), formatPosition: (day) => format.day(days[day]!, style) };
 }
@@ -25,6 +27,8 @@ interface ValueProps extends Timeline {
   /** A day chosen away from the chart. */
   marked?: number | null;
   onInspect?: (day: number) => void;
+  /** Draws the drawdown of each track that has one, and not only the first's. */
+  everyDrawdown?: boolean;
 }
 
 /** The tracks' values, and beneath them the first one's drawdown if it has one. */
@@ -35,14 +39,15 @@ export function ValueChart({
   currency,
   marked = null,
   onInspect,
+  everyDrawdown,
 }: ValueProps): ReactElement {
   const palette = usePalette();
   const [log, setLog] = useState(false);
-  const series = tracks.map((track, at): ChartSeries =>
-    at === 0
-      ? { ...track, shape: 'area' }
-      : { ...track, color: seriesColor(palette, LATER_HUES[at - 1] ?? 0) },
-  );
+  const series = tracks.map((track, at): ChartSeries & Track => {
+    if (track.quiet) return { ...track, shape: 'dashed', color: palette.quiet };
+    if (at === 0 && !everyDrawdown) return { ...track, shape: 'area' };
+    return { ...track, color: seriesColor(palette, TRACK_HUES[at] ?? 0) };
+  });
   const panels: ChartPanel[] = [{ log, formatValue: moneyWords({ currency }).plain, series }];
   const falls = tracks[0]?.drawdown;
   if (falls) {
@@ -51,7 +56,12 @@ export function ValueChart({
       include: [0, -0.01],
       formatValue: percentText,
       formatAxis: percentTick,
-      series: [{ label: t('drawdown'), values: falls, shape: 'area', color: palette.loss }],
+      sharesLegend: true,
+      series: everyDrawdown
+        ? series.flatMap(({ label, color, drawdown }) =>
+            drawdown ? { label: t('drawdownOf', { label }), values: drawdown, color } : [],
+          )
+        : [{ label: t('drawdown'), values: falls, shape: 'area', color: palette.loss }],
     });
   }
   const scales = [false, true].map((value) => ({ value, label: t(value ? 'logarithmic' : 'linear') }));

@@ -1,3 +1,4 @@
+import type { Day } from '@stock-research/market/day';
 import type { Cell, Figure, Grid, Line } from '@/components/ui/Table';
 import { format } from '@/services/locale';
 import { t } from './strings';
@@ -5,6 +6,8 @@ import { moneyWords, percentChange, percentText, yearText } from './words';
 
 const FIGURES = [
   'finalValue',
+  'withdrawn',
+  'profit',
   'totalReturn',
   'cagr',
   'moneyWeightedReturn',
@@ -19,14 +22,16 @@ type FigureName = (typeof FIGURES)[number];
 export interface Outcome {
   label: string;
   figures: Partial<Record<FigureName, number | null>>;
-  years: readonly { year: number; partial: boolean; change: number }[];
+  years: readonly { year: number; partial: boolean; change: number | null }[];
+  /** The day on which withdrawals emptied it. */
+  ranOutOn?: Day | null;
 }
 
 interface FigureLine {
   label: string;
   note: string;
   /** One for each outcome. */
-  figures: (Figure & { year?: string })[];
+  figures: (Figure & { detail?: string })[];
 }
 
 export interface FiguresProps {
@@ -39,21 +44,29 @@ export interface FiguresProps {
 export function figureLines({ outcomes, currency, notes }: FiguresProps): FigureLine[] {
   function show(name: FigureName, value: number | null): Figure {
     if (value === null) return percentChange(null);
-    if (name === 'finalValue') return { text: moneyWords({ currency }).plain(value) };
+    if (name === 'profit') return moneyWords({ currency }).change(value);
+    if (name === 'finalValue' || name === 'withdrawn') return { text: moneyWords({ currency }).plain(value) };
     if (name === 'sharpe' || name === 'sortino') return { text: format.number(value, 2) };
     return name === 'volatility' ? { text: percentText(value) } : percentChange(value);
   }
   const figures = FIGURES.filter((name) => outcomes[0]!.figures[name] !== undefined).map((name) => ({
     label: t(name),
     note: notes?.[name] ?? t(`${name}Note`),
-    figures: outcomes.map((outcome) => show(name, outcome.figures[name] ?? null)),
+    figures: outcomes.map(({ figures, ranOutOn }) => ({
+      ...show(name, figures[name] ?? null),
+      ...(name === 'finalValue' &&
+        ranOutOn && { detail: t('ranOut', { month: format.day(ranOutOn, 'monthYear') }) }),
+    })),
   }));
   const extremes = (['best', 'worst'] as const).map((name) => ({
     label: t(name),
     note: t(`${name}Note`),
     figures: outcomes.map(({ years }) => {
-      const year = [...years].sort((a, b) => b.change - a.change).at(name === 'best' ? 0 : -1)!;
-      return { ...percentChange(year.change), year: yearText(year) };
+      const year = years
+        .filter(({ change }) => change !== null)
+        .sort((a, b) => b.change! - a.change!)
+        .at(name === 'best' ? 0 : -1)!;
+      return { ...percentChange(year.change), detail: yearText(year) };
     }),
   }));
   return outcomes[0]!.years.length > 0 ? [...figures, ...extremes] : figures;
@@ -64,7 +77,7 @@ export function figureGrid(props: FiguresProps): Grid {
     label: t('sideBySide'),
     columns: ['', ...props.outcomes.map(({ label }) => label)],
     lines: figureLines(props).map(({ label, figures }) => ({
-      cells: [label, ...figures.map(({ text, year }) => (year ? `${text} (${year})` : text))],
+      cells: [label, ...figures.map(({ text, detail }) => (detail ? `${text} (${detail})` : text))],
     })),
   };
 }
@@ -73,10 +86,12 @@ export function totalLine(...cells: Cell[]): Line {
   return { cells: [t('total'), ...cells], total: true };
 }
 
+const MOST_BESIDE_BARS = 3;
+
 export function yearGrid(outcomes: readonly Outcome[]): Grid {
   const lines = outcomes[0]!.years.map((year, at) => ({
     cells: [yearText(year), ...outcomes.map(({ years }) => percentChange(years[at]?.change ?? null))],
-    bar: year.change,
+    bar: outcomes.length > MOST_BESIDE_BARS ? undefined : (year.change ?? 0),
   }));
   return {
     label: t('yearlyReturns'),

@@ -12,6 +12,8 @@ export interface Track {
   label: string;
   values: ArrayLike<number>;
   drawdown?: ArrayLike<number>;
+  /** Only there to measure the others by, so it is drawn quietly. */
+  quiet?: boolean;
 }
 
 export interface Timeline {

@@ -3,20 +3,30 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
-import type { Holding } from '@/lib/ledger';
+import { useValuation } from '@/kits/valuation/useValuation';
+import type { Holding } from '@/lib/ledger/valuation';
 import { MAX_ASSETS } from '@/lib/records/target';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
-import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
-import { proportionalWeights, typedWeights, type TypedWeight } from './typedWeights';
+import { proportionalWeights, type TypedWeight, typedWeights } from './typedWeights';
 
-function describeHoldings(holdings: readonly Holding[]): string {
+export function describeHoldings(holdings: readonly Holding[]): string {
   if (holdings.length > MAX_ASSETS) return t('fromLargest', { max: MAX_ASSETS });
   const atCost = holdings.filter(({ pricing }) => pricing.status !== 'priced').map(({ symbol }) => symbol);
   return atCost.length > 0
     ? t('fromHoldingsAtCost', { symbols: atCost.join(', ') })
     : t('fromHoldingsDetail');
+}
+
+/** Today's holdings as weights; null while their prices load. */
+export function useHoldingWeights(): { weights: TypedWeight[] | null; holdings: readonly Holding[] } {
+  const { valuation, isLoading } = useValuation();
+  const { holdings } = valuation;
+  const sizes = holdings
+    .slice(0, MAX_ASSETS)
+    .map(({ symbol, value }) => ({ symbol, size: value.toNumber() }));
+  return { weights: isLoading ? null : proportionalWeights(sizes), holdings };
 }
 
 interface Props {
@@ -25,21 +35,17 @@ interface Props {
 }
 
 export function LoadWeights({ onLoad, onClose }: Props): ReactElement {
-  const { valuation, isLoading } = useValuation();
+  const { weights, holdings } = useHoldingWeights();
   const targets = useRecords((records) => records.targets);
-  const { holdings } = valuation;
-  const sizes = holdings
-    .slice(0, MAX_ASSETS)
-    .map(({ symbol, value }) => ({ symbol, size: value.toNumber() }));
   return (
     <Sheet title={t('loadTitle')} onClose={onClose}>
-      {holdings.length > 0 && isLoading && <Skeleton rows={1} />}
-      {holdings.length > 0 && !isLoading && (
+      {holdings.length > 0 && !weights && <Skeleton rows={1} />}
+      {holdings.length > 0 && weights && (
         <ListRow
           icon="briefcase"
           title={t('fromHoldings')}
           detail={describeHoldings(holdings)}
-          onPress={() => onLoad(proportionalWeights(sizes))}
+          onPress={() => onLoad(weights)}
         />
       )}
       {[...targets]
