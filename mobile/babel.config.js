@@ -1,5 +1,12 @@
+// Tests get the syntax that Hermes gets, and load a module on first use as Metro has the app do.
+const LIKE_THE_BUNDLE = {
+  unstable_transformProfile: 'hermes-stable',
+  // Test helpers add their hooks as they load.
+  lazyImports: (name) => !name.includes('testing'),
+};
+
 module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
+  presets: [['babel-preset-expo', api.env('test') ? LIKE_THE_BUNDLE : {}]],
   // Rewrites imports from Paper's index to the single components, so that the rest is left out.
-  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
+  plugins: api.env('development') ? [] : ['react-native-paper/babel'],
 });

@@ -15,7 +15,14 @@ const untranspiledPackages = [
 const babel = ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }];
 
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro takes the source. In the compiled copy Babel cannot tell which callbacks are worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
+  // A global is slow to reach from inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
 };
 
@@ -26,14 +33,15 @@ const phone = (platform) => ({
   transform: { '\\.mjs$': babel },
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
-  setupFilesAfterEnv: ['<rootDir>/testing/patience.js'],
+  // Timers fire only while a test waits, and so inside `act`. None is left to hold the run open.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
 });
 
 module.exports = {
   // On a cold cache a file's first test also waits for Babel to compile React Native.
   testTimeout: 240_000,
-  // Toasts and the market cache leave timers running, which would hold a single-process run open.
-  forceExit: true,
+  // The browser tests run alongside.
+  maxWorkers: '50%',
   projects: [
     {
       ...shared,

@@ -1,3 +1,4 @@
+import { ANALYSES } from '@/navigation/analyses';
 import { readBackup } from '@/services/backup';
 import { MemoryDisk, openRecordStore } from '@/services/storage/testing/memoryStore';
 import backupFile from '@/services/storage/testing/version1/backup.json';
@@ -32,7 +33,7 @@ test('a version 1 backup restores with its figures, and its reports open', () =>
     trackerEntries: 7,
     setups: 3,
   });
-  const opened = collections.reports.filter((report) => openReport(report)?.sections().length);
+  const opened = collections.reports.filter((report) => openReport(ANALYSES[report.kind], report.id)?.sections().length);
   expect(opened.map(({ kind }) => kind)).toEqual(['scenario', 'rebalance', 'backtest']);
 });
 

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { buy, deposit, split } from '@/lib/ledger/testing/build';
 import { entry, strategy, weights } from '@/lib/tracker/testing/builders';
 import { reviseWeights } from '@/lib/tracker/versions';
-import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
+import { pass, pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 
@@ -89,7 +89,7 @@ test('a late measurement does not overwrite a typed drift', async () => {
   await openForm({ type: 'drift' });
   await press('Measure now');
   await type('Drift', '7');
-  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await pass(1000);
   expect(driftField()).toBe('7');
 });
 
