@@ -1,6 +1,9 @@
-import { run } from './run.js';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT, run } from './run.js';
 
-const SUITES = ['ledger', 'events', 'backtests', 'indicators', 'price-files'];
+// Each file directly in reference/ is a suite. What suites share goes in a folder there.
+const SUITES = readdirSync(path.join(ROOT, 'reference')).flatMap((name) => /^(.+)\.ts$/.exec(name)?.[1] ?? []);
 const named = process.argv.slice(2);
 const unknown = named.find((suite) => !SUITES.includes(suite));
 

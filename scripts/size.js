@@ -1,4 +1,5 @@
 // Exports the iOS and Android bundles, and fails if Android's or the first web page is over its budget.
+// With --plain it also measures a plain export, which is how other apps' sizes are given.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -15,24 +16,24 @@ const read = (file) => readFileSync(path.join(ROOT, file));
 const kilobytes = (buffers) => Math.round(buffers.reduce((total, { length }) => total + length, 0) / 1000);
 const gzipped = (files) => kilobytes(files.map((file) => gzipSync(read(file))));
 
-function exportedSize(platform, ...options) {
+function exportedSizes(platforms, ...options) {
   const folder = '.cache/phone';
-  const args = ['--platform', platform, '--output-dir', `../${folder}`, ...options];
-  run('npx', ['expo', 'export', ...args], { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR });
-  const bundles = filesUnder(`${folder}/_expo/static/js`).filter((file) => !file.endsWith('.map'));
-  return kilobytes(bundles.map(read));
+  const args = [...platforms.flatMap((name) => ['--platform', name]), '--output-dir', `../${folder}`];
+  run('npx', ['expo', 'export', ...args, ...options], { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR });
+  const bundles = (name) => filesUnder(`${folder}/_expo/static/js/${name}`).filter((file) => !file.endsWith('.map'));
+  return platforms.map((name) => kilobytes(bundles(name).map(read)));
 }
 
 function phoneSizes() {
-  if (!hasHermes) {
-    return ['android', 'ios'].map((name) => [`${name}, as JavaScript`, exportedSize(name, '--no-bytecode')]);
-  }
-  return [
-    // Like Android's release build, this moves the debug tables out of the bytecode into a source map.
-    ['Android bytecode, as released', exportedSize('android', '--source-maps'), RELEASE_BYTECODE_BUDGET_KB],
-    ['Android bytecode, with debug tables', exportedSize('android')],
-    ['iOS bytecode, with debug tables', exportedSize('ios')],
+  // Like Android's release build, source maps take the debug tables out of the bytecode.
+  const [android, ios] = exportedSizes(['android', 'ios'], hasHermes ? '--source-maps' : '--no-bytecode');
+  if (!hasHermes) return [['Android, as JavaScript', android], ['iOS, as JavaScript', ios]];
+  const sizes = [
+    ['Android bytecode, as released', android, RELEASE_BYTECODE_BUDGET_KB],
+    ['iOS bytecode, without debug tables', ios],
   ];
+  if (process.argv.includes('--plain')) sizes.push(['Android bytecode, with debug tables', ...exportedSizes(['android'])]);
+  return sizes;
 }
 
 const firstPage = read('dist/web/index.html').toString();

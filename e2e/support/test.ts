@@ -1,7 +1,6 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { startServer } from './server';
 
@@ -9,7 +8,7 @@ export { expect };
 
 /**
  * `test.use({ market })` chooses what the backend serves: `'sample'`, a folder of the reference data such as
- * `'reference/market'`, or `{ files: { 'AAA.csv': text } }`. An uncaught error in the page fails the test.
+ * `'reference/market'`, or `{ files: { 'AAA.csv': text } }`. An error that the page throws or logs fails the test.
  */
 export const test = base.extend({
   market: ['sample', { option: true }],
@@ -41,6 +40,10 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    // The browser's own reports, of a failed request for one, have no arguments.
+    page.on('console', (message) => {
+      if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+    });
     await use(page);
     expect(errors).toEqual([]);
   },
@@ -58,10 +61,15 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  const serious = await page.evaluate(async () => {
+    const { violations } = await axe.run({ resultTypes: ['violations'], iframes: false });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join('\n')}`);
+  });
   expect(serious).toEqual([]);
 }
