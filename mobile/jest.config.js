@@ -18,7 +18,8 @@ const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // Metro takes the source. In the compiled copy Babel cannot tell which callbacks are worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
   // A global is slow to reach from inside Jest's sandbox.

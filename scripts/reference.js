@@ -2,8 +2,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT, run } from './run.js';
 
-// Each file directly in reference/ is a suite. What suites share goes in a folder there.
-const SUITES = readdirSync(path.join(ROOT, 'reference')).flatMap((name) => /^(.+)\.ts$/.exec(name)?.[1] ?? []);
+// A suite is named after its JSON file, in lower case. What suites share has a camelCase name.
+const SUITES = readdirSync(path.join(ROOT, 'reference')).flatMap(
+  (name) => /^([a-z-]+)\.ts$/.exec(name)?.[1] ?? [],
+);
 const named = process.argv.slice(2);
 const unknown = named.find((suite) => !SUITES.includes(suite));
 

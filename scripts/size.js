@@ -20,19 +20,25 @@ function exportedSizes(platforms, ...options) {
   const folder = '.cache/phone';
   const args = [...platforms.flatMap((name) => ['--platform', name]), '--output-dir', `../${folder}`];
   run('npx', ['expo', 'export', ...args, ...options], { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR });
-  const bundles = (name) => filesUnder(`${folder}/_expo/static/js/${name}`).filter((file) => !file.endsWith('.map'));
+  const bundles = (name) =>
+    filesUnder(`${folder}/_expo/static/js/${name}`).filter((file) => !file.endsWith('.map'));
   return platforms.map((name) => kilobytes(bundles(name).map(read)));
 }
 
 function phoneSizes() {
   // Like Android's release build, source maps take the debug tables out of the bytecode.
   const [android, ios] = exportedSizes(['android', 'ios'], hasHermes ? '--source-maps' : '--no-bytecode');
-  if (!hasHermes) return [['Android, as JavaScript', android], ['iOS, as JavaScript', ios]];
+  if (!hasHermes)
+    return [
+      ['Android, as JavaScript', android],
+      ['iOS, as JavaScript', ios],
+    ];
   const sizes = [
     ['Android bytecode, as released', android, RELEASE_BYTECODE_BUDGET_KB],
     ['iOS bytecode, without debug tables', ios],
   ];
-  if (process.argv.includes('--plain')) sizes.push(['Android bytecode, with debug tables', ...exportedSizes(['android'])]);
+  if (process.argv.includes('--plain'))
+    sizes.push(['Android bytecode, with debug tables', ...exportedSizes(['android'])]);
   return sizes;
 }
 

@@ -33,7 +33,9 @@ test('a version 1 backup restores with its figures, and its reports open', () =>
     trackerEntries: 7,
     setups: 3,
   });
-  const opened = collections.reports.filter((report) => openReport(ANALYSES[report.kind], report.id)?.sections().length);
+  const opened = collections.reports.filter(
+    (report) => openReport(ANALYSES[report.kind], report.id)?.sections().length,
+  );
   expect(opened.map(({ kind }) => kind)).toEqual(['scenario', 'rebalance', 'backtest']);
 });
 
