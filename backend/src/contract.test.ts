@@ -116,6 +116,19 @@ for (const [name, [symbol, open]] of Object.entries(MARKETS)) {
       assert.deepEqual((await market.history({ symbol, to: '1900-01-01' })).dates, []);
     });
 
+    await t.test(
+      'a batch of histories names its failures, and leaves out the days that are held',
+      async () => {
+        const whole = await market.history({ symbol });
+        const query = { symbols: [symbol, 'NOPE'], from: whole.dates.at(-30) };
+        const { histories, failures } = await market.histories(query);
+        assert.deepEqual([histories[0].close, histories[0].splits], [whole.close.slice(-30), whole.splits]);
+        assert.deepEqual([failures[0].symbol, failures[0].code], ['NOPE', 'unknownSymbol']);
+        const [again] = (await market.histories({ ...query, marks: [histories[0].mark] })).histories;
+        assert.deepEqual([again.kept, again.dates], [29, whole.dates.slice(-1)]);
+      },
+    );
+
     await t.test('bars of every timeframe run oldest first, within their own range', async () => {
       for (const timeframe of timeframeSchema.options) {
         const bars = ROUTES.bars.reply.parse(await market.bars({ symbol, timeframe }));

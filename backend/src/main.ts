@@ -1,9 +1,11 @@
 import type { MarketData } from '@stock-research/market/marketData';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
 import { precompress } from './http/precompress';
 import { readOptions, USAGE, type Options } from './options';
 import { createServer } from './server';
+import { createDownloadingSource } from './sources/download/downloadingSource';
 import { checkFolder } from './sources/folder/checkFolder';
 import { openDataFolder, type DataFolder } from './sources/folder/dataFolder';
 import { createFolderSource } from './sources/folder/folderSource';
@@ -29,15 +31,28 @@ async function listBadFiles(folder: DataFolder): Promise<void> {
   console.log(`Checked every file: ${count === 0 ? 'all can be read' : `${count} to fix, listed above`}.`);
 }
 
-function openSource({ data, upstream }: Options): OpenSource {
-  if (data) {
-    const folder = openDataFolder(data);
-    return {
-      source: createFolderSource(folder),
-      description: `the files in ${data} (symbols: ${folder.directory().bySymbol.size})`,
-      afterStart: () => listBadFiles(folder),
-    };
+function openFolder(data: string, { download: daily, 'download-intraday': intraday }: Options): OpenSource {
+  const feeds = new Set([daily, intraday].flatMap((template) => (template ? new URL(template).origin : [])));
+  if (feeds.size > 0) {
+    mkdirSync(data, { recursive: true });
+    accessSync(data, constants.W_OK);
   }
+  const folder = openDataFolder(data);
+  const afterStart = (): Promise<void> => listBadFiles(folder);
+  const description = `the files in ${data} (symbols: ${folder.directory().bySymbol.size})`;
+  if (feeds.size === 0) return { source: createFolderSource(folder), description, afterStart };
+
+  const source = createDownloadingSource(folder, {
+    templates: { daily, intraday },
+    key: process.env.DOWNLOAD_KEY,
+    warn: (cause) => console.warn(`A download failed: ${cause}.`),
+  });
+  return { source, description: `${description}, filled from ${[...feeds].join(' and ')}`, afterStart };
+}
+
+function openSource(options: Options): OpenSource {
+  const { data, upstream } = options;
+  if (data) return openFolder(data, options);
   if (upstream) {
     // The origin leaves out any password in the address.
     return {

@@ -168,3 +168,18 @@ test('the server listens on loopback unless told, and names a bad option', (t) =
     /cannot go with/,
   );
 });
+
+test('a download address needs a folder, a symbol and its key, and cannot let a client choose the host', (t) => {
+  const folder = join(tempFolder(t), 'new');
+  const read = (address: string) => readOptions(['--data', folder, '--download', address]);
+  assert.equal(read('https://feed.example/{symbol}.csv').download, 'https://feed.example/{symbol}.csv');
+  assert.throws(
+    () => readOptions(['--download', 'https://feed.example/{symbol}']),
+    /--data must name the folder/,
+  );
+  assert.throws(() => read('https://feed.example/daily'), /must hold \{symbol\}/);
+  assert.throws(() => read('https://feed.example/{symbol}?from={date}'), /can hold only/);
+  assert.throws(() => read('https://{symbol}.feed.example/'), /--download /);
+  delete process.env.DOWNLOAD_KEY;
+  assert.throws(() => read('https://feed.example/{symbol}?k={key}'), /set DOWNLOAD_KEY/);
+});

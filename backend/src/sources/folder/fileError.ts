@@ -1,6 +1,7 @@
 import type { Cell, TableProblem } from '@stock-research/market/table/table';
 
 const MAX_QUOTED_LENGTH = 40;
+const MAX_LISTED_COLUMNS = 12;
 
 /** Why a file cannot be read. Whoever opened the file adds its name. */
 export class FileError extends Error {
@@ -20,6 +21,19 @@ export function cellError({ text, line }: Cell, cause: string): FileError {
   return new FileError(`${quoted(text)} ${cause}`, line);
 }
 
+function missingColumnsError(missing: string[], found: string[]): FileError {
+  const cause = `no header names a ${missing.join(' and a ')} column`;
+  if (found.length === 0)
+    return new FileError(`${cause}; cells must be separated by commas, semicolons or tabs`);
+  const listed =
+    found.slice(0, MAX_LISTED_COLUMNS).map(quoted).join(', ') +
+    (found.length > MAX_LISTED_COLUMNS ? ', …' : '');
+  const renames = missing.map(
+    (name) => `the one that holds the ${name} to "${name[0]!.toUpperCase()}${name.slice(1)}"`,
+  );
+  return new FileError(`${cause}; of the columns ${listed}, rename ${renames.join(' and ')}`);
+}
+
 export function tableError(problem: TableProblem<string>): FileError {
   switch (problem.code) {
     case 'empty':
@@ -27,9 +41,7 @@ export function tableError(problem: TableProblem<string>): FileError {
     case 'tooManyRows':
       return new FileError(`it has more than ${problem.limit} rows`);
     case 'missingColumns':
-      return new FileError(
-        `no header names a ${problem.columns.join(' and a ')} column; the file must be a table saved as UTF-8 text`,
-      );
+      return missingColumnsError(problem.columns, problem.found);
     case 'repeatedColumn':
       return new FileError(`two columns are headed ${quoted(problem.heading)}; keep one`, problem.line);
     case 'brokenQuotes':

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { rmSync, symlinkSync, truncateSync, writeFileSync } from 'node:fs';
+import { rmSync, symlinkSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
@@ -145,4 +145,110 @@ test('search puts the exact symbol first, however it is punctuated', async (t) =
     (await source.search({ q: 'brk.b' })).map(({ symbol }) => symbol),
     ['BRK-B', 'BRK-BB', 'ABRK-B'],
   );
+});
+
+test('a quote loses the noise of a 32-bit float, and no real digit', async (t) => {
+  const closes = {
+    A: '78.19000244',
+    B: '78.19000244140625',
+    C: '24.200001',
+    D: '712345.69',
+    E: '0.12345678',
+  };
+  const files = Object.entries(closes).map(([symbol, close]) => [
+    `${symbol}.csv`,
+    `Date,Close\n2025-01-10,${close}`,
+  ]);
+  const quotes = await folderWith(t, Object.fromEntries(files)).source.quote({
+    symbols: Object.keys(closes),
+  });
+  assert.deepEqual(
+    quotes.map(({ price }) => price),
+    [78.19, 78.19, 24.2, 712345.69, 0.12345678],
+  );
+});
+
+for (const [name, bar, dailyWrittenAt, expected] of [
+  [
+    'a bar of a later day',
+    '2025-01-15 10:55',
+    '2025-01-14T22:00Z',
+    [57, 2, '2025-01-15T10:55:00-05:00', 'open'],
+  ],
+  [
+    'the close of the same day',
+    '2025-01-14 15:55',
+    '2025-01-14T22:00Z',
+    [55, 5, '2025-01-14T16:00:00-05:00', 'closed'],
+  ],
+  [
+    'a bar after the close',
+    '2025-01-14 18:00',
+    '2025-01-15T02:00Z',
+    [57, 7, '2025-01-14T18:00:00-05:00', 'closed'],
+  ],
+  [
+    'a bar after a day in progress',
+    '2025-01-14 15:55',
+    '2025-01-14T15:00Z',
+    [57, 7, '2025-01-14T15:55:00-05:00', 'closed'],
+  ],
+  [
+    'a day in progress',
+    '2025-01-13 15:55',
+    '2025-01-14T15:00Z',
+    [55, 5, '2025-01-14T15:00:00.000Z', 'closed'],
+  ],
+]) {
+  test(`the newest price is ${name}`, async (t) => {
+    const { path, source } = folderWith(t, {
+      'ABC.csv': 'Date,Close\n2025-01-13,50\n2025-01-14,55',
+      'ABC.5m.csv': `Datetime,Close\n${bar},57`,
+    });
+    utimesSync(join(path, 'ABC.csv'), new Date(), new Date(dailyWrittenAt));
+    const [{ price, change, asOf, marketState }] = await source.quote({ symbols: ['ABC'] });
+    assert.deepEqual([price, change, asOf, marketState], expected);
+  });
+}
+
+test('splits.csv gives splits as people write them, is picked up, and a bad row costs its own symbol', async (t) => {
+  const jumping = 'Date,Close\n2025-01-09,400\n2025-01-10,100';
+  const ratios = { A: '4:1', B: '4-for-1', C: '04:01:00', D: '4', E: '8/2' };
+  const { path, source } = folderWith(
+    t,
+    Object.fromEntries([...'ABCDEF'].map((name) => [`${name}.csv`, jumping])),
+  );
+  assert.equal((await source.quote({ symbols: ['A'] }))[0].suspectedSplits.length, 1);
+
+  const rows = Object.entries(ratios).map(([symbol, ratio]) => `${symbol.toLowerCase()};2025-01-10;${ratio}`);
+  writeFileSync(join(path, 'splits.csv'), ['Symbol;Date;Ratio', ...rows, 'F;2025-01-10;four'].join('\n'));
+  await setImmediate();
+  for (const symbol of Object.keys(ratios)) {
+    const { close, splits, suspectedSplits } = await source.history({ symbol });
+    assert.deepEqual(
+      [close, splits, suspectedSplits],
+      [[100, 100], [{ date: '2025-01-10', ratio: '4:1' }], []],
+    );
+  }
+  assert.equal((await source.quote({ symbols: ['A'] }))[0].change, 0);
+  await assert.rejects(source.history({ symbol: 'F' }), /splits.csv, line 7: "four" is not a ratio/);
+});
+
+test('the start-up check says what was rescaled, what is not UTF-8 and which column to rename', async (t) => {
+  const { folder } = folderWith(t, {
+    'A.csv': 'Date,Close\n2025-01-08,100\n2025-01-09,1\n2025-01-10,100',
+    'B.csv': Buffer.from(`\ufeff${PRICES}`, 'utf16le'),
+    'C.csv': Buffer.from('Date,Clôture\n2025-01-10,1', 'latin1'),
+    'D.csv': 'Date,Level,Note\n2025-01-10,1,',
+  });
+  const findings = [];
+  for await (const { kind, text } of checkFolder(folder)) findings.push(`${kind} ${text}`);
+  const expected = [
+    /^notice A.csv: prices of 2025-01-09 are 100 times off/,
+    /^fault B.csv: it is not UTF-8 text; save it/,
+    /^fault C.csv: it is not UTF-8 text; save it/,
+    /^fault D.csv: .* "Date", "Level", "Note", rename the one that holds the close to "Close"/,
+  ];
+  assert.equal(findings.length, expected.length);
+  findings.forEach((finding, index) => assert.match(finding, expected[index]));
 });

@@ -95,6 +95,7 @@ for (const header of [
   'Date,Valeur liquidative',
   'Data,Chiusura',
   'Dato,Sluttkurs',
+  'Дата,Цена',
   'Päivämäärä,Päätöskurssi',
 ]) {
   test(`reads ${header}`, () => assert.deepEqual(read(header, '2024-01-02,12.5').close, [12.5]));

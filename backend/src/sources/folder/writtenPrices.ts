@@ -1,5 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import { datedRowsOnly, readTable } from '@stock-research/market/table/table';
+import { cellsOf, datedRowsOnly, readTable } from '@stock-research/market/table/table';
 import { FileError, tableError } from './fileError';
 import { readPlainRows } from './plainRows';
 import { layoutOf, PRICE_COLUMNS, type Layout, type PriceTable } from './priceColumns';
@@ -9,6 +9,8 @@ import { inOrder, readPriceRows, type Interval, type PriceRow } from './priceRow
 export interface WrittenPrices {
   layout: Layout;
   rows: PriceRow[];
+  /** Where the file has a column for it. */
+  symbol?: string;
 }
 
 export function readAnyRows(
@@ -25,5 +27,6 @@ export function readAnyRows(
 export function readWrittenPrices(text: string, interval: Interval, today: Day): WrittenPrices {
   const { table, rows } = (interval === 'daily' && readPlainRows(text)) || readAnyRows(text, interval, today);
   if (!rows.some(({ bar }) => bar)) throw new FileError('no row has a price');
-  return { layout: layoutOf(table), rows: inOrder(rows) };
+  const [symbol] = cellsOf(table, ['symbol']);
+  return { layout: layoutOf(table), rows: inOrder(rows), symbol: symbol?.text };
 }

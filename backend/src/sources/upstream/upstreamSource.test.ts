@@ -92,3 +92,38 @@ test('pence from the feed become pounds', async (t) => {
   assert.equal((await client.quote({ symbols: ['ALFA'] }))[0]!.price, 2.5);
   assert.equal((await client.bars({ symbol: 'ALFA', timeframe: '1M' }))[0]!.c, 2.5);
 });
+
+test('a quote in GBp is pounds, and does not fail its batch', async (t) => {
+  const { feed, client } = await relayed(t);
+  feed.setStock('ALFA', { quote: { price: 250, currency: 'GBp' }, history: { close: [250] } });
+  const quotes = await client.quote({ symbols: ['ALFA', 'BRVO'] });
+  assert.deepEqual(
+    quotes.map(({ price, currency }) => `${price} ${currency}`),
+    ['2.5 GBP', '50 USD'],
+  );
+  assert.deepEqual((await client.histories({ symbols: ['ALFA'] })).histories[0].close, [2.5]);
+});
+
+test('a reply about another symbol is never passed on', async (t) => {
+  const { feed, client } = await relayed(t);
+  const { history, quote } = feed;
+  feed.history = () => history({ symbol: 'ALFA' });
+  feed.quote = () => quote({ symbols: ['ALFA'] });
+  await assert.rejects(client.history({ symbol: 'BRVO' }), { code: 'badReply' });
+  assert.equal((await client.histories({ symbols: ['BRVO'] })).failures[0].code, 'badReply');
+  assert.deepEqual(await client.quote({ symbols: ['BRVO'] }), []);
+});
+
+test('a feed with only the first routes serves batches, and its jumps are suspected', async (t) => {
+  const { feed, client } = await relayed(t);
+  feed.histories = () => assert.fail('The feed has no such route.');
+  feed.setStock('ALFA', { history: { close: [400, 100], splits: null } });
+  const { histories } = await client.histories({ symbols: ['ALFA', 'BRVO'] });
+  assert.deepEqual(
+    Object.fromEntries(histories.map(({ symbol, suspectedSplits }) => [symbol, suspectedSplits])),
+    {
+      ALFA: [{ date: '2025-01-10', ratio: '4:1' }],
+      BRVO: undefined,
+    },
+  );
+});
