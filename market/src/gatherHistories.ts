@@ -1,4 +1,4 @@
-import { MarketError, type MarketData } from './marketData';
+import { MarketError } from './marketData';
 import { symbolFailureSchema, type HistoryBatch, type HistoryUpdate } from './schemas';
 
 const AT_ONCE = 4;
@@ -11,8 +11,8 @@ const MAX_MS = 3000;
  * that is not one symbol's own. That failure is thrown only if there is nothing to show for the others.
  */
 export async function gatherHistories(
-  history: (query: Parameters<MarketData['history']>[0]) => Promise<HistoryUpdate>,
-  { symbols, from }: Parameters<MarketData['histories']>[0],
+  symbols: readonly string[],
+  historyOf: (symbol: string) => Promise<HistoryUpdate>,
 ): Promise<HistoryBatch> {
   const batch: HistoryBatch = { histories: [], failures: [] };
   const waiting = [...symbols];
@@ -24,7 +24,7 @@ export async function gatherHistories(
     while (waiting.length > 0 && stops.length === 0 && days < MAX_DAYS && Date.now() < deadline) {
       const symbol = waiting.shift()!;
       try {
-        const found = await history(from ? { symbol, from } : { symbol });
+        const found = await historyOf(symbol);
         days += found.dates.length;
         batch.histories.push(found);
       } catch (error) {

@@ -1,3 +1,4 @@
+import { indexOnOrBefore, type Day } from './day';
 import { gatherHistories } from './gatherHistories';
 import type { MarketData } from './marketData';
 import type { History, HistoryUpdate } from './schemas';
@@ -23,25 +24,34 @@ function markOf({ symbol, currency, dates, close, adjClose }: History, days: num
   return `${symbol}:${days}:${(hash >>> 0).toString(36)}`;
 }
 
+function withoutFirst({ dates, close, adjClose, ...history }: History, days: number): History {
+  return {
+    ...history,
+    dates: dates.slice(days),
+    close: close.slice(days),
+    adjClose: adjClose?.slice(days) ?? null,
+  };
+}
+
+/** From the close in force on that day, however old it is. */
+function since(history: History, from: Day): History {
+  const dividends = history.dividends?.filter(({ date }) => date >= from) ?? null;
+  return { ...withoutFirst(history, Math.max(0, indexOnOrBefore(history.dates, from))), dividends };
+}
+
 function updateOf(history: History, marks: readonly string[]): HistoryUpdate {
-  const { symbol, dates, close, adjClose } = history;
+  const { symbol, dates } = history;
   // The last day may still be trading, so it is always sent again.
   const mark = markOf(history, Math.max(0, dates.length - 1));
   const held = marks.find((other) => other.startsWith(`${symbol}:`));
   const days = Number(held?.split(':')[1]);
-  const kept =
-    held === mark || (days >= 0 && days < dates.length && held === markOf(history, days)) ? days : 0;
-  return {
-    ...history,
-    dates: dates.slice(kept),
-    close: close.slice(kept),
-    adjClose: adjClose?.slice(kept) ?? null,
-    kept,
-    mark,
-  };
+  const stillHolds = held === mark || (days >= 0 && days < dates.length && held === markOf(history, days));
+  const kept = stillHolds ? days : 0;
+  return { ...withoutFirst(history, kept), kept, mark };
 }
 
 /** The `histories` call of a market that has `history`. */
 export function historiesFrom(history: MarketData['history']): MarketData['histories'] {
-  return (query) => gatherHistories(async (one) => updateOf(await history(one), query.marks ?? []), query);
+  return ({ symbols, from = '', marks = [] }) =>
+    gatherHistories(symbols, async (symbol) => updateOf(since(await history({ symbol }), from), marks));
 }

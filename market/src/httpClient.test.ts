@@ -34,6 +34,11 @@ for (const [name, listener, expected] of [
   ['a 422', replyWith(422, refusal), { code: 'unreadableFile', message: refusal.error.message }],
   ['a 429', replyWith(429, '', { 'retry-after': '12' }), { code: 'rateLimited', retryAfterSeconds: 12 }],
   ['a 502', replyWith(502, refusal), { code: 'unreachable' }],
+  [
+    'a 503 for a download',
+    replyWith(503, { error: { code: 'downloading', message: '' } }),
+    { code: 'downloading' },
+  ],
   ['a 504', replyWith(504, refusal), { code: 'timeout' }],
   ['a sign-in page', replyWith(200, '<html>Sign in</html>'), { code: 'badReply' }],
   ['a redirect', replyWith(302, '', { location: '/elsewhere' }), { code: 'badReply' }],
@@ -58,6 +63,7 @@ for (const [name, flaw] of Object.entries({
   'a missing close': { close: [1] },
   'a missing adjusted close': { adjClose: [1] },
   'a close of zero': { close: [1, 0] },
+  'another symbol': { symbol: 'BRVO' },
   'dates out of order': { dates: ['2025-01-10', '2025-01-09'] },
 })) {
   test(`a history with ${name} is refused`, async (context) => {
@@ -71,3 +77,18 @@ for (const [name, flaw] of Object.entries({
     await assert.rejects(client.history({ symbol: 'ALFA' }), { code: 'badReply' });
   });
 }
+
+test('a server without the batch route is asked for it once, and then for each history', async (context) => {
+  const market = createStandIn();
+  const paths: string[] = [];
+  const client = await clientOf(context, async (request, response) => {
+    const { pathname, searchParams } = new URL(request.url, 'http://market.example');
+    paths.push(pathname);
+    const history = await market.history({ symbol: searchParams.get('symbol') }).catch(() => null);
+    replyWith(history ? 200 : 404, history ?? refusal)(request, response);
+  });
+  const { histories, failures } = await client.histories({ symbols: ['ALFA', 'NONE'], marks: ['ALFA:1:x'] });
+  assert.deepEqual([histories[0].close.length, failures[0].code], [300, 'unknownSymbol']);
+  await client.histories({ symbols: ['BRVO'] });
+  assert.deepEqual(paths, ['/v1/histories', '/v1/history', '/v1/history', '/v1/history']);
+});

@@ -24,7 +24,7 @@ const errorBodySchema = z.object({ error: z.object({ code: z.unknown().optional(
 const datasets = new WeakMap<object, string>();
 
 /** The data set that a reply came from, where its server says. */
-export const datasetOf = (reply: object): string | undefined => datasets.get(reply);
+export const datasetOf = (reply: unknown): string | undefined => datasets.get(reply as object);
 
 function isConsistent({ dates, close, adjClose }: History): boolean {
   const parallel = close.length === dates.length && (adjClose ?? close).length === dates.length;
@@ -122,14 +122,14 @@ export function createHttpClient({ address, timeoutMs = DEFAULT_TIMEOUT_MS }: Ht
   const batch: MarketData['histories'] = route('histories', ROUTES.histories.reply, answersFor);
   let lacksBatches = false;
 
-  /** A server from before `histories` is asked for one after another. */
+  /** A server from before `histories` is asked for each whole history. */
   const histories: MarketData['histories'] = async (query, signal) => {
     try {
       if (!lacksBatches) return await batch(query, signal);
     } catch (error) {
       if (!NO_SUCH_ROUTE.includes((error as MarketError).code)) throw error;
     }
-    const gathered = await gatherHistories((one) => history(one, signal), query);
+    const gathered = await gatherHistories(query.symbols, (symbol) => history({ symbol }, signal));
     lacksBatches ||= gathered.histories.length > 0;
     return gathered;
   };

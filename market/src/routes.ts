@@ -72,7 +72,7 @@ export const ROUTES: { [Name in RouteName]: Route<Name> } = {
     reply: historySchema,
   },
   histories: {
-    summary: 'Several histories, without the days that the caller already has',
+    summary: 'Several histories from the close in force on `from`, without the days that the caller has',
     query: z.object({ symbols, from: daySchema.optional(), marks: marks.optional() }),
     reply: historyBatchSchema,
   },
