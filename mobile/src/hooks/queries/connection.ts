@@ -1,13 +1,18 @@
-import { createHttpClient } from '@stock-research/market/httpClient';
+import { createHttpClient, datasetOf } from '@stock-research/market/httpClient';
 import { MarketError, type MarketData } from '@stock-research/market/marketData';
 import type { Query } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { defaultBackendAddress } from '@/services/marketAddress';
 import { backendAddress } from '@/store/preferences';
-import { queryClient } from './client';
+import { MINUTE, queryClient } from './client';
 import { discardOfflineCopy, openOfflineCopy, saveSourceAndQuotes, sourceKey } from './offlineCopy';
+import { getSourceInfo } from './source';
 
 const BACK_OFF_MS = 30_000;
+const DOWNLOAD_POLL_MS = 1000;
+const DOWNLOAD_PATIENCE_MS = 5 * MINUTE;
+
+type Call<Reply> = (market: MarketData) => Promise<Reply>;
 
 interface Connection {
   /** Empty where none is set. */
@@ -17,6 +22,8 @@ interface Connection {
   sourceEpoch: number;
   /** After a 429, the time before which nothing is sent. */
   blockedUntil: number | null;
+  /** Above zero while a call waits for prices that the server is downloading. */
+  awaitedDownloads: number;
 }
 
 const firstAddress = backendAddress.get() || defaultBackendAddress;
@@ -27,14 +34,18 @@ export const useConnection = create<Connection>(() => ({
   market: createHttpClient({ address: firstAddress }),
   sourceEpoch: 0,
   blockedUntil: null,
+  awaitedDownloads: 0,
 }));
 
 let backOffTimer: ReturnType<typeof setTimeout> | undefined;
 let sourceCheck: Promise<void> | undefined;
+/** Whether the server was last seen to name its data set in every reply. */
+let repliesAreNamed = false;
 
 export function connect(address: string, market: MarketData = createHttpClient({ address })): void {
   clearTimeout(backOffTimer);
   sourceCheck = undefined;
+  repliesAreNamed = false;
   openOfflineCopy(address);
   useConnection.setState(({ sourceEpoch }) => ({
     address,
@@ -66,7 +77,7 @@ function startBackOff(): void {
   }, BACK_OFF_MS);
 }
 
-async function send<Reply>(market: MarketData, call: (market: MarketData) => Promise<Reply>): Promise<Reply> {
+async function send<Reply>(market: MarketData, call: Call<Reply>): Promise<Reply> {
   const { address, blockedUntil } = useConnection.getState();
   if (!address) throw new MarketError('unreachable', 'No market server is set.');
   if (blockedUntil !== null) throw new MarketError('rateLimited', 'Backing off after a 429.');
@@ -81,6 +92,7 @@ async function send<Reply>(market: MarketData, call: (market: MarketData) => Pro
 async function checkSource(market: MarketData): Promise<void> {
   const source = await send(market, () => market.info({}));
   if (!isCurrent(market)) return;
+  repliesAreNamed = datasetOf(source) === source.dataset;
   const known = queryClient.getQueryData(sourceKey);
   if (known && (known.dataset !== source.dataset || known.sample !== source.sample)) {
     forgetMarketData();
@@ -97,11 +109,37 @@ export function confirmSource(): Promise<void> {
 }
 
 /**
- * The one way to the market. A reply is handed over only once the data set is confirmed, so that a backend
- * restarted on other data never mixes with the cache or loses its "Sample data" mark.
+ * A reply is handed over only once the data set is confirmed, so that a backend restarted on other data never
+ * mixes with the cache or loses its "Sample data" mark. A reply that names the known data set confirms itself.
  */
-export async function askMarket<Reply>(call: (market: MarketData) => Promise<Reply>): Promise<Reply> {
+async function askOnce<Reply>(call: Call<Reply>): Promise<Reply> {
   const { market } = useConnection.getState();
-  const [, reply] = await Promise.all([confirmSource(), send(market, call)]);
-  return isCurrent(market) ? reply : askMarket(call);
+  const check = repliesAreNamed ? undefined : confirmSource();
+  const [, reply] = await Promise.all([check, send(market, call)]);
+  if (!check && datasetOf(reply) !== getSourceInfo()?.dataset) await confirmSource();
+  return isCurrent(market) ? reply : askOnce(call);
+}
+
+export const useIsDownloading = (): boolean => useConnection(({ awaitedDownloads }) => awaitedDownloads > 0);
+
+/** Has every screen say that prices are being downloaded, until `work` is done. */
+export async function whileDownloading<Result>(work: () => Promise<Result>): Promise<Result> {
+  const count = (change: number): void =>
+    useConnection.setState(({ awaitedDownloads }) => ({ awaitedDownloads: awaitedDownloads + change }));
+  count(1);
+  return work().finally(() => count(-1));
+}
+
+/** The one way to the market. It keeps asking for as long as the server is downloading what was asked for. */
+export function askMarket<Reply>(
+  call: Call<Reply>,
+  giveUpAt = Date.now() + DOWNLOAD_PATIENCE_MS,
+): Promise<Reply> {
+  return askOnce(call).catch((error: MarketError) => {
+    if (error.code !== 'downloading' || Date.now() > giveUpAt) throw error;
+    return whileDownloading(async () => {
+      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_POLL_MS));
+      return askMarket(call, giveUpAt);
+    });
+  });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -8,25 +8,14 @@ import { usePalette } from '@/components/ui/theme';
 import { tint } from '@/constants/palette';
 import { size, space } from '@/constants/tokens';
 import { oldestOf, type MarketResult } from '@/hooks/queries/client';
+import { useIsDownloading } from '@/hooks/queries/connection';
 import { format } from '@/services/locale';
 import { describeMarketError } from './describeMarketError';
 import { RetryButton } from './RetryButton';
 import { t } from './strings';
+import { useHasLasted } from './useHasLasted';
 
 const SLOW_AFTER_MS = 3000;
-
-function useIsSlow(waiting: boolean): boolean {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [waiting]);
-  return slow;
-}
 
 /**
  * Shows while a call is slow or has failed, with the time of the saved values that stand in.
@@ -40,7 +29,8 @@ export function ConnectionBanner({
   const { warning } = usePalette();
   const failed = results.filter(({ error }) => error && error.code !== 'unknownSymbol');
   const waiting = results.filter(({ isFetching, asOf }) => isFetching && asOf !== undefined);
-  const slow = useIsSlow(waiting.length > 0);
+  const isDownloading = useIsDownloading();
+  const slow = useHasLasted(waiting.length > 0 && !isDownloading, SLOW_AFTER_MS);
   const error = failed[0]?.error;
   if (!error && !slow) return null;
 

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { MarketResult } from '@/hooks/queries/client';
 import { useSourceInfo } from '@/hooks/queries/source';
 import { ConnectionBanner } from './ConnectionBanner';
+import { DownloadNotice } from './DownloadNotice';
 import { t } from './strings';
 
 /** Stands at the top of every screen that shows market data. It draws nothing while real data arrives well. */
@@ -20,6 +21,7 @@ export function MarketNotice({ results = [] }: { results?: readonly MarketResult
           </Text>
         </Inline>
       )}
+      <DownloadNotice />
       <ConnectionBanner results={results} />
     </>
   );

@@ -11,6 +11,7 @@ import { useSymbolSearch } from '@/hooks/queries/search';
 import { useSourceInfo } from '@/hooks/queries/source';
 import { format } from '@/services/locale';
 import { useLedger, useRecords } from '@/store/records';
+import { DownloadNotice } from '@/kits/market/DownloadNotice';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { recentSymbols, rememberSymbol } from './recentSymbols';
 import { t } from './strings';
@@ -98,7 +99,7 @@ export function SymbolPicker({ title = t('choose'), onPick, onClose }: Props): R
         onChangeText={setText}
         onSubmitEditing={pickOnEnter}
       />
-      {search.error && <MarketNotice results={[search]} />}
+      {search.error ? <MarketNotice results={[search]} /> : <DownloadNotice />}
       {groups.map(({ title: heading, icon, choices }) => (
         <Section key={heading} title={heading}>
           <Card flush>
