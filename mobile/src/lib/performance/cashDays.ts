@@ -33,6 +33,12 @@ const TERM_OF: Record<TransactionType, Term | null> = {
 /** The latest name of what was `symbol` on a day. A renamed holding is one holding, under that name. */
 export type NameOf = (symbol: string, day: Day) => string;
 
+export interface DatedRows {
+  rows: readonly LedgerRow[];
+  /** Indexes into the account's days. */
+  dayOfRow: readonly number[];
+}
+
 /** An amount that a holding brought or cost on one day. Without a symbol it is cash's. */
 export interface Entry {
   day: number;
@@ -55,50 +61,50 @@ export interface CashDay {
 
 /** A dividend or tax that comes after its holding was sold out is owed from the day of that sale. */
 export function cashDaysOf(
-  rows: readonly LedgerRow[],
-  days: readonly Day[],
+  { rows, dayOfRow }: DatedRows,
   nameOf: NameOf,
 ): { cashDays: CashDay[]; entries: Entry[] } {
   const cashDays: CashDay[] = [];
   const entries: Entry[] = [];
   const openedOn = new Map<string | undefined, CashDay>();
   const soldOutOn = new Map<string | undefined, { saleDay: CashDay; heldBefore: boolean }>();
-  let day = 0;
   let today: CashDay | undefined;
 
-  for (const { tx, cashUnits, cashChangeUnits: change, position, sale } of rows) {
-    if (!today || days[day] !== tx.date) {
-      while (days[day] !== tx.date) day++;
+  for (let row = 0; row < rows.length; row++) {
+    const { tx, cashUnits, cashChangeUnits: change, position, sale } = rows[row]!;
+    const { type } = tx;
+    const day = dayOfRow[row]!;
+    if (today?.day !== day) {
       today = { day, cash: 0n, deposits: 0n, withdrawals: 0n, dividends: 0n, owed: 0n };
       cashDays.push(today);
     }
     today.cash = cashUnits;
     const named = symbolOf(tx);
     const symbol = named && nameOf(named, tx.date);
-    const term = TERM_OF[tx.type];
+    const term = TERM_OF[type];
     if (term) {
       const fee = isTrade(tx) && tx.fee !== '0' ? toUnits(tx.fee) : 0n;
       entries.push({
         day,
         symbol,
         term,
-        amount: toFloat(change + fee) * TRANSACTION_TYPES[tx.type].cashSign,
+        amount: toFloat(change + fee) * TRANSACTION_TYPES[type].cashSign,
       });
       if (fee > 0n) entries.push({ day, symbol, term: 'fees', amount: toFloat(fee) });
     }
 
-    if (tx.type === 'deposit') today.deposits += change;
-    else if (tx.type === 'withdraw') today.withdrawals -= change;
-    else if (tx.type === 'dividend' || tx.type === 'tax') {
+    if (type === 'deposit') today.deposits += change;
+    else if (type === 'withdraw') today.withdrawals -= change;
+    else if (type === 'dividend' || type === 'tax') {
       const { saleDay = today, heldBefore = true } = soldOutOn.get(symbol) ?? {};
       saleDay.owed += change;
       today.owed -= change;
-      if (tx.type === 'dividend' && heldBefore) saleDay.dividends += change;
+      if (type === 'dividend' && heldBefore) saleDay.dividends += change;
     }
     if (sale && position?.qtyUnits === 0n) {
       soldOutOn.set(symbol, { saleDay: today, heldBefore: openedOn.get(symbol) !== today });
       openedOn.delete(symbol);
-    } else if (tx.type === 'buy' && !openedOn.has(symbol)) {
+    } else if (type === 'buy' && !openedOn.has(symbol)) {
       openedOn.set(symbol, today);
       soldOutOn.delete(symbol);
     }

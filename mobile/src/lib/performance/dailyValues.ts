@@ -12,6 +12,7 @@ import {
   type Closes,
   type DailyPrices,
   dailyPrices,
+  indexesOf,
   type PriceSeries,
 } from './prices';
 
@@ -76,26 +77,31 @@ function followCash(
 export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): DailyValues | null {
   const { closes, compared = new Map<string, PriceSeries>(), due = [], period } = inputs;
   const { currency } = ledger;
-  const rows = rowsOf(ledger, period).filter(({ tx }) => tx.type !== 'reset');
+  const rows = rowsOf(ledger, period);
+  if (rows[0]?.tx.type === 'reset') rows.shift();
   if (rows.length === 0) return null;
   const ownDays: Day[] = [];
-  for (const { tx } of rows) if (tx.date !== ownDays[ownDays.length - 1]) ownDays.push(tx.date);
+  const ownDayOfRow = rows.map(
+    ({ tx: { date } }) => (date === ownDays[ownDays.length - 1] ? ownDays.length : ownDays.push(date)) - 1,
+  );
   if (lastDay > ownDays.at(-1)!) ownDays.push(lastDay);
 
   const calendar = calendarOf(ownDays, [...closes.values(), ...compared.values()]);
   const { days } = calendar;
+  const ownIndexes = indexesOf(ownDays, days);
+  const dated = { rows, dayOfRow: ownDayOfRow.map((own) => ownIndexes[own]!) };
   const totals = { value: new Float64Array(days.length), untraded: new Float64Array(days.length) };
   const renames = renamesOf(ledger, period);
   const nameOf: NameOf = (symbol, day) => (renames.length === 0 ? symbol : latestName(renames, symbol, day));
-  const holdings = [...dayEndsByName(rows, nameOf)].map(([name, bySymbol]) => {
+  const holdings = [...dayEndsByName(dated, nameOf)].map(([name, bySymbol]) => {
     const holding: HoldingDays = { symbol: name, values: new Float64Array(days.length), held: [], gaps: [] };
     for (const [symbol, ends] of bySymbol) {
-      const pricedAs = priceSymbolOn(renames, symbol, ends[0]!.date, (name) => closes.get(name));
+      const pricedAs = priceSymbolOn(renames, symbol, days[ends[0]!.day]!, (name) => closes.get(name));
       addShares(holding, totals, calendar, ends, closes.get(pricedAs));
     }
     return holding;
   });
-  const { cashDays, entries } = cashDaysOf(rows, days, nameOf);
+  const { cashDays, entries } = cashDaysOf(dated, nameOf);
   return {
     ...calendar,
     ...followCash(cashDays, totals),

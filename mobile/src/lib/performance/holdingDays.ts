@@ -1,7 +1,7 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
-import type { LedgerRow, Position } from '../ledger/types';
+import { addDays } from '@stock-research/market/day';
+import type { Position } from '../ledger/types';
 import { toFloat } from '../ledger/units';
-import type { NameOf } from './cashDays';
+import type { DatedRows, NameOf } from './cashDays';
 import {
   type Calendar,
   clipSpans,
@@ -14,7 +14,7 @@ import {
 
 /** A holding as one day's rows left it. */
 export interface DayEnd {
-  date: Day;
+  day: number;
   position: Position;
 }
 
@@ -29,20 +29,21 @@ export interface HoldingDays {
 
 /** By latest name in the order first held, and within it by the symbol that the shares were held under. */
 export function dayEndsByName(
-  rows: readonly LedgerRow[],
+  { rows, dayOfRow }: DatedRows,
   nameOf: NameOf,
 ): Map<string, Map<string, DayEnd[]>> {
   const byName = new Map<string, Map<string, DayEnd[]>>();
-  for (const { tx, positions } of rows) {
+  rows.forEach(({ tx, positions }, row) => {
+    const day = dayOfRow[row]!;
     for (const position of positions) {
       const name = nameOf(position.symbol, tx.date);
       const ends = byName.get(name)?.get(position.symbol);
-      const end = { date: tx.date, position };
-      if (ends) ends[ends[ends.length - 1]!.date === tx.date ? ends.length - 1 : ends.length] = end;
+      const end = { day, position };
+      if (ends) ends[ends[ends.length - 1]!.day === day ? ends.length - 1 : ends.length] = end;
       else if (position.qtyUnits > 0n)
         byName.set(name, (byName.get(name) ?? new Map()).set(position.symbol, [end]));
     }
-  }
+  });
   return byName;
 }
 
@@ -50,6 +51,23 @@ export function dayEndsByName(
 export interface HoldingTotals {
   value: Float64Array;
   untraded: Float64Array;
+}
+
+function addWorth(
+  own: Float64Array,
+  total: Float64Array,
+  prices: Float64Array,
+  shares: number,
+  cost: number,
+  first: number,
+  until: number,
+): void {
+  for (let day = first; day < until; day++) {
+    const price = prices[day]!;
+    const worth = price > 0 ? shares * price : cost;
+    own[day]! += worth;
+    total[day]! += worth;
+  }
 }
 
 /** Adds the daily worth of the shares under one symbol to their holding, and to the totals. */
@@ -66,10 +84,10 @@ export function addShares(
   const held: Span[] = [];
   let shares = 0;
   let cost = 0;
-  let day = indexOnOrBefore(days, ends[0]!.date);
 
   for (let index = 0; index < ends.length; index++) {
-    const { date, position } = ends[index]!;
+    const { day, position } = ends[index]!;
+    const date = days[day]!;
     const sharesBefore = shares;
     const costBefore = cost;
     const isPriced = prices[day]! > 0;
@@ -79,13 +97,7 @@ export function addShares(
     if (sharesBefore === 0 && shares > 0) held.push({ from: date, to: days.at(-1)! });
     if (sharesBefore > 0 && shares === 0) held.at(-1)!.to = addDays(date, -1);
 
-    const nextDate = ends[index + 1]?.date;
-    for (; day < days.length && days[day] !== nextDate; day++) {
-      const price = prices[day]!;
-      const worth = price > 0 ? shares * price : cost;
-      values[day]! += worth;
-      total[day]! += worth;
-    }
+    if (shares > 0) addWorth(values, total, prices, shares, cost, day, ends[index + 1]?.day ?? days.length);
   }
   const named = gaps.map((gap) => ({ ...gap, symbol }));
   holding.held.push(...held);

@@ -68,6 +68,14 @@ function withDays(days: Day[], more: readonly Day[], first = 0, last = more.leng
   return missing.length === 0 ? days : days.concat(missing).sort();
 }
 
+/** Where each of `some` stands among `days`. Both ascend. */
+export function indexesOf(some: readonly Day[], days: readonly Day[]): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < days.length; index++)
+    if (days[index] === some[indexes.length]) indexes.push(index);
+  return indexes;
+}
+
 /** From the first of the ascending `ownDays` to the last. */
 export function calendarOf(ownDays: readonly Day[], series: readonly PriceSeries[]): Calendar {
   const eve = addDays(ownDays[0]!, -1);
@@ -81,9 +89,7 @@ export function calendarOf(ownDays: readonly Day[], series: readonly PriceSeries
     );
   }
   const days = withDays(trading, ownDays);
-  const tradingDays: number[] = [];
-  days.forEach((day, index) => day === trading[tradingDays.length] && tradingDays.push(index));
-  return { days, dayNumbers: days.map(dayNumber), tradingDays };
+  return { days, dayNumbers: days.map(dayNumber), tradingDays: indexesOf(trading, days) };
 }
 
 /** The series must be one of those that the calendar was made from. */
