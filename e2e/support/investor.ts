@@ -63,6 +63,7 @@ const LINK_PARTS: Partial<Record<PageName, string[]>> = {
   Transaction: ['busy-1'],
   Order: ['?symbol=WIDE.ZZ&side=sell'],
   LedgerEntry: ['dividend'],
+  Splits: ['WIDE.ZZ', '?date=2024-01-02&price=4000'],
   CompareSetup: ['setup'],
   Report: ['report'],
   Strategy: ['core'],

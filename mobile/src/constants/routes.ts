@@ -54,6 +54,8 @@ export const PAGES = {
     'sheet',
   ),
   LedgerEntry: page<EntryParams>('Portfolio', `entry/:type(${ENTRY_TYPES.join('|')})`, 'sheet'),
+  /** `price` is what a share cost on `date`. Without it, `date` is a jump in the closes that was a split. */
+  Splits: page<{ symbol: string; date?: Day; price?: string }>('Portfolio', 'splits/:symbol', 'sheet'),
 
   Backtest: page('Analytics', 'backtest'),
   BacktestResults: page('Analytics', 'backtest/results'),

@@ -25,6 +25,7 @@ import { WatchlistsScreen } from '@/features/research/watchlists/WatchlistsScree
 import { ScenarioScreen } from '@/features/scenario/ScenarioScreen';
 import { CompareSetupScreen } from '@/features/setups/CompareSetupScreen';
 import { SetupsScreen } from '@/features/setups/SetupsScreen';
+import { SplitsScreen } from '@/features/splits/SplitsScreen';
 import { TaxScreen } from '@/features/tax/TaxScreen';
 import { StrategyEditorScreen } from '@/features/tracker/StrategyEditorScreen';
 import { TrackerScreen } from '@/features/tracker/TrackerScreen';
@@ -59,6 +60,7 @@ export const laterScreens: ScreenTable = {
   Backup: () => <BackupScreen />,
   Privacy: () => <PrivacyScreen />,
   Order: (props) => <OrderScreen {...props} />,
+  Splits: (props) => <SplitsScreen {...props} />,
   Holdings: () => <PositionsScreen />,
   Holding: (props) => <PositionScreen {...props} />,
   Research: () => <ResearchScreen />,

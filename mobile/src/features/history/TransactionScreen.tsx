@@ -15,6 +15,8 @@ import { useLedger } from '@/store/records';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { nameOfType } from '@/kits/transactions/describeTransaction';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SaleWorking } from './SaleWorking';
 import { t } from './strings';
 import { cashFacts, detailFacts } from './transactionFacts';
@@ -26,6 +28,9 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
   const ledger = useLedger();
   const [deleting, setDeleting] = useState(false);
   const row = findRow(ledger, route.params.id);
+  const sold = row?.sale && symbolOf(row.tx);
+  const { questions } = useSplitQuestions({ held: sold ? [sold] : [], allPeriods: true });
+  const doubts = questions.filter(({ sales }) => sales.includes(route.params.id));
   if (!row) {
     return (
       <Screen title={t('title')}>
@@ -51,7 +56,8 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactE
   return (
     <Screen narrow title={nameOfType(tx.type)} footer={footer}>
       <TransactionRow row={row} ledger={ledger} />
-      {sale && <SaleWorking tx={tx} sale={sale} currency={ledger.currency} />}
+      <SplitQuestions questions={doubts} />
+      {sale && doubts.length === 0 && <SaleWorking tx={tx} sale={sale} currency={ledger.currency} />}
       {(tx.type === 'reset' || rulesOf(tx.type).cashSign !== 0) && (
         <Section title={t('howCash')}>
           <Card>

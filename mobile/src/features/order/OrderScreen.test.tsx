@@ -152,7 +152,9 @@ test('a silently re-adjusted history offers the fix', async () => {
   start({ ...buy('2024-06-03', 'ALFA', 10, 400), marketPrice: '400' });
   market.setStock('ALFA', { history: { close: flat, splits: null } });
   await open();
-  await press('Fix split');
-  await press('Record 4:1 split');
+  await press('Enter the splits');
+  await pickDate('Split date', '2024-06-10');
+  await press('4:1');
+  await press('Save');
   await waitFor(() => expect(sharesHeld()).toBe('40'));
 });

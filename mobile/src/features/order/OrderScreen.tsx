@@ -11,7 +11,8 @@ import { isTrade } from '@/lib/records/transactionTypes';
 import { getRecords } from '@/store/records';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { MarketNotice } from '@/kits/market/MarketNotice';
-import { SplitFix } from '@/kits/ledgerChange/splits/SplitFix';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SymbolField } from '@/kits/symbols/SymbolField';
 import { FieldPair } from './FieldPair';
 import { OrderFooter } from './OrderFooter';
@@ -53,6 +54,12 @@ function OrderSheet({
   const { form, typed, context, foreignCurrency, quoteFill, shortcut, confirmation } = order;
   const { control } = form;
   const { currency } = context.ledger;
+  const symbols = typed.symbol ? [typed.symbol] : [];
+  const { questions } = useSplitQuestions({
+    held: symbols,
+    priced: symbols,
+    from: typed.date ?? context.today,
+  });
   const { dirtyFields } = useFormState({ control });
   const hasTypedText = Boolean(dirtyFields.qty || dirtyFields.price || dirtyFields.fee || dirtyFields.note);
 
@@ -93,7 +100,7 @@ function OrderSheet({
           message={t('otherCurrency', { symbol: typed.symbol!, currency: foreignCurrency, base: currency })}
         />
       )}
-      {typed.symbol && <SplitFix symbol={typed.symbol} />}
+      <SplitQuestions questions={questions} />
       <PriceField order={order} />
       <FieldPair>
         <TextField

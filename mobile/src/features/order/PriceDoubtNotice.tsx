@@ -2,8 +2,9 @@ import { ratioParts } from '@stock-research/market/splitRatio';
 import { useState, type ReactElement } from 'react';
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useGo } from '@/hooks/useGo';
 import { canStayInTodaysShares } from '@/lib/order/typedPrice';
-import { restated } from '@/lib/splits/resolveDoubt';
+import { restated } from '@/lib/splits/settle';
 import { symbolBook } from '@/lib/splits/symbolBook';
 import { format } from '@/services/locale';
 import { setNumber } from './orderForm';
@@ -12,6 +13,7 @@ import type { Order } from './useOrder';
 
 /** Points out a typed price that is far from the market's, and asks about one that looks like a split. */
 export function PriceDoubtNotice({ order }: { order: Order }): ReactElement | null {
+  const go = useGo();
   const { form, typed, choices, context, priceCheck } = order;
   const { symbol, date, qty, price } = typed;
   const { currency } = context.ledger;
@@ -22,8 +24,22 @@ export function PriceDoubtNotice({ order }: { order: Order }): ReactElement | nu
   if (!doubt) return conversion?.toPrice === price ? <Notice message={conversion.message} /> : null;
   if (choices.answer === 'todaysShares') return <Notice message={t('staysInTodaysShares')} />;
 
+  if (choices.answer === 'later') return <Notice kind="warning" message={t('splitLater')} />;
+
+  const marketPrice = format.price(market.fields.price, currency);
+  const keepPrice = (): void => order.answer('asTyped');
+  if (doubt.kind === 'unknownSplit' && !choices.answer) {
+    const actions = [
+      { label: t('enterSplits'), onPress: () => go.navigate('Splits', { symbol, date, price }) },
+      { label: t('keepForNow'), onPress: () => order.answer('later') },
+      { label: t('noSplit'), onPress: keepPrice },
+    ];
+    const message = t('unknownSplit', { price: marketPrice });
+    return <Notice kind="warning" title={t('splitSince', { symbol })} message={message} actions={actions} />;
+  }
+
   // Converting changes the quantity too, so the question waits until there is one.
-  if (doubt.kind === 'far' || choices.answer || !qty) {
+  if (!('ratio' in doubt) || choices.answer || !qty) {
     const difference = Number(price) / Number(market.fields.price) - 1;
     const percent = format.percent(Math.abs(difference), { decimals: 0 });
     return <Notice kind="warning" message={t(difference > 0 ? 'farAbove' : 'farBelow', { percent })} />;
@@ -46,14 +62,12 @@ export function PriceDoubtNotice({ order }: { order: Order }): ReactElement | nu
       order.answer('todaysShares');
     else convert(ratioParts(doubt.ratio).reverse().join(':'));
   };
-  const keepPrice = (): void => order.answer('asTyped');
-
-  const [onYes, onNo] =
-    doubt.kind === 'beforeSplit' ? [() => convert(doubt.ratio), keepPrice] : [keepPrice, countInTodaysShares];
   const actions: Action[] = [
-    { label: t(`${doubt.kind}.yes`), onPress: onYes },
-    { label: t(`${doubt.kind}.no`), onPress: onNo },
+    doubt.kind === 'asTraded'
+      ? { label: t('convert'), onPress: () => convert(doubt.ratio) }
+      : { label: t('isInTodaysShares'), onPress: countInTodaysShares },
+    { label: t('keepPrice'), onPress: keepPrice },
   ];
-  const message = t(doubt.kind, { price: format.price(market.fields.price, currency), ratio: doubt.ratio });
+  const message = t(`doubt.${doubt.kind}`, { price: marketPrice, ratio: doubt.ratio });
   return <Notice kind="warning" title={t('sharesQuestion')} message={message} actions={actions} />;
 }

@@ -17,11 +17,12 @@ export function describeFillTime({ fields, quote, cached, ageInDays }: Fill): st
 }
 
 /** How a fill differs from the source's plain figure for the order's date. */
-export function describeFillChanges({ day, quote, splitRatio, inTodaysShares }: Fill, date: Day): string {
+export function describeFillChanges(fill: Fill, date: Day): string {
+  const { day, quote, splitRatio, inTodaysShares, mayLackSplits } = fill;
   return [
     quote?.marketState === 'closed' && t('quotedAtClose', { time: format.moment(quote.asOf) }),
     !quote && day !== date && t('noCloseThatDay', { day: format.day(date, 'weekday') }),
-    splitRatio && t(quote ? 'divided' : 'asTraded', { ratio: splitRatio }),
+    splitRatio && t(quote ? 'divided' : mayLackSplits ? 'asTradedIfTold' : 'asTraded', { ratio: splitRatio }),
     inTodaysShares && t('inTodaysShares'),
   ]
     .filter(Boolean)

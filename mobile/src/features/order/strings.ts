@@ -33,6 +33,7 @@ export const t = defineStrings('order', {
   age_other: '{{count}} days old',
   noCloseThatDay: 'There is no close for {{day}}, so this is the last one before it.',
   asTraded: 'As traded. The shares have since split {{ratio}}.',
+  asTradedIfTold: 'As traded, by the splits that you entered: {{ratio}} since.',
   divided: 'Divided by the {{ratio}} split since.',
   inTodaysShares: 'Adjusted close, in today’s shares.',
   typedAgainst: 'Market price {{price}} · {{time}}',
@@ -50,14 +51,21 @@ export const t = defineStrings('order', {
 
   farAbove: 'This price is {{percent}} above the market price.',
   farBelow: 'This price is {{percent}} below the market price.',
-  sharesQuestion: 'Are these shares from before a split?',
-  beforeSplit: 'Your price differs from the market price, {{price}}, as it would across a {{ratio}} split.',
-  todaysShares:
+  splitSince: 'Has {{symbol}} split since?',
+  unknownSplit:
+    'The close for that day comes to {{price}}, far from your price. The source does not list splits.',
+  enterSplits: 'Enter the splits',
+  keepForNow: 'Keep my price for now',
+  noSplit: 'There was no split',
+  splitLater: 'Until you answer for its splits, the holding counts at cost, marked “check split”.',
+  sharesQuestion: 'Which shares is this price in?',
+  'doubt.todaysShares':
     'A share cost {{price}} that day, and has since split {{ratio}}. Your price fits today’s shares.',
-  'beforeSplit.yes': 'Yes, convert them',
-  'beforeSplit.no': 'No, keep my price',
-  'todaysShares.yes': 'Yes, keep my price',
-  'todaysShares.no': 'No, today’s shares',
+  'doubt.asTraded':
+    'Your price is from before the {{ratio}} split, but your other trades are in today’s shares, at {{price}} for that day.',
+  isInTodaysShares: 'It is in today’s shares',
+  convert: 'Convert to today’s shares',
+  keepPrice: 'Keep my price',
   converted: 'Converted from {{qty}} at {{price}} by {{ratio}}, for the same total.',
   staysInTodaysShares: 'Counted in today’s shares, so no split is recorded with it.',
   'obstacle.otherCurrency': 'This symbol cannot be traded in your currency.',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { RouteParams } from '@/constants/routes';
 import {
@@ -66,6 +66,12 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
   const answer = answered?.subject === subject ? answered.answer : undefined;
 
   const { fill } = quoteFill;
+  // A past close is another price once a split has been told.
+  const knownSplits = JSON.stringify(context.factsOf(symbol ?? '').history?.splits);
+  const fillAgain = useEffectEvent(() => {
+    if (fill && !fill.quote && symbol && date) void quoteFill.request(symbol, date);
+  });
+  useEffect(() => fillAgain(), [knownSplits]);
   const choices = useMemo(
     () => ({ id, editing, fill, answer, movesDeposit }),
     [id, editing, fill, answer, movesDeposit],

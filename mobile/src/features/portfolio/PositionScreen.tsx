@@ -10,6 +10,9 @@ import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
 import { LotCard } from './LotCard';
 import { positionText } from './positionStrings';
 import { ClosedSummary, OpenSummary, ResultsSoFar } from './PositionSummary';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { ToldSplits } from '@/kits/splits/ToldSplits';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useValuation } from '@/kits/valuation/useValuation';
 
 export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement {
@@ -21,6 +24,8 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
   const { currency } = ledger;
   const holding = valuation.holdings.find((held) => held.symbol === symbol);
   const [result] = resultsBySymbol(ledger, (name) => name === symbol);
+  const { questions } = useSplitQuestions({ held: [symbol] });
+  const isGainInDoubt = questions.some(({ sales }) => sales.length > 0);
 
   if (!result) {
     const buy = {
@@ -35,18 +40,21 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
           message={positionText('notHeldMessage')}
           action={buy}
         />
+        <ToldSplits symbol={symbol} />
       </Screen>
     );
   }
 
   const header = (
     <>
+      <SplitQuestions questions={questions} />
       {holding ? (
         <OpenSummary holding={holding} portfolio={portfolio} />
       ) : (
-        <ClosedSummary result={result} currency={currency} />
+        !isGainInDoubt && <ClosedSummary result={result} currency={currency} />
       )}
-      <ResultsSoFar result={result} holding={holding} currency={currency} />
+      {!isGainInDoubt && <ResultsSoFar result={result} holding={holding} currency={currency} />}
+      <ToldSplits symbol={symbol} />
       {holding && <Section title={positionText('lots')}>{null}</Section>}
     </>
   );

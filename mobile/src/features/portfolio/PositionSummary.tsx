@@ -6,7 +6,6 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/kits/market/MarketNotice';
-import { SplitFix } from '@/kits/ledgerChange/splits/SplitFix';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
@@ -80,7 +79,6 @@ export function OpenSummary({
           }
         />
       )}
-      <SplitFix symbol={symbol} />
       <Section title={positionText('position')}>
         <Card>
           <Facts facts={facts} />

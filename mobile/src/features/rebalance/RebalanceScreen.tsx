@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { useGo } from '@/hooks/useGo';
 import { format } from '@/services/locale';
-import { useRecords } from '@/store/records';
+import { useLedger, useRecords } from '@/store/records';
 import { EmptyPortfolio } from '@/kits/analysis/EmptyPortfolio';
 import { savedSetupsAction } from '@/kits/analysis/runs';
 import { TargetChoice } from '@/kits/analysis/TargetChoice';
@@ -13,6 +13,8 @@ import { targetOf } from '@/kits/analysis/targets';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useLoadCount } from '@/kits/analysis/openSetups';
 import { SetupActions } from '@/kits/analysis/SetupActions';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { rebalanceAnalysis } from './analysis';
 import { AdjustSheet } from './AdjustSheet';
 import { changeRebalance, rebalanceDraft } from './draft';
@@ -38,6 +40,7 @@ function Rebalancer(): ReactElement {
   const targets = useRecords((records) => records.targets);
   const target = targetOf(targets, params.targetId);
   const { run, fills, isEmpty, isLoading, results } = useRebalanceRun(params, target);
+  const { questions } = useSplitQuestions({ held: [...useLedger().current.positions.keys()] });
   const [valid, setValid] = useState(true);
   const [editedSymbol, setEditedSymbol] = useState<string | null>(null);
   const [reviewing, setReviewing] = useState(false);
@@ -84,6 +87,7 @@ function Rebalancer(): ReactElement {
   return (
     <Screen {...frame} footer={footer}>
       <MarketNotice results={results} />
+      <SplitQuestions questions={questions} />
       <TargetChoice value={params.targetId} onChange={pickTarget} />
       <RebalanceOptions params={params} onTyped={setValid} />
       {!target && <Notice message={t(params.targetId === null ? 'pickTarget' : 'targetGone')} />}

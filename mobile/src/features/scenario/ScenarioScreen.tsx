@@ -14,6 +14,8 @@ import { savedSetupsAction } from '@/kits/analysis/runs';
 import { TargetChoice } from '@/kits/analysis/TargetChoice';
 import { targetOf } from '@/kits/analysis/targets';
 import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useValuation } from '@/kits/valuation/useValuation';
 import { useLoadCount } from '@/kits/analysis/openSetups';
 import { SetupActions } from '@/kits/analysis/SetupActions';
@@ -54,6 +56,7 @@ export function ScenarioScreen(): ReactElement {
   const params = scenarioDraft.useValue();
   const target = useRecords((records) => targetOf(records.targets, params.targetId));
   const { valuation, quotes, isLoading } = useValuation();
+  const { questions } = useSplitQuestions({ held: valuation.holdings.map(({ symbol }) => symbol) });
   const loadCount = useLoadCount();
   const [valid, setValid] = useState(true);
   const symbols = scenarioSymbols(valuation.holdings, target?.items ?? []);
@@ -73,6 +76,7 @@ export function ScenarioScreen(): ReactElement {
   return (
     <Screen {...frame}>
       <MarketNotice results={[quotes]} />
+      <SplitQuestions questions={questions} />
       <TargetChoice
         optional
         value={target?.id ?? null}

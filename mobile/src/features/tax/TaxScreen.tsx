@@ -15,6 +15,8 @@ import { taxChoices, taxStatement } from '@/lib/tax/statement';
 import { shareTextFile } from '@/services/files';
 import { useRecords } from '@/store/records';
 import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
 import { selectionOf, TaxFilters, type TaxFilter, wholeYear } from './TaxFilters';
@@ -57,12 +59,26 @@ export function TaxScreen(): ReactElement {
   const holdings = valuation.holdings.filter(
     ({ symbol }) => filter.symbol === null || symbol === filter.symbol,
   );
-  const awaitsPrices = list === 'losses' && isLoading;
+  const sold = new Set(rows.map(({ txId }) => txId));
+  const splits = useSplitQuestions({
+    held: [...rows, ...(list === 'losses' ? holdings : [])].map(({ symbol }) => symbol),
+    allPeriods: true,
+  });
+  const doubted = new Set(splits.questions.flatMap(({ sales }) => sales).filter((id) => sold.has(id)));
+  const questions = splits.questions.filter(
+    ({ symbol, period, sales }) =>
+      sales.some((id) => doubted.has(id)) ||
+      (list === 'losses' &&
+        period === ledger.current.index &&
+        holdings.some((held) => held.symbol === symbol)),
+  );
+  const awaitsPrices = splits.isLoading || (list === 'losses' && isLoading);
   const lots =
-    list === 'losses' && !isLoading
+    list === 'losses' && !awaitsPrices
       ? losingLots(holdings, { currency, today, longTermDays: settings.longTermDays })
       : [];
-  const items = list === 'sells' ? [...rows].reverse() : lots;
+  const items =
+    list === 'losses' || awaitsPrices ? lots : rows.filter(({ txId }) => !doubted.has(txId)).reverse();
 
   function exportList(): Promise<void> {
     if (list === 'losses')
@@ -87,7 +103,8 @@ export function TaxScreen(): ReactElement {
       header={
         <>
           <TaxFilters filter={filter} years={years} symbols={symbols} onChange={change} />
-          {selection && statement && (
+          <SplitQuestions questions={questions} />
+          {selection && statement && !splits.isLoading && doubted.size === 0 && (
             <TaxSummary
               statement={statement}
               selection={selection}
@@ -115,7 +132,7 @@ export function TaxScreen(): ReactElement {
           <Skeleton />
         ) : (
           <Text tone="quiet" align="center">
-            {t(list === 'sells' ? 'noSells' : 'noLosses')}
+            {t(questions.length > 0 ? 'awaitsAnswer' : list === 'sells' ? 'noSells' : 'noLosses')}
           </Text>
         )
       }
@@ -123,7 +140,7 @@ export function TaxScreen(): ReactElement {
         <Button
           icon="share-square-o"
           label={t('export')}
-          disabled={items.length === 0}
+          disabled={items.length === 0 || (list === 'sells' && doubted.size > 0)}
           onPress={exportList}
         />
       }

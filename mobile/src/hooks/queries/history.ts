@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { MINUTE, oldestOf, queryClient, type MarketResult } from './client';
 import { useConnection } from './connection';
 import { resourceOptions, useResource, type Resource } from './resource';
+import { answeredHistory, useStatements } from './splitAnswers';
 import { limitConcurrency } from './limitConcurrency';
 
 const schedule = limitConcurrency(4);
@@ -24,7 +25,9 @@ function currentOptions(symbol: string): UseQueryOptions<History> {
 
 /** All the daily closes there are. Nothing is asked until there is a symbol. */
 export function useHistory(symbol: string | undefined): MarketResult<History | undefined> {
-  return useResource(historyResource(symbol ?? ''), { enabled: Boolean(symbol) });
+  const result = useResource(historyResource(symbol ?? ''), { enabled: Boolean(symbol) });
+  const statements = useStatements();
+  return { ...result, data: result.data && answeredHistory(result.data, statements) };
 }
 
 interface Histories extends MarketResult<ReadonlyMap<string, History>> {
@@ -66,7 +69,15 @@ export function useHistories(symbols: readonly string[]): Histories {
     notifyOnChangeProps: 'all' as const,
   }));
   const { loaded, failures, ...progress } = useQueries({ queries, combine }, queryClient);
-  const data = useMemo(() => bySymbol(list, loaded), [list, loaded]);
+  const statements = useStatements();
+  const data = useMemo(
+    () =>
+      bySymbol(
+        list,
+        loaded.map((history) => history && answeredHistory(history, statements)),
+      ),
+    [list, loaded, statements],
+  );
   const errors = useMemo(() => bySymbol(list, failures), [list, failures]);
 
   function retry(): void {
@@ -88,7 +99,8 @@ export function refreshHistory(symbol: string): void {
 
 export function cachedHistory(symbol: string): History | undefined {
   const options = queryClient.defaultQueryOptions(currentOptions(symbol));
-  return queryClient.getQueryCache().build(queryClient, options).state.data;
+  const { data } = queryClient.getQueryCache().build(queryClient, options).state;
+  return data && answeredHistory(data);
 }
 
 export interface LoadedHistories {

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { oldestOf, queryClient, type MarketResult } from './client';
 import { askMarket, useConnection } from './connection';
 import { quoteBookKey, saveSourceAndQuotes, type QuoteBook } from './offlineCopy';
+import { answeredQuote, useStatements } from './splitAnswers';
 
 const POLL_MS = 30_000;
 const FRESH_FOR_MS = 10_000;
@@ -41,12 +42,12 @@ export async function fetchQuotes(symbols: readonly string[]): Promise<Quotes> {
   for (let start = 0; start < wanted.length; start += MAX_SYMBOLS_PER_CALL) {
     batches.push(fetchBatch(wanted.slice(start, start + MAX_SYMBOLS_PER_CALL)));
   }
-  return bySymbol((await Promise.all(batches)).flat());
+  return bySymbol((await Promise.all(batches)).flat().map((quote) => answeredQuote(quote)));
 }
 
 export function cachedQuote(symbol: string): { quote: Quote; fetchedAt: number } | undefined {
   const entry = readBook()[symbol];
-  return entry?.quote ? { quote: entry.quote, fetchedAt: entry.fetchedAt } : undefined;
+  return entry?.quote ? { quote: answeredQuote(entry.quote), fetchedAt: entry.fetchedAt } : undefined;
 }
 
 /** Always asks. Whatever the failure, the saved quotes stand in. It never rejects. */
@@ -100,7 +101,11 @@ export function useQuotes(symbols: readonly string[]): MarketResult<Quotes> {
     queryClient,
   );
   const quotes = held?.quotes;
-  const data = useMemo(() => bySymbol(quotes ?? []), [quotes]);
+  const statements = useStatements();
+  const data = useMemo(
+    () => bySymbol((quotes ?? []).map((quote) => answeredQuote(quote, statements))),
+    [quotes, statements],
+  );
 
   return {
     data,

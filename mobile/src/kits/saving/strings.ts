@@ -23,6 +23,7 @@ export const t = defineStrings('saving', {
   watchItems: 'Watched symbol',
   transactions: 'Transaction',
   dismissals: 'Declined split or dividend',
+  splitAnswers: 'Answer about a split',
   targets: 'Strategy',
   trackerEntries: 'Tracker entry',
   setups: 'Setup',

@@ -1,6 +1,6 @@
 import { firstPeriodTouched, previewChange, type PreviewResult } from '../ledger/preview';
 import { emptyLedger } from '../ledger/replay';
-import type { Ledger, LedgerChange } from '../ledger/types';
+import type { Ledger } from '../ledger/types';
 import type { ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
@@ -11,28 +11,33 @@ export interface ChangePlan extends JoinedChange {
 }
 
 /** An edit keeps its entry order. New rows come after all that is recorded, in the order given. */
-function numbered(rows: readonly RowDraft[], recorded: readonly Transaction[]): Transaction[] {
+function numbered(
+  rows: readonly RowDraft[],
+  recorded: readonly Transaction[],
+  newSeq?: number,
+): Transaction[] {
   const ids = new Set(rows.map((row) => row.id));
   const kept = new Map(recorded.filter((tx) => ids.has(tx.id)).map((tx) => [tx.id, tx.seq]));
   let next = nextSeq(recorded);
-  return rows.map((row) => ({ ...row, seq: kept.get(row.id) ?? next++ }));
+  return rows.map((row) => ({ ...row, seq: kept.get(row.id) ?? newSeq ?? next++ }));
 }
 
-function earlierPeriod(ledger: Ledger, change: LedgerChange): JoinContext['earlier'] {
-  const index = firstPeriodTouched(ledger, change);
+function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {
   const next = ledger.periods[index + 1];
   return next && { period: index - ledger.periods.length, seq: ledger.rows[next.firstRow]!.tx.seq - 1 };
 }
 
 /** Every change to the ledger is made here: its rows are numbered, joined by reported splits, and replayed. */
-export function planChange({ recheck, ...draft }: ChangeDraft, given: JoinContext): ChangePlan {
+export function planChange({ recheck, period, ...draft }: ChangeDraft, given: JoinContext): ChangePlan {
   const { records, ledger } = given;
   const currency = draft.settings?.baseCurrency;
-  const transactions = numbered(draft.put?.transactions ?? [], records.transactions);
+  const newSeq = earlierPeriod(ledger, period ?? ledger.current.index)?.seq;
+  const transactions = numbered(draft.put?.transactions ?? [], records.transactions, newSeq);
+  const touched = { put: transactions, remove: draft.remove?.transactions };
   const context: JoinContext = {
     ...given,
     ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
-    earlier: earlierPeriod(ledger, { put: transactions, remove: draft.remove?.transactions }),
+    earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
   const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, recheck);
   const { put, remove } = joined.change;

@@ -140,11 +140,25 @@ describe('a typed price', () => {
   });
 
   test('far from it is pointed out', () => {
-    expect(doubtPrice('175', adjusted)).toEqual({ kind: 'far' });
+    expect(doubtPrice('170', adjusted)).toEqual({ kind: 'far' });
   });
 
   test('four times the close may be from before a split', () => {
-    expect(doubtPrice('396', adjusted)).toEqual({ kind: 'beforeSplit', ratio: '4:1' });
+    expect(doubtPrice('396', adjusted)).toEqual({ kind: 'unknownSplit' });
+  });
+
+  test('but not where the source reports its splits, or against a quote, however old', () => {
+    const oldQuote = filled(quoteFill(quoteOf(100), empty, on('2024-11-01')));
+    expect([doubtPrice('280', asTraded), doubtPrice('125', oldQuote)]).toEqual([
+      { kind: 'far' },
+      { kind: 'far' },
+    ]);
+  });
+
+  test("as traded, beside trades in today's shares, can be converted by the known ratio", () => {
+    const book = bookOf([atMarket(buy('2024-02-01', SYMBOL, 40, 100))]);
+    const inTodaysShares = filled(closeFill(reporting, book, on('2024-03-01')));
+    expect(doubtPrice('430', inTodaysShares)).toEqual({ kind: 'asTraded', ratio: '4:1' });
   });
 
   test("a quarter of the price as traded may be in today's shares", () => {

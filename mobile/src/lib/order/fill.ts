@@ -3,6 +3,7 @@ import type { History, Quote } from '@stock-research/market/schemas';
 import { ratioOfFactor } from '@stock-research/market/splitRatio';
 import { Decimal, minorUnits, QUANTITY_DECIMALS } from '../money';
 import type { PriceOrigin, Trade } from '../records/transaction';
+import { sourceOf } from '../splits/answers';
 import { closeOn } from '../splits/closeOn';
 import { sharesDayOf } from '../splits/reported';
 import type { SymbolBook } from '../splits/symbolBook';
@@ -36,6 +37,10 @@ export interface Fill {
   splitRatio?: string;
   /** Later splits could not be undone, so the price may be lower than what was paid that day. */
   inTodaysShares: boolean;
+  /** Later splits, as one ratio, that stay in the price because the symbol's other trades are in today's shares. */
+  skippedRatio?: string;
+  /** The source cannot report splits, so there may be some that nobody has told. */
+  mayLackSplits?: boolean;
 }
 
 export type NoFill =
@@ -117,13 +122,16 @@ export function closeFill(
   const found = closeOn(history, date);
   if (!found) return { ok: false, reason: whyNoClose(history, date) };
 
-  const { factor, skipsSplit } = tradeShares(book, { quote, history }, sharesDayOf(history), date);
+  const { factor, skipped } = tradeShares(book, { quote, history }, sharesDayOf(history), date);
   const fill: Fill = {
     fields: filledFields(found.close * factor, { kind: 'historical', asOf: found.day }, found.day, context),
     day: found.day,
     cached,
     splitRatio: ratioOfFactor(factor) ?? undefined,
-    inTodaysShares: factor === 1 && (skipsSplit || history.splits === null),
+    inTodaysShares:
+      factor === 1 && (skipped !== 1 || (history.splits === null && !history.suspectedSplits?.length)),
+    skippedRatio: ratioOfFactor(skipped) ?? undefined,
+    mayLackSplits: sourceOf(history).splits === null,
   };
   return unlessZero(fill, 'noHistory');
 }

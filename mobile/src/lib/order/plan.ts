@@ -3,9 +3,10 @@ import type { Ledger } from '../ledger';
 import { type ChangePlan, planChange } from '../ledgerChange/planChange';
 import type { RowDraft } from '../records/collections';
 import type { Trade } from '../records/transaction';
-import { checkSplit } from '../splits/checkSplit';
+import { isSplitLike } from '../splits/agreement';
 import { type JoinContext, recordableSplits } from '../splits/joinSplits';
-import { priceAfterSplit } from '../splits/resolveDoubt';
+import { ledgerQuestion, suspectQuestions } from '../splits/questions';
+import { priceAfterSplit } from '../splits/settle';
 import { symbolBook } from '../splits/symbolBook';
 import { closeFill, type Fill, type FillResult, quoteFill } from './fill';
 import { type DepositMove, depositToMove } from './review';
@@ -18,8 +19,8 @@ export interface OrderContext extends JoinContext {
   sample: boolean;
 }
 
-/** What the user has said about a price that is off by a split-like ratio. */
-export type SharesAnswer = 'asTyped' | 'todaysShares';
+/** What the user has said about a price that is off by a split-like ratio. `later` leaves the question open on the holding. */
+export type SharesAnswer = 'asTyped' | 'todaysShares' | 'later';
 
 /** All that the sheet knows besides its fields. */
 export interface OrderChoices {
@@ -34,7 +35,7 @@ export interface OrderChoices {
 /** What keeps an order that replay may accept from being saved. */
 type Obstacle =
   | 'otherCurrency'
-  /** A backdated price may be in other shares, and the user has not said. */
+  /** A backdated price may be in other shares, or from before a suspected split, and the user has not said. */
   | 'needsAnswer'
   /** Selling a holding marked "check split" would realize the split as a gain or a loss. */
   | 'checkSplit';
@@ -117,10 +118,11 @@ function priceFields(
     const { marketPrice, marketDay } = check.market.fields;
     return { origin, marketPrice: priceAfterSplit(marketPrice, doubt.ratio), marketDay };
   }
-  const isInDoubt = doubt?.kind === 'beforeSplit' && !answer;
+  if (answer === 'later') return { origin };
+  const isInDoubt = check && !answer && isSplitLike(Number(terms.price) / Number(check.market.fields.price));
   if ((!check || isInDoubt) && isSameDay(terms, editing)) return { origin, ...marketOf(editing) };
   // An old quote may itself be from before the split that the typed price hints at.
-  const isUnreliable = isInDoubt && check?.market.ageInDays !== undefined;
+  const isUnreliable = isInDoubt && check.market.ageInDays !== undefined;
   return check && !isUnreliable ? { origin, ...marketOf(check.market.fields) } : { origin };
 }
 
@@ -156,9 +158,10 @@ function obstacleTo(
 ): Obstacle | undefined {
   if (foreignCurrencyOf(symbol, editing, context)) return 'otherCurrency';
   if (type === 'sell' && !editing && context.ledger.current.positions.has(symbol)) {
-    const doubt = checkSplit(symbolBook(context.records, symbol), context.factsOf(symbol));
+    const doubt = ledgerQuestion(symbolBook(context.records, symbol), context.factsOf(symbol));
     if (doubt && recordableSplits([symbol], context).length === 0) return 'checkSplit';
   }
-  const isSplitLike = check?.doubt && check.doubt.kind !== 'far';
-  return isSplitLike && !answer && date < context.today ? 'needsAnswer' : undefined;
+  const { history } = context.factsOf(symbol);
+  if (history && suspectQuestions(history, date).length > 0) return 'needsAnswer';
+  return check?.doubt && check.doubt.kind !== 'far' && !answer ? 'needsAnswer' : undefined;
 }

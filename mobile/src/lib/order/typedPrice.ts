@@ -1,6 +1,6 @@
-import { nearestSplitRatio, ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
+import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
 import type { Trade } from '../records/transaction';
-import { TYPED_PRICE_TOLERANCE } from '../splits/agreement';
+import { DAY_RANGE, isSplitLike, TYPED_PRICE_TOLERANCE } from '../splits/agreement';
 import { type MarketFacts, reportedSplits } from '../splits/reported';
 import { isTrade } from '../records/transactionTypes';
 import { type SymbolBook } from '../splits/symbolBook';
@@ -10,22 +10,26 @@ const FAR_FROM_MARKET = 0.1;
 
 export type PriceDoubt =
   | { kind: 'far' }
-  /** The price would fit shares from before a split that the ledger lacks. */
-  | { kind: 'beforeSplit'; ratio: string }
+  /** The price is off as it would be across a split that is not known. It says nothing of the ratio. */
+  | { kind: 'unknownSplit' }
+  /** The price is as traded, though the symbol's other trades are in the shares after the known splits `ratio`. */
+  | { kind: 'asTraded'; ratio: string }
   /** The price would fit today's shares, though the trade is dated before the known splits `ratio`. */
   | { kind: 'todaysShares'; ratio: string };
 
 /** Compares a typed price with what "Use quote" would fill. */
 export function doubtPrice(price: string, market: Fill): PriceDoubt | null {
   const factor = Number(price) / Number(market.fields.price);
-  const undone = market.quote ? undefined : market.splitRatio;
-  const fitsTodaysShares =
-    undone !== undefined &&
-    relativeGap(factor, 1 / ratioFactor(undone)) < Math.min(TYPED_PRICE_TOLERANCE, relativeGap(factor, 1)) &&
+  const fits = (expected: number, tolerance: number): boolean =>
+    relativeGap(factor, expected) < Math.min(tolerance, relativeGap(factor, 1)) &&
     relativeGap(factor, 1) > FAR_FROM_MARKET;
-  if (fitsTodaysShares) return { kind: 'todaysShares', ratio: undone };
-  const ratio = nearestSplitRatio(factor, TYPED_PRICE_TOLERANCE);
-  if (ratio) return { kind: 'beforeSplit', ratio };
+  const { splitRatio, skippedRatio } = market;
+  if (!market.quote && splitRatio && fits(1 / ratioFactor(splitRatio), TYPED_PRICE_TOLERANCE)) {
+    return { kind: 'todaysShares', ratio: splitRatio };
+  }
+  if (skippedRatio && fits(ratioFactor(skippedRatio), DAY_RANGE))
+    return { kind: 'asTraded', ratio: skippedRatio };
+  if (market.mayLackSplits && isSplitLike(factor)) return { kind: 'unknownSplit' };
   return Math.abs(factor - 1) > FAR_FROM_MARKET ? { kind: 'far' } : null;
 }
 

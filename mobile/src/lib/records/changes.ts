@@ -10,6 +10,7 @@ const NO_COLLECTIONS: Collections = {
   watchItems: [],
   transactions: [],
   dismissals: [],
+  splitAnswers: [],
   targets: [],
   trackerEntries: [],
   setups: [],

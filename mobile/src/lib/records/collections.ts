@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { reportSchema, setupSchema } from './analysis';
 import type { Settings } from './settings';
+import { splitAnswerSchema } from './splitAnswer';
 import { targetSchema } from './target';
 import { trackerEntrySchema } from './trackerEntry';
 import { dismissalSchema, type Transaction, transactionSchema } from './transaction';
@@ -11,6 +12,7 @@ export const COLLECTION_SCHEMAS = {
   watchItems: watchItemSchema,
   transactions: transactionSchema,
   dismissals: dismissalSchema,
+  splitAnswers: splitAnswerSchema,
   targets: targetSchema,
   trackerEntries: trackerEntrySchema,
   setups: setupSchema,
@@ -46,4 +48,6 @@ export interface ChangeDraft extends Omit<Change, 'put'> {
   put?: Partial<Omit<Collections, 'transactions'> & { transactions: readonly RowDraft[] }>;
   /** Symbols to bring up to date with what the source reports, though no row touches them. */
   recheck?: readonly string[];
+  /** The period that new rows and rechecks are for, where that is not the current one. */
+  period?: number;
 }

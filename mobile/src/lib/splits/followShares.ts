@@ -1,14 +1,13 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { Shares } from '../ledger/shares';
 import type { Trade } from '../records/transaction';
-import { isTrade } from '../records/transactionTypes';
 import { agreementOf } from './agreement';
 import { type MarketFacts, type UnrecordedSplit, unrecordedSplits } from './reported';
 import type { SymbolBook } from './symbolBook';
 
-// Unlike a replay, these carry on past a sell of too many: the missing split may be what it lacks.
+// Unlike a replay, this carries on past a sell of too many: the missing split may be what it lacks.
 
-const namesHeld = (shares: Shares, { names }: SymbolBook): string[] =>
+export const namesHeld = (shares: Shares, { names }: SymbolBook): string[] =>
   names.filter((name) => shares.of(name).position.qtyUnits > 0n);
 
 const openBuys = (shares: Shares, { names }: SymbolBook): Trade[] =>
@@ -50,16 +49,4 @@ export function judgeSplits(book: SymbolBook, facts: MarketFacts, trustReports =
   }
   waiting.forEach(judge);
   return verdicts;
-}
-
-/** The buys that are still held as the ledger stands, and the trades of the latest holding, open or sold out. */
-export function latestHolding(book: SymbolBook): { openBuys: Trade[]; trades: Trade[] } {
-  const shares = new Shares();
-  let trades: Trade[] = [];
-  for (const row of book.rows) {
-    if (row.type === 'buy' && namesHeld(shares, book).length === 0) trades = [];
-    if (isTrade(row)) trades.push(row);
-    shares.move(row);
-  }
-  return { openBuys: openBuys(shares, book), trades };
 }

@@ -4,9 +4,12 @@ import { linkedNames, renamesIn } from '../ledger/renames';
 import { applyChange } from '../ledger/replay';
 import { byPeriod } from '../ledger/replayOrder';
 import type { Ledger } from '../ledger/types';
+import { applyChanges } from '../records/changes';
 import type { Change, ChangeDraft, Records } from '../records/collections';
 import { nextSeq } from '../records/fields';
+import type { SplitAnswer } from '../records/splitAnswer';
 import type { Dismissal, Split, Transaction } from '../records/transaction';
+import { answerHistory, answerQuote, statementsBySymbol } from './answers';
 import { judgeSplits } from './followShares';
 import { isSameSplit, type MarketFacts } from './reported';
 import { isSplit, isTrade, movesShares } from '../records/transactionTypes';
@@ -49,14 +52,42 @@ export function dismissalOf(symbol: string, { date, ratio }: ReportedSplit, id: 
   return { id, kind: 'split', symbol, date, ratio };
 }
 
-function dismissalsFor(change: Change, { records, newId }: JoinContext): Dismissal[] {
+/** A split that is edited or deleted must not come back: neither from the source, nor from an earlier answer. */
+function withdrawingSplits(change: Change, { records, newId }: JoinContext): Change {
   const ids = replacedIds(change);
-  const put = (change.put?.transactions ?? []).filter(isSplit);
+  const { transactions = [], splitAnswers = [], dismissals = [] } = change.put ?? {};
+  const isAnswerFor = (old: Split, { symbol, date, ratio }: SplitAnswer): boolean =>
+    symbol === old.symbol && ratio !== null && isSameSplit(old, { date, ratio });
+  const put = transactions.filter(isSplit);
   const survives = (old: Split): boolean =>
-    put.some((tx) => tx.symbol === old.symbol && tx.date === old.date && isSameRatio(tx.ratio, old.ratio));
-  return records.transactions
-    .filter((tx): tx is Split => isSplit(tx) && ids.has(tx.id) && !survives(tx))
-    .map((old) => dismissalOf(old.symbol, old, newId()));
+    put.some((tx) => tx.symbol === old.symbol && tx.date === old.date && isSameRatio(tx.ratio, old.ratio)) ||
+    splitAnswers.some((answer) => isAnswerFor(old, answer));
+  const gone = records.transactions.filter(
+    (tx): tx is Split => isSplit(tx) && ids.has(tx.id) && !survives(tx),
+  );
+  if (gone.length === 0) return change;
+  const answers = records.splitAnswers.filter((answer) => gone.some((old) => isAnswerFor(old, answer)));
+  return {
+    ...change,
+    put: {
+      ...change.put,
+      dismissals: [...dismissals, ...gone.map((old) => dismissalOf(old.symbol, old, newId()))],
+    },
+    remove: {
+      ...change.remove,
+      splitAnswers: [...(change.remove?.splitAnswers ?? []), ...answers.map(({ id }) => id)],
+    },
+  };
+}
+
+/** The market's facts as they will be once the investor's answers are those of `after`. */
+function answeredAs(after: Records, { factsOf }: JoinContext): JoinContext['factsOf'] {
+  const statements = statementsBySymbol(after);
+  return (symbol) => {
+    const { quote, history } = factsOf(symbol);
+    const own = statements.get(symbol);
+    return { quote: quote && answerQuote(quote, own), history: history && answerHistory(history, own) };
+  };
 }
 
 function repeatsAmong(put: readonly Transaction[], kept: Transaction[], context: JoinContext): Split[] {
@@ -114,14 +145,15 @@ export function recordableSplits(symbols: readonly string[], context: JoinContex
 
 /** Adds to a change the reported splits that its shares lived through, and keeps any split from counting twice. */
 export function joinSplits(
-  change: Change,
+  given: Change,
   context: JoinContext,
   recheck: readonly string[] = [],
 ): JoinedChange {
   const { records, ledger } = context;
-  const symbols = [...new Set([...symbolsTouched(records.transactions, change), ...recheck])];
-  if (symbols.length === 0) return { change, splits: [], repeats: [] };
+  const symbols = [...new Set([...symbolsTouched(records.transactions, given), ...recheck])];
+  if (symbols.length === 0) return { change: given, splits: [], repeats: [] };
 
+  const change = withdrawingSplits(given, context);
   const ids = replacedIds(change);
   const kept = records.transactions.filter((tx) => !ids.has(tx.id));
   const repeats = repeatsAmong(change.put?.transactions ?? [], kept, context);
@@ -129,21 +161,19 @@ export function joinSplits(
   const put = (change.put?.transactions ?? []).filter((tx) => !repeated.has(tx.id));
   const editedIntoRepeats = records.transactions.filter((tx) => repeated.has(tx.id)).map((tx) => tx.id);
   const remove = [...(change.remove?.transactions ?? []), ...editedIntoRepeats];
-  const dismissals = [...(change.put?.dismissals ?? []), ...dismissalsFor(change, context)];
-  const after = { transactions: [...kept, ...put], dismissals: [...records.dismissals, ...dismissals] };
+  const withRows = (transactions: Transaction[], gone: string[]): Change => ({
+    ...change,
+    put: { ...change.put, transactions },
+    remove: { ...change.remove, transactions: gone },
+  });
+  const after = { ...applyChanges(records, [withRows([], [])]), transactions: [...kept, ...put] };
+  const changesAnswers = change !== given || after.splitAnswers !== records.splitAnswers || put.some(isSplit);
+  const factsOf = changesAnswers ? answeredAs(after, context) : context.factsOf;
 
   const isAccepted = (splits: Split[]): boolean =>
     applyChange(ledger, { put: [...put, ...splits], remove }).ok;
-  const splits = chooseSplits(symbols, after, context, isAccepted);
-  return {
-    change: {
-      ...change,
-      put: { ...change.put, transactions: [...put, ...splits], ...(dismissals.length > 0 && { dismissals }) },
-      ...(remove.length > 0 && { remove: { ...change.remove, transactions: remove } }),
-    },
-    splits,
-    repeats,
-  };
+  const splits = chooseSplits(symbols, after, { ...context, factsOf }, isAccepted);
+  return { change: withRows([...put, ...splits], remove), splits, repeats };
 }
 
 function chooseSplits(

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { positionsOn } from '../ledger';
 import { buy, deposit, sell, split } from '../ledger/testing/build';
 import { closeFill } from '../order/fill';
-import { checkSplit } from './checkSplit';
+import { ledgerQuestion } from './questions';
 import { joinSplits, recordableSplits } from './joinSplits';
 import { closeFactors, closeInLedgerShares, quoteInLedgerShares } from './ledgerShares';
 import { symbolBook } from './symbolBook';
@@ -93,7 +93,7 @@ test('whatever the splits, the source and the order of entry, a flat price is ne
         }
 
         const book = symbolBook(context.records, SYMBOL);
-        expect(checkSplit(book, { history })).toBeNull();
+        expect(ledgerQuestion(book, { history })).toBeNull();
         expect(recordableSplits([SYMBOL], context)).toEqual([]);
         const factorOn = closeFactors(history, book);
         for (const day of [...splitDays, ...orders.map(({ date }) => date), dates.at(-1)!]) {

@@ -14,6 +14,8 @@ const SAME_SPLIT_TRADING_DAYS = 10;
 const NEXT_TRADING_DAY_WITHIN = 2;
 const QUOTE_JUMP_TOLERANCE = 0.15;
 
+export const byDate = (a: { date: Day }, b: { date: Day }): number => (a.date < b.date ? -1 : 1);
+
 export function lastDayOf(history: History | undefined): Day | undefined {
   return history?.dates.at(-1);
 }
@@ -36,7 +38,7 @@ function tradingDaysApart(a: Day, b: Day, history: History | undefined): number 
   return Math.max(Math.abs(indexOnOrBefore(days, a) - indexOnOrBefore(days, b)), weekdays - 3);
 }
 
-function areNear(a: Day, b: Day, history: History | undefined): boolean {
+export function areNear(a: Day, b: Day, history: History | undefined): boolean {
   return tradingDaysApart(a, b, history) <= SAME_SPLIT_TRADING_DAYS;
 }
 
@@ -52,7 +54,7 @@ export function reportedSplits({ quote, history }: MarketFacts): ReportedSplit[]
     const isNews = !known.some((other) => isSameSplit(split, other, history));
     if (isNews && split.date <= pricedUpTo && !isSameRatio(split.ratio, '1:1')) known.push(split);
   }
-  return known.sort((a, b) => (a.date < b.date ? -1 : 1));
+  return known.sort(byDate);
 }
 
 export interface UnrecordedSplit extends ReportedSplit {

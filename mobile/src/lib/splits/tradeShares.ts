@@ -1,4 +1,5 @@
 import type { Day } from '@stock-research/market/day';
+import { ratioFactor } from '@stock-research/market/splitRatio';
 import { judgeSplits } from './followShares';
 import { factorAcross, recordedFactor } from './recordedFactor';
 import { type MarketFacts, unrecordedSplits } from './reported';
@@ -7,17 +8,17 @@ import type { SymbolBook } from './symbolBook';
 export interface TradeShares {
   /** Turns a price in the market's shares of `priceDay` into the price of one share of the trade. */
   factor: number;
-  /** A later split is not undone, because the ledger counts this symbol in the shares after it. */
-  skipsSplit: boolean;
+  /** The later splits that are not undone, as one factor, because the ledger counts this symbol in the shares after them. */
+  skipped: number;
 }
 
 /** The shares that a new trade on `date` is counted in, once its reported splits have joined it. */
 export function tradeShares(book: SymbolBook, facts: MarketFacts, priceDay: Day, date: Day): TradeShares {
   const { leftOut } = judgeSplits(book, facts);
-  const shares = { factor: recordedFactor(book, facts)(priceDay, date), skipsSplit: false };
+  const shares = { factor: recordedFactor(book, facts)(priceDay, date), skipped: 1 };
   for (const split of unrecordedSplits(book, facts)) {
     const isLeftOut = leftOut.some((other) => other.date === split.date && other.ratio === split.ratio);
-    if (isLeftOut && split.date > date) shares.skipsSplit = true;
+    if (isLeftOut && split.date > date) shares.skipped *= ratioFactor(split.ratio);
     else shares.factor *= factorAcross(split.ratio, split.date <= priceDay, split.date <= date);
   }
   return shares;

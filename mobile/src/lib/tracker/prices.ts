@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { type Ledger, positionsOn, type Pricing } from '../ledger';
 import { Decimal } from '../money';
-import { checkSplit } from '../splits/checkSplit';
+import { ledgerQuestion } from '../splits/questions';
 import { closeInLedgerShares } from '../splits/ledgerShares';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { PortfolioOnDay, Price } from './measure';
@@ -29,7 +29,7 @@ export function priceAtClose(
     if (!history) return { status: 'noPrice' };
     if (history.currency !== currency) return { status: 'noPrice', currency: history.currency };
     const book = symbolBook(records, symbol, period);
-    if (checkSplit(book, { history })) return { status: 'checkSplit' };
+    if (ledgerQuestion(book, { history })) return { status: 'checkSplit' };
     const found = closeInLedgerShares(history, book, date);
     return found
       ? { status: 'priced', price: new Decimal(found.close), asOf: found.day }

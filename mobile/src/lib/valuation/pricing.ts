@@ -1,28 +1,14 @@
 import type { History, Quote } from '@stock-research/market/schemas';
 import { Decimal } from '../money';
-import { checkSplit } from '../splits/checkSplit';
 import { closeFactors, quoteInLedgerShares } from '../splits/ledgerShares';
-import { type SplitRecords, type SymbolBook, symbolBook } from '../splits/symbolBook';
+import { ledgerQuestion } from '../splits/questions';
+import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { Pricing, Valuation } from '../ledger/valuation';
 import type { Closes } from '../ledger/valueHistory';
 
 export interface MarketView {
   quotes: ReadonlyMap<string, Quote>;
   histories: ReadonlyMap<string, History>;
-}
-
-const lastChecks = new WeakMap<History, { inputs: unknown[]; inDoubt: boolean }>();
-
-/** Checking reads every trade, so it is not repeated for a new price or a change to another symbol. */
-function isSplitInDoubt(book: SymbolBook, quote: Quote, history: History | undefined): boolean {
-  const inputs = [JSON.stringify(quote.splits), quote.exchangeDate, ...book.dismissals, ...book.rows];
-  const last = history && lastChecks.get(history);
-  if (last?.inputs.length === inputs.length && last.inputs.every((input, index) => input === inputs[index])) {
-    return last.inDoubt;
-  }
-  const inDoubt = checkSplit(book, { quote, history }) !== null;
-  if (history) lastChecks.set(history, { inputs, inDoubt });
-  return inDoubt;
 }
 
 /** Each symbol's quote in the ledger's shares, or why there is none to use. */
@@ -38,7 +24,7 @@ export function priceSymbols(
     if (quote.currency !== currency) return { status: 'noPrice', currency: quote.currency };
     const book = symbolBook(records, symbol);
     const history = histories.get(symbol);
-    if (isSplitInDoubt(book, quote, history)) return { status: 'checkSplit' };
+    if (ledgerQuestion(book, { quote, history })) return { status: 'checkSplit' };
     const { price, change, exchangeDate, asOf } = quoteInLedgerShares(quote, book, history);
     const previousClose = Decimal.sub(price, change);
     return { status: 'priced', price: new Decimal(price), previousClose, day: exchangeDate, asOf };

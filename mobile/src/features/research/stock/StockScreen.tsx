@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { size } from '@/constants/tokens';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { MarketPage } from '@/kits/market/MarketPage';
+import { ToldSplits } from '@/kits/splits/ToldSplits';
 import { AnalystsTab } from './AnalystsTab';
 import { FundamentalsTab } from './FundamentalsTab';
 import { MissingStock } from './MissingStock';
@@ -32,6 +33,7 @@ export function StockScreen({ route }: ScreenProps<'Stock'>): ReactElement {
         <>
           <QuoteHeader saved={quotes.error !== null} quote={quote} />
           <PriceChart quote={quote} />
+          <ToldSplits symbol={symbol} />
           <Segments label={t('details')} options={TAB_OPTIONS} value={tab} onChange={setTab} />
           <Tab key={symbol} quote={quote} />
         </>

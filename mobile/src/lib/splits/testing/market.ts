@@ -1,9 +1,10 @@
 import { addDays, type Day, weekdaysBetween } from '@stock-research/market/day';
 import type { History, Quote, ReportedSplit } from '@stock-research/market/schemas';
 import { ledgerOf } from '../../ledger/testing/build';
-import { NO_RECORDS } from '../../records/changes';
-import type { Change } from '../../records/collections';
+import { applyChanges, NO_RECORDS } from '../../records/changes';
+import type { Change, Records } from '../../records/collections';
 import type { Dismissal, Trade, Transaction } from '../../records/transaction';
+import { answerHistory, answerQuote, statementsBySymbol } from '../answers';
 import type { JoinContext } from '../joinSplits';
 import type { MarketFacts } from '../reported';
 import { type SymbolBook, symbolBook } from '../symbolBook';
@@ -20,6 +21,13 @@ export function flatHistory(close: number, splits: ReportedSplit[] | null, lastD
   }
   const series = { dates, close: dates.map(() => close), adjClose: null };
   return { symbol: SYMBOL, currency: 'USD', ...series, splits, dividends: null };
+}
+
+/** As traded, from a source that only suspects the split: `before` until its day, and 100 from then. */
+export function jumpingHistory(before = 400): History {
+  const flat = flatHistory(100, null);
+  const close = flat.dates.map((day) => (day < FOUR_FOR_ONE.date ? before : 100));
+  return { ...flat, close, suspectedSplits: [FOUR_FOR_ONE] };
 }
 
 export function quoteOf(price: number, exchangeDate: Day = LAST_DAY, rest: Partial<Quote> = {}): Quote {
@@ -52,26 +60,31 @@ export function bookOf(transactions: Transaction[], dismissals: Dismissal[] = []
 
 let lastId = 0;
 
-export function contextOf(
-  transactions: Transaction[],
-  facts: MarketFacts,
-  dismissals: Dismissal[] = [],
-): JoinContext {
+/** The facts are the source's; the records' answers are applied, as they are where prices are loaded. */
+function contextFor(records: Records, { quote, history }: MarketFacts): JoinContext {
+  const statements = statementsBySymbol(records).get(SYMBOL);
+  const facts = {
+    quote: quote && answerQuote(quote, statements),
+    history: history && answerHistory(history, statements),
+  };
   return {
-    records: { ...NO_RECORDS, transactions, dismissals },
-    ledger: ledgerOf(...transactions),
+    records,
+    ledger: ledgerOf(...records.transactions),
     factsOf: (symbol) => (symbol === SYMBOL ? facts : {}),
     newId: () => `new-${++lastId}`,
   };
 }
 
-export function applied({ records, factsOf }: JoinContext, { put, remove }: Change): JoinContext {
-  const gone = new Set([...(remove?.transactions ?? []), ...(put?.transactions ?? []).map((tx) => tx.id)]);
-  const transactions = [
-    ...records.transactions.filter((tx) => !gone.has(tx.id)),
-    ...(put?.transactions ?? []),
-  ];
-  return contextOf(transactions, factsOf(SYMBOL), [...records.dismissals, ...(put?.dismissals ?? [])]);
+export function contextOf(
+  transactions: Transaction[],
+  facts: MarketFacts,
+  dismissals: Dismissal[] = [],
+): JoinContext {
+  return contextFor({ ...NO_RECORDS, transactions, dismissals }, facts);
+}
+
+export function applied({ records, factsOf }: JoinContext, change: Change): JoinContext {
+  return contextFor(applyChanges(records, [change]), factsOf(SYMBOL));
 }
 
 export function sharesHeld({ ledger }: JoinContext): string {

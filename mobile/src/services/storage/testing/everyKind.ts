@@ -77,6 +77,10 @@ export const EVERY_KIND: Records = {
     { id: 'tx-14', seq: 14, date: '2024-05-06', type: 'rename', symbol: 'CHLY', newSymbol: 'DLTA' },
     { id: 'tx-15', seq: 15, date: '2024-05-07', type: 'writeOff', symbol: 'DLTA' },
   ],
+  splitAnswers: [
+    { id: 'told', symbol: 'BRVO', date: '2022-06-06', ratio: '20:1' },
+    { id: 'moved', symbol: 'BRVO', date: '2023-03-13', ratio: null },
+  ],
   dismissals: [
     { id: 'no-split', kind: 'split', symbol: 'ALFA', date: '2024-06-03', ratio: '3:2' },
     { id: 'no-dividend', kind: 'dividend', symbol: 'ALFA', date: '2024-07-01', period: 1 },

@@ -1,0 +1,52 @@
+import type { Day } from '@stock-research/market/day';
+import { useMemo } from 'react';
+import { useHistories } from '@/hooks/queries/history';
+import { cachedQuote } from '@/hooks/queries/quotes';
+import { applyChanges } from '@/lib/records/changes';
+import type { Change } from '@/lib/records/collections';
+import { ledgerQuestion, type SplitQuestion, suspectQuestions } from '@/lib/splits/questions';
+import { symbolBook } from '@/lib/splits/symbolBook';
+import { useStoreState } from '@/store/records';
+
+interface Scope {
+  /** Symbols whose figures come from the ledger, held or sold. */
+  held?: readonly string[];
+  /** Looks at the periods before the last reset too. */
+  allPeriods?: boolean;
+  /** Takes the ledger as it will be once this is saved. */
+  change?: Change;
+  /** Symbols whose bare prices are used, from the close of `from` to that of `to`. */
+  priced?: readonly string[];
+  from?: Day;
+  to?: Day;
+}
+
+const listOf = (text: string): string[] => (text ? text.split(',') : []);
+
+/** What has to be answered before figures of these symbols are facts. It loads their histories. */
+export function useSplitQuestions(scope: Scope): { questions: SplitQuestion[]; isLoading: boolean } {
+  const { allPeriods, change, from, to } = scope;
+  const { records: saved, ledger } = useStoreState();
+  // As text, so that callers need not keep their arrays.
+  const [held, priced] = [scope.held, scope.priced].map((symbols) => [...new Set(symbols)].join());
+  const { data: histories, isLoading } = useHistories([...listOf(held!), ...listOf(priced!)]);
+  const records = useMemo(() => (change ? applyChanges(saved, [change]) : saved), [saved, change]);
+
+  const questions = useMemo(() => {
+    const periods = allPeriods ? ledger.periods.map(({ index }) => index).reverse() : [undefined];
+    const ofLedger = listOf(held!).flatMap((symbol) => {
+      const facts = { quote: cachedQuote(symbol)?.quote, history: histories.get(symbol) };
+      if ((facts.history ?? facts.quote)?.currency !== records.settings.baseCurrency) return [];
+      return periods.flatMap((period) => {
+        const question = ledgerQuestion(symbolBook(records, symbol, period), facts);
+        return question ? [{ ...question, period }] : [];
+      });
+    });
+    const ofPrices = listOf(priced!).flatMap((symbol) => {
+      const history = histories.get(symbol);
+      return history ? suspectQuestions(history, from, to) : [];
+    });
+    return [...ofLedger, ...ofPrices];
+  }, [held, priced, from, to, allPeriods, records, ledger, histories]);
+  return { questions, isLoading };
+}
