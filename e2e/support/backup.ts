@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { downloadedBy } from './controls';
 
-/** Everything that a fresh load of the app finds stored, as its backup holds it. */
+/** The records that a fresh load of the app finds stored, as its backup holds it. */
 export async function storedRecords(page: Page) {
   await page.goto('/backup');
-  const { createdAt, ...contents } = JSON.parse(await downloadedBy(page, 'Back up now'));
+  const { createdAt, preferences, ...contents } = JSON.parse(await downloadedBy(page, 'Back up now'));
   return contents;
 }

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Change } from '../../mobile/src/lib/records/collections';
-import { MemoryDisk, openRecordStore } from '../../mobile/src/services/storage/testing/memoryStore';
+import { MemoryDisk, openRecordStore, seed } from '../../mobile/src/services/storage/testing/memoryStore';
 
 /** What localStorage holds after the app's own write path has saved `changes`. */
 export function storedItems(...changes: Change[]): [key: string, value: string][] {
   const disk = new MemoryDisk();
   const recordStore = openRecordStore(disk);
-  for (const change of changes) {
-    const result = recordStore.commit(change);
-    if (!result.ok) throw new Error(`The seed was refused: ${JSON.stringify(result.refusal)}`);
-  }
+  for (const change of changes) seed(recordStore, disk.area('records'), change);
   return [...disk.items];
 }
 

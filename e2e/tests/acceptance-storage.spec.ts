@@ -29,11 +29,12 @@ test('check 12: back up, delete all data, restore, and everything is back unchan
   await chooseFile(page, 'Choose a backup file', file);
   await expect(page.getByRole('group', { name: 'Transactions, 8 (now 0)' })).toBeVisible();
   await button(page, 'Replace all data').click();
+  await expect(page.getByTestId('toast')).toContainText('Backup restored');
 
   await page.goto('/portfolio');
   await expect(page.getByText('€9,000.00').first()).toBeVisible();
   await page.goto('/research');
   await expect(page.getByText(EVERY_KIND.watchlists[0]!.name).first()).toBeVisible();
-  const { createdAt, ...backedUp } = JSON.parse(file);
+  const { createdAt, preferences, ...backedUp } = JSON.parse(file);
   expect(await storedRecords(page)).toEqual({ ...backedUp, ...EVERY_KIND });
 });

@@ -124,10 +124,8 @@ test.describe('on flat prices', () => {
     await field(page, 'ALFA shock').fill('-20');
     await expect(heroValue(page)).toHaveText('$800.00');
     await page.evaluate(() => {
-      const setItem = Storage.prototype.setItem;
-      Storage.prototype.setItem = function (key, value) {
-        if (value.length > 1000) throw new DOMException('Full', 'QuotaExceededError');
-        setItem.call(this, key, value);
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
       };
     });
     await button(page, 'Save report').click();

@@ -1,6 +1,7 @@
 import { weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { runToResults, setUpBacktest } from '../support/backtest';
 import { choose, downloadedBy, heroValue } from '../support/controls';
+import { shelfKeys } from '../support/shelf';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const DAYS = weekdays(523, '2020-01-01');
@@ -167,9 +168,7 @@ test('offline it runs on saved history, and is disabled without it', async ({ pa
   await setUpBacktest(page, swing);
   await runToResults(page);
   await expect
-    .poll(() =>
-      page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('history')).length),
-    )
+    .poll(async () => (await shelfKeys(page, 'replies')).filter((key) => key.includes('history')).length)
     .toBe(3);
   await page.route('**/v1/**', (route) => route.abort());
   await page.reload();

@@ -6,6 +6,7 @@ import { fullSizeLedger } from '../../mobile/src/services/storage/testing/largeR
 import { storedRecords } from '../support/backup';
 import { chooseFile, downloadedBy } from '../support/controls';
 import { seedRecords } from '../support/seed';
+import { damageOnShelf } from '../support/shelf';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const depositOf = (amount: number) => ({ put: { transactions: [deposit('2024-01-02', amount)] } });
@@ -24,6 +25,7 @@ async function typeDeposit(page: Page, amount: string) {
 
 async function damage(page: Page, keyPart: string) {
   await page.goto('/portfolio');
+  await expect.poll(async () => (await damageOnShelf(page, 'records', keyPart)).join()).toContain(keyPart);
   await page.evaluate((part) => {
     const key = Object.keys(localStorage).find((name) => name.includes(part))!;
     localStorage.setItem(key, localStorage.getItem(key)!.slice(0, -5));
@@ -99,12 +101,14 @@ test('a cut-off backup names its fault, and a restore can be undone after a relo
   await chooseFile(page, 'Choose a backup file', file);
   await expectAccessible(page);
   await button(page, 'Replace all data').click();
+  await expect(page.getByTestId('toast')).toContainText('Backup restored');
   await page.goto('/portfolio');
   await expectValue(page, '$7.00');
 
   await page.goto('/backup');
   await button(page, 'Undo the restore').click();
   await button(page.getByRole('alertdialog'), 'Undo the restore').click();
+  await expect(page.getByTestId('toast')).toContainText('earlier records are back');
   await page.goto('/portfolio');
   await expectValue(page, '$100.00');
 });

@@ -2,30 +2,27 @@ import fc from 'fast-check';
 import { busyLedger } from '@/lib/ledger/testing/busyLedger';
 import { readBackup, writeBackup, type Backup } from './backup';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './storage/testing/everyKind';
-import { MemoryDisk, openRecordStore } from './storage/testing/memoryStore';
+import { contentsOf, MemoryDevice } from './storage/testing/memoryDevice';
 
 const BACKUP: Backup = {
   createdAt: '2025-01-10T12:00:00.000Z',
   records: EVERY_KIND,
   reportBodies: REPORT_BODIES,
+  preferences: { lastFee: '5' },
 };
 const FILE = writeBackup(BACKUP);
 const edited = (fields: object) => JSON.stringify({ ...JSON.parse(FILE), ...fields });
 
 /** Restores `text` over other records, relaunches, and gives what the store then holds. */
-function restoreAndRelaunch(text: string) {
-  const disk = new MemoryDisk();
-  const recordStore = openRecordStore(disk);
-  recordStore.commit(SAVE_EVERY_KIND);
+async function restoreAndRelaunch(text: string) {
+  const device = new MemoryDevice();
+  const storage = await device.open();
+  await storage.commitWithBodies(SAVE_EVERY_KIND);
   const result = readBackup(text);
   if (result.ok)
-    recordStore.journal.restore(result.backup.records, result.backup.reportBodies, BACKUP.createdAt);
-  const relaunched = openRecordStore(disk);
-  const { records, fault } = relaunched.read();
-  const reportBodies = Object.fromEntries(
-    records.reports.map(({ id }) => [id, relaunched.journal.readBody(id)]),
-  );
-  return { result, fault, held: { records, reportBodies } };
+    await storage.restore(result.backup.records, result.backup.reportBodies, { at: BACKUP.createdAt });
+  const { fault, ...held } = await contentsOf(await device.open());
+  return { result, fault, held };
 }
 
 test.each([
@@ -77,7 +74,7 @@ test('a setting that the file lacks takes its default', () => {
   });
 });
 
-test('backup then restore is the identity', () => {
+test('backup then restore is the identity', async () => {
   const text = fc.string({ unit: 'binary', maxLength: 20 });
   const backups = fc
     .record({
@@ -97,15 +94,15 @@ test('backup then restore is the identity', () => {
       },
       reportBodies: Object.fromEntries([[id, body]]),
     }));
-  const property = fc.property(backups, (contents) => {
+  const property = fc.asyncProperty(backups, async (contents) => {
     const file = writeBackup({ ...BACKUP, ...contents });
-    const { held } = restoreAndRelaunch(file);
+    const { held } = await restoreAndRelaunch(file);
     expect(held).toEqual(contents);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
-test('a mutated backup is refused and changes nothing, or is restored whole', () => {
+test('a mutated backup is refused and changes nothing, or is restored whole', async () => {
   const paths = (node: unknown, path: string[] = []): string[][] =>
     typeof node === 'object' && node
       ? Object.entries(node).flatMap(([key, child]) => [[...path, key], ...paths(child, [...path, key])])
@@ -126,12 +123,12 @@ test('a mutated backup is refused and changes nothing, or is restored whole', ()
     .map(([at, length, text]) => FILE.slice(0, at) + text + FILE.slice(at + length));
 
   const outcomes = new Set<boolean>();
-  const property = fc.property(fc.oneof(withValueReplaced, withTextSpliced), (text) => {
-    const { result, fault, held } = restoreAndRelaunch(text);
+  const property = fc.asyncProperty(fc.oneof(withValueReplaced, withTextSpliced), async (text) => {
+    const { result, fault, held } = await restoreAndRelaunch(text);
     const { records, reportBodies } = result.ok ? result.backup : BACKUP;
     outcomes.add(result.ok);
     expect({ fault, held }).toEqual({ fault: null, held: { records, reportBodies } });
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
   expect(outcomes.size).toBe(2);
 });

@@ -12,11 +12,14 @@ const FORMAT = 'stock-research-backup';
 
 /** Above the backup of the fullest store. */
 export const MAX_BACKUP_BYTES = 200_000_000;
+const MAX_PREFERENCES_LENGTH = 500_000;
 
 export interface Backup {
   createdAt: string;
   records: Records;
   reportBodies: Record<string, string>;
+  /** By key. Each is checked when it is read, and one that is not valid then has its default. Version 1 had none. */
+  preferences?: Record<string, unknown>;
 }
 
 export type BackupFault =
@@ -45,6 +48,10 @@ const sectionsSchema = z.looseObject({
   trackerEntries: list,
   setups: list,
   reports: list,
+  preferences: z
+    .record(z.string().regex(/^\w{1,64}$/), z.unknown())
+    .refine((values) => JSON.stringify(values).length <= MAX_PREFERENCES_LENGTH)
+    .optional(),
   reportBodies: z.array(z.object({ reportId: z.string(), checksum: z.string(), text: z.string() })),
 });
 
@@ -63,12 +70,13 @@ function upgraded(records: Records, version: number): Records {
   }
 }
 
-export function writeBackup({ createdAt, records, reportBodies }: Backup): string {
+export function writeBackup({ createdAt, records, reportBodies, preferences }: Backup): string {
   return JSON.stringify({
     format: FORMAT,
     schemaVersion: schemaVersion(),
     createdAt,
     ...records,
+    preferences,
     reportBodies: Object.entries(reportBodies).map(([reportId, text]) => ({
       reportId,
       checksum: checksum(text),
@@ -107,5 +115,6 @@ export function readBackup(text: string): ReadResult {
   const damaged = records.reports.find(({ id }) => !bodies.has(id));
   if (damaged) return refuse({ code: 'damagedReport', name: damaged.name });
   const reportBodies = Object.fromEntries(records.reports.map(({ id }) => [id, bodies.get(id)!]));
-  return { ok: true, backup: { createdAt: sections.data.createdAt, records, reportBodies } };
+  const { createdAt, preferences } = sections.data;
+  return { ok: true, backup: { createdAt, records, reportBodies, preferences } };
 }

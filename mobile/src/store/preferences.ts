@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { cacheStore } from '@/services/storage';
-import { trySet } from '@/services/storage/keyValue';
+import { device, quotesArea } from '@/services/storage';
+import { copyArea, REVISION_KEY, type AreaCopy } from '@/services/storage/copiedArea';
+import { trySet, type KeyValueStore } from '@/services/storage/keyValue';
 import { onOutsideWrite, openArea } from '@/services/storage/platform';
 import { seal, unseal } from '@/services/storage/seal';
 
@@ -13,20 +14,29 @@ export interface Preference<Value> {
   set(value: Value): boolean;
 }
 
-/** `device` outlives "Delete all data"; `preferences` does not. */
+/** `device` is in no backup and outlives "Delete all data"; `preferences` is, and does not. */
 type AreaName = 'preferences' | 'device';
 
-const areas = { preferences: openArea('preferences'), device: openArea('device') };
 const reloaders: (() => void)[] = [];
+const reloadAll = (): void => reloaders.forEach((reload) => reload());
 
-/** A value that belongs to this device and to no backup. One that no longer fits `schema` reads as `fallback`. */
+function openCopiedArea(name: AreaName): { area: KeyValueStore; copy: AreaCopy } {
+  const area = openArea(name);
+  const copy = copyArea(area, device.secondShelf, name);
+  void copy.restored.then((restored) => restored && reloadAll());
+  return { area, copy };
+}
+
+const areas = { preferences: openCopiedArea('preferences'), device: openCopiedArea('device') };
+
+/** A choice or draft that is not a record. One that no longer fits `schema` reads as `fallback`. */
 export function definePreference<Value>(
   key: string,
   schema: z.ZodType<Value>,
   fallback: Value,
   areaName: AreaName = 'preferences',
 ): Preference<Value> {
-  const area = areas[areaName];
+  const { area, copy } = areas[areaName];
   let storedText: string | undefined;
   const useCurrent = create(() => ({ value: fallback }));
 
@@ -41,10 +51,11 @@ export function definePreference<Value>(
     useCurrent.setState({ value });
     const text = seal({ value });
     if (!trySet(area, key, text)) {
-      cacheStore.clear();
+      quotesArea.clearAll();
       if (!trySet(area, key, text)) return false;
     }
     storedText = text;
+    void copy.update();
     return true;
   }
 
@@ -57,9 +68,31 @@ export function definePreference<Value>(
   return { useValue, get: () => useCurrent.getState().value, subscribe: useCurrent.subscribe, set };
 }
 
-export function erasePreferences(areaName: AreaName = 'preferences'): void {
-  areas[areaName].clearAll();
-  for (const reload of reloaders) reload();
+/** Every stored preference by its key, also those of screens that have not been opened yet. */
+export function storedPreferences(): Record<string, unknown> {
+  const { area } = areas.preferences;
+  const keys = area.getAllKeys().filter((key) => key !== REVISION_KEY);
+  return Object.fromEntries(
+    keys.sort().map((key) => [key, unseal<{ value: unknown }>(area.getString(key))?.value]),
+  );
+}
+
+/** Takes effect at once, and resolves when the second copy has followed. */
+export function replacePreferences(
+  values: Record<string, unknown>,
+  areaName: AreaName = 'preferences',
+): Promise<unknown> {
+  const { area, copy } = areas[areaName];
+  area.clearAll();
+  area.scrub();
+  for (const [key, value] of Object.entries(values)) trySet(area, key, seal({ value }));
+  reloadAll();
+  return copy.update();
+}
+
+/** For when the shelf that holds their second copy has been erased. */
+export function copyPreferencesAgain(): Promise<unknown> {
+  return Promise.all(Object.values(areas).map(({ copy }) => copy.update()));
 }
 
 /** Empty for the address that the app was built with. */

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
-import { backendAddress, definePreference, erasePreferences } from './preferences';
+import { backendAddress, definePreference, replacePreferences } from './preferences';
 import { nextSeq } from '@/lib/records/fields';
 import { commit, getLedger, getRecords, useRecords } from './records';
 import { resetStore } from './testing/resetStore';
@@ -35,7 +35,7 @@ test('erasing resets preferences but not what belongs to the device', () => {
   backendAddress.set('https://market.example');
   expect(definePreference('fee', z.string(), '0').get()).toBe('5');
 
-  erasePreferences();
+  void replacePreferences({});
   expect([fee.get(), backendAddress.get()]).toEqual(['0', 'https://market.example']);
 });
 

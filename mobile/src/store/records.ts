@@ -1,59 +1,88 @@
+import { useLayoutEffect, useState } from 'react';
 import { create } from 'zustand';
 import type { Ledger } from '@/lib/ledger';
-import type { Change, Records } from '@/lib/records/collections';
-import { recordStore, RECORDS_AREA } from '@/services/storage';
-import { onOutsideWrite } from '@/services/storage/platform';
-import type { StoreState, SaveResult } from '@/services/storage/recordStore';
+import type { ChangeWithBodies, Records } from '@/lib/records/collections';
+import { device, RECORDS_AREA } from '@/services/storage';
+import type { LoggedChange } from '@/services/storage/changeLog';
+import { askToKeepStorage, onOutsideWrite } from '@/services/storage/platform';
+import type { Proposal, SaveResult } from '@/services/storage/recordStore';
+import { RecordStorage, type StorageState } from '@/services/storage/storage';
 
+export type { LoggedChange };
 export type { Refusal, SaveResult } from '@/services/storage/recordStore';
 
 /** Long enough for the save that made it due to have been drawn. */
 const CHECKPOINT_DELAY_MS = 2000;
 
-export const useStoreState = create<StoreState>(() => recordStore.read());
+/** Every read and write of records in the app goes through this. */
+export const storage = new RecordStorage(device, publish);
 
-/** Runs `action` on the latest stored records, then shows what it left. */
-export function publishAfter<Result>(action: () => Result): Result {
-  recordStore.journal.refresh();
-  const result = action();
-  useStoreState.setState(recordStore.read());
-  return result;
+export const useStoreState = create<StorageState>(() => storage.read());
+
+export function publish(): void {
+  useStoreState.setState(storage.read());
 }
 
-function catchUp(): void {
-  publishAfter(() => undefined);
+/** Shows what other tabs have saved. Records that are lost while the app is open come back from the second copy. */
+export function catchUp(): void {
+  const wasFaulty = useStoreState.getState().fault !== null;
+  storage.records.journal.refresh();
+  publish();
+  if (!wasFaulty && useStoreState.getState().fault) void storage.mend();
 }
 
 onOutsideWrite(RECORDS_AREA, catchUp);
 
 let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
+let askedToKeep = false;
 
-function scheduleCheckpoint(): void {
-  if (!recordStore.journal.checkpointDue) return;
+function afterSave(): void {
+  if (!askedToKeep) askToKeepStorage();
+  askedToKeep = true;
+  if (!storage.records.journal.checkpointDue) return;
   checkpointTimer ??= setTimeout(() => {
     checkpointTimer = undefined;
-    publishAfter(() => recordStore.journal.checkpointDue && recordStore.journal.checkpoint());
+    void storage.checkpoint();
   }, CHECKPOINT_DELAY_MS);
 }
 
+function published(result: SaveResult): SaveResult {
+  publish();
+  if (!result.ok) return result;
+  afterSave();
+  return { ok: true, undo: () => save(result.undo) };
+}
+
 function save(attempt: () => SaveResult): SaveResult {
-  const result = publishAfter(attempt);
-  scheduleCheckpoint();
-  return result.ok ? { ok: true, undo: () => save(result.undo) } : result;
+  catchUp();
+  return published(attempt());
 }
 
 /**
  * Saves one user action, whole or not at all. Pass a function when the change depends on the records:
  * it gets the very latest, another tab's writes included.
  */
-export function commit(change: Change | ((records: Records) => Change)): SaveResult {
-  catchUp();
-  return save(() => recordStore.commit(change));
+export function commit(change: Proposal): SaveResult {
+  return save(() => storage.records.commit(change));
 }
 
-/** `commit` for a change that holds reports. It resolves once their bodies are stored too. */
-export async function commitWithBodies(change: Change): Promise<SaveResult> {
-  return commit(change);
+/** `commit` for a change that holds reports. Their bodies are stored first. */
+export async function commitWithBodies(change: ChangeWithBodies): Promise<SaveResult> {
+  return published(await storage.commitWithBodies(change));
+}
+
+/** Undoes a change in the log, or does an undone one again. A toast's Undo is this too. */
+export function revert(logged: LoggedChange): SaveResult {
+  return save(() => storage.records.revert(logged));
+}
+
+/**
+ * While the caller is mounted, a save is refused if another tab has changed a record that it would replace.
+ * Every sheet calls it; a form that fills a page has to itself.
+ */
+export function useOpenForm(): void {
+  const [known] = useState(getRecords);
+  useLayoutEffect(() => storage.records.openForm(known), [known]);
 }
 
 /** The selector must return something already in the records, not a new array or object. */
@@ -74,11 +103,6 @@ export function getLedger(): Ledger {
 }
 
 /** Null when the body is missing or damaged. */
-export function readReportBody(id: string): string | null {
-  return recordStore.journal.readBody(id) ?? null;
-}
-
-/** Null when the body is missing or damaged. */
 export async function loadReportBody(id: string): Promise<string | null> {
-  return readReportBody(id);
+  return (await storage.readBody(id)) ?? null;
 }

@@ -4,51 +4,81 @@ import { instantSchema } from '@/lib/records/fields';
 import type { Backup } from '@/services/backup';
 import { nowIso } from '@/services/clock';
 import { removeSharedFiles } from '@/services/files';
-import { cacheStore, recordStore, recordsArea } from '@/services/storage';
-import { definePreference, erasePreferences } from './preferences';
-import { publishAfter, readReportBody } from './records';
+import { cacheStore, quotesArea } from '@/services/storage';
+import type { SetAside } from '@/services/storage/layout';
+import type { Occasion } from '@/services/storage/setAside';
+import { copyPreferencesAgain, definePreference, replacePreferences, storedPreferences } from './preferences';
+import { catchUp, getRecords, loadReportBody, storage } from './records';
+
+export type { SetAside };
 
 export const lastBackupAt = definePreference('lastBackupAt', instantSchema.or(z.null()), null);
 
+const occasion = (): Occasion => ({ at: nowIso(), preferences: storedPreferences() });
+
 /** Everything as it is now. A report whose body is damaged cannot be restored, so it is left out and counted. */
-export function collectBackup(): { backup: Backup; damagedReports: number } {
-  const records = publishAfter(() => recordStore.read().records);
-  const bodies = new Map(records.reports.map(({ id }) => [id, readReportBody(id)]));
-  const reports = records.reports.filter(({ id }) => bodies.get(id) !== null);
-  const reportBodies = Object.fromEntries(reports.map(({ id }) => [id, bodies.get(id)!]));
+export async function collectBackup(): Promise<{ backup: Backup; damagedReports: number }> {
+  await storage.opened;
+  catchUp();
+  const records = getRecords();
+  const bodies = new Map<string, string>();
+  for (const { id } of records.reports) {
+    const body = await loadReportBody(id);
+    if (body !== null) bodies.set(id, body);
+  }
+  const reports = records.reports.filter(({ id }) => bodies.has(id));
+  const { lastBackupAt: _earlierBackup, ...preferences } = storedPreferences();
   return {
-    backup: { createdAt: nowIso(), records: { ...records, reports }, reportBodies },
+    backup: {
+      createdAt: nowIso(),
+      records: { ...records, reports },
+      reportBodies: Object.fromEntries(bodies),
+      preferences,
+    },
     damagedReports: records.reports.length - reports.length,
   };
 }
 
-/** Each of these four is false when there was no room, and then has changed nothing. */
-export function replaceWithBackup({ records, reportBodies }: Backup): boolean {
-  return publishAfter(() => recordStore.journal.restore(records, reportBodies, nowIso()));
+/** This and those below resolve to false when there was no room, and have then changed nothing. */
+export async function replaceWithBackup({
+  createdAt,
+  records,
+  reportBodies,
+  preferences,
+}: Backup): Promise<boolean> {
+  if (!(await storage.restore(records, reportBodies, occasion()))) return false;
+  await replacePreferences({ ...(preferences ?? storedPreferences()), lastBackupAt: createdAt });
+  return true;
 }
 
-export function undoRestore(): boolean {
-  return publishAfter(() => recordStore.journal.undoRestore());
+export async function bringBack(earlier: SetAside): Promise<boolean> {
+  if (!(await storage.bringBack(earlier, occasion()))) return false;
+  if (earlier.preferences) await replacePreferences(earlier.preferences);
+  return true;
 }
 
-export function returnToLastGoodCopy(): boolean {
-  return publishAfter(() => recordStore.recover());
+export function letGo(earlier: SetAside): Promise<boolean> {
+  return storage.letGo(earlier);
 }
 
-export function eraseEverything(): boolean {
-  if (!publishAfter(() => recordStore.journal.erase())) return false;
-  erasePreferences();
-  cacheStore.clear();
+export function returnToLastGoodCopy(): Promise<boolean> {
+  return storage.recover();
+}
+
+export async function eraseEverything(): Promise<boolean> {
+  if (!(await storage.erase())) return false;
+  await replacePreferences({});
+  await Promise.all([copyPreferencesAgain(), cacheStore.erase()]);
+  quotesArea.clearAll();
+  quotesArea.scrub();
   removeSharedFiles();
   return true;
 }
 
 export function lastGoodRecords(): Records | undefined {
-  return recordStore.journal.lastGoodCopy()?.records;
+  return storage.records.journal.lastGoodCopy()?.records;
 }
 
-/** Every stored key and value as it is, damage included. */
-export function rawData(): string {
-  const entries = recordsArea.getAllKeys().map((key) => [key, recordsArea.getString(key)]);
-  return JSON.stringify(Object.fromEntries(entries), null, 1);
+export async function rawData(): Promise<string> {
+  return JSON.stringify(await storage.rawItems(), null, 1);
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { duration, radius, size, space } from '@/constants/tokens';
 import { NATIVE_DRIVER, useMotion } from '@/hooks/useMotion';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useOpenForm } from '@/store/records';
 import { t } from '../strings';
 import { IconButton, type Action } from './Button';
 import { confirmDiscard } from './confirm';
@@ -28,6 +29,7 @@ export interface SheetProps {
 
 /** Open while it is rendered. */
 export function Sheet(props: SheetProps): ReactElement {
+  useOpenForm();
   async function close(): Promise<void> {
     if (!props.dirty || (await confirmDiscard())) props.onClose();
   }

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { z } from 'zod';
+import { definePreference, replacePreferences } from '@/store/preferences';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -6,11 +8,11 @@ import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { NO_RECORDS } from '@/lib/records/changes';
 import { press, renderApp } from '@/navigation/testing/renderApp';
 import { MAX_BACKUP_BYTES, readBackup } from '@/services/backup';
-import { recordsArea } from '@/services/storage';
+import { device } from '@/services/storage';
 import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from '@/services/storage/testing/everyKind';
-import { getRecords, readReportBody } from '@/store/records';
+import { getRecords, loadReportBody } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
-import { lastBackupAt } from '@/store/wholeStore';
+import { eraseEverything, lastBackupAt } from '@/store/wholeStore';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -24,7 +26,8 @@ function offerInPicker(text: string): File {
   return file;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await eraseEverything();
   resetStore(SAVE_EVERY_KIND);
   plugInStandIn();
 });
@@ -43,12 +46,29 @@ test('check 12: a shared backup brings everything back after all data is deleted
   await press('Choose a backup file');
   await press('Replace all data');
   expect(getRecords()).toEqual(EVERY_KIND);
-  expect([readReportBody('report-3'), picked.exists]).toEqual([REPORT_BODIES['report-3'], false]);
+  expect([await loadReportBody('report-3'), picked.exists]).toEqual([REPORT_BODIES['report-3'], false]);
+});
+
+test('a backup brings its settings, counts as the last backup, and its undo brings back those from before', async () => {
+  const lastFee = definePreference('lastFee', z.string(), '0');
+  lastFee.set('5');
+  await renderApp('Backup');
+  await press('Back up now');
+  const madeAt = lastBackupAt.get();
+  offerInPicker(sharedFile().textSync());
+  await act(() => replacePreferences({ lastFee: '9' }));
+
+  await press('Choose a backup file');
+  await press('Replace all data');
+  expect([lastFee.get(), lastBackupAt.get()]).toEqual(['5', madeAt]);
+  expect(screen.queryByText('No backup made yet')).toBeNull();
+  await press('Undo');
+  expect(lastFee.get()).toBe('9');
 });
 
 test('a damaged report is left out of a backup, with a warning, and the rest restores', async () => {
-  recordsArea.set(
-    recordsArea.getAllKeys().find((key) => key.startsWith('report.'))!,
+  device.area.set(
+    device.area.getAllKeys().find((key) => key.startsWith('report.'))!,
     'garbled',
   );
   await renderApp('Backup');

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/screens/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { confirm } from '@/components/ui/confirm';
 import { IconDisc, type Glyph } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
@@ -17,10 +16,11 @@ import { shareTextFile } from '@/services/files';
 import { confirmHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
 import { useStoreState, useRecords } from '@/store/records';
-import { collectBackup, lastBackupAt, replaceWithBackup, undoRestore } from '@/store/wholeStore';
+import { collectBackup, lastBackupAt, replaceWithBackup } from '@/store/wholeStore';
 import { chooseBackup, type BackupChoice } from '@/kits/backup/chooseBackup';
 import { BackupContents } from '@/kits/backup/BackupContents';
 import { useLastBackupText } from '@/kits/backup/useLastBackupText';
+import { returnTo, SetAsideNotices } from './SetAsideNotices';
 import { t } from './strings';
 
 function ActionCard(props: {
@@ -47,7 +47,7 @@ function ActionCard(props: {
 
 /** Resolves to what the user must know about the file, if anything. */
 async function shareBackup(): Promise<string | null> {
-  const { backup, damagedReports } = collectBackup();
+  const { backup, damagedReports } = await collectBackup();
   const name = `stock-research-backup-${today()}.json`;
   try {
     await shareTextFile({ name, mimeType: 'application/json', text: writeBackup(backup) });
@@ -62,6 +62,7 @@ async function shareBackup(): Promise<string | null> {
 function BackUpCard(): ReactElement {
   const [warning, setWarning] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
+  const uncopied = useStoreState((state) => state.uncopied);
   async function backUp(): Promise<void> {
     setBusy(true);
     setWarning(await shareBackup());
@@ -73,25 +74,25 @@ function BackUpCard(): ReactElement {
       <Text variant="caption" tone="quiet" align="center">
         {useLastBackupText()}
       </Text>
+      {uncopied && <Notice kind="warning" message={t('uncopied')} />}
       {warning && <Notice kind="warning" message={warning} />}
     </ActionCard>
   );
 }
 
-function undo(): void {
-  const undone = undoRestore();
-  showToast({ message: t(undone ? 'restoreUndone' : 'undoFailed'), important: !undone });
-}
-
-async function undoAfterConfirm(): Promise<void> {
-  const question = { title: t('undoTitle'), message: t('undoMessage'), yes: t('undoRestore'), danger: true };
-  if (await confirm(question)) undo();
-}
-
-function RestoreReview(props: { backup: Backup; onAgree: () => void; onClose: () => void }): ReactElement {
+function RestoreReview(props: {
+  backup: Backup;
+  onAgree: () => Promise<void>;
+  onClose: () => void;
+}): ReactElement {
   const { backup, onAgree, onClose } = props;
   const current = useRecords((records) => records);
-  const footer = <Button variant="danger" label={t('replace')} onPress={onAgree} />;
+  const [busy, setBusy] = useState(false);
+  function agree(): void {
+    setBusy(true);
+    void onAgree();
+  }
+  const footer = <Button variant="danger" label={t('replace')} busy={busy} onPress={agree} />;
   return (
     <Sheet title={t('reviewTitle')} onClose={onClose} footer={footer}>
       <Text tone="quiet">{t('made', { when: format.moment(backup.createdAt) })}</Text>
@@ -103,13 +104,16 @@ function RestoreReview(props: { backup: Backup; onAgree: () => void; onClose: ()
 
 function RestoreCard(): ReactElement {
   const [{ backup, problem }, setChoice] = useState<BackupChoice>({});
-  const restoredAt = useStoreState((state) => state.restoredAt);
 
-  function restore(chosen: Backup): void {
-    if (!replaceWithBackup(chosen)) return setChoice({ problem: t('noRoom') });
+  async function restore(chosen: Backup): Promise<void> {
+    if (!(await replaceWithBackup(chosen))) return setChoice({ problem: t('noRoom') });
     setChoice({});
     confirmHaptic();
-    showToast({ message: t('restored'), action: { label: t('undo'), onPress: undo } });
+    const [earlier] = useStoreState.getState().setAside;
+    showToast({
+      message: t('restored'),
+      action: earlier && { label: t('undo'), onPress: () => returnTo(earlier) },
+    });
   }
   return (
     <ActionCard icon="upload" title={t('restoreTitle')} message={t('restoreMessage')}>
@@ -120,13 +124,7 @@ function RestoreCard(): ReactElement {
         label={t('choose')}
         onPress={() => chooseBackup().then(setChoice)}
       />
-      {restoredAt && (
-        <Notice
-          icon="history"
-          message={t('restoredOn', { when: format.moment(restoredAt) })}
-          actions={[{ label: t('undoRestore'), onPress: undoAfterConfirm }]}
-        />
-      )}
+      <SetAsideNotices />
       {backup && (
         <RestoreReview backup={backup} onAgree={() => restore(backup)} onClose={() => setChoice({})} />
       )}

@@ -5,10 +5,10 @@ import { AppState, Platform } from 'react-native';
 import { press, renderApp } from '@/navigation/testing/renderApp';
 import { NO_RECORDS } from '@/lib/records/changes';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
-import { recordsArea } from '@/services/storage';
+import { device } from '@/services/storage';
 import { SAVE_EVERY_KIND } from '@/services/storage/testing/everyKind';
 import { appLock, launchState, useLock } from '@/store/lock';
-import { publishAfter } from '@/store/records';
+import { catchUp } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 import { eraseEverything, replaceWithBackup } from '@/store/wholeStore';
 
@@ -179,16 +179,17 @@ test('a device whose passcode was removed opens, and can turn the lock off but n
   expect(authenticateAsync).not.toHaveBeenCalled();
 });
 
-test('neither a restore nor an erase turns it off', () => {
+test('neither a restore nor an erase turns it off', async () => {
   appLock.set(true);
-  replaceWithBackup({ createdAt: '2025-01-10T12:00:00.000Z', records: NO_RECORDS, reportBodies: {} });
-  eraseEverything();
+  await replaceWithBackup({ createdAt: '2025-01-10T12:00:00.000Z', records: NO_RECORDS, reportBodies: {} });
+  await eraseEverything();
   expect(appLock.get()).toBe(true);
 });
 
 test('it guards the recovery screen', async () => {
-  recordsArea.clearAll();
-  publishAfter(() => undefined);
+  device.area.clearAll();
+  await device.secondShelf.erase();
+  catchUp();
   await launch();
   expect(screen.queryByText('Export the raw data', { includeHiddenElements: true })).toBeNull();
   await answer(true);

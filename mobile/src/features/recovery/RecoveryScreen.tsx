@@ -28,7 +28,7 @@ interface Remedy {
   title: string;
   warning: string;
   records?: Records;
-  apply(): boolean;
+  apply(): Promise<boolean>;
 }
 
 interface Outcome {
@@ -51,9 +51,9 @@ function RemedyReview(props: { remedy: Remedy; onAgree: () => void; onCancel: ()
   );
 }
 
-function exportRawData(): Promise<Outcome> {
+async function exportRawData(): Promise<Outcome> {
   const name = `stock-research-raw-${today()}.json`;
-  return shareTextFile({ name, mimeType: 'application/json', text: rawData() }).then(
+  return shareTextFile({ name, mimeType: 'application/json', text: await rawData() }).then(
     () => ({ kind: 'success', message: t('exported') }),
     () => ({ kind: 'error', message: t('exportFailed') }),
   );
@@ -87,9 +87,9 @@ export function RecoveryScreen({ fault }: { fault: Fault }): ReactElement {
   function offerErase(): void {
     setRemedy({ title: t('erase'), warning: t('eraseWarning'), apply: eraseEverything });
   }
-  function apply(chosen: Remedy): void {
+  async function apply(chosen: Remedy): Promise<void> {
     setRemedy(null);
-    if (!chosen.apply()) setOutcome({ kind: 'error', message: t('noRoom') });
+    if (!(await chosen.apply())) setOutcome({ kind: 'error', message: t('noRoom') });
   }
 
   if (remedy) {

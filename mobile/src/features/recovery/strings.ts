@@ -9,7 +9,7 @@ export const t = defineStrings('recovery', {
   newerMessage: 'A newer version of the app saved them. Update the app, or reload the page, to open them.',
   notUpgraded: 'Your records need more room',
   notUpgradedMessage:
-    'This version has to convert them, and storage is full. Free some space and open the app again.',
+    'They have to be converted or brought up to date, and storage is full. Free some space and open the app again.',
   untouched: '{{cause}} Nothing is changed until you choose below.',
 
   export: 'Export the raw data',

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Inline, Stack } from '@/components/ui/layout';
-import { Blank } from '@/components/ui/states';
+import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toast';
@@ -19,7 +19,7 @@ import { format } from '@/services/locale';
 import { sharePdf } from '@/services/print';
 import { useRecords } from '@/store/records';
 import type { Reportables } from '@/kits/analysis/analysis';
-import { openReport, type OpenedReport } from './openReport';
+import { useOpenedReport, type OpenedReport } from './openReport';
 import { printDocument, type ReportHeading } from './print/document';
 import { removeReport } from './removeReport';
 import { t } from './strings';
@@ -30,12 +30,14 @@ export function ReportScreen({
 }: ScreenProps<'Report'> & { reportables: Reportables }): ReactElement {
   const go = useGo();
   const report = useRecords((records) => records.reports.find(({ id }) => id === route.params.id));
-  const opened = report && openReport(reportables[report.kind], report.id);
+  const opened = useOpenedReport(report && reportables[report.kind], route.params.id);
   if (report && opened) return <FrozenReport report={report} opened={opened} />;
 
   return (
     <Screen title={t('report')}>
-      {report ? (
+      {report && opened === undefined ? (
+        <Skeleton />
+      ) : report ? (
         <Blank
           icon="exclamation-triangle"
           tone="warning"

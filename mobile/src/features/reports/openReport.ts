@@ -1,6 +1,7 @@
+import { useEffect, useState } from 'react';
 import type { Reportable, ReportContents } from '@/kits/analysis/analysis';
 import { readBody } from '@/kits/analysis/reportBody';
-import { readReportBody } from '@/store/records';
+import { loadReportBody } from '@/store/records';
 
 export interface OpenedReport extends ReportContents {
   label: string;
@@ -8,8 +9,23 @@ export interface OpenedReport extends ReportContents {
 }
 
 /** Reads what was frozen and nothing else. Null when the body is missing or damaged. */
-export function openReport({ label, readReport }: Reportable, id: string): OpenedReport | null {
-  const body = readBody(readReportBody(id) ?? '');
+export async function openReport(
+  { label, readReport }: Reportable,
+  id: string,
+): Promise<OpenedReport | null> {
+  const body = readBody((await loadReportBody(id)) ?? '');
   const contents = body && readReport(body.frozen, body.version);
   return contents && { ...contents, label, sample: body.sample };
+}
+
+/** Undefined while it loads. */
+export function useOpenedReport(
+  reportable: Reportable | undefined,
+  id: string,
+): OpenedReport | null | undefined {
+  const [loaded, setLoaded] = useState<{ id: string; opened: OpenedReport | null }>();
+  useEffect(() => {
+    if (reportable) void openReport(reportable, id).then((opened) => setLoaded({ id, opened }));
+  }, [reportable, id]);
+  return loaded?.id === id ? loaded.opened : undefined;
 }

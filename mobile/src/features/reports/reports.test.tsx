@@ -4,7 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { shareFile } from '@/services/files';
-import { commit, getRecords } from '@/store/records';
+import { commit, commitWithBodies, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 import { ALL_IN_ALFA } from '@/kits/analysis/testing/portfolio';
 
@@ -71,7 +71,7 @@ test.each(['not JSON', '{"sample":false,"frozen":{"plan":1}}'])(
       name: 'Bad',
       createdAt: '2025-01-10T12:00:00.000Z',
     } as const;
-    commit({ put: { reports: [report] }, reportBodies: { bad: body } });
+    await commitWithBodies({ put: { reports: [report] }, reportBodies: { bad: body } });
     await renderApp('Report', { id: 'bad' });
     expect(screen.getByText('This report cannot be read')).toBeTruthy();
     await press('Delete report');

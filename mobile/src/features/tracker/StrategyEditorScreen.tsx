@@ -11,10 +11,12 @@ import { Section } from '@/components/ui/Card';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { type ScreenProps, TARGET_USERS, type TargetUser } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
+import { useLastKnown } from '@/hooks/useLastKnown';
 import { useToday } from '@/hooks/useToday';
 import type { Target } from '@/lib/records/target';
 import { putStrategy } from '@/lib/tracker/changes';
 import { diffWeights } from '@/lib/tracker/versions';
+import { useOpenForm } from '@/store/records';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { weightsRule } from '@/kits/weights/typedWeights';
 import { WeightsEditor } from '@/kits/weights/WeightsEditor';
@@ -30,7 +32,7 @@ import { t } from './strings';
 import { useTarget } from './useTarget';
 
 export function StrategyEditorScreen({ route: { params } }: ScreenProps<'StrategyEditor'>): ReactElement {
-  const target = useTarget(params?.id);
+  const target = useLastKnown(params?.id, useTarget(params?.id));
   if (params?.id !== undefined && !target) return <StrategyGone />;
   return (
     <StrategyEditor
@@ -49,6 +51,7 @@ interface Props {
 }
 
 function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
+  useOpenForm();
   const go = useGo();
   const today = useToday();
   const scroll = useRef<ScrollView>(null);

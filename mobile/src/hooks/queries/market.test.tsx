@@ -1,6 +1,9 @@
 import type { StandIn } from '@stock-research/market/standIn';
 import { act, renderHook } from '@testing-library/react-native';
-import { cacheStore } from '@/services/storage';
+import { buy, deposit } from '@/lib/ledger/testing/build';
+import { resetStore } from '@/store/testing/resetStore';
+import { saveReply } from './offlineCopy';
+import { cacheStore, quotesArea } from '@/services/storage';
 import { cachedHistory, loadHistories, useHistories, useHistory } from './history';
 import { cachedQuote, fetchQuotes, useQuotes } from './quotes';
 import { useSymbolSearch } from './search';
@@ -164,18 +167,46 @@ describe('the offline copy', () => {
   });
 
   test('is dropped when damaged', () => {
-    cacheStore.setItem('quotes', '{"cut off');
+    quotesArea.set('item.quotes', '{"cut off');
     restartOn(market);
     expect(cachedQuote('ALFA')).toBeUndefined();
   });
 
   test('takes a new quote without writing any history again', async () => {
-    cacheStore.removeItem('history ALFA ');
+    await cacheStore.erase();
     await fetchQuotes(['BRVO']);
     await settle();
-    expect(cacheStore.getItem('quotes')).toContain('BRVO');
-    expect(cacheStore.getItem('quotes')).not.toContain('dates');
-    expect(cacheStore.getItem('history ALFA ')).toBeNull();
+    expect(quotesArea.getString('item.quotes')).toContain('BRVO');
+    expect(quotesArea.getString('item.quotes')).not.toContain('dates');
+    expect(await cacheStore.read('history ALFA ')).toBeUndefined();
+  });
+
+  test('keeps the last good price of a symbol that a reply lacks, with its time', async () => {
+    const before = cachedQuote('ALFA');
+    await pass(60_000);
+    jest.spyOn(market, 'quote').mockResolvedValue([]);
+    expect((await fetchQuotes(['ALFA'])).size).toBe(0);
+    await settle();
+    restartOn(market);
+    expect(cachedQuote('ALFA')).toEqual(before);
+  });
+
+  test('keeps the quote and the history of whatever is held, however much else is looked at', async () => {
+    resetStore({ put: { transactions: [deposit('2024-01-02', 100), buy('2024-01-02', 'ALFA', 1, 100)] } });
+    market = plugInStandIn();
+    await Promise.all([fetchQuotes(['ALFA']), loadHistories(['ALFA', 'BRVO'])]);
+    await settle();
+    await fetchQuotes(Array.from({ length: 1000 }, (_, index) => `S${index}`));
+    saveReply('large', 'x'.repeat(15_999_000));
+    await settle();
+
+    market.fault = 'offline';
+    restartOn(market);
+    expect([cachedQuote('ALFA')?.quote.price, (await loadHistories(['ALFA', 'BRVO'])).missing]).toEqual([
+      100,
+      ['BRVO'],
+    ]);
+    resetStore();
   });
 
   test('keeps the thousand newest quotes', async () => {

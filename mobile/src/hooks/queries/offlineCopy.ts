@@ -2,12 +2,13 @@ import type { Quote, SourceInfo } from '@stock-research/market/schemas';
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
 import { hydrate, type DataTag, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client';
-import { cacheStore } from '@/services/storage';
+import { cacheStore, quotesArea } from '@/services/storage';
+import { getLedger } from '@/store/records';
 import { queryClient } from './client';
 
 /*
- * The offline copy has two parts. The source's identity and the quotes are small, are read at start-up and are
- * never evicted by the rest. Every other reply is an entry of its own, written once and read when first needed.
+ * The offline copy has two parts. The source's identity and the quotes are small, and are read from MMKV at start-up.
+ * Every other reply is an entry of its own in the cache store, written once and read when first needed.
  */
 
 /** Raise it when the shape of a reply changes. */
@@ -20,6 +21,8 @@ export type QuoteBook = Record<string, { quote: Quote | null; fetchedAt: number 
 interface SavedReply<Data> {
   data: Data;
   fetchedAt: number;
+  /** The two parts reach the disk at different times, so each reply names its address and data set. */
+  origin: string;
 }
 
 export const sourceKey = ['source'] as QueryKey as DataTag<QueryKey, SourceInfo | null>;
@@ -28,13 +31,25 @@ const PINNED_KEYS: QueryKey[] = [sourceKey, quoteBookKey];
 for (const key of PINNED_KEYS) queryClient.setQueryDefaults(key, { gcTime: Infinity });
 
 const persister = createSyncStoragePersister({
-  key: 'quotes',
+  key: 'item.quotes',
   throttleTime: 0,
-  storage: { ...cacheStore, setItem: (key, text) => cacheStore.setItem(key, text, { pinned: true }) },
+  storage: {
+    getItem: (key) => quotesArea.getString(key) ?? null,
+    setItem(key, text) {
+      for (const other of quotesArea.getAllKeys()) if (other !== key) quotesArea.remove(other);
+      quotesArea.set(key, text);
+    },
+    removeItem: (key) => void quotesArea.remove(key),
+  },
 });
 
 const unwritten = new Map<string, SavedReply<unknown>>();
+let writing = false;
 let owner = '';
+
+const currentOrigin = (): string => `${owner} ${queryClient.getQueryData(sourceKey)?.dataset}`;
+const isHeld = (symbol: string): boolean => getLedger().current.positions.has(symbol);
+const isOfHolding = (name: string): boolean => name.startsWith('history ') && isHeld(name.split(' ')[1]!);
 
 function unlessDamaged<Value>(read: () => Value): Value | undefined {
   try {
@@ -44,12 +59,18 @@ function unlessDamaged<Value>(read: () => Value): Value | undefined {
   }
 }
 
-/** Starts an empty copy for the current address. */
-export function discardOfflineCopy(): void {
+function startEmpty(): void {
   unwritten.clear();
-  cacheStore.clear();
+  writing = false;
   queryClient.setQueryData(sourceKey, null, { updatedAt: 0 });
   queryClient.setQueryData(quoteBookKey, {}, { updatedAt: 0 });
+}
+
+export function discardOfflineCopy(): void {
+  startEmpty();
+  quotesArea.clearAll();
+  quotesArea.scrub();
+  void cacheStore.erase();
 }
 
 /** Loads the quotes saved for `address`, in time for the first frame. A copy made for another is discarded. */
@@ -57,12 +78,16 @@ export function openOfflineCopy(address: string): void {
   owner = `${FORMAT} ${address}`;
   const saved = unlessDamaged(() => persister.restoreClient() as PersistedClient | undefined);
   if (saved?.buster === owner) hydrate(queryClient, saved.clientState);
-  else discardOfflineCopy();
+  else if (saved) discardOfflineCopy();
+  else startEmpty();
 }
 
-function newestQuotes(book: QuoteBook): QuoteBook {
+/** Those of the holdings, and the newest of the rest. */
+function quotesToSave(book: QuoteBook): QuoteBook {
   const newestFirst = Object.entries(book).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
-  return Object.fromEntries(newestFirst.slice(0, MAX_SAVED_QUOTES));
+  return Object.fromEntries(
+    newestFirst.filter(([symbol], rank) => rank < MAX_SAVED_QUOTES || isHeld(symbol)),
+  );
 }
 
 export function saveSourceAndQuotes(): void {
@@ -73,27 +98,30 @@ export function saveSourceAndQuotes(): void {
     buster: owner,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey }) => PINNED_KEYS.some(([name]) => name === queryKey[0]),
-      serializeData: (data) => (data === book ? newestQuotes(data) : data),
+      serializeData: (data) => (data === book ? quotesToSave(data) : data),
     },
   });
 }
 
 // One entry a turn, so that a burst of long histories never holds up a frame for all of them.
-function writeNext(): void {
+async function writeNext(): Promise<void> {
   const [next] = unwritten;
+  writing = next !== undefined;
   if (!next) return;
   const [name, reply] = next;
   unwritten.delete(name);
-  cacheStore.setItem(name, JSON.stringify(reply));
+  await cacheStore.write(name, JSON.stringify(reply), isOfHolding);
   setTimeout(writeNext);
 }
 
 export function saveReply(name: string, data: unknown): void {
-  if (unwritten.size === 0) setTimeout(writeNext);
-  unwritten.set(name, { data, fetchedAt: Date.now() });
+  if (!writing) setTimeout(writeNext);
+  writing = true;
+  unwritten.set(name, { data, fetchedAt: Date.now(), origin: currentOrigin() });
 }
 
-export function readSavedReply<Data>(name: string): SavedReply<Data> | undefined {
-  const text = cacheStore.getItem(name);
-  return text ? unlessDamaged(() => JSON.parse(text)) : undefined;
+export async function readSavedReply<Data>(name: string): Promise<SavedReply<Data> | undefined> {
+  const text = await cacheStore.read(name);
+  const saved = text ? unlessDamaged<SavedReply<Data>>(() => JSON.parse(text)) : undefined;
+  return saved?.origin === currentOrigin() ? saved : undefined;
 }

@@ -28,7 +28,9 @@ async function fetchBatch(symbols: string[]): Promise<Quote[]> {
   for (const symbol of symbols) {
     const heldAt = book[symbol]?.fetchedAt ?? 0;
     const overtaken = heldAt > fetchedAt && heldAt <= Date.now();
-    if (!overtaken) book[symbol] = { quote: found.get(symbol) ?? null, fetchedAt };
+    // A reply can lack a symbol for a moment, as while its file is being written. The last good price stays.
+    const lapsed = !found.has(symbol) && book[symbol]?.quote;
+    if (!overtaken && !lapsed) book[symbol] = { quote: found.get(symbol) ?? null, fetchedAt };
   }
   queryClient.setQueryData(quoteBookKey, book);
   saveSourceAndQuotes();

@@ -1,5 +1,11 @@
 import type { MarketData } from '@stock-research/market/marketData';
-import { useQuery, type QueryObserverResult, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  hashKey,
+  useQuery,
+  type QueryKey,
+  type QueryObserverResult,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { queryClient, type MarketResult } from './client';
 import { askMarket, useConnection } from './connection';
 import { readSavedReply, saveReply } from './offlineCopy';
@@ -8,28 +14,35 @@ import { readSavedReply, saveReply } from './offlineCopy';
 export interface Resource<Data> {
   /** Unique to the route and its arguments. */
   name: string;
-  call(market: MarketData): Promise<Data>;
+  /** `known` is the last good reply, from memory or the device. */
+  call(market: MarketData, known: Data | undefined): Promise<Data>;
   freshForMs: number;
   /** Runs the request, where requests have to take turns. */
   schedule?(request: () => Promise<Data>): Promise<Data>;
 }
 
+async function showSavedReply<Data>(queryKey: QueryKey, name: string): Promise<Data | undefined> {
+  const saved = await readSavedReply<Data>(name);
+  const query = queryClient.getQueryCache().get(hashKey(queryKey));
+  if (saved) query?.setState({ data: saved.data, dataUpdatedAt: saved.fetchedAt, status: 'success' });
+  return saved?.data;
+}
+
 export function resourceOptions<Data>(resource: Resource<Data>, sourceEpoch: number): UseQueryOptions<Data> {
   const { name, call, freshForMs, schedule = (request) => request() } = resource;
-  let savedAt: number | undefined;
+  const queryKey = [sourceEpoch, name];
   return {
-    queryKey: [sourceEpoch, name],
+    queryKey,
     async queryFn() {
-      const data = await schedule(() => askMarket(call));
-      saveReply(name, data);
+      const known = queryClient.getQueryData<Data>(queryKey) ?? (await showSavedReply<Data>(queryKey, name));
+      const data = await schedule(() =>
+        askMarket((market) =>
+          call(market, sourceEpoch === useConnection.getState().sourceEpoch ? known : undefined),
+        ),
+      );
+      if (sourceEpoch === useConnection.getState().sourceEpoch) saveReply(name, data);
       return data;
     },
-    initialData() {
-      const saved = readSavedReply<Data>(name);
-      savedAt = saved?.fetchedAt;
-      return saved?.data;
-    },
-    initialDataUpdatedAt: () => savedAt,
     // A copy read from the device is shown at once, but never counts as fresh.
     staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : freshForMs),
   };

@@ -18,7 +18,7 @@ interface Props {
   hint?: string;
   /** Whether a name belongs to another setup, and whether saving then replaces that one or is refused. */
   taken?: { by: (name: string) => boolean; replaces: boolean };
-  save: (name: string) => SaveResult;
+  save: (name: string) => SaveResult | Promise<SaveResult>;
   savedMessage: string;
   onClose: () => void;
 }
@@ -28,15 +28,15 @@ export function NameSheet(props: Props): ReactElement {
   const { title, initialName, hint, taken, save, savedMessage, onClose } = props;
   const [refusal, setRefusal] = useState<string | null>(null);
   const isFree = (name: string): boolean => !taken || taken.replaces || !taken.by(name);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: nameRule.refine(isFree, t('nameTaken')) })),
     defaultValues: { name: initialName },
   });
   const typed = useWatch({ control, name: 'name' });
   const replaces = taken?.replaces && taken.by(typed);
 
-  const submit = handleSubmit(({ name }) => {
-    const result = save(name);
+  const submit = handleSubmit(async ({ name }) => {
+    const result = await save(name);
     if (!result.ok) return setRefusal(describeRefusal(result.refusal));
     onClose();
     announceSave(result, savedMessage);
@@ -47,7 +47,9 @@ export function NameSheet(props: Props): ReactElement {
       title={title}
       dirty={typed !== initialName}
       onClose={onClose}
-      footer={<Button label={t(replaces ? 'replace' : 'save')} onPress={submit} />}
+      footer={
+        <Button label={t(replaces ? 'replace' : 'save')} busy={formState.isSubmitting} onPress={submit} />
+      }
     >
       <TextField
         control={control}
@@ -56,7 +58,7 @@ export function NameSheet(props: Props): ReactElement {
         hint={replaces ? t('replaceHint') : hint}
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => formState.isSubmitting || submit()}
       />
       {refusal !== null && <Notice kind="error" title={t('notSaved')} message={refusal} />}
     </Sheet>

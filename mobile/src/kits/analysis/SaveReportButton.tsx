@@ -5,7 +5,7 @@ import type { Setup } from '@/lib/records/analysis';
 import { nowIso, today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { commit, type SaveResult } from '@/store/records';
+import { commitWithBodies, type SaveResult } from '@/store/records';
 import type { Reportable } from './analysis';
 import { NameSheet } from './NameSheet';
 import { writeBody } from './reportBody';
@@ -13,7 +13,7 @@ import { t } from './strings';
 
 interface Props {
   reportable: Reportable;
-  /** The inputs and results as one JSON value. */
+  /** The inputs and results as one JSON value, or a promise of it. */
   freeze: () => unknown;
   /** The setup that the results came from. */
   setup?: Setup;
@@ -31,11 +31,11 @@ export function SaveReportButton(props: Props): ReactElement {
   const source = useSourceInfo();
   const sample = props.sample ?? source?.sample ?? false;
 
-  function save(name: string): SaveResult {
+  async function save(name: string): Promise<SaveResult> {
     const report = { id: newId(), setupId: setup?.id ?? null, kind, name, createdAt: nowIso() };
-    return commit({
+    return commitWithBodies({
       put: { reports: [report] },
-      reportBodies: { [report.id]: writeBody({ sample, frozen: freeze() }) },
+      reportBodies: { [report.id]: writeBody({ sample, frozen: await freeze() }) },
     });
   }
 

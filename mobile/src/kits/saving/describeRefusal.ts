@@ -3,6 +3,7 @@ import { MAX_WHOLE_DIGITS } from '@/lib/money';
 import { format } from '@/services/locale';
 import type { Refusal } from '@/store/records';
 import { nameTransaction } from '@/kits/transactions/describeTransaction';
+import { describeChange } from './describeChange';
 import { describeTrackerRefusal } from './describeTrackerRefusal';
 import { t } from './strings';
 
@@ -36,6 +37,14 @@ export function describeRefusal(refusal: Refusal): string {
       return describeLedgerRefusal(refusal.reason, refusal.currency);
     case 'tracker':
       return describeTrackerRefusal(refusal.reason);
+    case 'inTheWay': {
+      const { later, reason } = refusal;
+      return t('inTheWay', {
+        change: describeChange(later.summary)[0]!,
+        when: format.moment(later.at),
+        reason: reason.code === 'changedSince' ? '' : describeRefusal(reason),
+      }).trim();
+    }
     case 'invalidRecord':
     case 'repeatedId': {
       const place = { record: t(refusal.collection), number: format.quantity(refusal.index + 1) };

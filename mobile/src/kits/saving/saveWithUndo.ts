@@ -8,6 +8,7 @@ type Proposal = Parameters<typeof commit>[0];
 
 useStoreState.subscribe((state, before) => {
   if (state.clashes > before.clashes) showToast({ message: t('clash'), important: true });
+  if (state.uncopied && !before.uncopied) showToast({ message: t('uncopied'), important: true });
 });
 
 function announceRefusal(refusal: Refusal, frame: 'notSaved' | 'notUndone'): void {

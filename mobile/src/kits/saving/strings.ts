@@ -9,7 +9,14 @@ export const t = defineStrings('saving', {
 
   noRoom: 'Storage is full or blocked. To make room, back up and delete some reports.',
   unavailable: 'Your stored records cannot be read.',
-  tooLate: 'Your data has been replaced since.',
+  changedElsewhere:
+    'Another tab changed or deleted this while it was open here. Close it and open it again to see what it is now.',
+  tooLate: 'It is already undone, or your data has been replaced since.',
+  noWayBack: 'It was too large to keep an undo for.',
+  changedSince: 'What it touched has been changed again since.',
+  inTheWay: 'A later change is in the way: “{{change}}”, {{when}}. Undo that first, in Changes. {{reason}}',
+  uncopied:
+    'Saved, but its second copy could not be written. Storage may be full or blocked, so back up soon.',
   invalidRecord: '{{record}} number {{number}} has no valid “{{field}}”.',
   unreadableRecord: '{{record}} number {{number}} cannot be read.',
   invalidSetting: 'The setting “{{field}}” is not valid.',

@@ -36,8 +36,11 @@ export interface Change {
   put?: Partial<Collections>;
   remove?: Partial<Record<CollectionName, readonly string[]>>;
   settings?: Partial<Settings>;
+}
+
+export interface ChangeWithBodies extends Change {
   /** The body of each report being put, by the report's id. */
-  reportBodies?: Record<string, string>;
+  reportBodies: Record<string, string>;
 }
 
 /** A transaction that is still to get its entry order. */

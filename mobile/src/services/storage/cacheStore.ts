@@ -1,53 +1,67 @@
-import { trySet, type KeyValueStore } from './keyValue';
+import pLimit from 'p-limit';
 import { seal, unseal } from './seal';
+import { removalOf, succeeds, type Shelf } from './shelf';
 
-/** Disposable text by key, in the shape that React Query's persister expects of a storage. Nothing throws. */
+/** Disposable text by name. Nothing rejects. */
 export interface CacheStore {
-  getItem(key: string): string | null;
-  /**
-   * Makes room by dropping what was written longest ago; a pinned value gives way only to another pinned one.
-   * False if the value cannot fit, and the old one then stays.
-   */
-  setItem(key: string, value: string, options?: { pinned?: boolean }): boolean;
-  removeItem(key: string): void;
-  clear(): void;
+  /** Names that are asked for in one turn are read together, and so are answered in one turn. */
+  read(name: string): Promise<string | undefined>;
+  /** Makes room by dropping what was written longest ago. Pinned names have room of their own. */
+  write(name: string, text: string, isPinned: (name: string) => boolean): Promise<boolean>;
+  erase(): Promise<boolean>;
 }
 
 interface Entry {
-  key: string;
+  name: string;
   size: number;
-  pinned: boolean;
 }
 
 const INDEX_KEY = 'index';
-/** An entry's key and its line in the index take room too. */
-const ENTRY_OVERHEAD = 60;
 
-const itemKey = (name: string): string => `item.${encodeURIComponent(name)}`;
+const keyOf = (name: string): string => `item.${encodeURIComponent(name)}`;
 
-export function createCacheStore(store: KeyValueStore, limit: () => number): CacheStore {
-  function setItem(name: string, value: string, { pinned = false } = {}): boolean {
-    const key = itemKey(name);
-    const entry = { key, size: 2 * key.length + value.length + ENTRY_OVERHEAD, pinned };
-    const present = new Set(store.getAllKeys());
-    const stored = unseal<Entry[]>(store.getString(INDEX_KEY)) ?? [];
-    const newestFirst = [entry, ...stored.filter((other) => other.key !== key && present.has(other.key))];
+/** `limits` are in characters. The shelf is opened when first needed. */
+export function createCacheStore(
+  openShelf: () => Shelf,
+  limits: { pinned: number; others: number },
+): CacheStore {
+  const inTurn = pLimit(1);
+  let opened: Shelf | undefined;
+  const shelf = (): Shelf => (opened ??= openShelf());
+  let batch: { keys: string[]; texts: Promise<(string | undefined)[]> } | undefined;
 
-    let room = limit();
-    const kept = newestFirst
-      .sort((a, b) => Number(b.pinned) - Number(a.pinned))
-      .filter(({ size }) => (room -= size) >= 0);
-    if (!kept.includes(entry)) return false;
+  async function readBatch(keys: string[]): Promise<(string | undefined)[]> {
+    await Promise.resolve();
+    batch = undefined;
+    return shelf().read(keys);
+  }
 
-    const wanted = new Set([INDEX_KEY, ...kept.map((other) => other.key)]);
-    for (const other of present) if (!wanted.has(other)) store.remove(other);
-    return trySet(store, key, value) && trySet(store, INDEX_KEY, seal(kept));
+  async function read(name: string): Promise<string | undefined> {
+    const keys = batch?.keys ?? [];
+    batch ??= { keys, texts: readBatch(keys).catch(() => []) };
+    const index = keys.push(keyOf(name)) - 1;
+    return (await batch.texts)[index];
+  }
+
+  async function write(name: string, text: string, isPinned: (name: string) => boolean): Promise<boolean> {
+    const [present, [index]] = await Promise.all([shelf().keys(), shelf().read([INDEX_KEY])]);
+    const entry = { name, size: 2 * keyOf(name).length + text.length };
+    const others = unseal<Entry[]>(index)?.filter((other) => other.name !== name) ?? [];
+    const room = { ...limits };
+    const kept = [entry, ...others].filter(
+      ({ name, size }) => (room[isPinned(name) ? 'pinned' : 'others'] -= size) >= 0,
+    );
+    if (kept[0] !== entry) return false;
+
+    const wanted = new Set([INDEX_KEY, ...kept.map((other) => keyOf(other.name))]);
+    const evicted = present.filter((key) => !wanted.has(key)).map(removalOf);
+    await shelf().write([...evicted, [INDEX_KEY, seal(kept)], [keyOf(name), text]]);
+    return true;
   }
 
   return {
-    getItem: (name) => store.getString(itemKey(name)) ?? null,
-    setItem,
-    removeItem: (name) => void store.remove(itemKey(name)),
-    clear: () => store.clearAll(),
+    read,
+    write: (...entry) => inTurn(write, ...entry).catch(() => false),
+    erase: () => inTurn(() => succeeds(shelf().erase())),
   };
 }

@@ -3,9 +3,8 @@ import type { Records } from '@/lib/records/collections';
 import { MIGRATIONS, type Migration } from '@/lib/versions/migrate';
 import type { RecordStore } from './recordStore';
 import { checksum } from './seal';
-import { EVERY_KIND, REPORT_BODIES, SAVE_EVERY_KIND } from './testing/everyKind';
-import { saveReport } from './testing/largeRecords';
-import { MemoryDisk, openRecordStore } from './testing/memoryStore';
+import { EVERY_KIND, SAVE_EVERY_KIND } from './testing/everyKind';
+import { MemoryDisk, NOW, openRecordStore } from './testing/memoryStore';
 
 type Items = Map<string, string>;
 
@@ -16,17 +15,15 @@ interface Scenario {
   migrations?: Migration[];
 }
 
-const NOW = '2025-01-10T12:00:00.000Z';
 const DEPOSIT = { put: { transactions: [deposit('2024-06-01', 1)] } };
 const IMPORT = { put: { transactions: Array.from({ length: 50 }, () => deposit('2024-06-02', 2)) } };
 const OTHER_BACKUP: Records = { ...EVERY_KIND, watchItems: [], transactions: [deposit('2020-01-01', 7)] };
-const OTHER_BODIES = { ...REPORT_BODIES, 'report-1': 'the same id, another body' };
 const toLightTheme: Migration = (records) => ({
   ...records,
   settings: { ...records.settings, theme: 'light' },
 });
 
-/** Two checkpoints, commits on both sides of each, reports and a cache. */
+/** Two checkpoints, commits on both sides of each, and a cache. */
 function livedIn(then?: (recordStore: RecordStore) => unknown): Items {
   const disk = new MemoryDisk();
   const recordStore = openRecordStore(disk, { writer: 'earlier' });
@@ -40,18 +37,28 @@ function livedIn(then?: (recordStore: RecordStore) => unknown): Items {
   return disk.items;
 }
 
-const restore = (recordStore: RecordStore) => recordStore.journal.restore(OTHER_BACKUP, OTHER_BODIES, NOW);
+const restore = (recordStore: RecordStore) =>
+  recordStore.journal.restore(OTHER_BACKUP, new Map(), { at: NOW });
+const earlierOf = (recordStore: RecordStore) => recordStore.read().setAside[0]!;
 
 const SCENARIOS: Record<string, Scenario> = {
   'the first save': { start: () => new Map(), act: (recordStore) => recordStore.commit(DEPOSIT).ok },
   'an append': { start: livedIn, act: (recordStore) => recordStore.commit(DEPOSIT).ok },
   'an import': { start: livedIn, act: (recordStore) => recordStore.commit(IMPORT).ok },
-  'a report': { start: livedIn, act: (recordStore) => recordStore.commit(saveReport('new', 500)).ok },
+  'an undo': { start: livedIn, act: (recordStore) => recordStore.revert(recordStore.read().log[1]!).ok },
   'a checkpoint': { start: livedIn, act: (recordStore) => recordStore.journal.checkpoint() },
   'a restore': { start: livedIn, act: restore },
   'the undo of a restore': {
     start: () => livedIn(restore),
-    act: (recordStore) => recordStore.journal.undoRestore(),
+    act: (recordStore) => recordStore.journal.bringBack(earlierOf(recordStore), { at: NOW }),
+  },
+  'a second restore': {
+    start: () => livedIn(restore),
+    act: (recordStore) => recordStore.journal.restore(EVERY_KIND, new Map(), { at: NOW }),
+  },
+  'letting earlier records go': {
+    start: () => livedIn(restore),
+    act: (recordStore) => recordStore.journal.letGo(earlierOf(recordStore)),
   },
   'a migration': {
     start: livedIn,
@@ -74,8 +81,8 @@ class WatchedDisk extends MemoryDisk {
 }
 
 function contentsOf(recordStore: RecordStore) {
-  const { records } = recordStore.read();
-  return { records, bodies: records.reports.map(({ id }) => recordStore.journal.readBody(id)) };
+  const { records, setAside } = recordStore.read();
+  return { records, setAside: setAside.map(({ transactions }) => transactions) };
 }
 
 /** The different stores that were reopened, by kind of fault. */
@@ -118,7 +125,10 @@ describe.each(Object.entries(SCENARIOS))('%s', (name, { start, act, migrations }
       const { recordStore, fault, contents } = reopen('stopped', items);
       expect(fault).toBeNull();
       expect([before, after]).toContainEqual(contents);
-      expect(recordStore.commit(saveReport('later', 10)).ok && recordStore.journal.checkpoint()).toBe(true);
+      expect(
+        recordStore.commit({ put: { transactions: [deposit('2024-07-01', 1)] } }).ok &&
+          recordStore.journal.checkpoint(),
+      ).toBe(true);
     }
   });
 
@@ -163,10 +173,7 @@ describe.each(Object.entries(SCENARIOS))('%s', (name, { start, act, migrations }
         if (damaged === undefined) items.delete(key);
         else items.set(key, damaged);
         const { fault, contents } = reopen('damaged', items);
-        if (fault) continue;
-        expect(contents.records).toEqual(after.records);
-        const changed = contents.bodies.filter((body, index) => body !== after.bodies[index]);
-        expect([[], [undefined]]).toContainEqual(changed);
+        if (!fault) expect(contents).toEqual(after);
       }
     }
   });

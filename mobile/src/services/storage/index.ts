@@ -1,20 +1,33 @@
+import { nowIso } from '../clock';
 import { newId } from '../ids';
 import { createCacheStore } from './cacheStore';
-import { CACHE_CAPACITY, CAPACITY, openArea, openMarker } from './platform';
-import { RecordStore } from './recordStore';
+import {
+  CAPACITY,
+  openArea,
+  openCacheShelf,
+  openDurableShelf,
+  openMarker,
+  openReportShelves,
+} from './platform';
+import type { Device } from './storage';
 
 export const RECORDS_AREA = 'records';
-export const recordsArea = openArea(RECORDS_AREA);
 
-/** For market data. It lives in the room that records and reports leave, and is the first thing to go. */
-export const cacheStore = createCacheStore(openArea('cache'), () =>
-  Math.min(CACHE_CAPACITY, recordStore.journal.freeSpace),
-);
+/** The last quotes, which the first frame needs at once. Like the replies, they are the first thing to go. */
+export const quotesArea = openArea('cache');
 
-export const recordStore: RecordStore = new RecordStore({
-  store: recordsArea,
+/** Every other reply of the market. Thirty years of one symbol's closes take about 300,000 characters. */
+export const cacheStore = createCacheStore(openCacheShelf, { pinned: 150_000_000, others: 16_000_000 });
+
+/** Where the investor's own records are kept. */
+export const device: Device = {
+  area: openArea(RECORDS_AREA),
   marker: openMarker(),
+  secondShelf: openDurableShelf('records'),
+  openReportShelves,
   capacity: CAPACITY,
   writer: newId().slice(0, 8),
-  dropCache: cacheStore.clear,
-});
+  dropQuotes: quotesArea.clearAll,
+  dropReplies: cacheStore.erase,
+  now: nowIso,
+};

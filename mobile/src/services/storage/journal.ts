@@ -1,66 +1,68 @@
 import { NO_RECORDS } from '@/lib/records/changes';
-import type { Change, Records } from '@/lib/records/collections';
+import type { Records } from '@/lib/records/collections';
 import { migrate, schemaVersion, type Migration } from '@/lib/versions/migrate';
-import {
-  advance,
-  copyOf,
-  keysOf,
-  readCopy,
-  unreadCommits,
-  withBodies,
-  type ChangeTest,
-  type Copy,
-} from './copy';
-import type { KeyValueStore, Marker } from './keyValue';
-import {
-  bodyKey,
-  FIRST_CHECKPOINT_KEY,
-  keyAt,
-  POINTER_KEY,
-  reportsSizeOf,
-  sealCheckpoint,
-  sealCommit,
-} from './layout';
-import type { BodyKeys, Pointer } from './layout';
+import { LOG_BUDGET, sizeOfWayBack, withinBudget, withoutWayBack } from './changeLog';
+import { advance, copyOf, keysOf, neededBodies, readCopy, unreadCommits, withCommit } from './copy';
+import type { ChangeTest, Copy } from './copy';
+import type { KeyValueStore, Marker, StoreReader } from './keyValue';
+import { FIRST_CHECKPOINT_KEY, keyAt, keysSetAside, POINTER_KEY, readPointer } from './layout';
+import { sealCheckpoint, sealCommit } from './layout';
+import type { BodyKeys, Commit, Contents, Pointer, SetAside } from './layout';
 import { findLastGoodCopy, markOf, nextSwitch, openStore, type Opened, type Source } from './opening';
 import { seal } from './seal';
+import { storedSetAside, withSetAside, type Occasion } from './setAside';
 import { removeExcept, spaceFor, writeMakingRoom, type Write } from './space';
 
 export interface JournalOptions {
   store: KeyValueStore;
   marker: Marker;
-  /** Characters that records, their second copy and reports may take together. */
+  /** Characters that the records, room for their next checkpoint and those set aside may take together. */
   capacity: number;
   /** Different in every running app or tab. */
   writer: string;
   dropCache(): void;
   accepts: ChangeTest;
   migrations?: readonly Migration[];
+  /** Until `release`, a store that is not whole and up to date stays "opening" and is left alone. */
+  held?: boolean;
 }
+
+type Switch = Pick<Pointer, 'setAside' | 'restored'>;
 
 const CHECKPOINT_AFTER_COMMITS = 200;
-
-function bodiesOf(reportBodies: Change['reportBodies'] = {}): { keys: BodyKeys; writes: Write[] } {
-  const bodies = Object.entries(reportBodies).map(([id, body]) => ({ id, body, key: bodyKey(id, body) }));
-  return {
-    keys: new Map(bodies.map(({ id, key }) => [id, key])),
-    writes: bodies.map(({ key, body }) => [key, body]),
-  };
-}
+const NO_BODIES: BodyKeys = new Map();
 
 /** Keeps records in a key-value store so that every write is all or nothing. It knows no rule about them. */
 export class Journal {
-  state: Opened = { status: 'unused' };
+  state: Opened = { status: 'opening' };
   private pointerText: string | undefined;
+  private hold: 'untilReleased' | 'behind' | undefined;
   private readonly source: Source;
 
   constructor(private readonly options: JournalOptions) {
     this.source = { ...options, version: schemaVersion(options.migrations) };
+    this.hold = options.held ? 'untilReleased' : undefined;
     this.reopen();
   }
 
   get copy(): Copy | undefined {
     return this.state.status === 'ready' ? this.state.copy : undefined;
+  }
+
+  get pointer(): Pointer | undefined {
+    return this.state.status === 'ready' ? this.state.pointer : undefined;
+  }
+
+  /** Whether `store` would open with every record that this device is known to have saved. */
+  wouldOpen(store: StoreReader): boolean {
+    return openStore({ ...this.source, store }).status === 'ready';
+  }
+
+  /** `upToDate` is false when there was no room to take in a newer second copy, so the store must not be shown. */
+  release(upToDate: boolean): void {
+    this.hold = upToDate ? undefined : 'behind';
+    if (upToDate) this.refresh();
+    else this.reopen();
   }
 
   /** Catches up with other tabs. */
@@ -76,23 +78,22 @@ export class Journal {
     else this.reopen();
   }
 
-  /** Saves `change`, which leads to `records`. False when there is no room. */
-  append(change: Change, records: Records): boolean {
+  /** Saves `commit`, which leads to `records`. False when there is no room. */
+  append(commit: Commit, records: Records): boolean {
     if (this.state.status === 'unused') this.begin();
-    const bodies = bodiesOf(change.reportBodies);
-    const text = sealCommit(change, bodies.keys);
-    const grows = Object.values(change.put ?? {}).some((collection) => collection.length > 0);
-    if (grows && !this.makeRoom(spaceFor(text.length, reportsSizeOf(bodies.keys)))) return false;
+    const text = this.sealToFit(commit);
+    const grows = Object.values(commit.change.put ?? {}).some((collection) => collection.length > 0);
+    if (grows && !this.makeRoom(spaceFor(text.length))) return false;
     if (this.state.status !== 'ready') return false;
 
     const { pointer, copy } = this.state;
     const key = keyAt('commit', copy.line, copy.head + 1, this.options.writer);
-    if (!this.write([...bodies.writes, [key, text]], copy)) return false;
+    if (!this.write([[key, text]], copy)) return false;
     this.settle(pointer, {
       ...copy,
+      ...withCommit(copy, commit),
       records,
       head: copy.head + 1,
-      bodyKeys: withBodies(copy.bodyKeys, bodies.keys, change),
       commits: [...copy.commits, key],
       size: copy.size + text.length,
     });
@@ -103,37 +104,46 @@ export class Journal {
     return (this.copy?.commits.length ?? 0) >= CHECKPOINT_AFTER_COMMITS;
   }
 
-  /** Folds the commits into a new checkpoint. They stay, with the old checkpoint, as the copy before. */
-  checkpoint(): boolean {
-    if (this.state.status !== 'ready' || this.state.copy.commits.length === 0) return false;
+  /**
+   * Folds the commits into a new checkpoint. They stay, with the old checkpoint, as the copy before.
+   * A `lean` one makes room by giving up the undo of every logged change.
+   */
+  checkpoint({ lean = false } = {}): boolean {
+    if (this.state.status !== 'ready' || (this.state.copy.commits.length === 0 && !lean)) return false;
     const { pointer, copy } = this.state;
-    const present = new Set(this.source.store.getAllKeys());
+    const present = new Set(this.options.store.getAllKeys());
     const folded = [...copy.folded, ...copy.commits].filter((key) => present.has(key));
-    const key = keyAt('checkpoint', copy.line, copy.head, this.options.writer);
-    const text = sealCheckpoint(copy.records, copy.bodyKeys, copy.version, folded);
-    const next = copyOf(key, text.length, { ...copy, folded });
-    return this.switchTo(next, [[key, text]], copy, { switches: pointer.switches });
+    const contents = { ...copy, folded, log: lean ? copy.log.map(withoutWayBack) : copy.log };
+    const { next, write } = this.checkpointOf(contents, copy.line, copy.head);
+    return this.switchTo(next, [write], copy, pointer, pointer.switches);
   }
 
-  /** Starts a new line with other records. The copy before stays, so that a restore can be undone. */
-  restore(records: Records, reportBodies: Change['reportBodies'], restoredAt: string): boolean {
-    const { keys, writes } = bodiesOf(reportBodies);
+  /** Starts a new line with other records, and sets the present ones aside. */
+  restore(records: Records, bodyKeys: BodyKeys, occasion: Occasion): boolean {
     if (this.state.status === 'unused') this.begin();
-    return this.startLine(records, keys, writes, this.copy ?? this.lastGoodCopy(), this.copy && restoredAt);
+    const { pointer, copy } = this;
+    const setAside = pointer && copy ? withSetAside(pointer, copy, occasion) : storedSetAside(this.source);
+    return this.startLine(records, bodyKeys, copy ?? this.lastGoodCopy(), { setAside, restored: true });
   }
 
-  /** When the restore that can still be undone was made. */
-  get restoredAt(): string | undefined {
-    if (this.state.status !== 'ready') return undefined;
-    const { restoredAt, previous } = this.state.pointer;
-    return restoredAt && this.source.store.getAllKeys().includes(previous[0]!) ? restoredAt : undefined;
+  /** Returns to records that were set aside. The present ones take their place, unless nothing would be lost. */
+  bringBack({ keys: [checkpointKey] }: SetAside, occasion: Occasion): boolean {
+    const { pointer, copy } = this;
+    const all = pointer && copy ? withSetAside(pointer, copy, { ...occasion, byUndo: true }) : [];
+    const setAside = all.filter(({ keys }) => keys[0] !== checkpointKey);
+    const earlier = readCopy(this.source.store, checkpointKey!, this.source.accepts);
+    if (setAside.length === all.length || !earlier?.complete) return false;
+    if (earlier.version < this.source.version) return this.adopt(earlier, copy, setAside);
+    return this.switchTo(earlier, [], copy, { setAside });
   }
 
-  undoRestore(): boolean {
-    if (this.state.status !== 'ready' || !this.restoredAt) return false;
-    const earlier = readCopy(this.source.store, this.state.pointer.previous[0]!, this.source.accepts);
-    if (!earlier?.complete) return false;
-    return this.switchTo(earlier, [], this.state.copy, { switches: nextSwitch(this.source) });
+  letGo({ keys: [checkpointKey] }: SetAside): boolean {
+    const { pointer, copy } = this;
+    if (!pointer || !copy) return false;
+    const setAside = pointer.setAside?.filter(({ keys }) => keys[0] !== checkpointKey);
+    if (!this.switchTo(copy, [], copy, { ...pointer, setAside })) return false;
+    this.options.store.scrub();
+    return true;
   }
 
   lastGoodCopy(): Copy | undefined {
@@ -141,47 +151,55 @@ export class Journal {
   }
 
   /** Makes a copy of any version the current one. */
-  adopt(copy: Copy): boolean {
+  adopt(copy: Copy, before: Copy | undefined = copy, setAside = storedSetAside(this.source)): boolean {
     const records = migrate(copy.records, copy.version, this.options.migrations);
-    return this.startLine(records, copy.bodyKeys, [], copy);
+    const others = setAside.filter(({ keys }) => keys[0] !== copy.checkpointKey);
+    return this.startLine(records, copy.bodyKeys, before, { setAside: others });
   }
 
   erase(): boolean {
-    if (!this.startLine(NO_RECORDS, new Map(), [], this.copy)) return false;
-    removeExcept(this.source.store, keysOf(this.copy!));
-    this.source.store.trim();
+    if (!this.startLine(NO_RECORDS, NO_BODIES, this.copy, {})) return false;
+    removeExcept(this.options.store, keysOf(this.copy!));
+    this.options.store.scrub();
     return true;
   }
 
-  /** Undefined when the body is missing or damaged. */
-  readBody(id: string): string | undefined {
-    const key = this.copy?.bodyKeys.get(id);
-    const body = key && this.source.store.getString(key);
-    return body !== undefined && bodyKey(id, body) === key ? body : undefined;
-  }
-
-  /** Characters that neither the records, their second copy nor the reports claim. */
-  get freeSpace(): number {
-    const { copy } = this;
-    return this.options.capacity - (copy ? spaceFor(copy.size, reportsSizeOf(copy.bodyKeys)) : 0);
+  private get freeSpace(): number {
+    const setAside = this.pointer?.setAside?.reduce((sum, { size }) => sum + size, 0) ?? 0;
+    return this.options.capacity - setAside - spaceFor(this.copy?.size ?? 0);
   }
 
   private reopen(): void {
+    const wasOpen = this.state.status === 'ready' || this.state.status === 'faulty';
     this.pointerText = this.source.store.getString(POINTER_KEY);
-    const opened = openStore(this.source);
-    const lostWhileOpen = opened.status === 'unused' && this.state.status !== 'unused';
-    this.state = lostWhileOpen ? { status: 'faulty', fault: 'vanished' } : opened;
+    this.state = openStore(this.source);
     const { copy } = this;
-    if (copy && copy.version < this.source.version && !this.adopt(copy)) {
+    const outdated = copy !== undefined && copy.version < this.source.version;
+    if (this.hold === 'untilReleased') {
+      if (!copy || outdated) this.state = { status: 'opening' };
+    } else if (this.hold === 'behind' || (outdated && !this.upgrade(copy))) {
       this.state = { status: 'faulty', fault: 'notUpgraded' };
+    } else if (wasOpen && this.state.status === 'unused') {
+      this.state = { status: 'faulty', fault: 'vanished' };
     }
+  }
+
+  /** Version 1 kept the records from before a restore only while nothing else needed their room. */
+  private upgrade(copy: Copy): boolean {
+    return this.adopt(copy) || (copy.version === 1 && this.adopt(copy, copy, []));
   }
 
   /** Every tab would write exactly this, so it does not matter which is first. */
   private begin(): void {
     const { version } = this.source;
     const pointer: Pointer = { version, switches: 0, current: FIRST_CHECKPOINT_KEY, previous: [] };
-    const checkpoint = sealCheckpoint(NO_RECORDS, new Map(), version, []);
+    const checkpoint = sealCheckpoint({
+      version,
+      records: NO_RECORDS,
+      bodyKeys: NO_BODIES,
+      log: [],
+      folded: [],
+    });
     const writes: Write[] = [
       [FIRST_CHECKPOINT_KEY, checkpoint],
       [POINTER_KEY, seal(pointer)],
@@ -189,48 +207,70 @@ export class Journal {
     if (this.write(writes, undefined)) this.reopen();
   }
 
-  /** Deleted records take room until the next checkpoint. */
-  private makeRoom(size: number): boolean {
-    if (size > this.options.capacity) return false;
-    return size <= this.freeSpace || (this.checkpoint() && size <= this.freeSpace);
+  /** A change is never refused for the size of its way back, which then lasts only while the app is open. */
+  private sealToFit(commit: Commit): string {
+    const { logged } = commit;
+    const fits = !logged || sizeOfWayBack(logged) <= Math.min(LOG_BUDGET, this.freeSpace / 4);
+    return sealCommit(fits ? commit : { ...commit, logged: withoutWayBack(logged) });
   }
 
-  private startLine(
-    records: Records,
-    bodyKeys: BodyKeys,
-    bodies: Write[],
-    before?: Copy,
-    restoredAt?: string,
-  ): boolean {
-    const { version } = this.source;
-    const switches = nextSwitch(this.source);
-    const key = keyAt('checkpoint', switches, 0, this.options.writer);
-    const text = sealCheckpoint(records, bodyKeys, version, []);
-    if (spaceFor(text.length, reportsSizeOf(bodyKeys)) > this.options.capacity) return false;
-    const next = copyOf(key, text.length, { version, records, bodyKeys, folded: [] });
-    return this.switchTo(next, [...bodies, [key, text]], before, { switches, restoredAt });
+  /** Deleted records take room until the next checkpoint, and their ways back after it. */
+  private makeRoom(size: number): boolean {
+    if (size > this.options.capacity) return false;
+    if (size <= this.freeSpace || (this.checkpoint() && size <= this.freeSpace)) return true;
+    const waysBack = withinBudget(this.copy?.log ?? []).reduce(
+      (sum, logged) => sum + sizeOfWayBack(logged),
+      0,
+    );
+    return (
+      size <= this.freeSpace + spaceFor(waysBack) && this.checkpoint({ lean: true }) && size <= this.freeSpace
+    );
+  }
+
+  private checkpointOf(contents: Contents, line: number, head: number): { next: Copy; write: Write } {
+    const key = keyAt('checkpoint', line, head, this.options.writer);
+    const needed = { ...contents, bodyKeys: neededBodies(contents) };
+    const text = sealCheckpoint(needed);
+    return { next: copyOf(key, text.length, needed), write: [key, text] };
+  }
+
+  private startLine(records: Records, bodyKeys: BodyKeys, before: Copy | undefined, fields: Switch): boolean {
+    const contents = { version: this.source.version, records, bodyKeys, log: [], folded: [] };
+    const { next, write } = this.checkpointOf(contents, nextSwitch(this.source), 0);
+    return spaceFor(next.size) <= this.options.capacity && this.switchTo(next, [write], before, fields);
   }
 
   private switchTo(
     next: Copy,
     writes: Write[],
     before: Copy | undefined,
-    fields: Pick<Pointer, 'switches' | 'restoredAt'>,
+    { setAside, restored }: Switch,
+    switches = nextSwitch(this.source),
   ): boolean {
     const previous = before ? keysOf(before) : [];
-    const pointer: Pointer = { ...fields, version: next.version, current: next.checkpointKey, previous };
+    const pointer: Pointer = {
+      version: next.version,
+      switches,
+      current: next.checkpointKey,
+      previous,
+      setAside,
+      restored,
+    };
     const text = seal(pointer);
-    if (!this.write([...writes, [POINTER_KEY, text]], before, keysOf(next))) return false;
+    const needed = [...keysOf(next), ...keysSetAside(pointer)];
+    if (!this.write([...writes, [POINTER_KEY, text]], before, needed)) return false;
     this.pointerText = text;
+    if (this.hold === 'behind') this.hold = undefined;
     this.settle(pointer, next);
-    removeExcept(this.source.store, [...keysOf(next), ...previous]);
+    removeExcept(this.options.store, [...needed, ...previous]);
     return true;
   }
 
-  /** When room runs out the cache goes first, then the copy before. `kept` and `needed` always stay. */
+  /** When room runs out the cache goes first, then the copy before. `kept`, `needed` and what is set aside stay. */
   private write(writes: Write[], kept: Copy | undefined, needed: string[] = []): boolean {
     const { store, dropCache } = this.options;
-    const dropOldCopies = (): void => removeExcept(store, [...(kept ? keysOf(kept) : []), ...needed]);
+    const dropOldCopies = (): void =>
+      removeExcept(store, [...(kept ? keysOf(kept) : []), ...needed, ...keysSetAside(readPointer(store))]);
     return writeMakingRoom(store, writes, [dropCache, dropOldCopies]);
   }
 

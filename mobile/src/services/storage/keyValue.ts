@@ -5,8 +5,18 @@ export interface KeyValueStore {
   remove(key: string): unknown;
   getAllKeys(): string[];
   clearAll(): void;
-  /** Rewrites the file, which otherwise still holds the bytes of removed values. */
-  trim(): void;
+  /** Overwrites the file, which otherwise still holds the bytes of removed values. */
+  scrub(): void;
+}
+
+export type StoreReader = Pick<KeyValueStore, 'getString' | 'getAllKeys'>;
+
+export function readerOf(items: ReadonlyMap<string, string>): StoreReader {
+  return { getString: (key) => items.get(key), getAllKeys: () => [...items.keys()] };
+}
+
+export function itemsOf(store: StoreReader): Map<string, string> {
+  return new Map(store.getAllKeys().map((key) => [key, store.getString(key) ?? '']));
 }
 
 /** A few characters kept away from the records, so that their loss can be noticed. */

@@ -4,43 +4,96 @@
  *   pointer                              which checkpoint is current, and which keys make up the copy before it
  *   checkpoint.<line>.<number>.<writer>  every record, as of commit <number>
  *   commit.<line>.<number>.<writer>      one user action
- *   report.<length>.<checksum>           a report's body
+ *   report.<length>.<checksum>           a report's body, on its own shelf; version 1 kept it with the rest
  *
  * A line is one unbroken history: a restore starts a new one. A writer is one running app or browser tab,
  * so two tabs never write the same key.
  */
 import type { Change, Records } from '@/lib/records/collections';
-import { checksum, seal } from './seal';
+import { withinBudget, type LoggedChange } from './changeLog';
+import type { StoreReader } from './keyValue';
+import { checksum, seal, unseal } from './seal';
 import { toTables, type Tables } from './tables';
 
 export const POINTER_KEY = 'pointer';
 export const FIRST_CHECKPOINT_KEY = 'checkpoint.0.0.first';
 
+/** Records that a restore replaced. They stay until the user brings them back or lets them go. */
+export interface SetAside {
+  at: string;
+  /** The keys of the copy, its checkpoint first. */
+  keys: string[];
+  size: number;
+  transactions: number;
+  preferences?: Record<string, unknown>;
+  /** They were themselves restored, then changed, and gave way to the undo of that restore. */
+  byUndo?: boolean;
+}
+
 export interface Pointer {
   version: number;
-  /** How often the store has moved to another line. */
+  /** Rises with every pointer that is not just a later checkpoint. */
   switches: number;
   current: string;
   /** The keys of the copy before, its checkpoint first. */
   previous: string[];
-  /** When a restore set that copy aside. Absent when it is merely the checkpoint before. */
+  /** Newest first. */
+  setAside?: SetAside[];
+  /** The current line began with a backup file. */
+  restored?: boolean;
+  /** Version 1 only: when a restore set the copy before aside. */
   restoredAt?: string;
+}
+
+export function readPointer(store: StoreReader): Pointer | undefined {
+  return unseal<Pointer>(store.getString(POINTER_KEY));
+}
+
+export function keysSetAside(pointer: Pointer | undefined): string[] {
+  return pointer?.setAside?.flatMap(({ keys }) => keys) ?? [];
 }
 
 /** The key of each report's body, by the report's id. */
 export type BodyKeys = ReadonlyMap<string, string>;
 
-export interface StoredCommit {
+interface StoredRecords {
   put: Tables;
-  remove?: Change['remove'];
   settings?: Change['settings'];
   bodies: [id: string, key: string][];
 }
 
-export interface StoredCheckpoint extends StoredCommit {
+export interface StoredCommit extends StoredRecords {
+  remove?: Change['remove'];
+  basis?: string;
+  logged?: LoggedChange;
+}
+
+export interface StoredCheckpoint extends StoredRecords {
   version: number;
   /** Commits that it already holds, and that may still be in the store. */
   folded: string[];
+  log?: LoggedChange[];
+}
+
+/** One user action, as the journal takes it. */
+export interface Commit {
+  change: Change;
+  /** Of the reports that it adds. */
+  bodyKeys: BodyKeys;
+  /** The fingerprint of what it replaces. */
+  basis?: string;
+  logged?: LoggedChange;
+}
+
+/** All that a checkpoint holds. */
+export interface Contents {
+  version: number;
+  records: Records;
+  bodyKeys: BodyKeys;
+  /** The latest changes, oldest first. */
+  log: readonly LoggedChange[];
+  /** Commits that the checkpoint already holds. */
+  folded: readonly string[];
 }
 
 export interface Position {
@@ -73,27 +126,28 @@ export function bodyKey(id: string, body: string): string {
   return `report.${body.length}.${checksum(id + body)}`;
 }
 
-export function reportsSizeOf(bodyKeys: BodyKeys): number {
-  return [...bodyKeys.values()].reduce((size, key) => size + Number(key.split('.')[1]), 0);
+export const isBodyKey = (key: string): boolean => key.startsWith('report.');
+export const isJournalKey = (key: string): boolean => /^(pointer$|checkpoint\.|commit\.)/.test(key);
+
+export function sizeOfBodies(keys: Iterable<string>): number {
+  return [...keys].reduce((size, key) => size + Number(key.split('.')[1]), 0);
 }
 
-export function sealCommit({ put = {}, remove, settings }: Change, bodies: BodyKeys): string {
-  return seal({ put: toTables(put), remove, settings, bodies: [...bodies] } satisfies StoredCommit);
+export function sealCommit({ change, bodyKeys, basis, logged }: Commit): string {
+  const { put = {}, remove, settings } = change;
+  const commit: StoredCommit = { put: toTables(put), remove, settings, bodies: [...bodyKeys], basis, logged };
+  return seal(commit);
 }
 
-export function sealCheckpoint(
-  records: Records,
-  bodies: BodyKeys,
-  version: number,
-  folded: string[],
-): string {
+export function sealCheckpoint({ version, records, bodyKeys, log, folded }: Contents): string {
   const { settings, ...collections } = records;
   const checkpoint: StoredCheckpoint = {
     version,
-    folded,
+    folded: [...folded],
     put: toTables(collections),
     settings,
-    bodies: [...bodies],
+    bodies: [...bodyKeys],
+    log: withinBudget(log),
   };
   return seal(checkpoint);
 }

@@ -1,17 +1,19 @@
 import { readCopy, type ChangeTest, type Copy } from './copy';
-import type { KeyValueStore, Marker } from './keyValue';
-import { FIRST_CHECKPOINT_KEY, POINTER_KEY, positionsOf, type Pointer } from './layout';
+import type { Marker, StoreReader } from './keyValue';
+import { FIRST_CHECKPOINT_KEY, POINTER_KEY, positionsOf, readPointer, type Pointer } from './layout';
 import { unseal } from './seal';
 
 export type Fault = 'damaged' | 'vanished' | 'newer' | 'notUpgraded';
 
 export type Opened =
   | { status: 'unused' }
+  /** The second copy has to be heard first. */
+  | { status: 'opening' }
   | { status: 'ready'; pointer: Pointer; copy: Copy }
   | { status: 'faulty'; fault: Fault };
 
 export interface Source {
-  store: KeyValueStore;
+  store: StoreReader;
   marker: Marker;
   version: number;
   accepts: ChangeTest;
@@ -51,12 +53,10 @@ export function openStore({ store, marker, version, accepts }: Source): Opened {
 
 /** The latest state that can still be read from a faulty store. */
 export function findLastGoodCopy({ store, version, accepts }: Source): Copy | undefined {
-  const pointer = unseal<Pointer>(store.getString(POINTER_KEY));
+  const pointer = readPointer(store);
   const newestFirst = positionsOf('checkpoint', store.getAllKeys()).reverse();
-  const candidates = pointer
-    ? [pointer.current, ...pointer.previous.slice(0, 1)]
-    : newestFirst.map(({ key }) => key);
-  for (const key of candidates) {
+  const named = pointer ? [pointer.current, ...pointer.previous.slice(0, 1)] : [];
+  for (const key of new Set([...named, ...newestFirst.map((position) => position.key)])) {
     const copy = readCopy(store, key, accepts);
     if (!copy || copy.version > version || (key === FIRST_CHECKPOINT_KEY && copy.head === 0)) continue;
     if (copy.version < version || accepts(copy.records, {})) return copy;
@@ -70,6 +70,6 @@ export function nextSwitch({ store, marker }: Source): number {
   const lines = [...positionsOf('checkpoint', keys), ...positionsOf('commit', keys)].map(
     ({ line }) => line || 0,
   );
-  const pointer = unseal<Pointer>(store.getString(POINTER_KEY));
+  const pointer = readPointer(store);
   return Math.max(pointer?.switches ?? 0, readMark(marker)?.switches ?? 0, ...lines) + 1;
 }

@@ -19,10 +19,12 @@ export function seal(value: unknown): string {
   return `${checksum(json)} ${json}`;
 }
 
+export function isSealed(text: string): boolean {
+  const space = text.indexOf(' ');
+  return text.slice(0, space) === checksum(text.slice(space + 1));
+}
+
 /** Undefined when the text is missing or is not what was sealed. */
 export function unseal<Value>(text: string | undefined): Value | undefined {
-  if (text === undefined) return undefined;
-  const space = text.indexOf(' ');
-  const json = text.slice(space + 1);
-  return text.slice(0, space) === checksum(json) ? JSON.parse(json) : undefined;
+  return text !== undefined && isSealed(text) ? JSON.parse(text.slice(text.indexOf(' ') + 1)) : undefined;
 }

@@ -3,13 +3,13 @@ import { POINTER_KEY } from './layout';
 
 export type Write = readonly [key: string, value: string];
 
-/** Chromium allows 5,242,880 characters. The rest is left for preferences and keys. */
+/** Chromium allows 5,242,880 characters. The rest is left for preferences, quotes and keys. */
 export const BROWSER_CAPACITY = 5_000_000;
 export const PHONE_CAPACITY = 64_000_000;
 
 /** Records count twice, because a checkpoint or a restore writes the new copy beside the old one. */
-export function spaceFor(recordsSize: number, reportsSize: number): number {
-  return 2 * recordsSize + reportsSize;
+export function spaceFor(recordsSize: number): number {
+  return 2 * recordsSize;
 }
 
 /** Checkpoints go first: one that outlived some of its commits would pass for a whole copy. */

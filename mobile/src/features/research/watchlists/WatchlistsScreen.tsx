@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import type { ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
+import type { Watchlist } from '@/lib/records/watchlist';
 import { inOrder, itemsOf } from '@/lib/watchlists';
 import { useRecords } from '@/store/records';
 import { askToDeleteWatchlist } from './actions';
@@ -17,13 +18,31 @@ import { EditorList } from './EditorList';
 import { NameSheet } from './NameSheet';
 import { t } from './strings';
 
+interface OpenSheet {
+  kind: 'rename' | 'add';
+  watchlist: Watchlist;
+}
+
 export function WatchlistsScreen({ route }: ScreenProps<'Watchlists'>): ReactElement {
+  // A sheet keeps the list that it was opened for, which another tab may delete meanwhile.
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const close = (): void => setSheet(null);
+  return (
+    <>
+      <Editor id={route.params?.id} openSheet={setSheet} />
+      {sheet?.kind === 'rename' && <NameSheet renaming={sheet.watchlist} onClose={close} />}
+      {sheet?.kind === 'add' && <AddSymbolSheet watchlist={sheet.watchlist} onClose={close} />}
+    </>
+  );
+}
+
+function Editor(props: { id: string | undefined; openSheet: (sheet: OpenSheet) => void }): ReactElement {
   const go = useGo();
   const page = useAnimatedRef<ScrollView>();
   const watchlists = inOrder(useRecords((records) => records.watchlists));
   const watchItems = useRecords((records) => records.watchItems);
-  const [sheet, setSheet] = useState<'create' | 'rename' | 'add' | null>(null);
-  const watchlist = watchlists.find(({ id }) => id === route.params?.id) ?? watchlists[0];
+  const [creating, setCreating] = useState(false);
+  const watchlist = watchlists.find(({ id }) => id === props.id) ?? watchlists[0];
   if (!watchlist) {
     return (
       <Screen title={t('title')}>
@@ -33,8 +52,7 @@ export function WatchlistsScreen({ route }: ScreenProps<'Watchlists'>): ReactEle
   }
 
   const items = itemsOf(watchItems, watchlist.id);
-  const close = (): void => setSheet(null);
-  const add = (): void => setSheet('add');
+  const add = (): void => props.openSheet({ kind: 'add', watchlist });
   function choose(id: string): void {
     go.setParams({ id });
     activeWatchlistId.set(id);
@@ -47,14 +65,18 @@ export function WatchlistsScreen({ route }: ScreenProps<'Watchlists'>): ReactEle
         narrow
         scrollRef={page}
         actions={[
-          { icon: 'pencil', label: t('rename'), onPress: () => setSheet('rename') },
+          {
+            icon: 'pencil',
+            label: t('rename'),
+            onPress: () => props.openSheet({ kind: 'rename', watchlist }),
+          },
           { icon: 'trash', label: t('delete'), onPress: () => void askToDeleteWatchlist(watchlist) },
         ]}
         add={items.length > 0 ? { label: t('addSymbol'), onPress: add } : undefined}
       >
         <Section
           title={t('yours')}
-          action={{ label: t('new'), icon: 'plus', onPress: () => setSheet('create') }}
+          action={{ label: t('new'), icon: 'plus', onPress: () => setCreating(true) }}
         >
           <Chips
             label={t('title')}
@@ -69,9 +91,7 @@ export function WatchlistsScreen({ route }: ScreenProps<'Watchlists'>): ReactEle
           <NoSymbols onAdd={add} />
         )}
       </Screen>
-      {sheet === 'create' && <NameSheet onCreated={choose} onClose={close} />}
-      {sheet === 'rename' && <NameSheet renaming={watchlist} onClose={close} />}
-      {sheet === 'add' && <AddSymbolSheet watchlist={watchlist} onClose={close} />}
+      {creating && <NameSheet onCreated={choose} onClose={() => setCreating(false)} />}
     </GestureHandlerRootView>
   );
 }

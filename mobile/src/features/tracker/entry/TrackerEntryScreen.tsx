@@ -6,6 +6,7 @@ import { Blank } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
+import { useLastKnown } from '@/hooks/useLastKnown';
 import type { Target } from '@/lib/records/target';
 import type { EntryType } from '@/lib/records/trackerEntry';
 import { periodsOf } from '@/lib/tracker/log';
@@ -21,10 +22,11 @@ const TYPES: readonly EntryType[] = ['observation', 'drift', 'trade', 'fee', 'pa
 
 export function TrackerEntryScreen({ route: { params } }: ScreenProps<'TrackerEntry'>): ReactElement {
   const { targetId, type, editId } = params;
-  const target = useTarget(targetId);
-  const edited = useRecords(({ trackerEntries }) =>
+  const target = useLastKnown(targetId, useTarget(targetId));
+  const stored = useRecords(({ trackerEntries }) =>
     trackerEntries.find((entry) => entry.id === editId && entry.targetId === targetId),
   );
+  const edited = useLastKnown(editId, stored);
   if (!target || (editId !== undefined && !edited)) {
     return (
       <SheetScreen title={tracker('title')}>

@@ -1,5 +1,5 @@
 import { busyLedger } from '../../../lib/ledger/testing/busyLedger';
-import type { Change } from '../../../lib/records/collections';
+import type { ChangeWithBodies } from '../../../lib/records/collections';
 import type { Transaction } from '../../../lib/records/transaction';
 
 /** A busy ledger as the app would store it: full-length ids, and a quote's origin on every trade. */
@@ -11,7 +11,7 @@ export function fullSizeLedger(count: number): Transaction[] {
   });
 }
 
-export function saveReport(id: string, size: number): Change {
+export function saveReport(id: string, size: number): ChangeWithBodies {
   return {
     put: {
       reports: [{ id, setupId: null, kind: 'backtest', name: id, createdAt: '2024-01-02T15:00:00.000Z' }],

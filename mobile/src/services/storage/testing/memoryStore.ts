@@ -1,4 +1,6 @@
+import type { Change, ChangeWithBodies } from '../../../lib/records/collections';
 import { markerIn, type KeyValueStore } from '../keyValue';
+import { bodyKey } from '../layout';
 import { RecordStore } from '../recordStore';
 import { BROWSER_CAPACITY } from '../space';
 
@@ -34,12 +36,16 @@ export class MemoryDisk {
       getString: (key) => this.items.get(prefix + key),
       set: (key, value) => this.apply(prefix + key, value),
       clearAll: () => getAllKeys().forEach(remove),
-      trim: () => undefined,
+      scrub: () => undefined,
     };
   }
 }
 
+export const NOW = '2025-01-10T12:00:00.000Z';
+
 let writers = 0;
+
+export const nextWriter = (): string => `w${String(writers++).padStart(7, '0')}`;
 
 /** Starts the app's write path on `disk`, as a launch or a new tab does. */
 export function openRecordStore(
@@ -50,8 +56,17 @@ export function openRecordStore(
     store: disk.area('records'),
     marker: markerIn(disk.area('marker')),
     capacity: BROWSER_CAPACITY,
-    writer: `w${String(writers++).padStart(7, '0')}`,
+    writer: nextWriter(),
     dropCache: disk.area('cache').clearAll,
+    now: () => NOW,
     ...options,
   });
+}
+
+/** Saves at once. Any reports' bodies go beside the records, as in version 1, and the app moves them when it opens. */
+export function seed(recordStore: RecordStore, area: KeyValueStore, change: Change | ChangeWithBodies): void {
+  const bodies = Object.entries('reportBodies' in change ? change.reportBodies : {});
+  const result = recordStore.commit(change, new Map(bodies.map(([id, body]) => [id, bodyKey(id, body)])));
+  if (!result.ok) throw new Error(`The seed was refused: ${JSON.stringify(result.refusal)}`);
+  for (const [id, body] of bodies) area.set(bodyKey(id, body), body);
 }

@@ -1,0 +1,29 @@
+import { applyChanges } from '@/lib/records/changes';
+import type { Records } from '@/lib/records/collections';
+import { unpack, type LoggedChange } from './changeLog';
+
+/**
+ * Of the `later` changes, oldest first, one that stands in an undo's way: the undo `works` on the records from just
+ * before it and not on those from just after. Each try replays the ledger, so it halves the list rather than walk it.
+ */
+export function findObstacle(
+  records: Records,
+  later: readonly LoggedChange[],
+  works: (records: Records) => boolean,
+): LoggedChange | undefined {
+  const standing = later.filter(({ undone, wayBack }) => !undone && wayBack).reverse();
+  const recordsBefore: Records[] = [];
+  for (const { wayBack } of standing) {
+    const after = recordsBefore.at(-1) ?? records;
+    recordsBefore.push(applyChanges(after, [unpack(wayBack!, after)]));
+  }
+
+  let low = 0;
+  let high = standing.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (works(recordsBefore[middle]!)) high = middle;
+    else low = middle + 1;
+  }
+  return standing[low];
+}

@@ -1,0 +1,148 @@
+import pLimit from 'p-limit';
+import { itemsOf, readerOf, type KeyValueStore, type StoreReader } from './keyValue';
+import { isJournalKey, POINTER_KEY, readPointer, type Pointer } from './layout';
+import { isLater, mergeCopies, type Items } from './mergeCopies';
+import { unseal } from './seal';
+import { succeeds, writeToShelf, type Shelf } from './shelf';
+import { writeMakingRoom } from './space';
+
+interface Options {
+  area: KeyValueStore;
+  shelf: Shelf;
+  dropQuotes(): void;
+  dropReplies(): Promise<unknown>;
+  /** Called after every attempt to write to the shelf. */
+  onCopied(copied: boolean): void;
+}
+
+/** What the second copy has to know of the journal. */
+interface Judge {
+  copy: object | undefined;
+  wouldOpen(store: StoreReader): boolean;
+  release(upToDate: boolean): void;
+}
+
+const journalItems = (area: StoreReader): Map<string, string> =>
+  new Map([...itemsOf(area)].filter(([key]) => isJournalKey(key)));
+
+/** What `items` have and `other` lacks. The pointer comes last, after the keys that it names. */
+function newsFor(other: Items, items: Items): [key: string, value: string][] {
+  const news = [...items].filter(([key, value]) => other.get(key) !== value);
+  return news.sort(([a], [b]) => Number(a === POINTER_KEY) - Number(b === POINTER_KEY));
+}
+
+/**
+ * Repeats every write of the journal on a shelf outside MMKV, starting in the same turn. MMKV can come back empty,
+ * and a browser can take minutes to put localStorage on the disk.
+ */
+export class SecondCopy {
+  /** The area, with its writes repeated. */
+  readonly store: KeyValueStore;
+  private readonly unwritten = new Map<string, string | undefined>();
+  private readonly inTurn = pLimit(1);
+  /** Nothing is written to a shelf that has not been read: it may hold the only copy. */
+  private joined = false;
+  private flushWaiting = false;
+  private judge: Judge | undefined;
+
+  constructor(private readonly options: Options) {
+    const { area } = options;
+    this.store = {
+      ...area,
+      set: (key, value) => {
+        area.set(key, value);
+        this.repeat(key, value);
+      },
+      remove: (key) => {
+        area.remove(key);
+        this.repeat(key, undefined);
+      },
+    };
+  }
+
+  /** Brings each copy up to the other, then lets the journal open. It never rejects. */
+  join(judge: Judge): Promise<void> {
+    this.judge = judge;
+    return this.inTurn(() => this.merge(judge));
+  }
+
+  /** Resolves to whether the shelf has everything that was written before the call. */
+  flush(): Promise<boolean> {
+    this.flushWaiting = true;
+    return this.inTurn(async () => {
+      this.flushWaiting = false;
+      if (this.unwritten.size === 0) return true;
+      if (!this.joined && this.judge) await this.merge(this.judge);
+      const copied = this.joined && (await this.writeOut());
+      this.options.onCopied(copied);
+      return copied;
+    });
+  }
+
+  /** Starts the shelf afresh, so that its files hold nothing that was removed. False if they still may. */
+  async scrub(): Promise<boolean> {
+    await this.flush();
+    const scrubbed = await this.inTurn(() => succeeds(this.options.shelf.erase()));
+    for (const [key, value] of newsFor(new Map(), journalItems(this.options.area))) this.repeat(key, value);
+    await this.flush();
+    return scrubbed || !this.joined;
+  }
+
+  private repeat(key: string, value: string | undefined): void {
+    if (!isJournalKey(key)) return;
+    this.unwritten.delete(key);
+    this.unwritten.set(key, value);
+    if (!this.flushWaiting) void this.flush();
+  }
+
+  private async writeOut(): Promise<boolean> {
+    // In the journal's own order, but nothing is removed until the last pointer has stopped naming it.
+    const writes = [...this.unwritten].sort(
+      ([, a], [, b]) => Number(a === undefined) - Number(b === undefined),
+    );
+    if (!(await writeToShelf(this.options.shelf, writes, [this.options.dropReplies]))) return false;
+    for (const [key, value] of writes) if (this.unwritten.get(key) === value) this.unwritten.delete(key);
+    return true;
+  }
+
+  private async merge(judge: Judge): Promise<void> {
+    const upToDate = await this.compare(judge).catch(() => undefined);
+    this.joined ||= upToDate !== undefined;
+    judge.release(upToDate ?? true);
+  }
+
+  /** Usually the shelf has nothing new, and its list of keys shows that. Resolves to false when the area has no room. */
+  private async compare(judge: Judge): Promise<boolean> {
+    const { area, shelf } = this.options;
+    const [allKeys, [pointerText]] = await Promise.all([shelf.keys(), shelf.read([POINTER_KEY])]);
+    const keys = allKeys.filter(isJournalKey);
+    const own = new Set(area.getAllKeys().filter(isJournalKey));
+    const later = isLater(unseal<Pointer>(pointerText), readPointer(area));
+    if (keys.length > 0 && (later || !judge.copy || keys.some((key) => !own.has(key)))) {
+      const values = await shelf.read(keys);
+      const found = keys.flatMap((key, index) =>
+        values[index] === undefined ? [] : [[key, values[index]] as const],
+      );
+      return this.takeIn(new Map(found), judge);
+    }
+    for (const key of keys) if (key !== POINTER_KEY || pointerText === area.getString(key)) own.delete(key);
+    const missing = new Map([...own].map((key) => [key, area.getString(key)!]));
+    for (const [key, value] of newsFor(new Map(), missing)) this.repeat(key, value);
+    return true;
+  }
+
+  /** Where even the two together are not whole, neither loses a key: the recovery screen needs them all. */
+  private takeIn(shelved: Items, judge: Judge): boolean {
+    const { area, dropQuotes } = this.options;
+    const own = journalItems(area);
+    const merged = mergeCopies(own, shelved);
+    const whole = judge.wouldOpen(readerOf(merged));
+    if (whole) {
+      for (const key of own.keys()) if (!merged.has(key)) area.remove(key);
+      this.unwritten.clear();
+      for (const [key, value] of newsFor(shelved, merged)) this.repeat(key, value);
+      for (const key of shelved.keys()) if (!merged.has(key)) this.repeat(key, undefined);
+    }
+    return writeMakingRoom(area, newsFor(own, merged), [dropQuotes]);
+  }
+}
