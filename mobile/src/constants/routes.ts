@@ -80,6 +80,7 @@ export const PAGES = {
   ),
 
   Backup: page('More', 'backup'),
+  Changes: page('More', 'changes'),
   Privacy: page('More', 'privacy-policy'),
 };
 

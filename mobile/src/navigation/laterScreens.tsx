@@ -5,6 +5,7 @@ import { BacktestResultsScreen } from '@/features/backtest/BacktestResultsScreen
 import { BacktestScreen } from '@/features/backtest/BacktestScreen';
 import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
+import { ChangesScreen } from '@/features/changes/ChangesScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { LedgerEntryScreen } from '@/features/history/LedgerEntryScreen';
 import { TransactionScreen } from '@/features/history/TransactionScreen';
@@ -58,6 +59,7 @@ export const laterScreens: ScreenTable = {
   LedgerImport: () => <LedgerImportScreen />,
   More: () => <MoreScreen />,
   Backup: () => <BackupScreen />,
+  Changes: () => <ChangesScreen />,
   Privacy: () => <PrivacyScreen />,
   Order: (props) => <OrderScreen {...props} />,
   Splits: (props) => <SplitsScreen {...props} />,

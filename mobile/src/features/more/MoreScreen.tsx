@@ -83,7 +83,7 @@ function DataSection(): ReactElement {
   async function erase(): Promise<void> {
     const message = t('eraseMessage', { lastBackup });
     if (!(await confirm({ title: t('eraseTitle'), message, yes: t('eraseYes'), danger: true }))) return;
-    if (!eraseEverything()) return showToast({ message: t('notErased'), important: true });
+    if (!(await eraseEverything())) return showToast({ message: t('notErased'), important: true });
     forgetMarketData();
     showToast({ message: t('erased') });
   }
@@ -96,6 +96,14 @@ function DataSection(): ReactElement {
           title={t('backup')}
           detail={lastBackup}
           onPress={() => go.navigate('Backup')}
+        />
+        <Divider />
+        <ListRow
+          bare
+          icon="undo"
+          title={t('changes')}
+          detail={t('changesDetail')}
+          onPress={() => go.navigate('Changes')}
         />
         <Divider />
         <ListRow

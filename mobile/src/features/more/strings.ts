@@ -12,6 +12,8 @@ export const t = defineStrings('more', {
   yourData: 'Your data',
   about: 'About',
   backup: 'Backup and restore',
+  changes: 'Changes',
+  changesDetail: 'See and undo what you last added, edited or deleted',
   version: 'Version',
 
   currency: 'Base currency',
