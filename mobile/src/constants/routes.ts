@@ -47,6 +47,7 @@ export const PAGES = {
   Holding: page<{ symbol: string }>('Portfolio', 'holdings/:symbol'),
   History: page<{ symbol?: string } | undefined>('Portfolio', 'history'),
   Transaction: page<{ id: string }>('Portfolio', 'history/:id'),
+  Dividends: page('Portfolio', 'dividends'),
   LedgerImport: page('Portfolio', 'import'),
   Order: page<{ symbol?: string; side?: 'buy' | 'sell'; editId?: string } | undefined>(
     'Portfolio',

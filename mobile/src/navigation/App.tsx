@@ -7,10 +7,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { MONO_FONT } from '@/constants/tokens';
 import { LockGate } from '@/features/lock/LockGate';
 import { RecoveryGate } from '@/features/recovery/RecoveryGate';
-import { SplitWatcher } from '@/kits/ledgerChange/splits/SplitWatcher';
 import { MarketProvider } from '@/hooks/queries/MarketProvider';
+import { useLaterScreens } from './loadScreens';
 import { Navigation } from './Navigation';
 import { Themed } from './Themed';
+
+function Watcher(): ReactElement | undefined {
+  return useLaterScreens(false).table?.Watcher();
+}
 
 /** `initialState` opens the app on a given screen, in place of the link that it was started with. */
 export function App({ initialState }: { initialState?: InitialState }): ReactElement | null {
@@ -24,7 +28,7 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
           <RecoveryGate>
             <MarketProvider>
               <Navigation initialState={initialState} />
-              <SplitWatcher />
+              <Watcher />
             </MarketProvider>
           </RecoveryGate>
         </LockGate>

@@ -6,6 +6,7 @@ import { BacktestScreen } from '@/features/backtest/BacktestScreen';
 import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
 import { ChangesScreen } from '@/features/changes/ChangesScreen';
+import { DividendsScreen } from '@/features/dividends/DividendsScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { LedgerEntryScreen } from '@/features/history/LedgerEntryScreen';
 import { TransactionScreen } from '@/features/history/TransactionScreen';
@@ -32,14 +33,17 @@ import { StrategyEditorScreen } from '@/features/tracker/StrategyEditorScreen';
 import { TrackerScreen } from '@/features/tracker/TrackerScreen';
 import { TrackerEntryScreen } from '@/features/tracker/entry/TrackerEntryScreen';
 import { StrategyScreen } from '@/features/tracker/strategy/StrategyScreen';
+import { LedgerWatcher } from '@/kits/ledgerChange/LedgerWatcher';
 import { ANALYSES, REPORTABLES } from './analyses';
 
-export type ScreenTable = Record<Exclude<TabName, 'Portfolio'>, () => ReactElement> & {
+export type ScreenTable = Record<Exclude<TabName, 'Portfolio'> | 'Watcher', () => ReactElement> & {
   [Name in PageName]: (props: ScreenProps<Name>) => ReactElement;
 };
 
-/** Every screen but the first. Each is a function, so that its code runs when it is first opened. */
+/** Every screen but the first, and the watcher that runs behind them. Each is a function, so that its code runs when it is first opened. */
 export const laterScreens: ScreenTable = {
+  Watcher: () => <LedgerWatcher />,
+  Dividends: () => <DividendsScreen />,
   Analytics: () => <AnalyticsScreen analyses={ANALYSES} />,
   Rebalance: () => <RebalanceScreen />,
   Scenario: () => <ScenarioScreen />,

@@ -38,6 +38,7 @@ function ThemeSection(): ReactElement {
 }
 
 function PortfolioSection(): ReactElement {
+  const go = useGo();
   const settings = useRecords((records) => records.settings);
   const currencyFixed = useRecords((records) => records.transactions.length > 0);
   const address = useConnection((connection) => connection.address);
@@ -57,6 +58,14 @@ function PortfolioSection(): ReactElement {
           title={t('currency')}
           detail={t(currencyFixed ? 'currencyFixed' : 'currencyOpen', { currency: settings.baseCurrency })}
           onPress={currencyFixed ? undefined : () => setSheet('currency')}
+        />
+        <Divider />
+        <ListRow
+          bare
+          icon="gift"
+          title={t('dividends')}
+          detail={t(`dividends.${settings.dividends}`)}
+          onPress={() => go.navigate('Dividends')}
         />
         <Divider />
         <ListRow bare icon="percent" title={t('tax')} detail={taxDetail} onPress={() => setSheet('tax')} />

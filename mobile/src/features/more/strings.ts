@@ -25,6 +25,11 @@ export const t = defineStrings('more', {
   notACurrency: 'Enter a three-letter code, such as EUR.',
   currencySaved: 'Base currency is {{currency}}',
 
+  dividends: 'Reported dividends',
+  'dividends.cash': 'Recorded as cash',
+  'dividends.reinvest': 'Reinvested',
+  'dividends.ask': 'Ask me each time',
+  'dividends.unasked': 'Not recorded until you choose',
   tax: 'Tax rates',
   taxDetail: '{{short}}% short-term, {{long}}% long-term after {{days}}',
   days_one: '{{count}} day',

@@ -34,7 +34,13 @@ export function OrderRefusal({ order }: { order: Order }): ReactElement | null {
     const qty = format.quantity(most);
     sentences.push(t(`most.${trade.type}`, { qty }));
     actions.push({ label: t('useMost', { qty }), onPress: () => order.setQuantity(most) });
-  } else if (!depositMove && preview.refusal.code === 'notEnoughCash' && trade.type === 'buy' && !most) {
+  } else if (
+    !depositMove &&
+    !plan.moneyFirst &&
+    preview.refusal.code === 'notEnoughCash' &&
+    trade.type === 'buy' &&
+    !most
+  ) {
     sentences.push(t('noneFits'));
   }
   if (depositMove) {
@@ -43,6 +49,12 @@ export function OrderRefusal({ order }: { order: Order }): ReactElement | null {
     actions.push({ label, onPress: () => order.setMovesDeposit(true) });
   }
   return (
-    <RefusalNotice refusal={preview.refusal} ownId={trade.id} more={sentences.join(' ')} actions={actions} />
+    <RefusalNotice
+      refusal={preview.refusal}
+      ownId={trade.id}
+      more={sentences.join(' ')}
+      actions={actions}
+      plan={{ moneyFirst: plan.moneyFirst, putMoneyFirst: order.putMoneyFirst }}
+    />
   );
 }

@@ -12,7 +12,8 @@ import { type OrderOutcome, outcomeOf, totalsOf } from '@/lib/order/review';
 import type { Trade } from '@/lib/records/transaction';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
-import { effectFacts, splitFacts } from '@/kits/ledgerChange/ChangeReview';
+import { effectFacts } from '@/kits/ledgerChange/ChangeReview';
+import { joinedFacts } from '@/kits/ledgerChange/joinedFacts';
 import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
 import type { Order } from './useOrder';
@@ -87,14 +88,15 @@ interface OutcomeProps {
   isEdit: boolean;
 }
 
-function Outcome({ plan: { trade, splits }, preview, context, isEdit }: OutcomeProps): ReactElement {
+function Outcome({ plan, preview, context, isEdit }: OutcomeProps): ReactElement {
+  const { trade } = plan;
   const outcome = useOutcome(trade, preview, context);
   const { currency } = preview.ledger;
   const { realizedPnL, earlierPeriod } = preview;
   const changesHistory = isEdit || earlierPeriod || !realizedPnL.before.equals(realizedPnL.after);
   const facts = [
     ...tradeFacts(trade, outcome, currency),
-    ...splitFacts(splits),
+    ...joinedFacts(plan, preview.ledger.currency),
     ...(changesHistory ? effectFacts(preview) : []),
     ...positionFacts(outcome, currency),
   ];

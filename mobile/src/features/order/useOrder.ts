@@ -39,6 +39,7 @@ export interface Order {
   confirmation: Confirmation;
   answer(answer: SharesAnswer): void;
   setMovesDeposit(moves: boolean): void;
+  putMoneyFirst(): void;
   /** Sets the quantity as if it had been typed. */
   setQuantity(qty: string): void;
 }
@@ -60,6 +61,7 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
   const quoteFill = useQuoteFill((filled) => setNumber(form, 'price', filled));
   const [id] = useState(() => editing?.id ?? newId());
   const [movesDeposit, setMovesDeposit] = useState(false);
+  const [moneyFirst, setMoneyFirst] = useState(false);
   // An answer holds only for the price that it was given about.
   const subject = [symbol, date, price].join(' ');
   const [answered, setAnswered] = useState<{ subject: string; answer: SharesAnswer }>();
@@ -73,8 +75,8 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
   });
   useEffect(() => fillAgain(), [knownSplits]);
   const choices = useMemo(
-    () => ({ id, editing, fill, answer, movesDeposit }),
-    [id, editing, fill, answer, movesDeposit],
+    () => ({ id, editing, fill, answer, movesDeposit, moneyFirst }),
+    [id, editing, fill, answer, movesDeposit, moneyFirst],
   );
   const plan = useMemo(
     () => (isComplete(typed) ? planOrder(typed, choices, context) : undefined),
@@ -104,6 +106,7 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
     confirmation,
     answer: (given) => setAnswered({ subject, answer: given }),
     setMovesDeposit,
+    putMoneyFirst: () => setMoneyFirst(true),
     setQuantity(qty) {
       shortcut.choose(undefined);
       setNumber(form, 'qty', qty);

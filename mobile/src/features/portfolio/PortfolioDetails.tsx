@@ -3,7 +3,7 @@ import { Section } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/states';
 import { size } from '@/constants/tokens';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
-import { DividendOffers } from './DividendOffers';
+import { DividendNotice } from './DividendNotice';
 import { LargestHoldings } from './LargestHoldings';
 import { ReturnTiles } from './ReturnTiles';
 import { t } from './strings';
@@ -14,9 +14,10 @@ import { ValueChart } from './ValueChart';
 /** All of the Portfolio tab that needs daily closes or draws a chart. */
 export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
   const { ledger, quotes } = portfolio;
-  const { history, offers, closes } = usePortfolioHistory(portfolio);
+  const { history, closes } = usePortfolioHistory(portfolio);
   return (
     <>
+      <DividendNotice />
       <LargestHoldings {...portfolio} />
       <Section title={t('valueOverTime')}>
         {!quotes.error && <ConnectionBanner results={[closes]} />}
@@ -29,7 +30,6 @@ export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
       <Section title={t('returns')}>
         {history ? <ReturnTiles ledger={ledger} history={history} /> : <Skeleton rows={2} />}
       </Section>
-      {offers.length > 0 && <DividendOffers offers={offers} currency={ledger.currency} />}
     </>
   );
 }

@@ -12,7 +12,8 @@ import type { Fill } from '@/lib/order/fill';
 import type { RowDraft } from '@/lib/records/collections';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
-import { RefusalNotice, splitFacts } from '@/kits/ledgerChange/ChangeReview';
+import { RefusalNotice } from '@/kits/ledgerChange/ChangeReview';
+import { joinedFacts } from '@/kits/ledgerChange/joinedFacts';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { describeMarketError } from '@/kits/market/describeMarketError';
 import { refreshStaleQuotes } from '@/kits/valuation/freshQuotes';
@@ -86,7 +87,7 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={
         <>
-          {plan?.preview.ok === false && <RefusalNotice refusal={plan.preview.refusal} />}
+          {plan?.preview.ok === false && <RefusalNotice refusal={plan.preview.refusal} plan={plan} />}
           {moved && <Notice kind="warning" message={t('moved')} />}
           {refreshFailure !== null && (
             <Notice kind="warning" message={t('notRefreshed', { reason: refreshFailure })} />
@@ -103,7 +104,7 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       <Text variant="small" tone="quiet">
         {t('reviewNote')}
       </Text>
-      <Facts facts={[...splitFacts(plan?.splits ?? []), ...tradeFacts(run)]} />
+      <Facts facts={[...(plan ? joinedFacts(plan, run.currency) : []), ...tradeFacts(run)]} />
       <Divider />
       <Facts facts={cashFacts(run, { depositsGap: true })} />
       {planWarnings(run, { depositsGap: true }).map((message) => (

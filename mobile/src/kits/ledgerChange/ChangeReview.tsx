@@ -6,12 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import { useGo } from '@/hooks/useGo';
 import { findRow, type ChangePreview, type LedgerRefusal } from '@/lib/ledger';
 import type { BeforeAfter, PeriodEffect } from '@/lib/ledger/preview';
-import type { ChangePlan } from '@/lib/ledgerChange/planChange';
-import type { Split } from '@/lib/records/transaction';
+import type { Transaction } from '@/lib/records/transaction';
+import { movesShares, symbolOf } from '@/lib/records/transactionTypes';
 import { format } from '@/services/locale';
 import { useLedger } from '@/store/records';
 import { describeLedgerRefusal } from '@/kits/saving/describeRefusal';
+import { joinedFacts } from './joinedFacts';
 import { t } from './strings';
+import type { ReviewedPlan } from './useReviewedChange';
 
 interface RefusalProps {
   refusal: LedgerRefusal;
@@ -20,16 +22,22 @@ interface RefusalProps {
   /** A further sentence. */
   more?: string;
   actions?: Action[];
+  /** Where the order within a day is all that is in the way, the notice offers to change it. */
+  plan?: Pick<ReviewedPlan, 'moneyFirst' | 'putMoneyFirst'>;
 }
 
 /** Names the row that would break, says by how much, and links to it. */
-export function RefusalNotice({ refusal, ownId, more, actions = [] }: RefusalProps): ReactElement {
+export function RefusalNotice({ refusal, ownId, more, actions = [], plan }: RefusalProps): ReactElement {
   const go = useGo();
   const ledger = useLedger();
   const id = 'tx' in refusal && refusal.tx.id !== ownId ? findRow(ledger, refusal.tx.id)?.tx.id : undefined;
   const link = id ? [{ label: t('openRow'), onPress: () => go.push('Transaction', { id }) }] : [];
-  const message = [describeLedgerRefusal(refusal, ledger.currency), more].filter(Boolean).join(' ');
-  return <Notice kind="error" message={message} actions={[...link, ...actions]} />;
+  const onPress = plan?.moneyFirst === 'offered' && plan.putMoneyFirst;
+  const reorder = onPress ? [{ label: t('putMoneyFirst'), onPress }] : [];
+  const message = [describeLedgerRefusal(refusal, ledger.currency), onPress && t('moneyComesLater'), more]
+    .filter(Boolean)
+    .join(' ');
+  return <Notice kind="error" message={message} actions={[...reorder, ...link, ...actions]} />;
 }
 
 /** Cash and realized P&L before and after, of the earlier period too where the change lands in one. */
@@ -50,18 +58,21 @@ export function effectFacts(preview: ChangePreview): Fact[] {
   return [...(earlier ?? []), ...both(preview, (label) => label)];
 }
 
-export function splitFacts(splits: readonly Split[]): Fact[] {
-  return splits.map(({ symbol, ratio, date }) => ({
-    label: t('joinedSplit'),
-    value: t('joinedSplitValue', { symbol, ratio, date: format.day(date) }),
-  }));
+function describeUnheld([first, ...others]: readonly Transaction[]): string {
+  const terms = { symbol: symbolOf(first!)!, date: format.day(first!.date), count: others.length };
+  return [
+    t(movesShares(first!) ? 'noShares' : 'neverHeld', terms),
+    others.length > 0 && t('moreUnheld', terms),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** What a change to the ledger will do, or why it cannot be made. */
-export function ChangeReview({ plan, ownId }: { plan: ChangePlan; ownId?: string }): ReactElement {
-  const { preview, splits, repeats } = plan;
+export function ChangeReview({ plan, ownId }: { plan: ReviewedPlan; ownId?: string }): ReactElement {
+  const { preview, repeats, unheld } = plan;
   const { positions } = useLedger().current;
-  if (!preview.ok) return <RefusalNotice refusal={preview.refusal} ownId={ownId} />;
+  if (!preview.ok) return <RefusalNotice refusal={preview.refusal} ownId={ownId} plan={plan} />;
   if (repeats[0])
     return (
       <Notice
@@ -78,8 +89,11 @@ export function ChangeReview({ plan, ownId }: { plan: ChangePlan; ownId?: string
       : [{ label: t('shares', { symbol }), value: t('beforeAfter', { before, after }) }];
   });
   return (
-    <Card role="group" aria-label={t('review')}>
-      <Facts facts={[...effectFacts(preview), ...shares, ...splitFacts(splits)]} />
-    </Card>
+    <>
+      {unheld.length > 0 && <Notice kind="warning" message={describeUnheld(unheld)} />}
+      <Card role="group" aria-label={t('review')}>
+        <Facts facts={[...effectFacts(preview), ...shares, ...joinedFacts(plan, preview.ledger.currency)]} />
+      </Card>
+    </>
   );
 }

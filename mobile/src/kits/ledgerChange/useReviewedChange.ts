@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useHistories } from '@/hooks/queries/history';
 import { cachedQuote } from '@/hooks/queries/quotes';
 import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
@@ -8,10 +8,15 @@ import { newId } from '@/services/ids';
 import { useStoreState } from '@/store/records';
 import { useSaveChange } from './useSaveChange';
 
+export interface ReviewedPlan extends ChangePlan {
+  /** Takes up the offer in `moneyFirst`. */
+  putMoneyFirst?: () => void;
+}
+
 export interface ReviewedChange {
   /** For `ChangeReview`. Null while there is no draft yet, and once it is saved. */
-  plan: ChangePlan | null;
-  /** Reported splits may still join; offline, the cached ones do. */
+  plan: ReviewedPlan | null;
+  /** Reported splits and dividends may still join; offline, the cached ones do. */
   loading: boolean;
   busy: boolean;
   blocked: boolean;
@@ -23,16 +28,22 @@ export interface ReviewedChange {
 export function useReviewedChange(given: ChangeDraft | null, { skipsRepeats = false } = {}): ReviewedChange {
   const { records, ledger } = useStoreState();
   const { stage, save } = useSaveChange();
+  const [moneyFirst, setMoneyFirst] = useState(false);
   const draft = stage === 'closed' ? null : given;
-  const symbols = useMemo(() => (draft ? symbolsTouched(records.transactions, draft) : []), [records, draft]);
+  const symbols = useMemo(
+    () =>
+      draft ? [...new Set([...symbolsTouched(records.transactions, draft), ...(draft.recheck ?? [])])] : [],
+    [records, draft],
+  );
   const { data: histories, isLoading: loading } = useHistories(symbols);
   const plan = useMemo(() => {
     const factsOf: JoinContext['factsOf'] = (symbol) => ({
       quote: cachedQuote(symbol)?.quote,
       history: histories.get(symbol),
     });
-    return draft && planChange(draft, { records, ledger, factsOf, newId });
-  }, [draft, records, ledger, histories]);
+    const planned = draft && planChange(draft, { records, ledger, factsOf, newId }, { moneyFirst });
+    return planned && { ...planned, putMoneyFirst: () => setMoneyFirst(true) };
+  }, [draft, records, ledger, histories, moneyFirst]);
   const blocked = plan?.preview.ok === false || (!skipsRepeats && Boolean(plan?.repeats.length));
 
   return {

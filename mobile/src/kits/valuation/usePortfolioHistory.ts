@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import type { MarketResult } from '@/hooks/queries/client';
 import { useHistories } from '@/hooks/queries/history';
 import { rowsOf } from '@/lib/ledger';
-import { dividendOffers, type DividendOffer } from '@/lib/ledger/dividendOffers';
 import { closesOf, symbolsAtCost, usableHistories } from '@/lib/valuation/pricing';
 import { endingAt, rowsByHolding, valueOverTime, type ValueHistory } from '@/lib/ledger/valueHistory';
 import { useToday } from '@/hooks/useToday';
@@ -15,7 +14,6 @@ const MAX_CLOSED_HISTORIES = 200;
 interface PortfolioHistory {
   /** Undefined while prices are loading. */
   history: ValueHistory | undefined;
-  offers: DividendOffer[];
   closes: MarketResult<unknown>;
 }
 
@@ -37,14 +35,12 @@ export function usePortfolioHistory({ ledger, valuation, isLoading }: ValuedPort
     if (!ready) return undefined;
     const usable = usableHistories(closes.data, atCost.split(','), ledger.currency);
     const records = { transactions: ledger.rows.map((row) => row.tx), dismissals };
-    const reported = new Map(usable.map(({ symbol, dividends }) => [symbol, dividends ?? []]));
     return {
       history: valueOverTime(ledger, closesOf(usable, records), day),
-      offers: dividendOffers(ledger, reported, dismissals, day),
     };
   }, [ready, closes.data, atCost, ledger, dismissals, day]);
 
   const value = valuation.value.toNumber();
   const history = useMemo(() => past && endingAt(past.history, value), [past, value]);
-  return { history, offers: past?.offers ?? [], closes };
+  return { history, closes };
 }

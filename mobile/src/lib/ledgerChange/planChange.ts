@@ -1,13 +1,21 @@
+import { joinDividends, type JoinedDividends } from '../dividends/joinDividends';
 import { firstPeriodTouched, previewChange, type PreviewResult } from '../ledger/preview';
 import { emptyLedger } from '../ledger/replay';
-import type { Ledger } from '../ledger/types';
+import type { Ledger, LedgerChange } from '../ledger/types';
 import type { ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
+import { type JoinContext, type JoinedChange, joinSplits, symbolsTouched } from '../splits/joinSplits';
+import { withMoneyFirst } from './moneyFirst';
+import { withoutHolding } from './unheld';
 
 export interface ChangePlan extends JoinedChange {
   preview: PreviewResult;
+  dividends: JoinedDividends;
+  /** Rows of the draft whose symbol is not held at their date. */
+  unheld: Transaction[];
+  /** Set where the change goes through only with the money of some day put first. */
+  moneyFirst?: 'offered' | 'taken';
 }
 
 /** An edit keeps its entry order. New rows come after all that is recorded, in the order given. */
@@ -27,8 +35,12 @@ function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {
   return next && { period: index - ledger.periods.length, seq: ledger.rows[next.firstRow]!.tx.seq - 1 };
 }
 
-/** Every change to the ledger is made here: its rows are numbered, joined by reported splits, and replayed. */
-export function planChange({ recheck, period, ...draft }: ChangeDraft, given: JoinContext): ChangePlan {
+/** Every change to the ledger is made here: its rows are numbered, joined by reported splits and dividends, and replayed. */
+export function planChange(
+  { recheck, period, ...draft }: ChangeDraft,
+  given: JoinContext,
+  { moneyFirst = false } = {},
+): ChangePlan {
   const { records, ledger } = given;
   const currency = draft.settings?.baseCurrency;
   const newSeq = earlierPeriod(ledger, period ?? ledger.current.index)?.seq;
@@ -39,10 +51,24 @@ export function planChange({ recheck, period, ...draft }: ChangeDraft, given: Jo
     ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
     earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
-  const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, recheck);
-  const { put, remove } = joined.change;
-  return {
-    ...joined,
-    preview: previewChange(context.ledger, { put: put?.transactions, remove: remove?.transactions }),
+  const symbols = [...new Set([...symbolsTouched(records.transactions, draft), ...(recheck ?? [])])];
+  const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, symbols);
+  const { change, dividends } = joinDividends(joined.change, context, symbols);
+  const rows = { put: change.put?.transactions, remove: change.remove?.transactions };
+  const planOf = (put: LedgerChange['put']): ChangePlan => {
+    const preview = previewChange(context.ledger, { ...rows, put });
+    const unheld = preview.ok ? withoutHolding(preview.ledger, transactions) : [];
+    return {
+      ...joined,
+      change: { ...change, put: { ...change.put, transactions: put } },
+      dividends,
+      preview,
+      unheld,
+    };
   };
+
+  const plan = planOf(rows.put);
+  const reordered = !plan.preview.ok && withMoneyFirst(context.ledger, rows, plan.preview.refusal);
+  if (!reordered) return plan;
+  return moneyFirst ? { ...planOf(reordered), moneyFirst: 'taken' } : { ...plan, moneyFirst: 'offered' };
 }

@@ -30,6 +30,7 @@ export interface OrderChoices {
   fill?: Fill;
   answer?: SharesAnswer;
   movesDeposit: boolean;
+  moneyFirst?: boolean;
 }
 
 /** What keeps an order that replay may accept from being saved. */
@@ -138,7 +139,7 @@ export function planOrder(terms: OrderTerms, choices: OrderChoices, context: Ord
   const check = checkTypedPrice(terms, choices, context);
   const draft = { id: choices.id, ...figures, ...priceFields(terms, choices, check), ...(note && { note }) };
   const planWith = (...others: RowDraft[]): ChangePlan =>
-    planChange({ put: { transactions: [draft, ...others] } }, context);
+    planChange({ put: { transactions: [draft, ...others] } }, context, choices);
 
   const alone = planWith();
   const put = alone.change.put!.transactions!;

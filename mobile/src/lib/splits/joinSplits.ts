@@ -147,10 +147,9 @@ export function recordableSplits(symbols: readonly string[], context: JoinContex
 export function joinSplits(
   given: Change,
   context: JoinContext,
-  recheck: readonly string[] = [],
+  symbols: readonly string[] = symbolsTouched(context.records.transactions, given),
 ): JoinedChange {
   const { records, ledger } = context;
-  const symbols = [...new Set([...symbolsTouched(records.transactions, given), ...recheck])];
   if (symbols.length === 0) return { change: given, splits: [], repeats: [] };
 
   const change = withdrawingSplits(given, context);

@@ -1,0 +1,37 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('dividends', {
+  title: 'Reported dividends',
+  setting: 'When a holding pays a dividend',
+  cash: 'Cash',
+  reinvest: 'Reinvest',
+  ask: 'Ask',
+  'about.cash': 'It is added to your cash on its ex-date, for the shares that you held the day before.',
+  'about.reinvest':
+    'It buys more of the same shares at the close of its ex-date, fractions included, with no fee.',
+  'about.ask': 'Nothing is recorded until you add it here.',
+  stay: 'Dividends that are already recorded stay as they are.',
+  save: 'Save',
+  saved: 'Dividend setting saved',
+
+  waiting: 'Not recorded yet',
+  declined: 'Declined or deleted',
+  detail: '{{date}} · {{shares}} × {{perShare}}',
+  showEarlier: 'Show earlier',
+  emptyTitle: 'Nothing is waiting',
+  emptyMessage: 'Recorded dividends are in your history. Enter one yourself where the source reports none.',
+  enter: 'Enter a dividend',
+  offerTitle: '{{symbol}} dividend of {{date}}',
+  add: 'Add {{amount}}',
+  edit: 'Add with another amount or date',
+  decline: 'Do not offer it again',
+  addAll: 'Add all {{count}}',
+  declineAll: 'Decline all',
+  addAllTitle: 'Add {{count}} dividends?',
+  addAllMessage: 'They add {{amount}} to cash, each on its ex-date, from {{from}} to {{to}}.',
+  addThem: 'Add',
+  added_one: 'Dividend added',
+  added_other: '{{count}} dividends added',
+  wasDeclined_one: 'Dividend declined',
+  wasDeclined_other: '{{count}} dividends declined',
+});

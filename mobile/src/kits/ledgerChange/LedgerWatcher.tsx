@@ -1,0 +1,91 @@
+import { useEffect, useMemo } from 'react';
+import { showToast } from '@/components/ui/toast';
+import { refreshHistory, useHistories } from '@/hooks/queries/history';
+import { useQuotes } from '@/hooks/queries/quotes';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
+import { dueDividends, earningSymbols } from '@/lib/dividends/dueDividends';
+import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
+import { Decimal, sum } from '@/lib/money';
+import { isHistoryBehind, type MarketFacts } from '@/lib/splits/reported';
+import { format } from '@/services/locale';
+import { commit, getLedger, useLedger, useRecords } from '@/store/records';
+import { currentContext } from './changeContext';
+import { useDueDividends } from './dueStore';
+import { t } from './strings';
+
+const SYMBOLS_NAMED = 5;
+
+function nameSymbols(rows: readonly { symbol?: string }[]): string {
+  const symbols = [...new Set(rows.map((row) => row.symbol))];
+  return symbols.slice(0, SYMBOLS_NAMED).join(', ') + (symbols.length > SYMBOLS_NAMED ? '…' : '');
+}
+
+/** Empty where the plan changes nothing. */
+function noticeOf(
+  { splits, dividends: { added, changed, removed } }: ChangePlan,
+  sharesOf: (symbol: string) => Decimal | number,
+): string {
+  const sentences: string[] = [];
+  if (splits[0]) {
+    const { symbol, ratio, date } = splits[0];
+    const terms = { symbol, ratio, date: format.day(date), qty: format.quantity(sharesOf(symbol)) };
+    sentences.push(t('splitsRecorded', { ...terms, count: splits.length, symbols: nameSymbols(splits) }));
+  }
+  const paid = added.filter((tx) => tx.type === 'dividend');
+  if (paid.length > 0) {
+    const amount = format.money(sum(paid.map((tx) => new Decimal(tx.amount))), getLedger().currency);
+    sentences.push(
+      t(paid.length < added.length ? 'dividendsReinvested' : 'dividendsRecorded', {
+        count: paid.length,
+        symbols: nameSymbols(paid),
+        amount,
+      }),
+    );
+  }
+  if (changed.length + removed.length > 0) sentences.push(t('dividendsFollowed'));
+  return sentences.join(' ');
+}
+
+/** False where the ledger refuses it. A holding that lacks a split then stays marked "check split". */
+function catchUp(recheck: string[], factsOf: (symbol: string) => MarketFacts): boolean {
+  const plan = planChange({ recheck }, { ...currentContext(), factsOf });
+  const { preview } = plan;
+  if (!preview.ok) return false;
+  const message = noticeOf(plan, (symbol) => preview.ledger.current.positions.get(symbol)?.qty ?? 0);
+  if (message && commit(plan.change).ok) showToast({ message, important: true });
+  return true;
+}
+
+/** Records reported splits and dividends when they are first seen, and lists the dividends that wait for an answer. */
+export function LedgerWatcher(): null {
+  const ledger = useLedger();
+  const dismissals = useRecords((records) => records.dismissals);
+  const setting = useRecords((records) => records.settings.dividends);
+  const { positions } = ledger.current;
+  const held = useMemo(() => [...positions.keys()], [positions]);
+  const { data: quotes, isLoading } = useQuotes(held);
+  const painted = useAfterFirstPaint(!isLoading);
+  const watched = useMemo(() => (painted ? earningSymbols(ledger) : []), [painted, ledger]);
+  const { data: histories, isFetching } = useHistories(watched);
+  const factsOf = useMemo(
+    () =>
+      (symbol: string): MarketFacts => ({ quote: quotes.get(symbol), history: histories.get(symbol) }),
+    [quotes, histories],
+  );
+
+  const behind = held.filter((symbol) => isHistoryBehind(factsOf(symbol))).join(' ');
+  useEffect(() => {
+    if (behind) behind.split(' ').forEach(refreshHistory);
+  }, [behind]);
+
+  // Only a history shows whether the shares already count a split, so nothing is recorded while one is due.
+  useEffect(() => {
+    if (isFetching || !painted) return;
+    if (!catchUp(watched, factsOf)) for (const symbol of watched) catchUp([symbol], factsOf);
+    const asks = setting === 'ask' || setting === 'unasked';
+    const due = asks ? dueDividends({ ...currentContext(), factsOf }) : [];
+    useDueDividends.setState({ waiting: due.filter(({ declined }) => !declined).length });
+  }, [watched, factsOf, isFetching, painted, dismissals, setting]);
+
+  return null;
+}

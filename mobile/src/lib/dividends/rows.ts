@@ -1,0 +1,50 @@
+import type { Day } from '@stock-research/market/day';
+import { ONE, proportion, toDecimal, toUnits, type Units } from '../ledger/units';
+import { minorUnits } from '../money';
+import type { RowDraft } from '../records/collections';
+import type { Dividend, Trade, Transaction } from '../records/transaction';
+
+/** A dividend that knows which reported one it is. */
+export type Answer = Dividend & { symbol: string; exDate: Day };
+/** One whose amount still follows the trades that earned it. */
+export type Following = Answer & { shares: string; perShare: string };
+
+export const isAnswer = (tx: Transaction): tx is Answer =>
+  tx.type === 'dividend' && Boolean(tx.symbol && tx.exDate);
+export const isFollowing = (tx: Transaction): tx is Following => isAnswer(tx) && tx.perShare !== undefined;
+
+/** Also the id of the row that records it, the same everywhere, so that two browser tabs record it once. */
+export const payoutKey = (symbol: string, exDate: Day): string => `dividend:${symbol}:${exDate}`;
+
+/** Undefined where it rounds to nothing. */
+export function earnedBy(
+  held: Units,
+  symbol: string,
+  exDate: Day,
+  perShare: string,
+  currency: string,
+): RowDraft<Following> | undefined {
+  const amount = proportion(toUnits(perShare), held, ONE, ONE / BigInt(10 ** minorUnits(currency)));
+  if (amount === 0n) return undefined;
+  const figures = { amount: toDecimal(amount).toFixed(), shares: toDecimal(held).toFixed(), perShare };
+  return { id: payoutKey(symbol, exDate), type: 'dividend', symbol, date: exDate, exDate, ...figures };
+}
+
+/** The buy that spends a dividend at `price`, without a fee. Undefined where that buys nothing. */
+export function reinvestment(
+  { id, symbol, date, exDate, amount }: RowDraft<Answer>,
+  price: string,
+): RowDraft<Trade> | undefined {
+  const qty = toUnits(price) > 0n ? (toUnits(amount) * ONE) / toUnits(price) : 0n;
+  if (qty === 0n) return undefined;
+  const figures = { qty: toDecimal(qty).toFixed(), price, fee: '0', marketPrice: price };
+  return {
+    id: `${id}:buy`,
+    type: 'buy',
+    symbol,
+    date,
+    ...figures,
+    reinvests: exDate,
+    ...(date !== exDate && { marketDay: exDate }),
+  };
+}
