@@ -40,6 +40,8 @@ export async function investorRecords({ transactions = 50, entries = 50, scale =
   return {
     put: {
       transactions: await fundLedger(transactions, scale),
+      // The ledger lists its own dividends, so none joins it.
+      dismissals: [{ id: 'statement', kind: 'statement', date: '2005-01-03', until: '2099-12-31' }],
       watchlists: [{ id: 'list', name, order: 0, createdAt }],
       watchItems: ['ORCH.ZZ', 'KEEP.ZZ', 'DUST.ZZ', 'ALPN.ZZ', ...FUNDS].map((symbol, order) => ({
         id: `item-${order}`,

@@ -1,4 +1,4 @@
-import { buy, deposit, ledgerOf, sell } from '@/lib/ledger/testing/build';
+import { buy, deposit, ledgerOf, rename, sell } from '@/lib/ledger/testing/build';
 import { filterRows, NO_FILTER } from './filterRows';
 
 const { rows } = ledgerOf(
@@ -18,4 +18,12 @@ test.each([
   ['a note in any case', { text: ' birthday ' }, [2]],
 ])('filters by %s', (_, filter, expected) => {
   expect(days(filter)).toEqual(expected);
+});
+
+test('a symbol also finds the rows under its earlier name', () => {
+  const renamed = ledgerOf(...rows.map((row) => row.tx), rename('2025-01-06', 'AAA', 'NEW')).rows;
+  expect(filterRows(renamed, { ...NO_FILTER, symbol: 'NEW' }).map(({ tx }) => tx.type)).toEqual([
+    'rename',
+    'buy',
+  ]);
 });

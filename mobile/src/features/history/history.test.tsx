@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
-import { buy, deposit } from '@/lib/ledger/testing/build';
+import { buy, deposit, reset } from '@/lib/ledger/testing/build';
 import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -33,4 +33,40 @@ test('the deposit that paid for a buy cannot be deleted', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
   expect(getRecords().transactions).toContainEqual(paidIn);
+});
+
+test('a refund of tax is a negative amount, needs no symbol, and opens again as a refund', async () => {
+  await renderApp('LedgerEntry', { type: 'tax', symbol: 'ALFA' });
+  await press('Refunded', 'radio');
+  await press('Leave the symbol out');
+  await type('Amount', '1,5');
+  await press('Confirm');
+  const { tx } = getLedger().rows.at(-1)!;
+  expect([tx.amount, tx.symbol, `${getLedger().current.cash}`]).toEqual(['-1.5', undefined, '501.5']);
+  await renderApp('LedgerEntry', { type: 'tax', editId: tx.id });
+  expect(screen.getByRole('radio', { name: 'Refunded' })).toBeChecked();
+});
+
+test('a dividend of a symbol that was never held is remarked on, and can still be saved', async () => {
+  await renderApp('LedgerEntry', { type: 'dividend', symbol: 'BRVO', date: '2025-01-10', amount: '5' });
+  await screen.findByText('You had not held BRVO by 10 Jan 2025. Check the symbol and the date.');
+  await press('Confirm');
+  expect(`${getLedger().current.dividends}`).toBe('5');
+});
+
+test('starting cash dated before a reset goes into the new period', async () => {
+  resetStore({ put: { transactions: [paidIn, reset('2025-06-02')] } });
+  await renderApp('LedgerEntry', { type: 'deposit', date: '2025-01-02', amount: '70' });
+  await press('Confirm');
+  expect(getLedger().periods.map(({ cash }) => `${cash}`)).toEqual(['1000', '70']);
+});
+
+test('lowering a deposit offers to put the same day’s later money first', async () => {
+  const rows = [deposit('2025-01-02', 1000), buy('2025-01-02', 'ALFA', 9, 100), deposit('2025-01-02', 1000)];
+  resetStore({ put: { transactions: rows } });
+  await renderApp('LedgerEntry', { type: 'deposit', editId: rows[0]!.id });
+  await type('Amount', '10');
+  await press('Put the money first');
+  await press('Confirm');
+  expect(getLedger().rows.map(({ cash }) => `${cash}`)).toEqual(['10', '1010', '110']);
 });

@@ -6,6 +6,8 @@ import { Menu } from '@/components/ui/Sheet';
 import { Blank } from '@/components/ui/states';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
+import { type Ledger, rowsOf } from '@/lib/ledger';
+import { latestName, renamesOf } from '@/lib/ledger/renames';
 import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
 import { LotCard } from './LotCard';
 import { positionText } from './positionStrings';
@@ -15,13 +17,25 @@ import { ToldSplits } from '@/kits/splits/ToldSplits';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useValuation } from '@/kits/valuation/useValuation';
 
+function lastBought(ledger: Ledger, symbol: string): string {
+  return (
+    rowsOf(ledger)
+      .filter(({ tx }) => tx.type === 'buy' && tx.symbol === symbol)
+      .at(-1)?.tx.date ?? ''
+  );
+}
+
+/** The page of a symbol that was renamed is that of its new name. */
 export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement {
-  const { symbol } = route.params;
   const go = useGo();
   const portfolio = useValuation();
   const [menuOpen, setMenuOpen] = useState(false);
   const { ledger, valuation } = portfolio;
   const { currency } = ledger;
+  const asked = route.params.symbol;
+  const symbol = ledger.current.positions.has(asked)
+    ? asked
+    : latestName(renamesOf(ledger), asked, lastBought(ledger, asked));
   const holding = valuation.holdings.find((held) => held.symbol === symbol);
   const [result] = resultsBySymbol(ledger, (name) => name === symbol);
   const { questions } = useSplitQuestions({ held: [symbol] });

@@ -26,7 +26,14 @@ export function dividendBook(
   );
   const rows = period.filter((tx) => names.has(symbolOf(tx) ?? '')).sort(compareReplayOrder);
   const payouts =
-    rows[0] && !earlier ? payoutsOf([...names], rows[0].date, { records: { ...records, transactions: rows }, renames, currency, factsOf }) : [];
+    rows[0] && !earlier
+      ? payoutsOf([...names], rows[0].date, {
+          records: { ...records, transactions: rows },
+          renames,
+          currency,
+          factsOf,
+        })
+      : [];
   const dismissals = records.dismissals.filter(({ period: since = Infinity }) => since >= periods.length - 1);
   return { rows, payouts, dismissals, setting, currency };
 }

@@ -176,7 +176,7 @@ export function joinSplits(
 }
 
 function chooseSplits(
-  symbols: string[],
+  symbols: readonly string[],
   after: SplitRecords,
   context: JoinContext,
   isAccepted: (splits: Split[]) => boolean,

@@ -1,4 +1,4 @@
-import { buy, deposit, ledgerOf, plain, reset, sell } from '../ledger/testing/build';
+import { buy, cost, deposit, ledgerOf, plain, reset, sell, writeOff } from '../ledger/testing/build';
 import { DEFAULT_SETTINGS } from '../records/settings';
 import { taxChoices, taxStatement, type TaxSelection } from './statement';
 
@@ -51,4 +51,23 @@ test('offers this year, the years with a trade and every traded symbol', () => {
     symbols: ['A', 'B', 'OLD'],
     firstShown: '2025',
   });
+});
+
+test('counts a write-off as a loss, and lists fee and tax rows without taking them off a gain', () => {
+  const rows = [deposit('2024-01-02', 500), buy('2024-01-02', 'A', 2, 100, 4), writeOff('2025-03-03', 'A')];
+  const charged = ledgerOf(
+    ...rows,
+    cost('fee', '2025-03-03', 9),
+    cost('tax', '2025-04-01', 3),
+    cost('tax', '2025-05-01', -1, 'A'),
+  );
+  const year = { from: '2025-01-01', to: '2025-12-31', symbol: null, includeBeforeReset: false };
+  expect(plain(taxStatement(charged, year, DEFAULT_SETTINGS))).toMatchObject({
+    long: '-204',
+    estimate: '0',
+    charges: '9',
+    taxPaid: '2',
+    rows: [{ qty: '2', proceeds: '0' }],
+  });
+  expect(taxChoices(charged, '2026-01-05').firstShown).toBe('2025');
 });
