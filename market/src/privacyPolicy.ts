@@ -13,7 +13,7 @@ export const PRIVACY_POLICY = {
     },
     {
       heading: 'What the market server keeps',
-      text: 'The server sets no cookie and logs no address, symbol or search text. It counts requests by address, in memory only, to limit their rate. If it relays another feed, it passes on the question but not your address. Whoever runs the server, or a proxy in front of it, may keep logs of their own.',
+      text: 'The server sets no cookie and logs no address, symbol or search text. It counts requests by address, in memory only, to limit their rate. If it relays another feed, it passes on the question but not your address. If it downloads prices, it passes on the symbol alone, and keeps those prices in a file named after it. Whoever runs the server, or a proxy in front of it, may keep logs of their own.',
     },
     {
       heading: 'App Lock',

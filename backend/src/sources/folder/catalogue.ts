@@ -10,6 +10,7 @@ import { newestQuote } from './newestQuote';
 import type { GivenSplits } from './splitsFile';
 import { DEFAULT_CURRENCY, type Listings } from './symbolsFile';
 
+const MS_PER_MINUTE = 60_000;
 const NO_LISTINGS: Listings = new Map();
 const NO_SPLITS: GivenSplits = new Map();
 const NO_QUOTES = new Map<string, GivenQuote>();
@@ -46,6 +47,7 @@ function createCatalogue(folder: DataFolder, [directory, listings, givenSplits, 
     return { listing, files: files ?? {}, splits };
   };
 
+  const madeQuotes = new Map<string, { basis: unknown[]; made: Quote | undefined }>();
   function quote(symbol: string): Quote | undefined {
     const found = find(symbol);
     if (!found) return undefined;
@@ -56,7 +58,13 @@ function createCatalogue(folder: DataFolder, [directory, listings, givenSplits, 
       const read = (): LastClose[] => (names ? [folder.lastClose.intraday(names, splits)] : []);
       return daily ? unlessUnreadable(read, []) : read();
     });
-    return newestQuote(listing, { daily, intraday, given: quotes.get(symbol) }, folder.now());
+    // Only the market's state changes with the clock.
+    const basis = [Math.floor(folder.now() / MS_PER_MINUTE), daily, intraday[0], intraday[1]];
+    if (!madeQuotes.get(symbol)?.basis.every((part, index) => part === basis[index])) {
+      const made = newestQuote(listing, { daily, intraday, given: quotes.get(symbol) }, folder.now());
+      madeQuotes.set(symbol, { basis, made });
+    }
+    return madeQuotes.get(symbol)!.made;
   }
 
   function searchableListings(): SymbolMatch[] {

@@ -1,5 +1,6 @@
 import { MarketError } from '@stock-research/market/marketData';
 import type { ReportedSplit } from '@stock-research/market/schemas';
+import { performance } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 import type { DataFolder } from './dataFolder';
 import type { FileKind } from './directory';
@@ -7,6 +8,7 @@ import { unlessUnreadable, unreadable } from './fileCache';
 import { FileError } from './fileError';
 
 const BUSY_MS = 20;
+const MAX_RESTS = 50;
 
 export interface Finding {
   /** `notice` is for a file that is served all the same. */
@@ -44,9 +46,17 @@ function givenSplits(folder: DataFolder, symbol: string): ReportedSplit[] | unde
   return splits instanceof FileError ? undefined : splits;
 }
 
+async function restUntilQuiet(ms: number): Promise<void> {
+  for (let rests = 0; rests < MAX_RESTS; rests++) {
+    const before = performance.eventLoopUtilization();
+    await setTimeout(ms);
+    if (performance.eventLoopUtilization(before).utilization < 0.5) return;
+  }
+}
+
 /**
  * Reads every file once and yields what is wrong with it or was put right, which also readies every quote. It rests
- * for as long as it works, so that the server answers meanwhile.
+ * for as long as it works, and longer while the server is busy with requests.
  */
 export async function* checkFolder(folder: DataFolder): AsyncGenerator<Finding> {
   const { shared, bySymbol, misnamed } = folder.directory();
@@ -58,7 +68,7 @@ export async function* checkFolder(folder: DataFolder): AsyncGenerator<Finding> 
       yield* findingsOf(folder, kind as FileKind, names, symbol);
     const busyMs = performance.now() - busySince;
     if (busyMs > BUSY_MS) {
-      await setTimeout(busyMs);
+      await restUntilQuiet(busyMs);
       busySince = performance.now();
     }
   }

@@ -83,7 +83,7 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
     directory,
     symbols: cachedReader(path, readSymbolsFile, upToFiles(1)),
     splits: cachedReader(path, (text) => readSplitsFile(text, today()), upToFiles(1)),
-    prices: { daily: prices('daily', 64), intraday: prices('intraday', 24) },
+    prices: { daily: prices('daily', 32), intraday: prices('intraday', 20) },
     lastClose: { daily: lastClose('daily'), intraday: lastClose('intraday') },
     quotes: json(JSON_READERS.quotes),
     ipos: json(JSON_READERS.ipos),

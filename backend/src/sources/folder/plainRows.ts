@@ -1,28 +1,28 @@
 import { isDay, type Day } from '@stock-research/market/day';
 import { readTable } from '@stock-research/market/table/table';
+import { readDigits } from './digits';
 import { layoutOf, PRICE_COLUMNS, type PriceTable } from './priceColumns';
 import { barOf, splitRatioOf, type PriceRow } from './priceRows';
 
 const FIRST_LINES = /^(?:[^\n]{0,500}\n){2,5}/;
 const MAX_PLAIN_ROWS = 50_000;
 
-const USUAL_YEARS = /^(19|20)/;
-const DAY_CELL = String.raw`(\d{4}-\d\d-\d\d)(?:[ T]\d\d:\d\d:\d\d(?:Z|[-+]\d\d:\d\d)?)?`;
-const NUMBER_CELL = String.raw`(\d{1,20}(?:\.\d{1,24})?|null|)`;
+const DAY_CELL = /(?:19|20)\d\d-\d\d-\d\d(?:[ T]\d\d:\d\d:\d\d(?:Z|[-+]\d\d:\d\d)?)?/y;
+const DAY_LENGTH = 10;
 
 /** Every file has the same days, so each is checked once and its text is held once. */
-const knownDays = new Map<string, Day>();
+const knownDays = new Map<number, Day>();
 
-function knownDay(text: string): Day | null {
-  const known = knownDays.get(text);
+function dayAt(text: string, start: number): Day | undefined {
+  let key = 0;
+  for (let at = start; at < start + DAY_LENGTH; at++) {
+    const digit = text.charCodeAt(at) - 48;
+    if (digit >= 0) key = key * 10 + digit;
+  }
+  const known = knownDays.get(key);
   if (known) return known;
-  if (!USUAL_YEARS.test(text) || !isDay(text)) return null;
-  knownDays.set(text, text);
-  return text;
-}
-
-function figureAt(cells: string[], column: number | undefined): number | null {
-  return column === undefined ? null : Number(cells[column + 1]) || null;
+  const day = text.slice(start, start + DAY_LENGTH);
+  return isDay(day) ? knownDays.set(key, day).get(key) : undefined;
 }
 
 function startOfLine(text: string, line: number): number {
@@ -43,37 +43,41 @@ export function readPlainRows(text: string): { table: PriceTable; rows: PriceRow
   const { columns, headings, separator } = table;
   if (separator !== ',' || columns.symbol !== undefined) return null;
 
-  const cellPatterns = headings.map((_, column) => (column === columns.date ? DAY_CELL : NUMBER_CELL));
-  const rowPattern = new RegExp(String.raw`${cellPatterns.join()}(?:\r?\n|$)`, 'y');
   const { splitColumn } = layoutOf(table);
   const { date, open, high, low, close, volume, adjClose, dividend } = columns;
   const split = splitColumn ? columns[splitColumn] : undefined;
+  const numbers = new Float64Array(headings.length);
+  const figure = (column: number | undefined): number | null =>
+    column === undefined ? null : numbers[column] || null;
 
   const rows: PriceRow[] = [];
   let { line } = result.table.rows[0];
-  rowPattern.lastIndex = startOfLine(text, line);
-  while (rowPattern.lastIndex < text.length) {
-    const cells = rowPattern.exec(text);
-    const time = cells && knownDay(cells[date! + 1]!);
-    if (!time || rows.length === MAX_PLAIN_ROWS) return null;
-    const price = figureAt(cells, close);
+  let at = startOfLine(text, line);
+  while (at < text.length) {
+    let time: Day | undefined;
+    for (let column = 0; column < numbers.length; column++) {
+      if (column > 0 && text[at++] !== ',') return null;
+      if (column === date) {
+        DAY_CELL.lastIndex = at;
+        time = DAY_CELL.test(text) ? dayAt(text, at) : undefined;
+        at = DAY_CELL.lastIndex;
+      } else {
+        const end = readDigits(text, at, numbers, column);
+        if (Number.isNaN(numbers[column])) return null;
+        at = end === at && text.startsWith('null', at) ? at + 'null'.length : end;
+      }
+    }
+    if (text[at] === '\r') at++;
+    if (!time || (at < text.length && text[at++] !== '\n') || rows.length === MAX_PLAIN_ROWS) return null;
+    const price = figure(close);
     rows.push({
       line: line++,
       time,
       bar:
-        price === null
-          ? null
-          : barOf(
-              time,
-              figureAt(cells, open),
-              figureAt(cells, high),
-              figureAt(cells, low),
-              price,
-              figureAt(cells, volume),
-            ),
-      adjClose: figureAt(cells, adjClose),
-      dividend: figureAt(cells, dividend),
-      splitRatio: splitRatioOf(figureAt(cells, split)),
+        price === null ? null : barOf(time, figure(open), figure(high), figure(low), price, figure(volume)),
+      adjClose: figure(adjClose),
+      dividend: figure(dividend),
+      splitRatio: splitRatioOf(figure(split)),
     });
   }
   return { table, rows };
