@@ -62,7 +62,7 @@ async function saveSplits(page: Page) {
 
 async function expectHeld(page: Page, symbol: string, shares: number) {
   await page.goto(`/holdings/${symbol}`);
-  await expect(page.getByText(new RegExp(`^${shares} shares at \\$`))).toBeVisible();
+  await expect(fact(page, 'Quantity', String(shares))).toBeVisible();
   await page.waitForLoadState('networkidle');
   await expect(page.getByText(`Did ${symbol} split?`)).toBeHidden();
 }
@@ -246,7 +246,8 @@ test.describe('on real prices that do not list their splits', () => {
   });
 
   test('a split that the first release guessed stands until it is corrected', async ({ page }) => {
-    await openPortfolio(page, buy('2022-01-21', 'AMZN', 10, 2999), split('2026-05-29', 'AMZN', '21:1'));
+    const transactions = [cash, buy('2022-01-21', 'AMZN', 10, 2999), split('2026-05-29', 'AMZN', '21:1')];
+    await seedRecords(page, { put: { transactions } });
     await expectHeld(page, 'AMZN', 210);
     await button(page, 'Change').click();
     await field(splitsSheet(page), 'Split date').fill('2022-06-06');
