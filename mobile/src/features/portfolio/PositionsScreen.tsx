@@ -7,6 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useGo } from '@/hooks/useGo';
 import type { Holding } from '@/lib/ledger';
 import { HOLDING_ORDERS, orderHoldings, roundedWeights } from '@/lib/ledger/holdingOrder';
@@ -35,6 +37,7 @@ export function PositionsScreen(): ReactElement {
   const closed = closedPositions(ledger);
   const weights = roundedWeights(valuation).bySymbol;
   const isOpen = showing === 'open';
+  const { questions } = useSplitQuestions({ held: (isOpen ? holdings : closed).map(({ symbol }) => symbol) });
 
   const header = (
     <>
@@ -47,6 +50,7 @@ export function PositionsScreen(): ReactElement {
           { value: 'closed', label: positionText('closed', { count: closed.length }) },
         ]}
       />
+      <SplitQuestions questions={questions} />
       {isOpen && holdings.length > 0 && (
         <>
           <MarketNotice results={[quotes]} />
@@ -88,7 +92,11 @@ export function PositionsScreen(): ReactElement {
             awaitingPrice={quotes.isLoading}
           />
         ) : (
-          <ClosedCard result={item} currency={currency} />
+          <ClosedCard
+            result={item}
+            currency={currency}
+            inDoubt={questions.some(({ symbol }) => symbol === item.symbol)}
+          />
         )
       }
     />
@@ -119,23 +127,27 @@ function SortChips(): ReactElement {
   );
 }
 
-function ClosedCard({ result, currency }: { result: SymbolResult; currency: string }): ReactElement {
+function ClosedCard(props: { result: SymbolResult; currency: string; inDoubt: boolean }): ReactElement {
+  const { result, currency, inDoubt } = props;
   const go = useGo();
   const { symbol, firstDate, lastTradeDate, realizedPnL, costSold, dividends } = result;
   const lines = [spanText(firstDate, lastTradeDate!)];
   if (!dividends.isZero())
     lines.push(positionText('plusDividends', { amount: format.money(dividends, currency) }));
+  const gain = {
+    icon: trendIcon(realizedPnL),
+    iconTone: toneOf(realizedPnL),
+    value: gainText(realizedPnL, currency),
+    valueTone: toneOf(realizedPnL),
+    subvalue: rateText(gainFraction(realizedPnL, costSold)),
+  };
   return (
     <ListRow
       symbol
       title={symbol}
-      icon={trendIcon(realizedPnL)}
-      iconTone={toneOf(realizedPnL)}
       detail={lines.join('\n')}
       detailLines={4}
-      value={gainText(realizedPnL, currency)}
-      valueTone={toneOf(realizedPnL)}
-      subvalue={rateText(gainFraction(realizedPnL, costSold))}
+      {...(inDoubt ? { icon: 'question', iconTone: 'warning', subvalue: t('checkSplit') } : gain)}
       onPress={() => go.navigate('Holding', { symbol })}
     />
   );

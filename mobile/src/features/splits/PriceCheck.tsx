@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import { relativeGap } from '@stock-research/market/splitRatio';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
+import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { priceText } from '@/kits/splits/describeQuestion';
 import { DAY_RANGE } from '@/lib/splits/agreement';
@@ -24,11 +24,11 @@ export function PriceCheck(props: { witness: Witness; close: number; currency: s
     { label: t('close'), value: priceText(close, currency) },
   ];
   return (
-    <Card role="status" aria-label={t('check')} aria-live="polite">
+    <Stack gap="xs" role="status" aria-label={t('check')} aria-live="polite">
       <Facts facts={facts} />
       <Text variant="small" tone={fits ? 'gain' : 'warning'}>
         {t(fits ? 'fits' : 'differs')}
       </Text>
-    </Card>
+    </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { Inline } from '@/components/ui/layout';
@@ -71,13 +71,17 @@ export function SplitRow({ form, index, row, source, gap, onRemove }: Props): Re
           />
         </>
       ) : (
-        <DateField
-          control={control}
-          name={`rows.${index}.date`}
-          label={t('date')}
-          hint={t('dateHint')}
-          latest={today}
-        />
+        <Inline>
+          <DateField
+            grow
+            control={control}
+            name={`rows.${index}.date`}
+            label={t('date')}
+            hint={t('dateHint')}
+            latest={today}
+          />
+          <IconButton icon="trash-o" tone="quiet" label={t('remove')} onPress={onRemove} />
+        </Inline>
       )}
       {row.verdict === 'split' && (
         <Inline top gap="snug">
@@ -90,7 +94,6 @@ export function SplitRow({ form, index, row, source, gap, onRemove }: Props): Re
           <Chips label={t('likely')} options={ratios} value={ratioOf(row)} onChange={choose} />
         </Field>
       )}
-      {!row.jump && <Button variant="plain" icon="trash-o" label={t('remove')} onPress={onRemove} />}
     </Card>
   );
 }

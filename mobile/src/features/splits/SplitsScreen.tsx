@@ -139,7 +139,10 @@ function SplitsSheet({ params, history }: { params: Params; history: History }):
       dirty={isDirty}
       footer={
         (isDirty || !hasRemedy) && (
-          <Button label={t('save')} busy={busy} disabled={blocked} onPress={submit} />
+          <>
+            {witness && close && <PriceCheck witness={witness} close={close} currency={source.currency} />}
+            <Button label={t('save')} busy={busy} disabled={blocked} onPress={submit} />
+          </>
         )
       }
     >
@@ -149,8 +152,7 @@ function SplitsSheet({ params, history }: { params: Params; history: History }):
           <Remedy question={question} />
         </>
       )}
-      {!hasRemedy && <Text tone="quiet">{t('intro')}</Text>}
-      {witness && close && <PriceCheck witness={witness} close={close} currency={source.currency} />}
+      {(!hasRemedy || fields.length > 0) && <Text tone="quiet">{t(hasRemedy ? 'orCorrect' : 'intro')}</Text>}
       {fields.map((field, index) => (
         <SplitRow
           key={field.id}

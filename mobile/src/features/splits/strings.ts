@@ -6,6 +6,7 @@ export const t = defineStrings('splits', {
   noPrices: 'There is nothing to check a split against. You can record one as a transaction.',
   recordByHand: 'Record a split',
   intro: 'Enter each split with its date and ratio, as your broker or the company gives them.',
+  orCorrect: 'Or correct the splits themselves, which the source does not report.',
   reported: 'Reported by the source',
   reportedSplit: '{{ratio}} split',
 
@@ -17,7 +18,7 @@ export const t = defineStrings('splits', {
   dateHint: 'The first day at the new price.',
   newShares: 'New shares',
   oldShares: 'Old shares',
-  likely: 'Ratios that would fit',
+  likely: 'Likely ratios',
   remove: 'Remove this split',
   add: 'Add a split',
   addAnother: 'Add another split',
@@ -27,9 +28,9 @@ export const t = defineStrings('splits', {
 
   check: 'Check',
   paid: 'Your price on {{date}}',
-  close: 'Close that day, as traded',
+  close: 'Close, by these splits',
   fits: 'These agree.',
-  differs: 'Still far apart: a split may be missing or wrong.',
+  differs: 'Far apart: a split is missing or wrong.',
   save: 'Save',
   saved: 'Saved the splits of {{symbol}}',
 

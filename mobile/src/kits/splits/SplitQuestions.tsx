@@ -55,5 +55,13 @@ function Question({ question }: { question: SplitQuestion }): ReactElement {
   }
 
   const message = `${describeQuestion(question, currency)} ${t('waits')}`;
-  return <Notice kind="warning" title={t('title', { symbol })} message={message} actions={actionsOf()} />;
+  const isKnown = question.kind === 'unrecorded' || question.kind === 'mixed';
+  return (
+    <Notice
+      kind="warning"
+      title={t(isKnown ? 'knownTitle' : 'title', { symbol })}
+      message={message}
+      actions={actionsOf()}
+    />
+  );
 }

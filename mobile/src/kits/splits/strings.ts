@@ -2,6 +2,7 @@ import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('splitQuestion', {
   title: 'Did {{symbol}} split?',
+  knownTitle: 'Check the split of {{symbol}}',
   suspect: 'Its price jumped on {{date}} as it would in a split of about {{ratio}}. The source does not say.',
   unrecorded: 'Its {{ratio}} split on {{date}} is not in your history.',
   unexplained:

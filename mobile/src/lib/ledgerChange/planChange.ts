@@ -52,8 +52,12 @@ export function planChange(
     earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
   const symbols = [...new Set([...symbolsTouched(records.transactions, draft), ...(recheck ?? [])])];
-  const joined = joinSplits({ ...draft, put: { ...draft.put, transactions } }, context, symbols);
-  const { change, dividends } = joinDividends(joined.change, context, symbols);
+  const { factsOf, ...joined } = joinSplits(
+    { ...draft, put: { ...draft.put, transactions } },
+    context,
+    symbols,
+  );
+  const { change, dividends } = joinDividends(joined.change, { ...context, factsOf }, symbols);
   const rows = { put: change.put?.transactions, remove: change.remove?.transactions };
   const planOf = (put: LedgerChange['put']): ChangePlan => {
     const preview = previewChange(context.ledger, { ...rows, put });

@@ -148,9 +148,9 @@ export function joinSplits(
   given: Change,
   context: JoinContext,
   symbols: readonly string[] = symbolsTouched(context.records.transactions, given),
-): JoinedChange {
+): JoinedChange & Pick<JoinContext, 'factsOf'> {
   const { records, ledger } = context;
-  if (symbols.length === 0) return { change: given, splits: [], repeats: [] };
+  if (symbols.length === 0) return { change: given, splits: [], repeats: [], factsOf: context.factsOf };
 
   const change = withdrawingSplits(given, context);
   const ids = replacedIds(change);
@@ -172,7 +172,7 @@ export function joinSplits(
   const isAccepted = (splits: Split[]): boolean =>
     applyChange(ledger, { put: [...put, ...splits], remove }).ok;
   const splits = chooseSplits(symbols, after, { ...context, factsOf }, isAccepted);
-  return { change: withRows([...put, ...splits], remove), splits, repeats };
+  return { change: withRows([...put, ...splits], remove), splits, repeats, factsOf };
 }
 
 function chooseSplits(

@@ -116,6 +116,16 @@ describe('a price that is off a silent source', () => {
     );
   });
 
+  test('brings its worked-out dividends as they were paid, in the same change as the answer', () => {
+    const history = {
+      ...silent.history,
+      dividends: [{ date: '2024-02-15', amount: 0.25 }],
+      dividendsDerived: true,
+    };
+    const after = tell(holding([tenAt400], { history }), FOUR_FOR_ONE);
+    expect(after.ledger.current.dividends.toString()).toBe('10');
+  });
+
   test('that was kept takes the true split by hand without complaint', () => {
     const context = holding([{ ...tenAt400, marketPrice: '100' }], silent);
     expectSettledAt(add(context, split('2024-03-04', SYMBOL, '4:1')), '40');
