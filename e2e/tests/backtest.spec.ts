@@ -151,12 +151,22 @@ test('a half-typed draft survives a reload', async ({ page }) => {
 test('loading shows progress and can be cancelled', async ({ page }) => {
   await setUpBacktest(page, swing);
   const held = [];
-  await page.route('**/v1/history?symbol=SWING*', (route) => held.push(route));
+  // The first reply leaves one history for later.
+  await page.route('**/v1/histories?*', (route) => {
+    const url = new URL(route.request().url());
+    const others = url.searchParams
+      .get('symbols')
+      .split(',')
+      .filter((symbol) => symbol !== 'SWING');
+    url.searchParams.set('symbols', others.join());
+    return others.length > 0 ? route.continue({ url: url.href }) : held.push(route);
+  });
   await button(page, 'Run backtest').click();
   await expect(page.getByText('Loading history: 2 of 3')).toBeVisible();
   await button(page, 'Cancel').click();
 
-  const reply = page.waitForResponse('**/v1/history?symbol=SWING*');
+  await expect.poll(() => held.length).toBe(1);
+  const reply = page.waitForResponse('**/v1/histories?*');
   await held[0].continue();
   await reply;
   await field(page, 'Starting capital').fill('2000');

@@ -3,7 +3,7 @@ import { expectDrawn } from '../support/screens';
 import { seedRecords } from '../support/seed';
 import { expect, test } from '../support/test';
 
-const MARKET_PARAMETERS = /^(symbols?|timeframe|leadIn|from|to|q|expiry|week)$/;
+const MARKET_PARAMETERS = /^(symbols?|timeframe|leadIn|from|to|marks|q|expiry|week)$/;
 /** What any browser sends by itself. The page's own address, which can hold a record's id, is not among them. */
 const BROWSER_HEADERS = /^(accept(-encoding|-language)?|connection|host|if-none-match|sec-.*|user-agent)$/;
 

@@ -5,7 +5,7 @@ import { Section } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Chips';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
-import { useHistories } from '@/hooks/queries/history';
+import { useLedgerHistories } from '@/hooks/queries/history';
 import { cachedQuote } from '@/hooks/queries/quotes';
 import { useGo } from '@/hooks/useGo';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
@@ -27,7 +27,7 @@ export function DividendsScreen(): ReactElement {
   const [picked, setPicked] = useState<Choice>();
   const choice = picked ?? (setting === 'unasked' ? 'cash' : setting);
   const symbols = useMemo(() => earningSymbols(ledger), [ledger]);
-  const histories = useHistories(symbols);
+  const histories = useLedgerHistories(symbols);
   const due = useMemo(() => {
     const factsOf = (symbol: string): MarketFacts => ({
       quote: cachedQuote(symbol)?.quote,

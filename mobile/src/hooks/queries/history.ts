@@ -1,33 +1,60 @@
+import { addDays, type Day } from '@stock-research/market/day';
 import type { MarketError } from '@stock-research/market/marketData';
 import type { History } from '@stock-research/market/schemas';
-import { useQueries, type QueryObserverResult, type UseQueryOptions } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  type Query,
+  type QueryObserverResult,
+  useQueries,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import type { Ledger } from '@/lib/ledger';
+import { getLedger, useLedger } from '@/store/records';
 import { MINUTE, oldestOf, queryClient, type MarketResult } from './client';
 import { useConnection } from './connection';
-import { resourceOptions, useResource, type Resource } from './resource';
+import { fetchHistory, type KeptHistory } from './historyBatches';
+import { resourceOptions } from './resource';
 import { answeredHistory, useStatements } from './splitAnswers';
-import { limitConcurrency } from './limitConcurrency';
 
-const schedule = limitConcurrency(4);
+/*
+ * A symbol has one cached history. It starts where its most demanding use so far needs it to: the ledger's figures
+ * need the ledger's years alone, which is a fraction of thirty.
+ */
 
-function historyResource(symbol: string): Resource<History> {
-  return {
-    name: `history ${symbol} `,
-    call: (market) => market.history({ symbol }),
-    freshForMs: 10 * MINUTE,
-    schedule,
-  };
+const DAYS_BEFORE_LEDGER = 31;
+const ledgerStarts = new WeakMap<Ledger, Day | undefined>();
+
+/** A 1 January, so that most backdated trades leave it as it is. */
+export function ledgerStart(ledger: Ledger = getLedger()): Day | undefined {
+  if (!ledgerStarts.has(ledger)) {
+    const first = ledger.rows.reduce((day, { tx }) => (day && day < tx.date ? day : tx.date), '');
+    ledgerStarts.set(ledger, first ? `${addDays(first, -DAYS_BEFORE_LEDGER).slice(0, 4)}-01-01` : undefined);
+  }
+  return ledgerStarts.get(ledger);
 }
 
-function currentOptions(symbol: string): UseQueryOptions<History> {
-  return resourceOptions(historyResource(symbol), useConnection.getState().sourceEpoch);
+const reachesBack = (history: KeptHistory, from: Day | undefined): boolean =>
+  (history.from ?? '') <= (from ?? '');
+
+function historyOptions(
+  symbol: string,
+  from?: Day,
+  sourceEpoch = useConnection.getState().sourceEpoch,
+): UseQueryOptions<KeptHistory> {
+  return resourceOptions<KeptHistory>(
+    {
+      name: `history ${symbol} `,
+      load: (known) => fetchHistory(symbol, known && reachesBack(known, from) ? known.from : from, known),
+      freshForMs: 10 * MINUTE,
+      suffices: (history) => reachesBack(history, from),
+    },
+    sourceEpoch,
+  );
 }
 
-/** All the daily closes there are. Nothing is asked until there is a symbol. */
-export function useHistory(symbol: string | undefined): MarketResult<History | undefined> {
-  const result = useResource(historyResource(symbol ?? ''), { enabled: Boolean(symbol) });
-  const statements = useStatements();
-  return { ...result, data: result.data && answeredHistory(result.data, statements) };
+async function ensureHistory(symbol: string, from?: Day): Promise<void> {
+  // The call that it joined may have been for fewer years.
+  while (!reachesBack(await queryClient.query(historyOptions(symbol, from)), from));
 }
 
 interface Histories extends MarketResult<ReadonlyMap<string, History>> {
@@ -35,16 +62,16 @@ interface Histories extends MarketResult<ReadonlyMap<string, History>> {
 }
 
 interface Combined {
-  loaded: (History | undefined)[];
+  kept: (KeptHistory | undefined)[];
   failures: (MarketError | null)[];
   isLoading: boolean;
   isFetching: boolean;
   asOf: number | undefined;
 }
 
-function combine(queries: QueryObserverResult<History>[]): Combined {
+function combine(queries: QueryObserverResult<KeptHistory>[]): Combined {
   return {
-    loaded: queries.map((query) => query.data),
+    kept: queries.map((query) => query.data),
     failures: queries.map((query) => query.error),
     isLoading: queries.some((query) => query.isLoading),
     isFetching: queries.some((query) => query.isFetching),
@@ -58,50 +85,83 @@ function bySymbol<Value>(symbols: string, values: (Value | null | undefined)[]):
   );
 }
 
-/** `data` holds the histories that have arrived, and stays the same object until one changes. */
-export function useHistories(symbols: readonly string[]): Histories {
+/**
+ * The daily closes from `from` on at least; without it, all there are. After a failure, a saved copy that has the
+ * ledger's years stands in. `data` holds those that have arrived, and stays the same object until one changes.
+ */
+export function useHistories(symbols: readonly string[], from?: Day): Histories {
   const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
   const distinct = [...new Set(symbols)];
   const list = distinct.join(',');
   const queries = distinct.map((symbol) => ({
-    ...resourceOptions(historyResource(symbol), sourceEpoch),
+    ...historyOptions(symbol, from, sourceEpoch),
     // Spares a tracking proxy per history on each update of any of them.
     notifyOnChangeProps: 'all' as const,
   }));
-  const { loaded, failures, ...progress } = useQueries({ queries, combine }, queryClient);
+  const { kept, failures, isLoading, isFetching, asOf } = useQueries({ queries, combine }, queryClient);
   const statements = useStatements();
-  const data = useMemo(
-    () =>
-      bySymbol(
-        list,
-        loaded.map((history) => history && answeredHistory(history, statements)),
-      ),
-    [list, loaded, statements],
-  );
+  const start = ledgerStart(useLedger());
+  const data = useMemo(() => {
+    const usable = kept.map((history, index) =>
+      history && (reachesBack(history, from) || (failures[index] && reachesBack(history, start)))
+        ? answeredHistory(history, statements)
+        : undefined,
+    );
+    return bySymbol(list, usable);
+  }, [list, kept, failures, from, start, statements]);
   const errors = useMemo(() => bySymbol(list, failures), [list, failures]);
 
+  const tooShort = distinct
+    .filter((_, at) => kept[at] && !failures[at] && !reachesBack(kept[at], from))
+    .join();
+  useEffect(() => {
+    // A failure shows in the query.
+    if (tooShort)
+      for (const symbol of tooShort.split(',')) ensureHistory(symbol, from).catch(() => undefined);
+  }, [tooShort, from]);
+
   function retry(): void {
+    const predicate = (query: Query): boolean => query.state.error !== null || query.isStale();
     for (const { queryKey } of queries) {
-      void queryClient.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false });
+      void queryClient.refetchQueries({ queryKey, exact: true, predicate }, { cancelRefetch: false });
     }
   }
 
   // An unknown symbol concerns one history; any other failure concerns them all, and is the one to show.
   const error =
     failures.find((failure) => failure && failure.code !== 'unknownSymbol') ?? failures.find(Boolean);
+  const progress = {
+    isLoading: isLoading || tooShort !== '',
+    isFetching: isFetching || tooShort !== '',
+    asOf,
+  };
   return { ...progress, data, errors, error: error ?? null, retry };
 }
 
-/** Ends the ten minutes early: the whole history is asked for again now if it is on screen, or else at its next use. */
-export function refreshHistory(symbol: string): void {
-  void queryClient.invalidateQueries({ queryKey: currentOptions(symbol).queryKey, exact: true });
+/** For figures of the ledger, which need no close from before it. */
+export function useLedgerHistories(symbols: readonly string[]): Histories {
+  return useHistories(symbols, ledgerStart(useLedger()));
 }
 
-export function cachedHistory(symbol: string): History | undefined {
-  const options = queryClient.defaultQueryOptions(currentOptions(symbol));
-  const { data } = queryClient.getQueryCache().build(queryClient, options).state;
-  return data && answeredHistory(data);
+/** Nothing is asked until there is a symbol. */
+export function useHistory(symbol: string | undefined, from?: Day): MarketResult<History | undefined> {
+  const { data, errors: _errors, ...result } = useHistories(symbol ? [symbol] : [], from);
+  return { ...result, data: data.get(symbol ?? '') };
 }
+
+/** Ends the ten minutes early: the history is asked for again now if it is on screen, or else at its next use. */
+export function refreshHistory(symbol: string): void {
+  void queryClient.invalidateQueries({ queryKey: historyOptions(symbol).queryKey, exact: true });
+}
+
+/** What is in memory, if it has the days from `from` on. */
+function keptSince(symbol: string, from: Day | undefined): History | undefined {
+  const history = queryClient.getQueryData<KeptHistory>(historyOptions(symbol).queryKey);
+  return history && reachesBack(history, from) ? answeredHistory(history) : undefined;
+}
+
+/** It has the ledger's years at least. */
+export const cachedHistory = (symbol: string): History | undefined => keptSince(symbol, ledgerStart());
 
 export interface LoadedHistories {
   histories: Map<string, History>;
@@ -112,24 +172,26 @@ export interface LoadedHistories {
 }
 
 /**
- * Asks for each history not fetched in the last ten minutes. Whatever the failure, a saved copy stands in,
- * as it does in `useHistories`. It never rejects.
+ * Asks for each history not fetched in the last ten minutes, from `from` on or else whole. Whatever the failure,
+ * a saved copy with those days stands in. It never rejects.
  */
 export async function loadHistories(
   symbols: readonly string[],
   onProgress?: (done: number) => void,
+  from?: Day,
 ): Promise<LoadedHistories> {
   const errors = new Map<string, MarketError>();
   let done = 0;
   await Promise.all(
     symbols.map(async (symbol) => {
-      await queryClient
-        .query(currentOptions(symbol))
-        .catch((error: MarketError) => errors.set(symbol, error));
+      await ensureHistory(symbol, from).catch((error: MarketError) => errors.set(symbol, error));
       onProgress?.(++done);
     }),
   );
-  const histories = bySymbol(symbols.join(','), symbols.map(cachedHistory));
+  const histories = bySymbol(
+    symbols.join(','),
+    symbols.map((symbol) => keptSince(symbol, from)),
+  );
   const failed = symbols.filter(
     (symbol) => errors.has(symbol) && errors.get(symbol)!.code !== 'unknownSymbol',
   );

@@ -3,8 +3,9 @@ import { MAX_SYMBOLS_PER_CALL, symbolSchema, type Quote } from '@stock-research/
 import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { oldestOf, queryClient, type MarketResult } from './client';
-import { askMarket, useConnection } from './connection';
+import { askMarket, useConnection, whileDownloading } from './connection';
 import { quoteBookKey, saveSourceAndQuotes, type QuoteBook } from './offlineCopy';
+import { getSourceInfo } from './source';
 import { answeredQuote, useStatements } from './splitAnswers';
 
 const POLL_MS = 30_000;
@@ -20,12 +21,23 @@ function askable(symbols: readonly string[]): string[] {
   return [...new Set(symbols)].filter((symbol) => symbolSchema.safeParse(symbol).success).sort();
 }
 
-async function fetchBatch(symbols: string[]): Promise<Quote[]> {
+/** A server that downloads leaves out the quotes that are on their way. Asked for those alone, it says so. */
+function mayBeOnTheirWay(symbols: string[], found: Quotes): string[] {
+  if (!getSourceInfo()?.downloads || found.size === 0) return [];
+  return symbols.filter((symbol) => !found.has(symbol) && readBook()[symbol]?.quote !== null);
+}
+
+async function fetchBatch(symbols: string[], isRest = false): Promise<Quote[]> {
   const fetchedAt = Date.now();
-  const quotes = await askMarket((market) => market.quote({ symbols }));
+  const quotes = await askMarket((market) => market.quote({ symbols })).catch((error: MarketError) => {
+    // Alone, a symbol is refused where a list would leave it out.
+    if (isRest && (error.code === 'unreadableFile' || error.code === 'downloadFailed')) return [];
+    throw error;
+  });
   const found = bySymbol(quotes);
+  const rest = mayBeOnTheirWay(symbols, found);
   const book = { ...readBook() };
-  for (const symbol of symbols) {
+  for (const symbol of symbols.filter((asked) => !rest.includes(asked))) {
     const heldAt = book[symbol]?.fetchedAt ?? 0;
     const overtaken = heldAt > fetchedAt && heldAt <= Date.now();
     // A reply can lack a symbol for a moment, as while its file is being written. The last good price stays.
@@ -34,7 +46,7 @@ async function fetchBatch(symbols: string[]): Promise<Quote[]> {
   }
   queryClient.setQueryData(quoteBookKey, book);
   saveSourceAndQuotes();
-  return quotes;
+  return rest.length > 0 ? [...quotes, ...(await whileDownloading(() => fetchBatch(rest, true)))] : quotes;
 }
 
 /** Always asks. Unknown symbols are left out. Rejects with a `MarketError`. */

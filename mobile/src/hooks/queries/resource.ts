@@ -11,14 +11,14 @@ import { askMarket, useConnection } from './connection';
 import { readSavedReply, saveReply } from './offlineCopy';
 
 /** One reply of the market that is cached in memory and on the device. */
-export interface Resource<Data> {
+interface Resource<Data> {
   /** Unique to the route and its arguments. */
   name: string;
   /** `known` is the last good reply, from memory or the device. */
-  call(market: MarketData, known: Data | undefined): Promise<Data>;
+  load(known: Data | undefined): Promise<Data>;
   freshForMs: number;
-  /** Runs the request, where requests have to take turns. */
-  schedule?(request: () => Promise<Data>): Promise<Data>;
+  /** False for a reply that lacks something which this use of it needs. */
+  suffices?(data: Data): boolean;
 }
 
 async function showSavedReply<Data>(queryKey: QueryKey, name: string): Promise<Data | undefined> {
@@ -29,22 +29,18 @@ async function showSavedReply<Data>(queryKey: QueryKey, name: string): Promise<D
 }
 
 export function resourceOptions<Data>(resource: Resource<Data>, sourceEpoch: number): UseQueryOptions<Data> {
-  const { name, call, freshForMs, schedule = (request) => request() } = resource;
+  const { name, load, freshForMs, suffices = () => true } = resource;
   const queryKey = [sourceEpoch, name];
   return {
     queryKey,
     async queryFn() {
       const known = queryClient.getQueryData<Data>(queryKey) ?? (await showSavedReply<Data>(queryKey, name));
-      const data = await schedule(() =>
-        askMarket((market) =>
-          call(market, sourceEpoch === useConnection.getState().sourceEpoch ? known : undefined),
-        ),
-      );
+      const data = await load(known);
       if (sourceEpoch === useConnection.getState().sourceEpoch) saveReply(name, data);
       return data;
     },
     // A copy read from the device is shown at once, but never counts as fresh.
-    staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : freshForMs),
+    staleTime: ({ state }) => (state.dataUpdateCount > 0 && suffices(state.data!) ? freshForMs : 0),
   };
 }
 
@@ -60,9 +56,15 @@ export function toMarketResult<Data>(query: QueryObserverResult<Data>): MarketRe
 }
 
 export function useResource<Data>(
-  resource: Resource<Data>,
+  {
+    call,
+    ...resource
+  }: Pick<Resource<Data>, 'name' | 'freshForMs'> & { call(market: MarketData): Promise<Data> },
   options?: { enabled?: boolean; refetchInterval?: number | false },
 ): MarketResult<Data | undefined> {
   const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
-  return toMarketResult(useQuery({ ...resourceOptions(resource, sourceEpoch), ...options }, queryClient));
+  const load = (): Promise<Data> => askMarket(call);
+  return toMarketResult(
+    useQuery({ ...resourceOptions({ ...resource, load }, sourceEpoch), ...options }, queryClient),
+  );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { showToast } from '@/components/ui/toast';
-import { refreshHistory, useHistories } from '@/hooks/queries/history';
+import { refreshHistory, useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { dueDividends, earningSymbols } from '@/lib/dividends/dueDividends';
@@ -66,7 +66,7 @@ export function LedgerWatcher(): null {
   const { data: quotes, isLoading } = useQuotes(held);
   const painted = useAfterFirstPaint(!isLoading);
   const watched = useMemo(() => (painted ? earningSymbols(ledger) : []), [painted, ledger]);
-  const { data: histories, isFetching } = useHistories(watched);
+  const { data: histories, isFetching } = useLedgerHistories(watched);
   const factsOf = useMemo(
     () =>
       (symbol: string): MarketFacts => ({ quote: quotes.get(symbol), history: histories.get(symbol) }),

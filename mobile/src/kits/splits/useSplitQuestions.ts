@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { useMemo } from 'react';
-import { useHistories } from '@/hooks/queries/history';
+import { ledgerStart, useHistories } from '@/hooks/queries/history';
 import { cachedQuote } from '@/hooks/queries/quotes';
 import { applyChanges } from '@/lib/records/changes';
 import type { Change } from '@/lib/records/collections';
@@ -29,7 +29,9 @@ export function useSplitQuestions(scope: Scope): { questions: SplitQuestion[]; i
   const { records: saved, ledger } = useStoreState();
   // As text, so that callers need not keep their arrays.
   const [held, priced] = [scope.held, scope.priced].map((symbols) => [...new Set(symbols)].join());
-  const { data: histories, isLoading } = useHistories([...listOf(held!), ...listOf(priced!)]);
+  // Suspects are listed whatever the range, so only an unsaved change can need closes from before the ledger.
+  const since = change ? undefined : ledgerStart(ledger);
+  const { data: histories, isLoading } = useHistories([...listOf(held!), ...listOf(priced!)], since);
   const records = useMemo(() => (change ? applyChanges(saved, [change]) : saved), [saved, change]);
 
   const questions = useMemo(() => {

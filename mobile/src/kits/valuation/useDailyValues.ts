@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { MarketResult } from '@/hooks/queries/client';
-import { useHistories } from '@/hooks/queries/history';
+import { useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useToday } from '@/hooks/useToday';
 import { type Ledger, rowsOf } from '@/lib/ledger';
@@ -50,7 +50,7 @@ export function useDailyValues(
   const dismissals = useRecords((records) => records.dismissals);
   const today = useToday();
   const held = useMemo(() => symbolsHeld(ledger), [ledger]);
-  const histories = useHistories([...held, ...compare]);
+  const histories = useLedgerHistories([...held, ...compare]);
   const quotes = useQuotes(compare);
   const ready = !portfolio.isLoading && !histories.isLoading && !quotes.isLoading;
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { MarketResult } from '@/hooks/queries/client';
-import { useHistories } from '@/hooks/queries/history';
+import { useLedgerHistories } from '@/hooks/queries/history';
 import { rowsOf } from '@/lib/ledger';
 import { closesOf, symbolsAtCost, usableHistories } from '@/lib/valuation/pricing';
 import { endingAt, rowsByHolding, valueOverTime, type ValueHistory } from '@/lib/ledger/valueHistory';
@@ -26,7 +26,7 @@ export function usePortfolioHistory({ ledger, valuation, isLoading }: ValuedPort
     const closed = [...rowsByHolding(rowsOf(ledger)).keys()].filter((symbol) => !positions.has(symbol));
     return [...positions.keys(), ...closed.slice(-MAX_CLOSED_HISTORIES)];
   }, [ledger]);
-  const closes = useHistories(symbols);
+  const closes = useLedgerHistories(symbols);
 
   // As text, so that a new price, which makes a new valuation, does not rebuild the past.
   const atCost = symbolsAtCost(valuation).join();

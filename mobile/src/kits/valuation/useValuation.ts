@@ -1,7 +1,7 @@
 import type { History, Quote } from '@stock-research/market/schemas';
 import { useMemo } from 'react';
 import type { MarketResult } from '@/hooks/queries/client';
-import { useHistories } from '@/hooks/queries/history';
+import { useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { type Ledger, type Pricing, type Valuation, valueLedger } from '@/lib/ledger';
@@ -35,7 +35,7 @@ export function useValuation(): ValuedPortfolio {
   );
   const quotes = useQuotes(symbols);
   const painted = useAfterFirstPaint(!quotes.isLoading);
-  const histories = useHistories(painted ? symbols : []);
+  const histories = useLedgerHistories(painted ? symbols : []);
 
   const pricings = useMemo(() => {
     const market = { quotes: quotes.data, histories: histories.data };

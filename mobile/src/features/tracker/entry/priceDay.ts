@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import type { MarketError } from '@stock-research/market/marketData';
-import { loadHistories } from '@/hooks/queries/history';
+import { ledgerStart, loadHistories } from '@/hooks/queries/history';
 import { loadQuotes } from '@/hooks/queries/quotes';
 import { getSourceInfo } from '@/hooks/queries/source';
 import { priceSymbols } from '@/lib/valuation/pricing';
@@ -25,7 +25,7 @@ export async function priceDay(date: Day): Promise<PricedDay> {
   const symbols = readPortfolio().holdings.map(({ symbol }) => symbol);
   const [{ quotes, error: quoteError }, { histories, error: historyError }] = await Promise.all([
     loadQuotes(live ? symbols : []),
-    loadHistories(symbols),
+    loadHistories(symbols, undefined, ledgerStart()),
   ]);
 
   // Read again: the replies may have brought a split, which is recorded at once.
