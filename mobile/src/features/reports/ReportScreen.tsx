@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/screens/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -8,19 +8,20 @@ import { Facts } from '@/components/ui/Facts';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
-import { usePalette } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toast';
 import type { ScreenProps } from '@/constants/routes';
-import { space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
+import type { Reportables } from '@/kits/analysis/analysis';
+import type { ReportSection } from '@/kits/results/sections';
 import type { Report } from '@/lib/records/analysis';
 import { shareImage } from '@/services/capture';
 import { format } from '@/services/locale';
 import { sharePdf } from '@/services/print';
 import { useRecords } from '@/store/records';
-import type { Reportables } from '@/kits/analysis/analysis';
-import { useOpenedReport, type OpenedReport } from './openReport';
+import { type OpenedReport, useOpenedReport } from './openReport';
 import { printDocument, type ReportHeading } from './print/document';
+import { HiddenPicture } from './print/HiddenPicture';
+import { layOutPicture, type Picture } from './print/picture';
 import { removeReport } from './removeReport';
 import { t } from './strings';
 
@@ -57,50 +58,56 @@ export function ReportScreen({
 }
 
 function FrozenReport({ report, opened }: { report: Report; opened: OpenedReport }): ReactElement {
-  const { page } = usePalette();
-  const picture = useRef<View>(null);
+  const view = useRef<View>(null);
+  const [painting, setPainting] = useState<{ picture: Picture; onLayout: () => void } | null>(null);
   const heading: ReportHeading = {
     title: report.name,
     subtitle: t('subtitle', { kind: opened.label, time: format.moment(report.createdAt) }),
     mark: opened.sample ? t('sample') : null,
   };
-  const printed = (): string =>
-    printDocument(heading, [
-      { label: t('inputs'), facts: opened.inputs },
-      ...opened.sections(),
-      t('simulated'),
-    ]);
+  const sections = (): ReportSection[] => [
+    { label: t('inputs'), facts: opened.inputs },
+    ...opened.sections(),
+    t('simulated'),
+  ];
+  async function sharePicture(): Promise<void> {
+    const picture = layOutPicture(heading, sections());
+    await new Promise<void>((onLayout) => setPainting({ picture, onLayout }));
+    await shareImage(report.name, view).finally(() => setPainting(null));
+  }
 
   return (
     <Screen
       title={t('report')}
       footer={
         <Inline>
-          <ShareButton kind="sharePdf" share={() => sharePdf(report.name, printed())} />
-          <ShareButton kind="shareImage" share={() => shareImage(report.name, picture)} />
+          <ShareButton
+            kind="sharePdf"
+            share={() => sharePdf(report.name, printDocument(heading, sections()))}
+          />
+          <ShareButton kind="shareImage" share={sharePicture} />
         </Inline>
       }
     >
-      <View ref={picture} collapsable={false} style={[styles.picture, { backgroundColor: page }]}>
-        <Stack gap="xs">
-          <Text variant="title" role="heading" aria-level={2}>
-            {heading.title}
-          </Text>
-          <Text variant="small" tone="quiet">
-            {heading.subtitle}
-          </Text>
-          <Inline wrap>
-            <Badge label={t('readOnly')} />
-            {heading.mark !== null && <Badge tone="warning" label={heading.mark} />}
-          </Inline>
-        </Stack>
-        {opened.results}
-        <Section title={t('inputs')}>
-          <Card>
-            <Facts facts={opened.inputs} />
-          </Card>
-        </Section>
-      </View>
+      <Stack gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {heading.title}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {heading.subtitle}
+        </Text>
+        <Inline wrap>
+          <Badge label={t('readOnly')} />
+          {heading.mark !== null && <Badge tone="warning" label={heading.mark} />}
+        </Inline>
+      </Stack>
+      {opened.results}
+      <Section title={t('inputs')}>
+        <Card>
+          <Facts facts={opened.inputs} />
+        </Card>
+      </Section>
+      {painting && <HiddenPicture ref={view} {...painting} />}
     </Screen>
   );
 }
@@ -122,8 +129,3 @@ function ShareButton(props: { kind: 'sharePdf' | 'shareImage'; share: () => Prom
   const icon = kind === 'sharePdf' ? 'file-pdf-o' : 'file-image-o';
   return <Button grow busy={busy} icon={icon} label={t(kind)} onPress={press} />;
 }
-
-const styles = StyleSheet.create({
-  // The page's margin is moved inside the view, so that the captured image has it too.
-  picture: { margin: -space.md, padding: space.md, gap: space.md },
-});

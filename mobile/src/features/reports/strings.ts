@@ -11,6 +11,7 @@ export const t = defineStrings('reports', {
   readOnly: 'Read-only',
   inputs: 'Inputs',
   simulated: 'A simulation, not investment advice.',
+  tablePart: '{{label}} ({{part}} of {{parts}})',
   sharePdf: 'Share PDF',
   shareImage: 'Share image',
   notShared: 'The report could not be shared. Try again.',

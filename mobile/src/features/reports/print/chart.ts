@@ -1,58 +1,71 @@
 import { dayFromNumber, dayNumber } from '@stock-research/market/day';
 import { seriesPaths } from '@/components/charts/geometry';
 import { AXIS_FONT_SIZE, layOutChart } from '@/components/charts/layOutChart';
-import { LIGHT } from '@/constants/palette';
+import type { ChartSeries } from '@/components/charts/types';
+import { LIGHT, seriesColor } from '@/constants/palette';
 import { space } from '@/constants/tokens';
+import { TRACK_HUES } from '@/kits/results/charts';
 import type { Timeline } from '@/kits/results/sections';
 import { format } from '@/services/locale';
-import { markup, type Markup } from './markup';
+import { CHARACTER_EMS, type Drawing, type Shape, WIDTH, type Words } from './drawing';
 
-const WIDTH = 700;
-const DATE_ANCHORS = ['start', 'middle', 'end'];
+const DATE_ANCHORS = ['start', 'middle', 'end'] as const;
+const LEGEND_LINE = 18;
 
-const [blue, violet, pink, orange, green, cyan] = LIGHT.series;
-/** Lines that run close together, as the first three often do, get hues far apart. */
-const INKS = [violet, green, orange, blue, pink, cyan];
-
-/** The app's line chart as a still picture. */
-export function chartMarkup({ days, tracks, formatTick = format.compact }: Timeline): Markup {
-  const panel = {
-    series: tracks.map(
-      (line, index) =>
-        ({ ...line, color: INKS[index % INKS.length], shape: index === 0 ? 'area' : 'line' }) as const,
-    ),
-    formatValue: formatTick,
-    formatAxis: formatTick,
-  };
-  const layout = layOutChart([panel], { positions: days.map(dayNumber) }, WIDTH, LIGHT);
-  const { left, right, height, across } = layout;
-  const { top, floor, up, tickLabels, colors } = layout.panels[0]!;
-  const [first, last] = across.span;
-
-  const grid = up.ticks.map(
-    (tick, index) => markup`
-      <path d="M${left},${up.yOf(tick)}H${right}" stroke="${LIGHT.border}" stroke-dasharray="4 4"/>
-      <text x="${left - space.sm}" y="${up.yOf(tick) + space.xs}" text-anchor="end">${tickLabels[index]!}</text>`,
-  );
-  const dates = [first, Math.floor((first + last) / 2), last].map(
-    (day, index) => markup`
-      <text x="${across.xOf(day)}" y="${height - space.xs}" text-anchor="${DATE_ANCHORS[index]!}">
-        ${format.day(dayFromNumber(day))}
-      </text>`,
-  );
-  const lines = panel.series.map((line, index) => {
-    const { stroke, fill = '' } = seriesPaths(line, across, up, top, floor);
-    return markup`
-      <path d="${fill}" fill="${colors[index]!}" opacity="0.1"/>
-      <path d="${stroke}" fill="none" stroke="${colors[index]!}" stroke-width="1.25" stroke-linejoin="round"/>`;
+function legendOf(labels: readonly string[], colors: readonly string[], top: number): Drawing {
+  let [x, y] = [0, top + LEGEND_LINE];
+  const marks = labels.map((label, at): Words => {
+    const width = (label.length + 2) * AXIS_FONT_SIZE * CHARACTER_EMS + space.md;
+    if (x > 0 && x + width > WIDTH) [x, y] = [0, y + LEGEND_LINE];
+    x += width;
+    return { text: `● ${label}`, x: x - width, y, size: AXIS_FONT_SIZE, color: colors[at]! };
   });
-  const legend = tracks.map(
-    ({ label }, index) => markup`<span><b style="color: ${colors[index]!}">●</b> ${label}</span>`,
-  );
+  return { height: y + space.xs, marks };
+}
 
-  return markup`
-    <svg viewBox="0 0 ${WIDTH} ${height}" font-size="${AXIS_FONT_SIZE}" fill="${LIGHT.quiet}">
-      ${grid}${dates}${lines.reverse()}
-    </svg>
-    <p class="legend">${tracks.length > 1 ? legend : []}</p>`;
+/** The app's line chart, standing still. */
+export function drawChart({ days, tracks, formatTick = format.compact }: Timeline): Drawing {
+  const series = tracks.map((track, at): ChartSeries => ({
+    ...track,
+    color: track.quiet ? LIGHT.quiet : seriesColor(LIGHT, TRACK_HUES[at] ?? 0),
+    shape: at === 0 ? 'area' : 'line',
+  }));
+  const panel = { series, formatValue: formatTick, formatAxis: formatTick };
+  const { left, right, height, across, panels } = layOutChart(
+    [panel],
+    { positions: days.map(dayNumber) },
+    WIDTH,
+    LIGHT,
+  );
+  const { top, floor, up, tickLabels, colors } = panels[0]!;
+  const [first, last] = across.span;
+  const axis = { size: AXIS_FONT_SIZE, color: LIGHT.quiet };
+
+  const grid = up.ticks.flatMap((tick, at): Drawing['marks'] => [
+    { path: `M${left},${up.yOf(tick)}H${right}`, stroke: LIGHT.border, dashed: true },
+    { ...axis, text: tickLabels[at]!, x: left - space.sm, y: up.yOf(tick) + space.xs, anchor: 'end' },
+  ]);
+  const dates = [first, Math.floor((first + last) / 2), last].map((day, at): Words => ({
+    ...axis,
+    text: format.day(dayFromNumber(day)),
+    x: across.xOf(day),
+    y: height - space.xs,
+    anchor: DATE_ANCHORS[at],
+  }));
+  const lines = series.flatMap((line, at): Shape[] => {
+    const { stroke, fill } = seriesPaths(line, across, up, top, floor);
+    return [
+      { path: stroke, stroke: colors[at]!, dashed: tracks[at]!.quiet },
+      ...(fill ? [{ path: fill, fill: colors[at]!, opacity: 0.1 }] : []),
+    ];
+  });
+  const legend =
+    tracks.length > 1
+      ? legendOf(
+          tracks.map(({ label }) => label),
+          colors,
+          height,
+        )
+      : { height, marks: [] };
+  return { height: legend.height, marks: [...grid, ...dates, ...lines.reverse(), ...legend.marks] };
 }

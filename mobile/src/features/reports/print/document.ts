@@ -1,11 +1,11 @@
 import type { Fact } from '@/components/ui/Facts';
 import { type Cell, type Grid, type Line, textOf } from '@/components/ui/Table';
 import { LIGHT, tint } from '@/constants/palette';
-import type { ReportSection } from '@/kits/results/sections';
-import { chartMarkup } from './chart';
+import type { ReportSection, Timeline } from '@/kits/results/sections';
+import { drawChart } from './chart';
+import { fitToPage, shadesOf, WIDTH } from './drawing';
 import { markup, type Markup } from './markup';
 
-const STRONGEST_HEAT = 0.45;
 const MOST_FACTS_IN_ONE_COLUMN = 6;
 
 const STYLE = markup`
@@ -30,21 +30,21 @@ const STYLE = markup`
   th:first-child { text-align: left; }
   .total { background: ${LIGHT.field}; font-weight: 700; }
   .dense { font-size: 8px; }
-  .dense th, .dense td { padding: 5px 3px; }
-  .legend { text-align: center; }
-  .legend span { margin: 0 8px; }`;
+  .dense th, .dense td { padding: 5px 3px; }`;
 
 /** More characters than this in one line of a table would run off the page at the usual size. */
 const ROOMY_LINE_LENGTH = 84;
 
-function tableMarkup({ columns, lines }: Grid): Markup {
-  const heatOf = (cell: Cell): number => (typeof cell === 'string' ? 0 : (cell.heat ?? 0));
-  const strongest = Math.max(...lines.map(({ cells }) => Math.max(...cells.map(heatOf).map(Math.abs))));
-  const shade = (heat: number): string =>
-    heat ? tint(heat < 0 ? LIGHT.loss : LIGHT.gain, (STRONGEST_HEAT * Math.abs(heat)) / strongest) : 'none';
+function tableMarkup(grid: Grid): Markup {
+  const { columns, lines } = grid;
+  const shadeOf = shadesOf(grid);
+  function background(cell: Cell): string {
+    const shade = shadeOf(cell);
+    return shade ? tint(shade.color, shade.opacity) : 'none';
+  }
   const row = ({ cells: [name, ...figures], total }: Line): Markup =>
     markup`<tr class="${total ? 'total' : ''}"><th>${textOf(name)}</th>${figures.map(
-      (cell) => markup`<td style="background: ${shade(heatOf(cell))}">${textOf(cell)}</td>`,
+      (cell) => markup`<td style="background: ${background(cell)}">${textOf(cell)}</td>`,
     )}</tr>`;
   const dense = lines.some(({ cells }) => cells.map(textOf).join('  ').length > ROOMY_LINE_LENGTH);
 
@@ -53,6 +53,17 @@ function tableMarkup({ columns, lines }: Grid): Markup {
       <thead><tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr></thead>
       <tbody>${lines.map(row)}</tbody>
     </table>`;
+}
+
+function chartMarkup(timeline: Timeline): Markup {
+  const { height, marks } = drawChart(timeline);
+  const painted = marks.map((mark) =>
+    'text' in mark
+      ? markup`<text x="${mark.x}" y="${mark.y}" font-size="${mark.size}" fill="${mark.color}" text-anchor="${mark.anchor ?? 'start'}">${mark.text}</text>`
+      : markup`<path d="${mark.path}" fill="${mark.fill ?? 'none'}" opacity="${mark.opacity ?? 1}" stroke="${mark.stroke ?? 'none'}"
+          stroke-dasharray="${mark.dashed ? '4 4' : 'none'}" stroke-linejoin="round"/>`,
+  );
+  return markup`<svg viewBox="0 0 ${WIDTH} ${height}">${painted}</svg>`;
 }
 
 function factsMarkup(facts: readonly Fact[]): Markup {
@@ -93,7 +104,7 @@ export function printDocument(
       </head>
       <body>
         <header><h1>${title}</h1><p>${subtitle}${mark === null ? '' : markup`<mark>${mark}</mark>`}</p></header>
-        ${sections.map(sectionMarkup)}
+        ${sections.flatMap(fitToPage).map(sectionMarkup)}
       </body>
     </html>`.markup;
 }
