@@ -1,6 +1,7 @@
 import { ALL_IN_ALFA } from '../../mobile/src/kits/analysis/testing/portfolio';
 import { writeBody } from '../../mobile/src/kits/analysis/reportBody';
-import { encodeBacktest } from '../../mobile/src/lib/backtest/frozen';
+import { freezeBacktest } from '../../mobile/src/lib/backtest/frozen';
+import { finish } from '../../mobile/src/lib/slices';
 import { resultOf, wanderingHistory, weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { busyLedger } from '../../mobile/src/lib/ledger/testing/busyLedger';
 import { buy, deposit, sell } from '../../mobile/src/lib/ledger/testing/build';
@@ -190,7 +191,7 @@ test('a backtest report opens offline, can be inspected, and is shared marked as
   await expect(paper.getByRole('heading', { level: 1 })).toHaveText('<b>60/40</b>');
   await expect(paper.locator('header')).toContainText('Sample data');
   await expect(paper.locator('body')).toContainText(finalValue);
-  await expect(paper.locator('svg')).toHaveCount(3);
+  await expect(paper.locator('svg')).toHaveCount(4);
   await expect(button(page, 'Share PDF')).toBeEnabled();
   await expect(page.getByTestId('toast')).toBeHidden();
   expect(complaints).toEqual([]);
@@ -203,8 +204,8 @@ test('twenty 30-year reports of ten assets fit in the browser beside 2,000 trans
   const histories = Array.from({ length: 10 }, (_, index) =>
     wanderingHistory(`S${index}`, days, index * 7919),
   );
-  const frozen = encodeBacktest(
-    resultOf(histories, { rebalancePeriod: 'monthly', feePct: '0.1', slippageBps: '5' }),
+  const frozen = finish(
+    freezeBacktest(resultOf(histories, { rebalancePeriod: 'monthly', feePct: '0.1', slippageBps: '5' })),
   );
   const reports = Array.from({ length: 20 }, (_, index) => ({
     put: {

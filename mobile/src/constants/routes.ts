@@ -60,6 +60,8 @@ export const PAGES = {
 
   Backtest: page('Analytics', 'backtest'),
   BacktestResults: page('Analytics', 'backtest/results'),
+  Comparison: page('Analytics', 'comparison'),
+  ComparisonResults: page('Analytics', 'comparison/results'),
   Rebalance: page<{ targetId?: string } | undefined>('Analytics', 'rebalance'),
   Scenario: page<{ targetId?: string } | undefined>('Analytics', 'scenario'),
   Tax: page('Analytics', 'tax'),

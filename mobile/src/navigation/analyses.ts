@@ -1,4 +1,4 @@
-import { backtestAnalysis } from '@/features/backtest/analysis';
+import { backtestAnalysis, comparisonAnalysis } from '@/features/backtest/analysis';
 import { rebalanceAnalysis } from '@/features/rebalance/analysis';
 import { scenarioAnalysis } from '@/features/scenario/analysis';
 import type { Analyses, Reportables } from '@/kits/analysis/analysis';
@@ -6,6 +6,7 @@ import type { Analyses, Reportables } from '@/kits/analysis/analysis';
 export const ANALYSES: Analyses = {
   rebalance: rebalanceAnalysis,
   backtest: backtestAnalysis,
+  comparison: comparisonAnalysis,
   scenario: scenarioAnalysis,
 };
 

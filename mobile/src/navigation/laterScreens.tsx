@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { PageName, ScreenProps, TabName } from '@/constants/routes';
 import { AnalyticsScreen } from '@/features/analytics/AnalyticsScreen';
-import { BacktestResultsScreen } from '@/features/backtest/BacktestResultsScreen';
-import { BacktestScreen } from '@/features/backtest/BacktestScreen';
+import { BacktestScreen, ComparisonScreen } from '@/features/backtest/FormScreen';
+import { BacktestResultsScreen, ComparisonResultsScreen } from '@/features/backtest/ResultsScreen';
 import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
 import { ChangesScreen } from '@/features/changes/ChangesScreen';
@@ -54,6 +54,8 @@ export const laterScreens: ScreenTable = {
   Report: (props) => <ReportScreen {...props} reportables={REPORTABLES} />,
   Backtest: () => <BacktestScreen />,
   BacktestResults: () => <BacktestResultsScreen />,
+  Comparison: () => <ComparisonScreen />,
+  ComparisonResults: () => <ComparisonResultsScreen />,
   Calendars: () => <CalendarsScreen />,
   History: (props) => <HistoryScreen {...props} />,
   Transaction: (props) => <TransactionScreen {...props} />,

@@ -11,14 +11,20 @@ import { profitOf } from '@/lib/backtest/roundedFigures';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetsPart } from './results/AssetsPart';
 import { EffectsPart } from './results/EffectsPart';
-import { priceOnlySentence, setupLine } from './results/sentences';
+import { lastingSentence, priceOnlySentence, setupLine } from './results/sentences';
+import { type Live, StartsPart } from './results/StartsPart';
 import { t } from './results/strings';
 import { outcomesOf } from './results/tracks';
 import { TradesPart } from './results/TradesPart';
 import { ValuePart } from './results/ValuePart';
 
 function ReturnsPart({ result }: { result: BacktestResult }): ReactElement {
-  return <Returns {...outcomesOf(result, (_, track) => t(track))} />;
+  return <Returns {...outcomesOf(result)} />;
+}
+
+interface Props {
+  result: BacktestResult;
+  live?: Live;
 }
 
 const PARTS = {
@@ -26,31 +32,39 @@ const PARTS = {
   assetsTab: AssetsPart,
   effectsTab: EffectsPart,
   returnsTab: ReturnsPart,
+  startsTab: StartsPart,
   tradesTab: TradesPart,
 };
 
 /** A result, live or from a saved report. Only the chosen part is drawn, so a long one opens at once. */
-export function BacktestView({ result }: { result: BacktestResult }): ReactElement {
-  const { Shown, choice } = useSwitch(PARTS, t);
+export function BacktestView({ result, live }: Props): ReactElement {
+  const { Shown, choice } = useSwitch<keyof typeof PARTS, Props>(PARTS, t);
   const money = moneyWords(result);
   const profit = profitOf(result);
   const { text, tone = 'text' } = money.change(profit);
+  const { finalValue, withdrawn, ranOutOn } = result.metrics.portfolio;
+  const lasting = lastingSentence(result);
   const priceOnly = priceOnlySentence(result);
   return (
     <Stack>
       <HeroCard
         asOf={setupLine(result)}
         label={resultText('finalValue')}
-        value={money.plain(result.metrics.portfolio.finalValue)}
+        value={money.plain(finalValue)}
         change={{
           text: t('heroChange', { profit: text, percent: percentChange(profit / result.paidIn).text }),
           tone,
         }}
-        breakdown={t('heroBreakdown', { paidIn: money.plain(result.paidIn), span: spanText(result) })}
+        breakdown={t(lasting ? 'heroWithdrawn' : 'heroBreakdown', {
+          paidIn: money.plain(result.paidIn),
+          withdrawn: money.plain(withdrawn),
+          span: spanText(result),
+        })}
       />
+      {lasting && <Notice kind={ranOutOn ? 'warning' : 'success'} message={lasting} />}
       {priceOnly && <Notice message={priceOnly} />}
       <Segments label={t('sections')} {...choice} />
-      <Shown result={result} />
+      <Shown key={`${result.days[0]} ${result.days.length}`} result={result} live={live} />
     </Stack>
   );
 }

@@ -3,16 +3,31 @@ import { Button } from '@/components/ui/Button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Progress } from '@/components/ui/Progress';
-import type { DayRange } from '@/lib/backtest/types';
-import { format } from '@/services/locale';
-import { useRecords } from '@/store/records';
 import { describeMarketError } from '@/kits/market/describeMarketError';
 import { RetryButton } from '@/kits/market/RetryButton';
+import type { DayRange } from '@/lib/backtest/types';
+import { format } from '@/services/locale';
 import { describeProblem } from './describeProblem';
+import { useCurrency } from './form/useDraftForm';
 import { t } from './strings';
 import type { RunState } from './useRunner';
 
 const MOST_NAMED = 5;
+
+export function CancellableProgress(props: {
+  label: string;
+  fraction: number;
+  onCancel: () => void;
+}): ReactElement {
+  return (
+    <Inline gap="md">
+      <Stack grow>
+        <Progress label={props.label} fraction={props.fraction} />
+      </Stack>
+      <Button variant="outline" label={t('cancel')} onPress={props.onCancel} />
+    </Inline>
+  );
+}
 
 interface Props {
   state: RunState;
@@ -23,21 +38,17 @@ interface Props {
 
 /** What stands between a press of Run and the results. */
 export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactElement | null {
-  const currency = useRecords((records) => records.settings.baseCurrency);
+  const currency = useCurrency();
   switch (state.status) {
     case 'idle':
       return null;
     case 'loading':
       return (
-        <Inline gap="md">
-          <Stack grow>
-            <Progress
-              label={t('loadingHistory', { done: state.done, total: state.total })}
-              fraction={state.done / state.total}
-            />
-          </Stack>
-          <Button variant="outline" label={t('cancel')} onPress={onCancel} />
-        </Inline>
+        <CancellableProgress
+          label={t('loadingHistory', { done: state.done, total: state.total })}
+          fraction={state.done / state.total}
+          onCancel={onCancel}
+        />
       );
     case 'missing': {
       const { symbols, error } = state;
@@ -51,14 +62,18 @@ export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactEl
       );
     }
     case 'refused': {
-      const { problem } = state;
+      const { problem, lineup } = state;
       const range = 'workingRange' in problem ? problem.workingRange : null;
       const offer = range && {
         label: t('useRange', { from: format.day(range.startDate), to: format.day(range.endDate) }),
         onPress: () => onRange(range),
       };
       return (
-        <Notice kind="error" message={describeProblem(problem, currency)} actions={offer ? [offer] : []} />
+        <Notice
+          kind="error"
+          message={describeProblem(problem, lineup, currency)}
+          actions={offer ? [offer] : []}
+        />
       );
     }
   }

@@ -1,35 +1,31 @@
 import type { MarketError } from '@stock-research/market/marketData';
 import { useEffect, useRef, useState } from 'react';
-import { type LoadedHistories, loadHistories } from '@/hooks/queries/history';
-import { type Lineup, longestCommonRange, symbolsNeeded } from '@/lib/backtest/prepare';
-import { runBacktest } from '@/lib/backtest/run';
-import type { BacktestProblem, DayRange } from '@/lib/backtest/types';
-import type { BacktestParams } from '@/lib/records/backtestParams';
+import { loadHistories } from '@/hooks/queries/history';
+import { lineupOf } from '@/lib/backtest/comparison';
+import { type Lineup, symbolsNeeded } from '@/lib/backtest/prepare';
+import type { BacktestProblem } from '@/lib/backtest/types';
+import { inSlices } from '@/services/inSlices';
 import { getRecords } from '@/store/records';
-import { keepRun } from './lastRun';
-
-type Purpose = 'run' | 'range';
+import { type Inputs, type Preset, presetRange } from './form/draft';
+import { keepRun, type Tool } from './tools';
 
 export type RunState =
   | { status: 'idle' }
   | { status: 'loading'; done: number; total: number }
-  | { status: 'missing'; symbols: string[]; error: MarketError; purpose: Purpose }
-  | { status: 'refused'; problem: BacktestProblem };
+  | { status: 'missing'; symbols: string[]; error: MarketError }
+  | { status: 'refused'; problem: BacktestProblem; lineup: Lineup };
 
 export interface Runner {
   state: RunState;
-  /** Resolves to whether there is a new result. */
-  run(params: BacktestParams): Promise<boolean>;
-  findLongestRange(lineup: Lineup): Promise<DayRange | null>;
-  /** Cancels the loading, or puts a refusal away. */
+  /** A preset takes the place of the inputs' dates. Resolves to the inputs that were run, if there is a new result. */
+  run(inputs: Inputs, preset?: Preset | null): Promise<Inputs | null>;
+  /** Cancels the run, or puts a refusal away. */
   stop(): void;
 }
 
 const IDLE: RunState = { status: 'idle' };
 
-const baseCurrency = (): string => getRecords().settings.baseCurrency;
-
-export function useRunner(): Runner {
+export function useRunner(tool: Tool): Runner {
   const [state, setState] = useState<RunState>(IDLE);
   const job = useRef<AbortController>(null);
   useEffect(() => () => job.current?.abort(), []);
@@ -39,39 +35,33 @@ export function useRunner(): Runner {
     setState(IDLE);
   }
 
-  async function load(lineup: Lineup, purpose: Purpose): Promise<LoadedHistories | null> {
+  async function run(wanted: Inputs, preset?: Preset | null): Promise<Inputs | null> {
     job.current?.abort();
     job.current = new AbortController();
     const { signal } = job.current;
-    const symbols = symbolsNeeded(lineup);
-    function showProgress(done: number): void {
-      if (!signal.aborted) setState({ status: 'loading', done, total: symbols.length });
+    function show(next: RunState): null {
+      if (!signal.aborted) setState(next);
+      return null;
     }
+    const lineup = lineupOf(wanted);
+    const symbols = symbolsNeeded(lineup);
+    const showProgress = (done: number): null => show({ status: 'loading', done, total: symbols.length });
+
     showProgress(0);
-    const loaded = await loadHistories(symbols, showProgress);
-    if (signal.aborted) return null;
-    const { missing, error } = loaded;
-    setState(error && missing.length > 0 ? { status: 'missing', symbols: missing, error, purpose } : IDLE);
-    return missing.length > 0 ? null : loaded;
+    const { histories, missing, error } = await loadHistories(symbols, showProgress);
+    if (error && missing.length > 0) return show({ status: 'missing', symbols: missing, error });
+
+    const currency = getRecords().settings.baseCurrency;
+    const range = preset ? presetRange(preset, lineup, histories, currency) : wanted;
+    if ('code' in range) return show({ status: 'refused', problem: range, lineup });
+    const inputs = { ...wanted, startDate: range.startDate, endDate: range.endDate };
+    const outcome = await inSlices(tool.run(inputs, histories, currency), { signal });
+    if (!outcome) return null;
+    if (!outcome.ok) return show({ status: 'refused', problem: outcome.problem, lineup });
+    keepRun(tool, { ...outcome, error });
+    show(IDLE);
+    return inputs;
   }
 
-  async function run(params: BacktestParams): Promise<boolean> {
-    const loaded = await load(params, 'run');
-    if (!loaded) return false;
-    const outcome = runBacktest(params, loaded.histories, baseCurrency());
-    if (outcome.ok) keepRun(outcome.result, loaded.error);
-    else setState({ status: 'refused', problem: outcome.problem });
-    return outcome.ok;
-  }
-
-  async function findLongestRange(lineup: Lineup): Promise<DayRange | null> {
-    const loaded = await load(lineup, 'range');
-    if (!loaded) return null;
-    const found = longestCommonRange(lineup, loaded.histories, baseCurrency());
-    if (!('code' in found)) return found;
-    setState({ status: 'refused', problem: found });
-    return null;
-  }
-
-  return { state, run, findLongestRange, stop };
+  return { state, run, stop };
 }

@@ -14,7 +14,7 @@ export async function openReport(
   id: string,
 ): Promise<OpenedReport | null> {
   const body = readBody((await loadReportBody(id)) ?? '');
-  const contents = body && readReport(body.frozen, body.version);
+  const contents = body && (await readReport(body.frozen, body.version));
   return contents && { ...contents, label, sample: body.sample };
 }
 

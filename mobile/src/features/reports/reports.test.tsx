@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { captureRef } from 'react-native-view-shot';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
@@ -44,6 +44,28 @@ test('a report outlives its target and holdings, and opens read-only without the
   expect(screen.queryByRole('button', { name: 'ALFA' })).toBeNull();
 });
 
+test('a report of changed inputs is not named after the setup that was open', async () => {
+  await renderApp('Rebalance');
+  await press('Halves', 'radio');
+  await screen.findByText('Sell 5');
+  for (const [action, name] of [['Save setup', 'Usual'], ['Save report']]) {
+    await press(action);
+    if (name) await type('Name', name);
+    await press('Save');
+  }
+  await press('No selling', 'radio');
+  await press('Save report');
+  await press('Save');
+  expect(
+    getRecords()
+      .reports.map(({ name, setupId }) => [name, setupId])
+      .sort(),
+  ).toEqual([
+    [expect.stringMatching(/^Rebalance /), null],
+    ['Usual', getRecords().setups[0]!.id],
+  ]);
+});
+
 test('shares a PDF and an image, both marked where the prices were samples', async () => {
   market.source = { source: 'sample', sample: true, dataset: 'sample' };
   const { id } = await saveRebalanceReport('Q1 <plan>');
@@ -54,6 +76,9 @@ test('shares a PDF and an image, both marked where the prices were samples', asy
   const { html } = jest.mocked(printToFileAsync).mock.calls[0]![0]!;
   for (const text of ['Q1 &#60;plan&#62;', 'Sample data', 'Sell 5']) expect(html).toContain(text);
   await press('Share image');
+  await act(async () =>
+    fireEvent(screen.getByTestId('report-picture', { includeHiddenElements: true }), 'layout'),
+  );
   expect(captureRef).toHaveBeenCalledTimes(1);
   expect(jest.mocked(shareFile).mock.calls.flat()).toMatchObject([
     { mimeType: 'application/pdf', uri: 'file:///cache/out.pdf' },

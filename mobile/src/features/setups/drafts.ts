@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { confirm } from '@/components/ui/confirm';
 import type { Go } from '@/hooks/useGo';
 import type { Analysis } from '@/kits/analysis/analysis';
-import { rememberOpen, useLoadCount } from '@/kits/analysis/openSetups';
+import { rememberOpen, sameFacts, useLoadCount } from '@/kits/analysis/openSetups';
 import type { Setup } from '@/lib/records/analysis';
 import { getRecords, useRecords } from '@/store/records';
 import { compareFacts, type Comparison } from './compare';
@@ -21,8 +21,8 @@ function hasUnsavedDraft(analysis: Analysis): boolean {
   const saved = records.setups
     .filter(({ kind }) => kind === analysis.kind)
     .map(({ params }) => analysis.describeParams(params, records));
-  return [analysis.describeDraft(analysis.freshDraft, records), ...saved].every((facts) =>
-    compareFacts(facts, draft).some((line) => line.differs),
+  return [analysis.describeDraft(analysis.freshDraft, records), ...saved].every(
+    (facts) => !sameFacts(facts, draft),
   );
 }
 

@@ -23,7 +23,7 @@ export interface Reportable {
   label: string;
   icon: Glyph;
   /** Null when what was frozen is damaged. A report is never rewritten, so this reads every `version`. */
-  readReport(frozen: unknown, version: number): ReportContents | null;
+  readReport(frozen: unknown, version: number): ReportContents | null | Promise<ReportContents | null>;
 }
 
 export type Reportables = Record<Report['kind'], Reportable>;

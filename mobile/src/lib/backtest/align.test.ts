@@ -1,5 +1,6 @@
+import { addDays, daysBetween } from '@stock-research/market/day';
 import fc from 'fast-check';
-import { longestCommonRange } from './prepare';
+import { lastYearsRange, longestCommonRange } from './prepare';
 import { SEEDED } from './testing/arbitrary';
 import { bySymbol, historyOf, paramsFor, problemOf, resultOf, weekdays } from './testing/market';
 
@@ -111,3 +112,45 @@ test('an offered range always works', () => {
   );
   fc.assert(property, { ...SEEDED, numRuns: 500 });
 });
+
+test('too short a range names the series that shortens it, asset or benchmark', () => {
+  const histories = [whole, historyOf('YOUNG', DAYS.slice(4))];
+  const expected = { code: 'tooShort', symbol: 'YOUNG', days: 28 };
+  expect(problemOf(histories, range(0, 31))).toMatchObject(expected);
+  expect(problemOf(histories, { ...range(0, 31), assets: onlyWhole, benchmark: 'YOUNG' })).toMatchObject(
+    expected,
+  );
+});
+
+test('a preset ends at the last common price, and one year is long enough to annualise', () => {
+  const days = weekdays(700);
+  for (const count of [696, 697, 698, 699, 700]) {
+    const histories = [historyOf('LONG', days), historyOf('SHORT', days.slice(0, count))];
+    const found = lastYearsRange(1, paramsFor(histories), bySymbol(histories), 'USD');
+    expect(found.endDate).toBe(days[count - 1]);
+    expect(daysBetween(found.startDate, found.endDate)).toBeLessThan(369);
+    expect(resultOf(histories, found).metrics.portfolio.cagr).toBe(0);
+  }
+});
+
+const DAILY = weekdays(1300);
+const MONTH_ENDS = DAILY.filter((day, at) => day.slice(0, 7) !== DAILY[at + 1]?.slice(0, 7));
+const SUNDAYS = DAILY.filter((_, at) => at % 5 === 2).map((friday) => addDays(friday, 2));
+
+test.each([
+  ['monthly', MONTH_ENDS, 12],
+  ['weekly', SUNDAYS, 52],
+])(
+  '%s prices run from any date against a daily benchmark, with their own scale of risk',
+  (_, dates, periods) => {
+    const sparse = historyOf('SPARSE', dates, (_, at) => (at % 2 ? 100 : 101));
+    const params = {
+      assets: [{ symbol: 'SPARSE', weightPct: '100' }],
+      startDate: '2020-03-12',
+      endDate: '2024-06-14',
+    };
+    const { metrics, days } = resultOf([historyOf('INDEX', DAILY), sparse], params);
+    expect(days).toEqual(dates.filter((day) => day >= params.startDate && day <= params.endDate));
+    expect(metrics.portfolio.volatility / Math.sqrt(periods)).toBeCloseTo(0.01, 3);
+  },
+);

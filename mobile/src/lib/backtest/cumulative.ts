@@ -7,16 +7,17 @@ export interface CumulativeLine {
 }
 
 function cumulativeOf(
-  { days, steps, assetValues, trades }: BacktestResult,
+  { days, steps, unitValues, units, trades }: BacktestResult,
   assets: number[],
 ): CumulativeLine {
   const values = new Float64Array(days.length);
   for (const asset of assets) {
-    const held = assetValues[asset]!;
+    const unitValue = unitValues[asset]!;
     for (let step = 0; step < steps.length; step++) {
+      const held = units[step]![asset]!;
       const invested = trades[asset]!.invested[step]!;
       const until = steps[step + 1]?.day ?? days.length;
-      for (let day = steps[step]!.day; day < until; day++) values[day]! += held[day]! - invested;
+      for (let day = steps[step]!.day; day < until; day++) values[day]! += held * unitValue[day]! - invested;
     }
   }
   return { assets, values };

@@ -1,13 +1,14 @@
-import { daysBetween } from '@stock-research/market/day';
+import { addDays, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
-import { DAYS_PER_YEAR } from '../returns/irr';
+import { shiftMonths } from '../calendar';
 import type { BacktestParams } from '../records/backtestParams';
 import { MAX_ASSETS, type Weight } from '../records/target';
+import { DAYS_PER_YEAR } from '../returns/irr';
 import { type AlignedPrices, alignPrices } from './align';
 import { MAX_YEARS } from './limits';
-import { type PriceSeries, priceSeries } from './prices';
+import { priceSeries, type PriceSeries } from './prices';
 import type { BacktestProblem, DayRange, HistoryProblem } from './types';
-import { workingRange } from './workingRange';
+import { commonSpan, workingRange } from './workingRange';
 
 export type Histories = ReadonlyMap<string, History>;
 export type Lineup = Pick<BacktestParams, 'assets' | 'benchmark'>;
@@ -15,6 +16,8 @@ export type Lineup = Pick<BacktestParams, 'assets' | 'benchmark'>;
 export interface PreparedRun extends AlignedPrices {
   symbols: string[];
   weights: number[];
+  currency: string;
+  priceOnly: string[];
 }
 
 /** Largest first, then by symbol, so that the order of entry cannot change even a rounding. */
@@ -29,7 +32,7 @@ export function symbolsNeeded({ assets, benchmark }: Lineup): string[] {
   return [...new Set([...heldAssets(assets).map((asset) => asset.symbol), benchmark])];
 }
 
-function seriesFor(
+export function seriesFor(
   lineup: Lineup,
   histories: Histories,
   currency: string,
@@ -43,6 +46,27 @@ function seriesFor(
   }
   const assets = heldAssets(lineup.assets).map(({ symbol }) => found.get(symbol)!);
   return { assets, benchmark: found.get(lineup.benchmark)! };
+}
+
+/** Whole years up to the last price that the assets and the benchmark all have. */
+export function lastYearsRange(
+  years: number,
+  lineup: Lineup,
+  histories: Histories,
+  currency: string,
+): DayRange | BacktestProblem {
+  if (heldAssets(lineup.assets).length === 0) return { code: 'noAssets' };
+  const series = seriesFor(lineup, histories, currency);
+  if ('code' in series) return { ...series, workingRange: null };
+  const { endDate } = commonSpan([...series.assets, series.benchmark]);
+  const { dates } = series.assets[0]!;
+  const lastClose = dates[indexOnOrBefore(dates, endDate)] ?? endDate;
+  // Returns are annualised from 365.25 days between two closes, which a calendar year can fall short of.
+  const wanted = [
+    shiftMonths(endDate, -12 * years),
+    addDays(lastClose, -Math.ceil(DAYS_PER_YEAR)),
+  ].sort()[0]!;
+  return { startDate: dates[indexOnOrBefore(dates, wanted)] ?? wanted, endDate };
 }
 
 export function longestCommonRange(
@@ -75,6 +99,8 @@ export function prepareRun(
   const totalPct = held.reduce((total, asset) => total + Number(asset.weightPct), 0);
   return {
     ...aligned,
+    currency,
+    priceOnly: symbolsNeeded(params).filter((symbol) => histories.get(symbol)!.adjClose === null),
     symbols: held.map((asset) => asset.symbol),
     weights: held.map((asset) => Number(asset.weightPct) / totalPct),
   };

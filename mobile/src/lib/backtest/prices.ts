@@ -3,10 +3,13 @@ import type { History } from '@stock-research/market/schemas';
 import { EDGE_DAYS, MAX_CARRIED_DAYS } from './limits';
 import type { DayRange } from './types';
 
+/** A plain array: copying into a typed one took as long as valuing the portfolio three times. */
+export type Closes = readonly number[];
+
 export interface PriceSeries {
   symbol: string;
   dates: readonly Day[];
-  closes: readonly number[];
+  closes: Closes;
 }
 
 /** Indexes of the first and last of a run of trading days without a price. */
@@ -58,7 +61,7 @@ function mergeDays(a: readonly Day[], b: readonly Day[]): Day[] {
 }
 
 /** Every day in the range on which at least one of the assets has a price. */
-export function tradingDays(assets: readonly PriceSeries[], range: DayRange): Day[] {
+export function tradingDays(assets: readonly Pick<PriceSeries, 'dates'>[], range: DayRange): Day[] {
   let days = datesWithin(assets[0]!.dates, range);
   for (const { dates } of assets.slice(1)) {
     if (!tradesOnExactly(days, dates, range)) days = mergeDays(days, datesWithin(dates, range));
@@ -67,8 +70,8 @@ export function tradingDays(assets: readonly PriceSeries[], range: DayRange): Da
 }
 
 interface DailyPrices {
-  prices: Float64Array;
-  carriedDays: number;
+  prices: Closes;
+  carriedOn: Day[];
   /** Only those too long to carry a price over. */
   gaps: Gap[];
 }
@@ -76,27 +79,30 @@ interface DailyPrices {
 /** The last close on or before each of `days`. The series must have one for the first of them. */
 export function pricesOn(days: readonly Day[], { dates, closes }: PriceSeries): DailyPrices {
   const { length } = days;
-  const prices = new Float64Array(length);
+  const prices: number[] = [];
   const gaps: Gap[] = [];
-  let carriedDays = 0;
+  const carriedOn: Day[] = [];
   let run: Gap = { from: 0, to: -2 };
   let [next] = boundsWithin(dates, spanOf(days));
   for (let index = 0; index < length; index++) {
     const day = days[index]!;
+    const used = next;
     while (next < dates.length && dates[next]! <= day) next++;
-    prices[index] = closes[next - 1]!;
+    prices.push(closes[next - 1]!);
     if (dates[next - 1] === day) continue;
-    carriedDays++;
+    carriedOn.push(day);
+    // A benchmark's weekly or monthly prices may fall between the assets' days, and leave no gap.
+    if (next > used) continue;
     if (run.to === index - 1) run.to = index;
     else run = { from: index, to: index };
     if (index - run.from === MAX_CARRIED_DAYS) gaps.push(run);
   }
-  return { prices, carriedDays, gaps };
+  return { prices, carriedOn, gaps };
 }
 
 /** For a series that `days` were gathered from: having as many dates as there are days, it has them all. */
 export function assetPricesOn(days: readonly Day[], series: PriceSeries): DailyPrices {
   const [from, until] = boundsWithin(series.dates, spanOf(days));
   if (until - from !== days.length) return pricesOn(days, series);
-  return { prices: new Float64Array(series.closes.slice(from, until)), carriedDays: 0, gaps: [] };
+  return { prices: series.closes.slice(from, until), carriedOn: [], gaps: [] };
 }

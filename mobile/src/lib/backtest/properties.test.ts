@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { contributionsOn, inspectDay, profitOf } from './roundedFigures';
+import { finish } from '../slices';
+import { holdingsOn } from './contributions';
+import { everyStartOf, runStart } from './everyStart';
+import { inspectDay } from './inspectDay';
+import { contributionsOn, flowsAt, profitOf } from './roundedFigures';
+import { runBacktest } from './run';
 import {
   contributionsByYear,
   contributionTable,
@@ -8,7 +13,8 @@ import {
   worstDrawdownContributions,
 } from './tables';
 import { anySetup, SEEDED } from './testing/arbitrary';
-import { resultOf } from './testing/market';
+import { bySymbol, resultOf } from './testing/market';
+import { allTrades } from './trades';
 
 type Setup = typeof anySetup extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -22,7 +28,7 @@ test(
   always(({ histories, params }) => {
     const { assets, years, metrics, paidIn } = resultOf(histories, params);
     expect(sum(assets.map((asset) => asset.contribution))).toBeCloseTo(
-      metrics.portfolio.finalValue - paidIn,
+      metrics.portfolio.finalValue + metrics.portfolio.withdrawn - paidIn,
       5,
     );
     for (const { atEnd } of years) expect(sum(atEnd.contributions)).toBeCloseTo(atEnd.profit, 5);
@@ -58,9 +64,9 @@ test(
   always(({ histories, params }) => {
     const result = resultOf(histories, params);
     for (let day = result.days.length - 1; day >= 0; day -= 17) {
-      const { values, assets, paidIn } = inspectDay(result, day);
+      const { values, assets, paidIn, withdrawn } = inspectDay(result, day);
       expect(sumOfCents(assets.map((asset) => asset.value))).toBe(cents(values.portfolio));
-      expect(sumOfCents(contributionsOn(result, day))).toBe(cents(values.portfolio - paidIn));
+      expect(sumOfCents(contributionsOn(result, day))).toBe(cents(values.portfolio + withdrawn - paidIn));
     }
   }),
 );
@@ -77,11 +83,15 @@ test(
 test(
   'a rebalance leaves every holding at its weight and no cash',
   always(({ histories, params }) => {
-    const { steps, trades, assets, assetValues, values } = resultOf(histories, params);
-    steps.forEach(({ day, cashIn, rebalances }, step) => {
-      expect(sum(trades.map(({ amount, fee }) => amount[step]! + fee[step]!))).toBeCloseTo(cashIn, 6);
+    const result = resultOf(histories, params);
+    const { steps, trades, assets, values } = result;
+    steps.forEach(({ day, cashIn, cashOut, rebalances }, step) => {
+      expect(sum(trades.map(({ amount, fee }) => amount[step]! + fee[step]!))).toBeCloseTo(
+        cashIn - cashOut,
+        6,
+      );
       if (rebalances)
-        expect(assetValues[0]![day]! / values.portfolio[day]!).toBeCloseTo(assets[0]!.weight, 12);
+        expect(holdingsOn(result, day)[0]! / values.portfolio[day]!).toBeCloseTo(assets[0]!.weight, 12);
     });
   }),
 );
@@ -120,6 +130,72 @@ test(
       expect(row.maxDrawdown).toBeCloseTo(metrics.portfolio.maxDrawdown, 10);
       expect(row.totalReturn).toBeCloseTo(metrics.portfolio.totalReturn, 10);
       expect(row.costsPaid).toBeCloseTo(sum(assets.map(({ fees, slippage }) => fees + slippage)), 5);
+    }
+  }),
+);
+
+test(
+  'the listed trades add up to each asset’s purchases, sales, fees and slippage, to the cent',
+  always(({ histories, params }) => {
+    const result = resultOf(histories, params);
+    const trades = allTrades(result);
+    for (const row of contributionTable(result).rows) {
+      const own = trades.filter(({ symbol }) => symbol === row.symbol);
+      const amounts = (side) => own.filter((trade) => trade.side === side).map((trade) => trade.amount);
+      const listed = [
+        amounts('buy'),
+        amounts('sell'),
+        own.map(({ fee }) => fee),
+        own.map(({ slippage }) => slippage),
+      ];
+      expect(listed.map(sumOfCents)).toEqual([row.purchases, row.sales, row.fees, row.slippage].map(cents));
+      expect(listed.flat().filter((amount) => amount < 0)).toEqual([]);
+    }
+  }),
+);
+
+test(
+  'the days’ deposits and withdrawals add up to their totals, to the cent',
+  always(({ histories, params }) => {
+    const result = resultOf(histories, params);
+    const flows = result.steps.map((_, step) => flowsAt(result, step));
+    const { paidIn, withdrawn } = effectsTable(result);
+    expect(sumOfCents(flows.map(({ cashIn }) => cashIn))).toBe(cents(paidIn));
+    expect(sumOfCents(flows.map(({ cashOut }) => cashOut))).toBe(cents(withdrawn));
+  }),
+);
+
+test(
+  'no close is left outside the band',
+  always(({ histories, params }) => {
+    const result = resultOf(histories, {
+      ...params,
+      rebalancePeriod: 'band',
+      deposit: null,
+      withdrawal: undefined,
+    });
+    result.values.portfolio.forEach((value, day) => {
+      const apart = holdingsOn(result, day).map((held, asset) =>
+        Math.abs(held / value - result.assets[asset]!.weight),
+      );
+      if (sum(apart) / 2 > Number(params.bandPct) / 100) throw new Error(`Outside on day ${day}`);
+    });
+  }),
+);
+
+test(
+  'a start ends as a backtest of its own range does',
+  always(({ histories, params }) => {
+    const { prepared } = runBacktest(params, bySymbol(histories), 'USD');
+    const { starts } = finish(everyStartOf(params, prepared, 1));
+    for (const { startDate, endDate, profit, benchmarkProfit, ...ending } of starts.filter(
+      (_, at) => at % 7 === 0,
+    )) {
+      const alone = resultOf(histories, { ...params, startDate, endDate });
+      expect(alone.metrics.portfolio).toMatchObject(ending);
+      expect(runStart(params, prepared, { startDate, endDate }).result.metrics).toEqual(alone.metrics);
+      expect(Math.abs(profitOf(alone, alone.metrics.benchmark) - benchmarkProfit)).toBeLessThan(0.02);
+      expect(Math.abs(profitOf(alone) - profit)).toBeLessThan(0.02);
     }
   }),
 );

@@ -1,6 +1,7 @@
-import { allTrades, inspectDay } from './roundedFigures';
+import { inspectDay } from './inspectDay';
 import { contributionTable, effectsTable, worstDrawdownContributions } from './tables';
 import { historyOf, problemOf, resultOf, weekdays } from './testing/market';
+import { allTrades } from './trades';
 
 const QUARTER = weekdays(64);
 const flat = (symbol: string, days = QUARTER) => historyOf(symbol, days);

@@ -1,7 +1,9 @@
 import { minorUnits } from '../money';
 import { RATIO_DECIMALS, roundTo } from '../rounding';
-import { allTrades, assetValuesOn, SHARE_DECIMALS } from './roundedFigures';
+import { type Comparison, onSharedDays } from './comparison';
+import { assetValuesOn, flowsAt } from './roundedFigures';
 import { contributionsByYear, contributionTable } from './tables';
+import { allTrades, SHARE_DECIMALS } from './trades';
 import { type BacktestResult, TRACKS } from './types';
 
 // Rows for CSV files, header first. Numbers are plain, with a decimal point; ratios are fractions.
@@ -14,14 +16,25 @@ const ratio = fixed(RATIO_DECIMALS);
 
 export function dailySheet(result: BacktestResult): string[][] {
   const money = fixed(minorUnits(result.currency));
-  const cashIn = new Map(result.steps.map((step) => [step.day, step.cashIn]));
+  const flows = new Map(result.steps.map(({ day }, step) => [day, flowsAt(result, step)]));
+  const withdraws = result.params.withdrawal !== undefined;
   const symbols = result.assets.map((asset) => asset.symbol);
   return [
-    ['date', 'value', 'buy_and_hold', 'benchmark', 'cash_in', 'drawdown', ...symbols],
+    [
+      'date',
+      'value',
+      'buy_and_hold',
+      'benchmark',
+      'cash_in',
+      ...(withdraws ? ['cash_out'] : []),
+      'drawdown',
+      ...symbols,
+    ],
     ...result.days.map((date, day) => [
       date,
       ...TRACKS.map((track) => money(result.values[track][day]!)),
-      money(cashIn.get(day) ?? 0),
+      money(flows.get(day)?.cashIn ?? 0),
+      ...(withdraws ? [money(flows.get(day)?.cashOut ?? 0)] : []),
       ratio(result.drawdown.portfolio[day]!),
       ...assetValuesOn(result, day).map(money),
     ]),
@@ -63,6 +76,46 @@ export function tradeSheet(result: BacktestResult): string[][] {
       trade.reason,
       ...[trade.quantity, trade.fill].map(fixed(SHARE_DECIMALS)),
       ...[trade.amount, trade.fee, trade.slippage].map(money),
+    ]),
+  ];
+}
+
+export function correlationSheet({ assets, correlation = [] }: BacktestResult): string[][] {
+  const symbols = assets.map((asset) => asset.symbol);
+  return [
+    ['symbol', ...symbols],
+    ...correlation.map((row, at) => [
+      symbols[at]!,
+      ...row.map((value) => (value === null ? '' : ratio(value))),
+    ]),
+  ];
+}
+
+export function startSheet({ everyStart, currency }: BacktestResult): string[][] {
+  const money = fixed(minorUnits(currency));
+  return [
+    ['start', 'end', 'final_value', 'withdrawn', 'profit', 'benchmark_profit', 'ran_out_on'],
+    ...(everyStart?.starts ?? []).map((start) => [
+      start.startDate,
+      start.endDate,
+      ...[start.finalValue, start.withdrawn, start.profit, start.benchmarkProfit].map(money),
+      start.ranOutOn ?? '',
+    ]),
+  ];
+}
+
+export function comparisonSheet(comparison: Comparison): string[][] {
+  const { days, values, drawdowns, benchmark } = onSharedDays(comparison);
+  const money = fixed(minorUnits(comparison.results[0]!.currency));
+  const names = comparison.params.mixes.map(({ name }) => name);
+  const cell = (value: number, show: (value: number) => string): string =>
+    Number.isNaN(value) ? '' : show(value);
+  return [
+    ['date', ...names, 'benchmark', ...names.map((name) => `${name} drawdown`)],
+    ...days.map((date, day) => [
+      date,
+      ...[...values, benchmark].map((series) => cell(series[day]!, money)),
+      ...drawdowns.map((series) => cell(series[day]!, ratio)),
     ]),
   ];
 }

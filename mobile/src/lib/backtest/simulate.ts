@@ -1,4 +1,8 @@
-import type { Step } from './types';
+import type { Day } from '@stock-research/market/day';
+import type { BacktestPlan } from '../records/backtestParams';
+import type { Closes } from './prices';
+import type { Appointment, Schedule } from './schedule';
+import type { Ending, Step } from './types';
 
 /** As fractions. */
 export interface CostRates {
@@ -8,16 +12,24 @@ export interface CostRates {
 
 export const NO_COSTS: CostRates = { fee: 0, slippage: 0 };
 
+export function costRatesOf({ feePct, slippageBps }: BacktestPlan): CostRates {
+  return { fee: Number(feePct) / 100, slippage: Number(slippageBps) / 10_000 };
+}
+
 export interface Basket {
-  prices: readonly Float64Array[];
+  prices: readonly Closes[];
   /** They sum to 1. */
   weights: readonly number[];
 }
 
 export interface Simulation {
   steps: Step[];
-  /** Shares held after each step: step by step, and within a step asset by asset. */
-  shares: Float64Array;
+  /** Each asset's shares after each step. */
+  shares: number[][];
+  paidIn: number;
+  withdrawn: number;
+  /** The day on which selling everything did not cover a withdrawal. */
+  ranOut: number | null;
   costsPaid: number;
   finalValue: number;
 }
@@ -33,6 +45,7 @@ function valueAfterRebalance(
   buyCost: number,
   sellCost: number,
 ): number {
+  if (buyCost === 0) return valueBefore;
   const { length } = weights;
   let value = valueBefore;
   let lastBuyers = -1;
@@ -58,8 +71,8 @@ function valueAfterRebalance(
 
 /** Fills `held` with each holding's value on a day, and returns their sum. */
 function valueHoldings(
-  prices: readonly Float64Array[],
-  shares: Float64Array,
+  prices: readonly Closes[],
+  shares: readonly number[],
   day: number,
   held: Float64Array,
 ): number {
@@ -69,36 +82,99 @@ function valueHoldings(
   return value;
 }
 
-/** Only the days that trade are visited: between them the shares stay as they are. */
-export function simulate(
+/** The first day from `from` up to `to` that closes with more drift than the band, if any. */
+function firstDayOutside(
+  band: number,
   { prices, weights }: Basket,
-  steps: Step[],
+  shares: readonly number[],
+  from: number,
+  to: number,
+  held: Float64Array,
+): number | null {
+  const count = weights.length;
+  let value = valueHoldings(prices, shares, from, held);
+  for (let day = from; day <= to; day++) {
+    // Measured against yesterday's value, drift takes one pass, and is out by no more than the value moved.
+    const before = value;
+    let apart = (value = 0);
+    for (let asset = 0; asset < count; asset++) {
+      const holding = shares[asset]! * prices[asset]![day]!;
+      value += holding;
+      apart += Math.abs(holding - weights[asset]! * before);
+    }
+    if (apart + Math.abs(value - before) <= 2 * band * value) continue;
+    apart = 0;
+    for (let asset = 0; asset < count; asset++)
+      apart += Math.abs(shares[asset]! * prices[asset]![day]! - weights[asset]! * value);
+    if (apart > 2 * band * value) return day;
+  }
+  return null;
+}
+
+const NOTHING_DUE: Appointment = { day: -1, cashIn: 0, cashOut: 0, rebalances: false, share: 0 };
+
+/** Only the days that trade are visited, unless a band is watched: between them the shares stay as they are. */
+export function simulate(
+  basket: Basket,
+  { appointments, lastDay, band }: Schedule,
   { fee, slippage }: CostRates,
 ): Simulation {
+  const { prices, weights } = basket;
   const count = weights.length;
   const buyCost = (1 + slippage) * (1 + fee) - 1;
   const sellCost = 1 - (1 - slippage) * (1 - fee);
-  const shares = new Float64Array(steps.length * count);
-  const current = new Float64Array(count);
   const held = new Float64Array(count);
-  let costsPaid = 0;
-  for (let step = 0; step < steps.length; step++) {
-    const { day, cashIn, rebalances } = steps[step]!;
-    const before = rebalances ? valueHoldings(prices, current, day, held) + cashIn : cashIn;
-    const after = rebalances
-      ? valueAfterRebalance(held, weights, before, buyCost, sellCost)
-      : before / (1 + buyCost);
-    for (let asset = 0; asset < count; asset++) {
-      const bought = (weights[asset]! * after) / prices[asset]![day]!;
-      current[asset] = rebalances ? bought : current[asset]! + bought;
-    }
-    shares.set(current, step * count);
-    costsPaid += before - after;
-  }
-  return {
-    steps,
-    shares,
-    costsPaid,
-    finalValue: valueHoldings(prices, current, prices[0]!.length - 1, held),
+  const run: Simulation = {
+    steps: [],
+    shares: [],
+    paidIn: 0,
+    withdrawn: 0,
+    ranOut: null,
+    costsPaid: 0,
+    finalValue: 0,
   };
+  let shares = Array.from(held);
+
+  for (let next = 0, day = appointments[0]!.day; day <= lastDay && run.ranOut === null; day++) {
+    const coming = appointments[next];
+    const until = coming?.day ?? lastDay;
+    // A single asset is always at its weight.
+    const drifted =
+      band === null || count === 1 ? null : firstDayOutside(band, basket, shares, day, until, held);
+    day = drifted ?? until;
+    const due = day === coming?.day ? appointments[next++]! : NOTHING_DUE;
+
+    const value = valueHoldings(prices, shares, day, held);
+    const owed = due.cashOut + due.share * value;
+    const proceeds = value * (1 - sellCost);
+    if (owed > 0 && owed >= proceeds) run.ranOut = day;
+    const { cashIn } = due;
+    const cashOut = Math.min(owed, proceeds);
+    const rebalances = (due.rebalances || drifted !== null) && count > 1 && run.ranOut === null;
+    if (!rebalances && cashIn === cashOut) continue;
+
+    // Every trade keeps a share of what is held, and puts a sum into the assets by their weights.
+    let kept = 1;
+    let placed = 0;
+    if (rebalances) {
+      kept = 0;
+      placed = valueAfterRebalance(held, weights, value + cashIn - cashOut, buyCost, sellCost);
+    } else if (cashOut > 0) kept = 1 - cashOut / proceeds;
+    else placed = cashIn / (1 + buyCost);
+    shares = shares.slice();
+    for (let asset = 0; asset < count; asset++)
+      shares[asset] = kept * shares[asset]! + (weights[asset]! * placed) / prices[asset]![day]!;
+
+    run.steps.push({ day, cashIn, cashOut, rebalances });
+    run.shares.push(shares);
+    run.paidIn += cashIn;
+    run.withdrawn += cashOut;
+    run.costsPaid += value * (1 - kept) + cashIn - cashOut - placed;
+  }
+  run.finalValue = valueHoldings(prices, shares, lastDay, held);
+  return run;
+}
+
+export function endingOf({ finalValue, withdrawn, ranOut }: Simulation, days: readonly Day[]): Ending {
+  return { finalValue, withdrawn, ranOutOn: ranOut === null ? null : days[ranOut]! };
 }

@@ -1,8 +1,9 @@
+import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { minorUnits } from '../money';
-import { RATIO_DECIMALS, roundTo, roundToTotal } from '../rounding';
 import { yearsSpanned } from '../returns/measures';
+import { RATIO_DECIMALS, roundTo, roundToTotal } from '../rounding';
 import { assetValuesOn, contributionsOn, profitOf } from './roundedFigures';
-import type { AssetOutcome, BacktestResult, Standing, Track, YearOutcome } from './types';
+import type { AssetOutcome, BacktestResult, Ending, Standing, Track, YearOutcome } from './types';
 
 // Each table is rounded so that its parts add up to its total, and every total is the same profit.
 
@@ -103,7 +104,7 @@ export function contributionsByYear(result: BacktestResult): (YearOutcome & Stan
   }));
 }
 
-/** From the peak to the trough, deposits left out. */
+/** From the peak to the trough, cash flows left out. */
 export function worstDrawdownContributions({ worstDrawdown, currency }: BacktestResult): Standing | null {
   if (!worstDrawdown) return null;
   const money = minorUnits(currency);
@@ -117,55 +118,70 @@ export interface Effects {
   cost: number;
 }
 
+/** The three are differences of profits, which `profitAt` may round. */
 export function effectsOf(
-  { metrics, costFreeFinal, paidIn }: BacktestResult,
-  round = (amount: number): number => amount,
+  { metrics, costFreeFinal, costFreeWithdrawn, paidIn }: BacktestResult,
+  profitAt = ({ finalValue, withdrawn }: Omit<Ending, 'ranOutOn'>): number => finalValue + withdrawn - paidIn,
 ): Effects {
-  return {
-    market: round(round(metrics.buyAndHold.finalValue) - round(paidIn)),
-    rebalancing: round(round(costFreeFinal) - round(metrics.buyAndHold.finalValue)),
-    cost: round(round(costFreeFinal) - round(metrics.portfolio.finalValue)),
-  };
+  const market = profitAt(metrics.buyAndHold);
+  const costFree = profitAt({ finalValue: costFreeFinal, withdrawn: costFreeWithdrawn });
+  return { market, rebalancing: costFree - market, cost: costFree - profitAt(metrics.portfolio) };
 }
 
 export interface EffectsTable extends Effects {
   paidIn: number;
+  withdrawn: number;
   finalValue: number;
   profit: number;
   fees: number;
   slippage: number;
   /** The rest of the cost effect: what the fees and slippage would have gained, or lost, had they stayed invested. */
   forgoneGrowth: number;
-  /** The final value less what it would be with the same costs and no rebalancing. */
+  /** The profit less what it would be with the same costs and no rebalancing. */
   netOfRebalancing: number;
 }
 
 export function effectsTable(result: BacktestResult): EffectsTable {
   const round = (amount: number): number => roundTo(amount, minorUnits(result.currency));
-  const effects = effectsOf(result, round);
+  const { market, rebalancing, cost } = effectsOf(result, (ending) => profitOf(result, ending));
   const { fees, slippage } = contributionTable(result).total;
-  const finalValue = round(result.metrics.portfolio.finalValue);
-  const unrebalanced = result.periods.find(({ period }) => period === 'none')?.finalValue ?? finalValue;
+  const { finalValue, withdrawn } = result.metrics.portfolio;
   return {
-    ...effects,
+    market,
+    rebalancing: round(rebalancing),
+    cost: round(cost),
     paidIn: round(result.paidIn),
-    finalValue,
+    withdrawn: round(withdrawn),
+    finalValue: round(finalValue),
     profit: profitOf(result),
     fees,
     slippage,
-    forgoneGrowth: round(effects.cost - fees - slippage),
-    netOfRebalancing: round(finalValue - round(unrebalanced)),
+    forgoneGrowth: round(cost - fees - slippage),
+    netOfRebalancing: leadOver(
+      result,
+      result.periods.find(({ period }) => period === 'none'),
+    ),
   };
 }
 
-/** How far the portfolio ends above another track, as the two are shown. */
-export function leadOver({ metrics, currency }: BacktestResult, track: Track): number {
-  const round = (amount: number): number => roundTo(amount, minorUnits(currency));
-  return round(round(metrics.portfolio.finalValue) - round(metrics[track].finalValue));
+/** How much more profit the portfolio made than another run of the same plan. */
+export function leadOver(result: BacktestResult, other: Ending | undefined): number {
+  return roundTo(profitOf(result) - profitOf(result, other), minorUnits(result.currency));
+}
+
+/** The trading days up to the one on which the money ran out, or all of them. */
+export function fundedDays({ days, metrics }: BacktestResult, track: Track = 'portfolio'): Day[] {
+  const { ranOutOn } = metrics[track];
+  return ranOutOn ? days.slice(0, indexOnOrBefore(days, ranOutOn) + 1) : days;
+}
+
+/** The portfolio's drawdown, which ends where the money ran out. */
+export function fundedDrawdown(result: BacktestResult): Float64Array {
+  return result.drawdown.portfolio.slice().fill(NaN, fundedDays(result).length);
 }
 
 /** A year's worth where the run is at least that long, else the whole run's. */
-export function turnoverOf({ turnover, days }: BacktestResult): { share: number; yearly: boolean } {
-  const years = yearsSpanned(days);
-  return { share: turnover / Math.max(1, years), yearly: years >= 1 };
+export function turnoverOf(result: BacktestResult): { share: number; yearly: boolean } {
+  const years = yearsSpanned(fundedDays(result));
+  return { share: result.turnover / Math.max(1, years), yearly: years >= 1 };
 }

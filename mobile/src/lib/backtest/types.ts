@@ -9,8 +9,15 @@ import { MAX_ASSETS } from '../records/target';
 export const TRACKS = ['portfolio', 'buyAndHold', 'benchmark'] as const;
 export type Track = (typeof TRACKS)[number];
 
-const metricsSchema = z.object({
+/** How a run ended. Version 1 had no withdrawals. */
+const endingSchema = z.object({
   finalValue: z.number(),
+  withdrawn: z.number().default(0),
+  ranOutOn: daySchema.nullable().default(null),
+});
+export type Ending = z.infer<typeof endingSchema>;
+
+const metricsSchema = endingSchema.extend({
   totalReturn: z.number(),
   /** Null under a year. */
   cagr: z.number().nullable(),
@@ -44,7 +51,8 @@ const yearSchema = z.object({
   year: z.int(),
   /** The range starts or ends inside this year. */
   partial: z.boolean(),
-  returns: z.record(z.enum(TRACKS), z.number()),
+  /** Null once the money has run out. */
+  returns: z.record(z.enum(TRACKS), z.number().nullable()),
   /** The portfolio's returns from January on; null outside the range. */
   months: z.array(z.number().nullable()).length(12),
   atEnd: standingSchema,
@@ -58,14 +66,25 @@ const drawdownSchema = z.object({
   recovery: daySchema.nullable(),
 });
 
-const periodSchema = z.object({
+const periodSchema = endingSchema.extend({
   period: z.enum(REBALANCE_PERIODS),
-  finalValue: z.number(),
   totalReturn: z.number(),
   cagr: z.number().nullable(),
   maxDrawdown: z.number(),
   costsPaid: z.number(),
 });
+
+const startSchema = endingSchema.extend({
+  startDate: daySchema,
+  endDate: daySchema,
+  profit: z.number(),
+  benchmarkProfit: z.number(),
+});
+export type Start = z.infer<typeof startSchema>;
+
+/** The whole plan over `years`, from each month in which it could start. */
+const everyStartSchema = z.object({ years: z.int().positive(), starts: z.array(startSchema).min(1) });
+export type EveryStart = z.infer<typeof everyStartSchema>;
 
 export const summarySchema = z.object({
   params: backtestParamsSchema,
@@ -77,6 +96,7 @@ export const summarySchema = z.object({
   paidIn: z.number(),
   /** What the portfolio would have ended at without fees and slippage. */
   costFreeFinal: z.number(),
+  costFreeWithdrawn: z.number().default(0),
   /** The share of the portfolio sold to rebalance, summed over the run. */
   turnover: z.number(),
   metrics: z.record(z.enum(TRACKS), metricsSchema),
@@ -86,6 +106,9 @@ export const summarySchema = z.object({
   drawdowns: z.array(drawdownSchema),
   worstDrawdown: z.object({ atPeak: standingSchema, atTrough: standingSchema }).nullable(),
   periods: z.array(periodSchema),
+  /** Asset by asset; null where one never moved. Absent for a single asset, or too few months. */
+  correlation: z.array(z.array(z.number().nullable())).optional(),
+  everyStart: everyStartSchema.optional(),
 });
 
 /** A day on which the portfolio trades. */
@@ -94,6 +117,8 @@ export const stepSchema = z.object({
   day: z.int().nonnegative(),
   /** The capital on the first day, else the deposit. */
   cashIn: z.number(),
+  /** What reached the investor. */
+  cashOut: z.number().default(0),
   rebalances: z.boolean(),
 });
 export type Step = z.infer<typeof stepSchema>;
@@ -116,9 +141,14 @@ export interface BacktestResult extends z.infer<typeof summarySchema> {
   days: Day[];
   values: Record<Track, Float64Array>;
   drawdown: Record<Track, Float64Array>;
-  assetValues: Float64Array[];
+  /** An asset's value on a day is its units after that day's step, times this. */
+  unitValues: ArrayLike<number>[];
+  /** Step by step, and within a step asset by asset. */
+  units: number[][];
   steps: Step[];
   trades: TradeColumns[];
+  /** Read from a report, where days and trades are already rounded as they are shown. */
+  thawed?: true;
 }
 
 export interface DayRange {

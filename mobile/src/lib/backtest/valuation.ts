@@ -1,10 +1,11 @@
+import type { Closes } from './prices';
 import type { Simulation } from './simulate';
 
 /**
  * The value at each day's close. This loop is most of a run's time, and Hermes has no JIT to unroll it,
  * so it takes four assets at a time.
  */
-export function dailyValues(prices: readonly Float64Array[], { steps, shares }: Simulation): Float64Array {
+export function dailyValues(prices: readonly Closes[], { steps, shares }: Simulation): Float64Array {
   const count = prices.length;
   const total = new Float64Array(prices[0]!.length);
   for (let asset = 0; asset < count; asset += count - asset >= 4 ? 4 : 1) {
@@ -12,15 +13,15 @@ export function dailyValues(prices: readonly Float64Array[], { steps, shares }: 
     for (let step = 0; step < steps.length; step++) {
       const from = steps[step]!.day;
       const until = steps[step + 1]?.day ?? total.length;
-      const at = step * count + asset;
-      const ofA = shares[at]!;
+      const held = shares[step]!;
+      const ofA = held[asset]!;
       if (!d) {
         for (let day = from; day < until; day++) total[day]! += ofA * a![day]!;
         continue;
       }
-      const ofB = shares[at + 1]!;
-      const ofC = shares[at + 2]!;
-      const ofD = shares[at + 3]!;
+      const ofB = held[asset + 1]!;
+      const ofC = held[asset + 2]!;
+      const ofD = held[asset + 3]!;
       for (let day = from; day < until; day++) {
         total[day]! += ofA * a![day]! + ofB * b![day]! + ofC * c![day]! + ofD * d[day]!;
       }
@@ -29,21 +30,24 @@ export function dailyValues(prices: readonly Float64Array[], { steps, shares }: 
   return total;
 }
 
-/** One asset's value at each day's close, and its mean share of `total`. */
-export function holdingOf(
-  asset: number,
-  prices: readonly Float64Array[],
-  { steps, shares }: Simulation,
+/** Each asset's mean share of `total`, while there was any. */
+export function averageWeights(
+  prices: readonly Closes[],
+  { steps, shares, ranOut }: Simulation,
   total: Float64Array,
-): { values: Float64Array; averageWeight: number } {
-  const price = prices[asset]!;
-  const values = new Float64Array(total.length);
-  let weights = 0;
-  for (let step = 0; step < steps.length; step++) {
-    const held = shares[step * prices.length + asset]!;
-    const until = steps[step + 1]?.day ?? total.length;
-    for (let day = steps[step]!.day; day < until; day++)
-      weights += (values[day] = held * price[day]!) / total[day]!;
+): number[] {
+  const end = ranOut ?? total.length;
+  const perTotal = new Float64Array(end);
+  for (let day = 0; day < end; day++) perTotal[day] = 1 / total[day]!;
+  const sums = new Float64Array(prices.length);
+  for (let asset = 0; asset < prices.length; asset++) {
+    const price = prices[asset]!;
+    for (let step = 0; step < steps.length; step++) {
+      const until = steps[step + 1]?.day ?? end;
+      let perShare = 0;
+      for (let day = steps[step]!.day; day < until; day++) perShare += price[day]! * perTotal[day]!;
+      sums[asset]! += shares[step]![asset]! * perShare;
+    }
   }
-  return { values, averageWeight: weights / total.length };
+  return Array.from(sums, (sum) => sum / end);
 }

@@ -4,7 +4,7 @@ import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
 import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, spanOf, tradingDays } from './prices';
 import type { DayRange } from './types';
 
-function commonSpan(all: readonly PriceSeries[]): DayRange {
+export function commonSpan(all: readonly PriceSeries[]): DayRange {
   const endDate = all.map(({ dates }) => dates[dates.length - 1]!).sort()[0]!;
   const earliestAllowed = addDays(endDate, -Math.floor(MAX_YEARS * DAYS_PER_YEAR));
   const starts = [earliestAllowed, ...all.map(({ dates }) => dates[0]!)].sort();

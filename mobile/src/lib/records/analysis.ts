@@ -1,6 +1,6 @@
 import { symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
-import { backtestParamsSchema } from './backtestParams';
+import { backtestParamsSchema, comparisonParamsSchema } from './backtestParams';
 import { decimalSchema, idSchema, instantSchema, nameSchema, positiveDecimalSchema } from './fields';
 
 const MAX_SETUP_ROWS = 2000;
@@ -46,6 +46,7 @@ const setupFields = { id: idSchema, name: nameSchema, updatedAt: instantSchema }
 export const setupSchema = z.discriminatedUnion('kind', [
   z.object({ ...setupFields, kind: z.literal('rebalance'), params: rebalanceParamsSchema }),
   z.object({ ...setupFields, kind: z.literal('backtest'), params: backtestParamsSchema }),
+  z.object({ ...setupFields, kind: z.literal('comparison'), params: comparisonParamsSchema }),
   z.object({ ...setupFields, kind: z.literal('scenario'), params: scenarioParamsSchema }),
 ]);
 export type Setup = z.infer<typeof setupSchema>;
@@ -55,7 +56,7 @@ export type AnalysisKind = Setup['kind'];
 export const reportSchema = z.object({
   id: idSchema,
   setupId: idSchema.nullable(),
-  kind: z.enum(['rebalance', 'backtest', 'scenario']),
+  kind: z.enum(['rebalance', 'backtest', 'comparison', 'scenario']),
   name: nameSchema,
   createdAt: instantSchema,
 });

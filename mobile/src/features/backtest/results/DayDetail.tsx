@@ -7,7 +7,7 @@ import { Table } from '@/components/ui/Table';
 import { Footnote, Text } from '@/components/ui/Text';
 import { t as resultText } from '@/kits/results/strings';
 import { moneyWords, percentText } from '@/kits/results/words';
-import { inspectDay } from '@/lib/backtest/roundedFigures';
+import { inspectDay } from '@/lib/backtest/inspectDay';
 import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t } from './strings';
@@ -69,7 +69,10 @@ export function DayDetail({ result, day, onChoose }: Props): ReactElement {
 
 function DayFigures({ result, day }: { result: BacktestResult; day: number }): ReactElement {
   const money = moneyWords(result).plain;
-  const { values, drawdown, paidIn, deposit, assets, trades } = inspectDay(result, day);
+  const { values, drawdown, paidIn, withdrawn, deposit, withdrawal, assets, trades } = inspectDay(
+    result,
+    day,
+  );
   const title = t('closeOf', { day: format.day(result.days[day]!) });
   const paid = (key: 'fee' | 'slippage'): string => money(trades.reduce((sum, trade) => sum + trade[key], 0));
   return (
@@ -84,6 +87,8 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
           })),
           { cells: [t('paidIn'), money(paidIn), ''] },
           ...(deposit > 0 ? [{ cells: [t('deposit'), money(deposit), ''] }] : []),
+          ...(withdrawn > 0 ? [{ cells: [t('withdrawn'), money(withdrawn), ''] }] : []),
+          ...(withdrawal > 0 ? [{ cells: [t('withdrawal'), money(withdrawal), ''] }] : []),
         ]}
       />
       <Table
@@ -93,7 +98,10 @@ function DayFigures({ result, day }: { result: BacktestResult; day: number }): R
           ...assets.map(({ symbol, value, weight }) => ({
             cells: [symbol, money(value), percentText(weight)],
           })),
-          { cells: [resultText('total'), money(values.portfolio), percentText(1)], total: true },
+          {
+            cells: [resultText('total'), money(values.portfolio), percentText(values.portfolio > 0 ? 1 : 0)],
+            total: true,
+          },
         ]}
       />
       <TradeRows result={result} trades={trades} />

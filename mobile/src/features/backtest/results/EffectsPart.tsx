@@ -16,7 +16,8 @@ import { t } from './strings';
 
 function Waterfall({ steps }: { steps: readonly EffectStep[] }): ReactElement {
   const palette = usePalette();
-  const scale = [0, Math.max(...steps.map((step) => step.to))] as const;
+  const ends = steps.map((step) => step.to);
+  const scale = [Math.min(0, ...ends), Math.max(...ends)] as const;
   return (
     <Stack gap="snug" testID="waterfall">
       {steps.map(({ label, text, tone, from, to }) => (

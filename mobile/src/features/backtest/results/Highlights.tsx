@@ -3,6 +3,7 @@ import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
 import type { Figure } from '@/components/ui/Table';
 import { t as resultText } from '@/kits/results/strings';
 import { moneyWords, percentChange } from '@/kits/results/words';
+import { profitOf } from '@/lib/backtest/roundedFigures';
 import { contributionTable, effectsTable, leadOver } from '@/lib/backtest/tables';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
@@ -36,8 +37,12 @@ export function Highlights({ result }: { result: BacktestResult }): ReactElement
           key={track}
           icon={track === 'benchmark' ? 'flag-checkered' : 'anchor'}
           label={t('versus', { name: track === 'benchmark' ? result.params.benchmark : t(track) })}
-          detail={t('endsAt', { value: money.plain(result.metrics[track].finalValue) })}
-          {...valued(money.change(leadOver(result, track)))}
+          detail={
+            result.params.withdrawal
+              ? t('itsProfit', { value: money.change(profitOf(result, result.metrics[track])).text })
+              : t('endsAt', { value: money.plain(result.metrics[track].finalValue) })
+          }
+          {...valued(money.change(leadOver(result, result.metrics[track])))}
         />
       ))}
       <FigureTile

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
-import { Inline, Stack } from '@/components/ui/layout';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/layout';
 import { Footnote } from '@/components/ui/Text';
-import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
+import type { RoundedTrade } from '@/lib/backtest/trades';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { t } from './strings';
 import { TradeRows } from './TradeRows';
+import { YearPager } from './YearPager';
 
 const PAGE = 40;
 
@@ -20,48 +20,21 @@ export function TradeLog({
 }): ReactElement {
   const yearOf = (trade: RoundedTrade): string => result.days[trade.day]!.slice(0, 4);
   const years = [...new Set(trades.map(yearOf))];
-  const [{ at, shown }, setPage] = useState({ at: 0, shown: PAGE });
-  const [choosing, setChoosing] = useState(false);
+  const [{ at: wanted, shown }, setPage] = useState({ at: 0, shown: PAGE });
+  const at = Math.min(wanted, years.length - 1);
   const year = years[at];
   if (!year) return <Footnote>{t('noTrades')}</Footnote>;
 
-  function open(index: number): void {
-    setPage({ at: index, shown: PAGE });
-    setChoosing(false);
-  }
   const ofYear = trades.filter((trade) => yearOf(trade) === year);
   const more = Math.min(PAGE, ofYear.length - shown);
   return (
     <Stack gap="sm">
       {years.length > 1 && (
-        <Inline gap="xs">
-          <IconButton
-            icon="angle-left"
-            label={t('previousYear')}
-            disabled={at === 0}
-            onPress={() => open(at - 1)}
-          />
-          <Button
-            grow
-            variant="outline"
-            icon="calendar"
-            label={t('yearTrades', { year, count: ofYear.length })}
-            onPress={() => setChoosing(!choosing)}
-          />
-          <IconButton
-            icon="angle-right"
-            label={t('nextYear')}
-            disabled={at === years.length - 1}
-            onPress={() => open(at + 1)}
-          />
-        </Inline>
-      )}
-      {choosing && (
-        <Chips
-          label={t('chooseYear')}
-          options={years.map((label, value) => ({ label, value }))}
-          value={at}
-          onChange={open}
+        <YearPager
+          years={years}
+          at={at}
+          label={t('yearTrades', { year, count: ofYear.length })}
+          onChange={(next) => setPage({ at: next, shown: PAGE })}
         />
       )}
       <TradeRows result={result} trades={ofYear.slice(0, shown)} />

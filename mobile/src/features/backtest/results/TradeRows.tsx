@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { space } from '@/constants/tokens';
 import { moneyWords } from '@/kits/results/words';
-import type { RoundedTrade } from '@/lib/backtest/roundedFigures';
+import type { RoundedTrade } from '@/lib/backtest/trades';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { t } from './strings';

@@ -10,7 +10,9 @@ import {
   contributionTable,
   type EffectsTable,
 } from '@/lib/backtest/tables';
-import type { BacktestResult, Standing, YearOutcome } from '@/lib/backtest/types';
+import type { BacktestResult, Ending, Standing, YearOutcome } from '@/lib/backtest/types';
+import { USUAL_BAND_PCT } from '@/lib/records/backtestParams';
+import { format } from '@/services/locale';
 import { t as formText } from '../strings';
 import { t } from './strings';
 
@@ -69,6 +71,16 @@ export function effectSteps(result: BacktestResult, effects: EffectsTable): Effe
     const from = steps[steps.length - 1]!.to;
     steps.push({ label: t(key), ...money.change(amount), from, to: from + amount });
   }
+  if (result.params.withdrawal) {
+    const { withdrawn, finalValue } = effects;
+    steps.push({
+      label: t('withdrawn'),
+      text: money.change(-withdrawn).text,
+      tone: 'warning',
+      from: finalValue + withdrawn,
+      to: finalValue,
+    });
+  }
   return [
     ...steps,
     {
@@ -90,23 +102,35 @@ export function costFacts(result: BacktestResult, effects: EffectsTable): Fact[]
   ];
 }
 
+/** The final value, or when the money ran out. */
+export function endingText({ finalValue, ranOutOn }: Ending, result: BacktestResult): string {
+  return ranOutOn
+    ? resultText('ranOut', { month: format.day(ranOutOn, 'monthYear') })
+    : moneyWords(result).plain(finalValue);
+}
+
 export function periodGrid(result: BacktestResult): Grid {
   const money = moneyWords(result);
-  const annual = result.metrics.portfolio.cagr !== null;
+  const annual = result.periods.every(({ cagr }) => cagr !== null);
+  const { withdrawal, bandPct = USUAL_BAND_PCT } = result.params;
   return {
     label: t('periods'),
     columns: [
       t('period'),
       resultText('finalValue'),
+      ...(withdrawal ? [t('withdrawn')] : []),
       resultText(annual ? 'cagr' : 'totalReturn'),
       resultText('maxDrawdown'),
       t('costsPaid'),
     ],
     lines: result.periods.map((row) => ({
       cells: [
-        formText(row.period),
-        money.plain(row.finalValue),
-        ...[row.cagr ?? row.totalReturn, row.maxDrawdown].map(percentText),
+        row.period === 'band'
+          ? formText('bandOf', { percent: format.quantity(bandPct) })
+          : formText(row.period),
+        endingText(row, result),
+        ...(withdrawal ? [money.plain(row.withdrawn)] : []),
+        ...[annual ? row.cagr! : row.totalReturn, row.maxDrawdown].map(percentText),
         money.plain(row.costsPaid),
       ],
       total: row.period === result.params.rebalancePeriod,
@@ -156,4 +180,20 @@ export function changeGrid(
     shares.sort((a, b) => b.amount - a.amount),
     currency,
   );
+}
+
+export const correlationText = (value: number): string => format.number(value, 2);
+
+export function correlationGrid({ assets, correlation = [] }: BacktestResult): Grid {
+  const symbols = assets.map(({ symbol }) => symbol);
+  return {
+    label: t('correlation'),
+    columns: ['', ...symbols],
+    lines: correlation.map((row, at) => ({
+      cells: [
+        symbols[at]!,
+        ...row.map((heat) => (heat === null ? '' : { text: correlationText(heat), heat })),
+      ],
+    })),
+  };
 }

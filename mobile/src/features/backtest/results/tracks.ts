@@ -3,7 +3,10 @@ import type { FiguresProps } from '@/kits/results/grids';
 import type { ReturnsProps } from '@/kits/results/Returns';
 import type { Track } from '@/kits/results/sections';
 import { type CumulativeLine, cumulativeLines } from '@/lib/backtest/cumulative';
+import { profitOf } from '@/lib/backtest/roundedFigures';
+import { fundedDays, fundedDrawdown } from '@/lib/backtest/tables';
 import { type BacktestResult, TRACKS } from '@/lib/backtest/types';
+import { format } from '@/services/locale';
 import { t } from './strings';
 
 // A result as the plain series that the shared views take.
@@ -17,7 +20,7 @@ export function valueTracks(result: BacktestResult): Track[] {
   return TRACKS.map((track) => ({
     label: trackName(result, track),
     values: values[track],
-    drawdown: drawdown[track],
+    drawdown: track === 'portfolio' ? fundedDrawdown(result) : drawdown[track],
   }));
 }
 
@@ -29,11 +32,21 @@ export function contributionTracks(result: BacktestResult): (Track & CumulativeL
   }));
 }
 
-export function outcomesOf(result: BacktestResult, nameOf = trackName): FiguresProps & ReturnsProps {
-  const outcomes = TRACKS.map((track) => ({
-    label: nameOf(result, track),
-    figures: { ...result.metrics[track], ...(!result.params.deposit && { moneyWeightedReturn: undefined }) },
-    years: result.years.map((year) => ({ ...year, change: year.returns[track] })),
-  }));
-  return { ...result, outcomes };
+export function outcomesOf(result: BacktestResult): FiguresProps & ReturnsProps {
+  const { deposit, withdrawal, riskFreePct } = result.params;
+  const outcomes = TRACKS.map((track) => {
+    const { withdrawn, moneyWeightedReturn, ranOutOn, ...figures } = result.metrics[track];
+    return {
+      label: trackName(result, track),
+      ranOutOn,
+      figures: {
+        ...figures,
+        ...((deposit || withdrawal) && { moneyWeightedReturn }),
+        ...(withdrawal && { withdrawn, profit: profitOf(result, result.metrics[track]) }),
+      },
+      years: result.years.map((year) => ({ ...year, change: year.returns[track] })),
+    };
+  });
+  const notes = riskFreePct ? { sharpe: t('sharpeNote', { percent: format.quantity(riskFreePct) }) } : {};
+  return { ...result, outcomes, notes, days: fundedDays(result) };
 }

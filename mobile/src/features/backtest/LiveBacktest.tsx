@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/toast';
+import { useGo } from '@/hooks/useGo';
+import { SetupActions } from '@/kits/analysis/SetupActions';
+import { everyStartOf, runStart } from '@/lib/backtest/everyStart';
+import { freezeBacktest, type FrozenBacktest } from '@/lib/backtest/frozen';
+import type { PreparedRun } from '@/lib/backtest/prepare';
+import type { BacktestResult, DayRange } from '@/lib/backtest/types';
+import { inSlices } from '@/services/inSlices';
+import { format } from '@/services/locale';
+import { backtestAnalysis } from './analysis';
+import { BacktestView } from './BacktestView';
+import { describeProblem } from './describeProblem';
+import { useCurrency } from './form/useDraftForm';
+import { useStartYears } from './results/StartsPart';
+import { t } from './strings';
+
+/** A result with the prices that it came from, so that other starts can be tried. */
+export interface LiveRun {
+  result: BacktestResult;
+  prepared: PreparedRun;
+  sample: boolean;
+}
+
+export function SaveBacktest({ result, prepared, sample }: LiveRun): ReactElement {
+  const years = useStartYears(result.days);
+  async function freeze(): Promise<FrozenBacktest> {
+    const everyStart = years ? await inSlices(everyStartOf(result.params, prepared, years)) : undefined;
+    return inSlices(freezeBacktest({ ...result, everyStart }));
+  }
+  return (
+    <SetupActions
+      finished
+      analysis={backtestAnalysis}
+      params={result.params}
+      sample={sample}
+      freeze={freeze}
+    />
+  );
+}
+
+export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElement {
+  const go = useGo();
+  const currency = useCurrency();
+  const [opened, setOpened] = useState<LiveRun | null>(null);
+  const { params } = result;
+  const weights = params.assets.map(({ symbol, weightPct }) => `${symbol}:${weightPct}`).join(',');
+
+  function open(range: DayRange): void {
+    const outcome = runStart(params, prepared, range);
+    if (outcome.ok) setOpened({ ...outcome, sample });
+    else showToast({ message: describeProblem(outcome.problem, params, currency), important: true });
+  }
+  return (
+    <>
+      <BacktestView result={result} live={{ prepared, open }} />
+      <Button
+        variant="outline"
+        icon="bullseye"
+        label={t('trackAsStrategy')}
+        onPress={() => go.navigate('StrategyEditor', { weights })}
+      />
+      {opened && (
+        <RunSheet
+          title={t('startedOn', { day: format.day(opened.result.days[0]!) })}
+          onClose={() => setOpened(null)}
+          {...opened}
+        />
+      )}
+    </>
+  );
+}
+
+/** One mix or one start in full, over the results that it is a part of. */
+export function RunSheet({
+  title,
+  onClose,
+  ...run
+}: LiveRun & Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+  return (
+    <Sheet tall title={title} onClose={onClose} footer={<SaveBacktest {...run} />}>
+      <LiveBacktest {...run} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useQuotes } from '@/hooks/queries/quotes';
+import { t } from '../strings';
+import type { TypedMix } from './draft';
+import { useCurrency } from './useDraftForm';
+
+/** Funds that can play each part, the usual one first. The last is the sample market's. */
+const PARTS = {
+  stocks: ['SPY', 'VTI', 'VOO', 'WIDE.ZZ'],
+  abroad: ['EFA', 'VXUS', 'INTL.ZZ'],
+  bonds: ['AGG', 'BND', 'BOND.ZZ'],
+  gold: ['GLD', 'IAU', 'GOLD.ZZ'],
+  bills: ['SHY', 'BIL', 'BILL.ZZ'],
+};
+type Part = keyof typeof PARTS;
+
+const CLASSICS = {
+  sixtyForty: { stocks: 60, bonds: 40 },
+  threeFund: { stocks: 50, abroad: 30, bonds: 20 },
+  withGold: { stocks: 50, bonds: 30, gold: 20 },
+  permanent: { stocks: 25, bonds: 25, gold: 25, bills: 25 },
+  allStocks: { stocks: 100 },
+} satisfies Record<string, Partial<Record<Part, number>>>;
+
+/** Those for which the source has every fund, in the base currency. */
+export function useClassicMixes(): TypedMix[] {
+  const currency = useCurrency();
+  const { data: quotes } = useQuotes(Object.values(PARTS).flat());
+  return Object.entries(CLASSICS).flatMap(([key, weights]) => {
+    const assets = Object.entries(weights).flatMap(([part, weight]) => {
+      const symbol = PARTS[part as Part].find((fund) => quotes.get(fund)?.currency === currency);
+      return symbol ? { symbol, weightPct: String(weight) } : [];
+    });
+    return assets.length === Object.keys(weights).length
+      ? { name: t(key as keyof typeof CLASSICS), assets }
+      : [];
+  });
+}

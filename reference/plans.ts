@@ -1,0 +1,3 @@
+import { testBacktests } from './backtestCases';
+
+testBacktests('plans.json');
