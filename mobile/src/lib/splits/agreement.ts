@@ -100,6 +100,7 @@ export function agreementOf(book: SymbolBook, facts: MarketFacts): (trade: Trade
     if (close === undefined) return asTraded;
 
     const observed = keptPriceOf(trade) / close;
+    if (later.length === 0 && relativeGap(observed, 1) <= DAY_RANGE) return asTraded;
     if (trade.marketPrice && trade.marketPrice !== trade.price) {
       // The market price was kept before the split was known, and the typed one was right all along.
       const typed = Number(trade.price) / (closeFor(trade, trade.date) ?? NaN);
