@@ -154,7 +154,7 @@ test('a silently re-adjusted history offers the fix', async () => {
   await open();
   await press('Enter the splits');
   await pickDate('Split date', '2024-06-10');
-  await press('4:1');
+  await press('4:1', 'radio');
   await press('Save');
   await waitFor(() => expect(sharesHeld()).toBe('40'));
 });

@@ -3,6 +3,7 @@ import { ListScreen } from '@/components/screens/ListScreen';
 import { Screen } from '@/components/screens/Screen';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Chips';
+import { Notice } from '@/components/ui/Notice';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
@@ -60,10 +61,7 @@ export function TaxScreen(): ReactElement {
     ({ symbol }) => filter.symbol === null || symbol === filter.symbol,
   );
   const sold = new Set(rows.map(({ txId }) => txId));
-  const splits = useSplitQuestions({
-    held: [...rows, ...(list === 'losses' ? holdings : [])].map(({ symbol }) => symbol),
-    allPeriods: true,
-  });
+  const splits = useSplitQuestions({ held: symbols, allPeriods: true });
   const doubted = new Set(splits.questions.flatMap(({ sales }) => sales).filter((id) => sold.has(id)));
   const questions = splits.questions.filter(
     ({ symbol, period, sales }) =>
@@ -104,6 +102,9 @@ export function TaxScreen(): ReactElement {
         <>
           <TaxFilters filter={filter} years={years} symbols={symbols} onChange={change} />
           <SplitQuestions questions={questions} />
+          {rows.some(({ symbol }) => splits.unchecked.includes(symbol)) && (
+            <Notice kind="warning" message={t('splitsUnchecked')} />
+          )}
           {selection && statement && !splits.isLoading && doubted.size === 0 && (
             <TaxSummary
               statement={statement}

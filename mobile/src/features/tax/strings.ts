@@ -45,6 +45,7 @@ export const t = defineStrings('tax', {
   sells: 'Realized gains',
   losses: 'Unrealized losses',
   sellDetail: '{{day}} · {{qty}} sold for {{proceeds}}\nCost {{cost}} · Fee {{fee}}',
+  splitsUnchecked: 'Past prices could not be loaded, so these sells are not checked for splits.',
   awaitsAnswer: 'Answer the question above to see the figures.',
   noSells: 'No sells in this selection.',
   lossDetail: 'Bought {{day}} · {{qty}} worth {{value}}\nCost {{cost}}\n{{turn}}',

@@ -24,6 +24,7 @@ beforeEach(async () => {
   resetStore({ put: { transactions } });
   plugInStandIn();
   await renderApp('Tax');
+  await screen.findByTestId('hero-value');
 });
 
 const estimate = () => screen.getByTestId('hero-value');

@@ -1,6 +1,7 @@
 import type { StandIn } from '@stock-research/market/standIn';
 import { act, renderHook } from '@testing-library/react-native';
 import { buy, deposit } from '@/lib/ledger/testing/build';
+import { commit } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 import { saveReply } from './offlineCopy';
 import { cacheStore, quotesArea } from '@/services/storage';
@@ -229,4 +230,27 @@ test('search waits 300 ms after the last letter, and one letter is enough', asyn
   await settle();
   expect(callsTo('search')).toEqual([{ q: 'b' }]);
   expect(result.current.data?.map((match) => match.symbol)).toEqual(['BRVO']);
+});
+
+test('an answer about a split reaches every way to a history, with no new request', async () => {
+  resetStore();
+  const split = { date: '2025-01-09', ratio: '4:1' };
+  market.setStock('ALFA', {
+    history: { close: [400, 400, 100, 100], splits: null, suspectedSplits: [split] },
+  });
+  const { result } = renderHook(() => [useHistory('ALFA').data, useHistories(['ALFA']).data.get('ALFA')]);
+  await settle();
+  expect(result.current[0]!.suspectedSplits).toEqual([split]);
+  const requests = callsTo('history').length;
+
+  act(() => void commit({ put: { splitAnswers: [{ id: 'told', symbol: 'ALFA', ...split }] } }));
+  const { histories } = await loadHistories(['ALFA']);
+  for (const history of [...result.current, cachedHistory('ALFA'), histories.get('ALFA')]) {
+    expect(history).toMatchObject({ close: [100, 100, 100, 100], splits: [split], suspectedSplits: [] });
+  }
+  expect(callsTo('history')).toHaveLength(requests);
+
+  const answered = result.current[0];
+  act(() => void commit({ put: { transactions: [deposit('2025-01-02', 1)] } }));
+  expect(result.current[0]).toBe(answered);
 });

@@ -21,17 +21,24 @@ interface Scope {
   to?: Day;
 }
 
+interface OpenQuestions {
+  questions: SplitQuestion[];
+  isLoading: boolean;
+  /** Symbols whose prices could not be loaded, so that nothing could be asked. */
+  unchecked: string[];
+}
+
 const listOf = (text: string): string[] => (text ? text.split(',') : []);
 
 /** What has to be answered before figures of these symbols are facts. It loads their histories. */
-export function useSplitQuestions(scope: Scope): { questions: SplitQuestion[]; isLoading: boolean } {
+export function useSplitQuestions(scope: Scope): OpenQuestions {
   const { allPeriods, change, from, to } = scope;
   const { records: saved, ledger } = useStoreState();
   // As text, so that callers need not keep their arrays.
   const [held, priced] = [scope.held, scope.priced].map((symbols) => [...new Set(symbols)].join());
   // Suspects are listed whatever the range, so only an unsaved change can need closes from before the ledger.
   const since = change ? undefined : ledgerStart(ledger);
-  const { data: histories, isLoading } = useHistories([...listOf(held!), ...listOf(priced!)], since);
+  const { data: histories, errors, isLoading } = useHistories([...listOf(held!), ...listOf(priced!)], since);
   const records = useMemo(() => (change ? applyChanges(saved, [change]) : saved), [saved, change]);
 
   const questions = useMemo(() => {
@@ -50,5 +57,8 @@ export function useSplitQuestions(scope: Scope): { questions: SplitQuestion[]; i
     });
     return [...ofLedger, ...ofPrices];
   }, [held, priced, from, to, allPeriods, records, ledger, histories]);
-  return { questions, isLoading };
+  const unchecked = [...errors].flatMap(([symbol, { code }]) =>
+    code === 'unknownSymbol' || histories.has(symbol) ? [] : symbol,
+  );
+  return { questions, isLoading, unchecked };
 }
