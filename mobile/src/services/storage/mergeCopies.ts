@@ -12,9 +12,9 @@ export function isLater(one: Pointer | undefined, other: Pointer | undefined): b
   );
 }
 
-/** A commit that the checkpoint already holds is not needed, and would be applied twice. */
+/** Not a commit that the checkpoint holds, which would be applied twice, nor the copy before, which may have been erased. */
 function neededBy(pointer: Pointer): (key: string) => boolean {
-  const named = new Set([pointer.current, ...pointer.previous, ...keysSetAside(pointer)]);
+  const named = new Set([pointer.current, ...keysSetAside(pointer)]);
   const checkpoint = positionOf(pointer.current);
   return (key) => {
     const { line, number } = positionOf(key);

@@ -112,6 +112,14 @@ describe('the second copy', () => {
     }
   });
 
+  test('does not take back erased records from an MMKV that missed the erase', async () => {
+    const { device, storage } = await lived();
+    const killed = new MemoryDevice(new MemoryDisk(new Map(device.disk.items)), device.second);
+    await storage.erase();
+    await (await killed.open()).flush();
+    expect([...killed.disk.items.values(), ...killed.second.items.values()].join()).not.toMatch(/ALFA/);
+  });
+
   test.each(['pointer', 'checkpoint', 'commit'])('a damaged %s is mended from it', async (part) => {
     const { device } = await lived();
     spoil(device.disk.items, part);
