@@ -36,6 +36,8 @@ export interface Change {
   put?: Partial<Collections>;
   remove?: Partial<Record<CollectionName, readonly string[]>>;
   settings?: Partial<Settings>;
+  /** New records that its undo adds, so that what the app recorded by itself is not recorded again. */
+  putOnUndo?: Partial<Collections>;
 }
 
 export interface ChangeWithBodies extends Change {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buy, deposit, withdraw } from '@/lib/ledger/testing/build';
+import { buy, deposit, split, withdraw } from '@/lib/ledger/testing/build';
 import type { Change } from '@/lib/records/collections';
 import type { Transaction } from '@/lib/records/transaction';
 import { LOG_BUDGET } from './changeLog';
@@ -49,6 +49,15 @@ describe('the log', () => {
     ]).toEqual(['5', [undefined, true, undefined]]);
     revert(open(), 1);
     expect(cash()).toBe('7');
+  });
+
+  test('the undo of what the app recorded declines it, and a redo takes that back', () => {
+    const dismissals = [{ id: 'no', kind: 'split', symbol: 'ALFA', date: DAY, ratio: '2:1' }] as const;
+    const { open } = start({ ...add(split(DAY, 'ALFA', '2:1')), putOnUndo: { dismissals } });
+    revert(open(), 0);
+    expect(open().read().records).toMatchObject({ transactions: [], dismissals });
+    revert(open(), 0);
+    expect(open().read().records).toMatchObject({ transactions: [{ type: 'split' }], dismissals: [] });
   });
 
   test('a toast’s Undo does nothing once the list has undone its change', () => {

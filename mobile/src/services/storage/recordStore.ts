@@ -156,7 +156,8 @@ export class RecordStore {
     const entry = reverted
       ? { ...reverted, undone: !reverted.undone }
       : this.newEntry(change, reverse, records);
-    const logged = entry && { ...entry, wayBack: wayBackFrom(records, change, reverse) };
+    const undoing = { ...reverse, put: { ...change.putOnUndo, ...reverse.put } };
+    const logged = entry && { ...entry, wayBack: wayBackFrom(records, change, undoing) };
     const commit = { change, bodyKeys, basis: fingerprintAfter(reverse), logged };
     if (!this.journal.append(commit, records)) return refuse({ code: 'noRoom' });
 
