@@ -27,7 +27,9 @@ test('check 12: back up, delete all data, restore, and everything is back unchan
 
   await page.goto('/backup');
   await chooseFile(page, 'Choose a backup file', file);
-  await expect(page.getByRole('group', { name: 'Transactions, 8 (now 0)' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: `Transactions, ${EVERY_KIND.transactions.length} (now 0)` }),
+  ).toBeVisible();
   await button(page, 'Replace all data').click();
   await expect(page.getByTestId('toast')).toContainText('Backup restored');
 

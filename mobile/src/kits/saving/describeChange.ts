@@ -1,6 +1,7 @@
 import type { CollectionName } from '@/lib/records/collections';
 import type { ChangeSummary, SummaryPart } from '@/lib/records/summary';
 import type { Transaction } from '@/lib/records/transaction';
+import { symbolOf } from '@/lib/records/transactionTypes';
 import { format } from '@/services/locale';
 import { defineStrings } from '@/services/strings';
 import { nameTransaction } from '@/kits/transactions/describeTransaction';
@@ -10,6 +11,7 @@ const t = defineStrings('changeWords', {
   edited: 'Changed {{what}}',
   removed: 'Deleted {{what}}',
   andMore: '{{first}} and {{number}} more',
+  ofSymbol: '{{name}} ({{symbol}})',
   renamed: 'Renamed {{was}} to {{name}}',
   starred: 'Starred {{symbol}}',
   unstarred: 'Took the star off {{symbol}}',
@@ -48,6 +50,12 @@ function andMore(first: string, count: number): string {
   return count > 1 ? t('andMore', { first, number: format.quantity(count - 1) }) : first;
 }
 
+function nameWithSymbol(tx: Transaction, currency: string): string {
+  const name = nameTransaction(tx, currency);
+  const symbol = symbolOf(tx);
+  return symbol && !name.split(' ').includes(symbol) ? t('ofSymbol', { name, symbol }) : name;
+}
+
 function describeWatching({ action, count, first, was }: SummaryPart): string {
   const symbol = String(first.symbol);
   if (action !== 'edited')
@@ -60,7 +68,7 @@ function describePart(part: SummaryPart, currency: string): string {
   const { collection, action, count, first, was } = part;
   const say = (verb: typeof action | 'declined', name: string): string =>
     t(verb, { what: andMore(name, count) });
-  if (collection === 'transactions') return say(action, nameTransaction(first as Transaction, currency));
+  if (collection === 'transactions') return say(action, nameWithSymbol(first as Transaction, currency));
   if (collection === 'watchItems') return describeWatching(part);
 
   const terms = { ...first, date: first.date ? format.day(String(first.date)) : '' };
