@@ -33,7 +33,19 @@ export function readNumberText(text: string, mark: DecimalMark): string | null {
   return `${negative ? '-' : ''}${whole}${parts[2] ? `.${parts[2]}` : ''}`;
 }
 
+/** The zeros of the other digits that phones' keypads type: Arabic, Persian, Devanagari, Bengali, Burmese, full-width. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040, 0xff10];
+const ARABIC_DECIMAL_MARK = '\u066b';
+const ARABIC_MARKS: Record<string, string> = { [ARABIC_DECIMAL_MARK]: '.', '\u066c': ' ' };
+
+function inLatin(character: string): string {
+  const digits = ZEROS.map((zero) => character.charCodeAt(0) - zero);
+  return String(digits.find((digit) => digit >= 0 && digit <= 9) ?? ARABIC_MARKS[character] ?? character);
+}
+
 /** One typed field: the text decides its decimal mark where it can, else the device's locale does. */
-export function readTypedNumber(text: string, localeMark: DecimalMark): string | null {
-  return readNumberText(text, provenDecimalMark(text) ?? localeMark);
+export function readTypedNumber(typed: string, localeMark: DecimalMark): string | null {
+  const text = typed.replace(/[^ -~]/g, inLatin);
+  const mark = typed.includes(ARABIC_DECIMAL_MARK) ? '.' : provenDecimalMark(text);
+  return readNumberText(text, mark ?? localeMark);
 }

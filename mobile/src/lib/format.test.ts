@@ -1,4 +1,4 @@
-import { createFormatter } from './format';
+import { createFormatter, numberLocale } from './format';
 
 const us = createFormatter('en-US');
 
@@ -32,3 +32,30 @@ test('days and compact numbers', () => {
   expect(us.day('2026-05-04')).toBe('4 May 2026');
   expect([us.compact(1_250_000), us.compact(950), us.compact(-26_000)]).toEqual(['1.25M', '950', '−26K']);
 });
+
+test.each([
+  ['en-US', '.', '1,234.50'],
+  ['de-CH', '.', /^1['’]234\.50$/],
+  ['en-US', ',', '1.234,50'],
+  ['de-DE', '.', '1,234.50'],
+  ['ar-EG', '.', '1,234.50'],
+  ['he-IL', '.', '1,234.50'],
+])('numbers in %s follow a keypad with "%s"', (languageTag, mark, written) => {
+  const format = createFormatter(numberLocale(languageTag, mark));
+  expect(format.number(1234.5, 2)).toMatch(written);
+  expect(format.editable('1.234')).toBe(`1${mark}234`);
+  expect(format.money(5, 'USD')).not.toContain('\u200f');
+});
+
+test.each(['ar-EG', 'fa-IR', 'bn-BD'])(
+  '%s gets Latin digits from an engine that ignores the request',
+  (tag) => {
+    const { NumberFormat } = Intl;
+    const engine = jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation((locale, options) => new NumberFormat(locale.split('-u-')[0], options));
+    const written = createFormatter(numberLocale(tag, '.')).money('1234.5', 'USD');
+    engine.mockRestore();
+    expect(written).toBe('$1,234.50');
+  },
+);

@@ -1,4 +1,5 @@
 import type { Day } from '@stock-research/market/day';
+import type { DecimalMark } from '@stock-research/market/numberText';
 import { Decimal, minorUnits, QUANTITY_DECIMALS } from './money';
 
 export type Amount = Decimal | string | number;
@@ -54,6 +55,17 @@ function cached<Value>(create: (key: string) => Value): (key: string) => Value {
     if (!values.has(key)) values.set(key, create(key));
     return values.get(key)!;
   };
+}
+
+const RIGHT_TO_LEFT_MARK = /[\u200f\u061c]/;
+
+/** The device's own way with numbers, if that reads left to right in Latin digits and with the keypad's `mark`. */
+export function numberLocale(languageTag: string, mark: DecimalMark): string {
+  const own = `${languageTag.split('-u-')[0]}-u-nu-latn`;
+  // Hermes on iOS ignores the request for Latin digits, so the result is looked at.
+  const sample = new Intl.NumberFormat(own, { style: 'currency', currency: 'USD' }).format(1.25);
+  if (sample.includes(`1${mark}25`) && !RIGHT_TO_LEFT_MARK.test(sample)) return own;
+  return mark === ',' ? 'de-DE' : 'en-US';
 }
 
 export function createFormatter(locale: string): Formatter {

@@ -1,8 +1,10 @@
 import type { DecimalMark } from '@stock-research/market/numberText';
 import { getLocales } from 'expo-localization';
-import { createFormatter } from '@/lib/format';
+import { createFormatter, numberLocale } from '@/lib/format';
 
-// Latin digits, because that is what the number fields read.
-export const format = createFormatter(`${getLocales()[0].languageTag.split('-u-')[0]}-u-nu-latn`);
+const [device] = getLocales();
 
-export const decimalMark: DecimalMark = format.editable('0.5') === '0,5' ? ',' : '.';
+/** The one on the keypad. On iOS it follows the region, which can differ from the language's. */
+export const decimalMark: DecimalMark = device.decimalSeparator === ',' ? ',' : '.';
+
+export const format = createFormatter(numberLocale(device.languageTag, decimalMark));
