@@ -8,7 +8,7 @@ function hostAddress(): string {
     // In development the page comes from the bundler, which has a port of its own.
     return __DEV__ ? `http://${window.location.hostname}:${DEVELOPMENT_PORT}` : window.location.origin;
   }
-  // Set only in a development build, where it names the machine that serves the bundle.
+  // expo-dev-client sets it in a development build, where it names the machine that serves the bundle.
   const bundler = Constants.expoConfig?.hostUri;
   return bundler ? `http://${bundler.replace(/:\d+$/, '')}:${DEVELOPMENT_PORT}` : '';
 }
