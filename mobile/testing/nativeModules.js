@@ -32,3 +32,5 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: require('react-native').View,
 }));
+
+globalThis.expo.modules.PhoneSystem = { millisSinceBoot: () => performance.now() };

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
@@ -29,4 +30,9 @@ export function hideFromAppSwitcher(): (() => void) | undefined {
   if (Platform.OS !== 'android') return undefined;
   void preventScreenCaptureAsync();
   return () => void allowScreenCaptureAsync();
+}
+
+/** Nobody can set this clock, and unlike `performance.now` it runs on while the phone sleeps. See modules/phone-system. */
+export function millisSinceBoot(): number {
+  return requireNativeModule<{ millisSinceBoot(): number }>('PhoneSystem').millisSinceBoot();
 }

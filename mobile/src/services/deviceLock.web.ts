@@ -6,3 +6,5 @@ export async function checkOwner(): Promise<'noPasscode'> {
 }
 
 export function hideFromAppSwitcher(): undefined {}
+
+export const millisSinceBoot = (): number => performance.now();

@@ -1,24 +1,17 @@
 import type { AppStateStatus } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { checkOwner, DEVICE_CAN_LOCK, type OwnerCheck } from '@/services/deviceLock';
+import { checkOwner, DEVICE_CAN_LOCK, millisSinceBoot, type OwnerCheck } from '@/services/deviceLock';
 import { definePreference } from './preferences';
 
 const LOCK_AFTER_MS = 60_000;
-/** The two clocks drift apart a little, and the network corrects the wall clock by small steps. */
-const CLOCK_TOLERANCE_MS = 2000;
-
-interface Moment {
-  wall: number;
-  steady: number;
-}
 
 interface LockState {
   locked: boolean;
   /** The app is not in front, so the app switcher may be showing it. */
   away: boolean;
   asking: boolean;
-  leftAt: Moment | null;
+  leftAt: number | null;
 }
 
 export const appLock = definePreference('appLock', z.boolean(), false, 'device');
@@ -29,16 +22,6 @@ export function launchState(): LockState {
 
 export const useLock = create<LockState>(launchState);
 
-const now = (): Moment => ({ wall: Date.now(), steady: performance.now() });
-
-/** The wall clock can be set back, and the steady one may stop while the phone sleeps, so both are read. */
-function awayTooLong(leftAt: Moment): boolean {
-  const wall = Date.now() - leftAt.wall;
-  const steady = performance.now() - leftAt.steady;
-  const setBack = wall < steady - CLOCK_TOLERANCE_MS;
-  return setBack || Math.max(wall, steady) >= LOCK_AFTER_MS;
-}
-
 async function ask(prompt: string): Promise<OwnerCheck> {
   if (useLock.getState().asking) return 'failed';
   useLock.setState({ asking: true });
@@ -47,7 +30,7 @@ async function ask(prompt: string): Promise<OwnerCheck> {
     asking: false,
     locked: locked && check === 'failed',
     // Android's passcode screen puts the app in the background. Time spent there is not time away.
-    leftAt: leftAt && (locked || check === 'passed') ? now() : leftAt,
+    leftAt: leftAt !== null && (locked || check === 'passed') ? millisSinceBoot() : leftAt,
   }));
   return check;
 }
@@ -60,9 +43,12 @@ export async function unlock(prompt: string): Promise<void> {
 export function followAppState(status: AppStateStatus, prompt: string): void {
   const { leftAt } = useLock.getState();
   if (status !== 'active') {
-    return useLock.setState({ away: true, leftAt: leftAt ?? (status === 'background' ? now() : null) });
+    return useLock.setState({
+      away: true,
+      leftAt: leftAt ?? (status === 'background' ? millisSinceBoot() : null),
+    });
   }
-  const due = appLock.get() && leftAt !== null && awayTooLong(leftAt);
+  const due = appLock.get() && leftAt !== null && millisSinceBoot() - leftAt >= LOCK_AFTER_MS;
   useLock.setState(({ locked }) => ({ away: false, leftAt: null, locked: locked || due }));
   if (due) void unlock(prompt);
 }

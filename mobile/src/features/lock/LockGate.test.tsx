@@ -27,12 +27,13 @@ const LOCKED = 'Stock Research is locked';
 const A_RECORD = /26\.375% short-term/;
 
 const listeners = new Set<(status: string) => void>();
-const clocks = { wall: 0, steady: 0 };
+const clocks = { wall: 0, steady: 0, sinceBoot: 0 };
 let answerPrompt: (result: { success: boolean }) => void;
 
 const become = (status: string) => act(async () => [...listeners].forEach((listener) => listener(status)));
 
 function pass(seconds: number, { wall = seconds, steady = seconds } = {}) {
+  clocks.sinceBoot += seconds * 1000;
   clocks.wall += wall * 1000;
   clocks.steady += steady * 1000;
 }
@@ -72,6 +73,7 @@ beforeEach(() => {
   Object.assign(clocks, { wall: Date.parse('2025-01-10T12:00:00Z'), steady: 0 });
   jest.spyOn(Date, 'now').mockImplementation(() => clocks.wall);
   jest.spyOn(performance, 'now').mockImplementation(() => clocks.steady);
+  globalThis.expo.modules.PhoneSystem = { millisSinceBoot: () => clocks.sinceBoot };
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -143,6 +145,11 @@ test.each([
 test.each([
   ['the clock was set back to seconds after leaving', 600, { wall: 5 }],
   ['the clock was set back while the phone slept', 600, { wall: -60, steady: 10 }],
+  [
+    'it slept all night and the clock was then set back to the minute of leaving',
+    30_000,
+    { wall: 20, steady: 20 },
+  ],
   ['the phone slept, which stops its steady clock', 600, { steady: 3 }],
 ])('it locks although %s', async (_name, seconds, measured) => {
   await launchAndUnlock();
