@@ -4,6 +4,8 @@ export const radius = { small: 8, card: 12, hero: 16, sheet: 20, pill: 999 } as 
 
 export const size = {
   touch: 44,
+  /** The square in which the second tap of a double tap lands. */
+  doubleTap: 96,
   field: 48,
   header: 56,
   tabBar: 60,
@@ -52,6 +54,7 @@ export const duration = {
   longPress: 250,
   transition: 220,
   entrance: 350,
+  doubleTap: 500,
   toast: 3000,
   toastWithAction: 8000,
 } as const;

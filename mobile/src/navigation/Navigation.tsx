@@ -4,7 +4,6 @@ import { Portal } from 'react-native-paper';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { UnderOverlays } from '@/components/ui/Overlay';
 import { usePalette } from '@/components/ui/theme';
-import { ToastHost } from '@/components/ui/toast';
 import { linking } from './links';
 import { Routes } from './Routes';
 import { t } from './strings';
@@ -27,7 +26,6 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         </UnderOverlays>
         <ConfirmHost />
       </Portal.Host>
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
+import { SecondTapGuard } from '@/components/ui/SecondTapGuard';
 import { PaletteContext } from '@/components/ui/theme';
 import { DARK, LIGHT, type Palette } from '@/constants/palette';
 import { useMotion } from '@/hooks/useMotion';
@@ -35,7 +36,9 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
     <PaletteContext value={palette}>
       <ThemeProvider theme={paperTheme(paperDefaults, palette, moves)}>
         <StatusBar style={palette.dark ? 'light' : 'dark'} />
-        <View style={[styles.root, { backgroundColor: palette.page }]}>{children}</View>
+        <View style={[styles.root, { backgroundColor: palette.page }]}>
+          <SecondTapGuard>{children}</SecondTapGuard>
+        </View>
       </ThemeProvider>
     </PaletteContext>
   );

@@ -1,23 +1,18 @@
 import { useRoute } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_NAMES } from '@/constants/routes';
 import { size, space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
 import { t } from '../strings';
+import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { AddButton } from '../ui/AddButton';
 import { IconButton, type Action } from '../ui/Button';
 import type { Glyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { usePalette } from '../ui/theme';
+import { ToastSlot } from '../ui/toast';
 
 export interface FrameProps {
   title: string;
@@ -68,9 +63,10 @@ export function Frame({
   const isTab = TAB_NAMES.some((tab) => tab === name);
   useLayoutEffect(() => go.setOptions({ title }), [go, title]);
 
+  const bottom = footer ? 0 : inset;
   const bar = { backgroundColor: card, borderColor: border };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: page }]}>
+    <AboveKeyboard style={[styles.fill, { backgroundColor: page }]}>
       <View style={[styles.header, bar, { paddingTop: top, minHeight: size.header + top }]}>
         {!isTab && <IconButton icon="arrow-left" label={t('back')} onPress={go.goBack} />}
         <Text
@@ -88,8 +84,9 @@ export function Frame({
       </View>
       <View role="main" style={styles.fill}>
         {children}
+        <ToastSlot style={{ paddingBottom: space.sm + bottom, ...(add && styles.besideAdd) }} />
         {add && (
-          <View style={[styles.floating, { bottom: space.md + (footer ? 0 : inset) }]}>
+          <View style={[styles.floating, { bottom: space.md + bottom }]}>
             <AddButton {...add} />
           </View>
         )}
@@ -99,7 +96,7 @@ export function Frame({
           <View style={[styles.footerColumn, { maxWidth: narrow ? size.form : size.content }]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -133,6 +130,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs, borderBottomWidth: 1 },
   tabTitle: { marginLeft: space.snug },
   floating: { position: 'absolute', right: space.md },
+  besideAdd: { paddingRight: space.md + size.fab + space.sm },
   footer: { borderTopWidth: 1, paddingTop: space.snug, alignItems: 'center' },
   footerColumn: { width: '100%', paddingHorizontal: space.md, gap: space.sm },
   spaced: { gap: space.md },

@@ -1,12 +1,18 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { use, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { useDismissKey } from '@/hooks/useDismissKey';
 import { useFocusWhileOpen } from '@/hooks/useFocusWhileOpen';
+import { AboveKeyboard } from './AboveKeyboard';
+import { useIgnoreSecondTap } from './SecondTapGuard';
 
-const useOpenOverlays = create<readonly string[]>(() => []);
+/** From the lowest to the topmost. */
+export const useOpenOverlays = create<readonly string[]>(() => []);
+
+/** The overlay that a component is in, if any. */
+export const OverlayId = createContext<string | undefined>(undefined);
 
 /** Keeps what lies under something else from screen readers and, in a browser, from the keyboard. */
 export function unreachable(covered: boolean): ViewProps {
@@ -53,6 +59,7 @@ function Layer({ label, role = 'dialog', onDismiss, children }: Props): ReactEle
     return () => useOpenOverlays.setState((ids) => ids.filter((open) => open !== id), true);
   }, [id]);
   const covered = useOpenOverlays((ids) => ids.includes(id) && ids.at(-1) !== id);
+  useIgnoreSecondTap();
   useDismissKey(!covered, onDismiss);
   const ref = useFocusWhileOpen();
   return (
@@ -66,7 +73,11 @@ function Layer({ label, role = 'dialog', onDismiss, children }: Props): ReactEle
       style={[StyleSheet.absoluteFill, styles.noOutline]}
       {...unreachable(covered)}
     >
-      {children}
+      <AboveKeyboard style={styles.fill}>
+        <View style={styles.fill}>
+          <OverlayId value={id}>{children}</OverlayId>
+        </View>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { duration, radius, size, space } from '@/constants/tokens';
 import { NATIVE_DRIVER, useMotion } from '@/hooks/useMotion';
@@ -14,6 +14,7 @@ import { ListRow } from './ListRow';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { usePalette } from './theme';
+import { ToastSlot } from './toast';
 
 export interface SheetProps {
   title: string;
@@ -60,9 +61,11 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactEle
     transform: [{ translateY: offset }],
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: palette.backdrop }]}>
+    <View style={[styles.backdrop, { backgroundColor: palette.backdrop }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.frame, wide && styles.centred, { paddingTop: insets.top + space.lg }]}>
+        {/* Either way the toast takes its room where no control has to move for it. */}
+        {!tall && <ToastSlot />}
         <Animated.View style={[styles.panel, wide && styles.floating, tall && styles.tall, surface]}>
           <Inline spread style={styles.header}>
             <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
@@ -73,10 +76,11 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactEle
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {tall && <ToastSlot />}
           {footer && <View style={[styles.footer, { borderColor: palette.border }]}>{footer}</View>}
         </Animated.View>
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

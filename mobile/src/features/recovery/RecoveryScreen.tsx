@@ -6,6 +6,7 @@ import { Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Blank } from '@/components/ui/states';
+import { useIgnoreSecondTap } from '@/components/ui/SecondTapGuard';
 import { Text } from '@/components/ui/Text';
 import type { Records } from '@/lib/records/collections';
 import { today } from '@/services/clock';
@@ -38,6 +39,7 @@ interface Outcome {
 
 function RemedyReview(props: { remedy: Remedy; onAgree: () => void; onCancel: () => void }): ReactElement {
   const { title, warning, records } = props.remedy;
+  useIgnoreSecondTap();
   return (
     <Card>
       <Text variant="title" role="heading">
