@@ -9,6 +9,8 @@ export const t = defineStrings('navigation', {
   Analytics: 'Analytics',
   Tracker: 'Tracker',
   More: 'More',
+  newBuild: 'A new version of the app is ready.',
+  reload: 'Reload',
   notLoaded: 'This part of the app did not load',
   notLoadedHelp: 'Check the connection to the server. Your records are unchanged.',
 });

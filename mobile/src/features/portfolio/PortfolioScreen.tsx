@@ -9,6 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import type { Ledger } from '@/lib/ledger';
 import { format } from '@/services/locale';
 import { AddMenu } from '@/kits/ledgerChange/AddMenu';
+import { AddressNote } from './AddressNote';
 import { PortfolioDetails } from './PortfolioDetails';
 import { RecordLinks } from './RecordLinks';
 import { t } from './strings';
@@ -43,7 +44,7 @@ export function PortfolioScreen(): ReactElement {
       add={{ label: t('add'), onPress: () => setAdding(true) }}
     >
       {isEmpty ? <Start ledger={ledger} /> : <Overview portfolio={portfolio} />}
-      {ledger.rows.length > 0 && <RecordLinks ledger={ledger} />}
+      {ledger.rows.length > 0 ? <RecordLinks ledger={ledger} /> : <AddressNote />}
       {adding && <AddMenu onClose={() => setAdding(false)} />}
     </Screen>
   );

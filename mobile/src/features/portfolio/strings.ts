@@ -10,6 +10,8 @@ export const t = defineStrings('portfolio', {
   afterResetTitle: 'A new period',
   afterResetMessage:
     'The portfolio was reset on {{date}}. Its earlier transactions are still in the history.',
+  recordsAddress:
+    'This browser keeps your records for {{address}} alone. Missing some? Open the address and port that you used before, or restore a backup under More.',
   depositStarting: 'Deposit starting cash',
 
   add: 'Add a transaction',
