@@ -70,11 +70,14 @@ interface HttpClientOptions {
   address: string;
   /** Covers the whole call, body included. */
   timeoutMs?: number;
+  headers?: Record<string, string>;
 }
 
-export function createHttpClient({ address, timeoutMs = DEFAULT_TIMEOUT_MS }: HttpClientOptions): MarketData {
+export function createHttpClient(options: HttpClientOptions): MarketData {
+  const { address, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const http = axios.create({
     baseURL: `${address.replace(/\/+$/, '')}/v1/`,
+    headers: options.headers,
     maxContentLength: MAX_REPLY_BYTES,
     maxRedirects: 0,
     proxy: false,

@@ -5,7 +5,7 @@ export const PRIVACY_POLICY = {
   sections: [
     {
       heading: 'Your records stay on your device',
-      text: 'Watchlists, transactions, strategies, setups, reports and settings are stored only on this device. They leave it only when you back them up, export them or share them yourself. Those files are not encrypted.',
+      text: 'Watchlists, transactions, strategies, setups, reports and settings are stored only on this device. They leave it only when you back them up, export them or share them yourself. Those files are not encrypted. An iPhone’s own backup, if you have it on, includes the records too.',
     },
     {
       heading: 'What the market server sees',

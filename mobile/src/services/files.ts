@@ -12,8 +12,15 @@ import {
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
 /** The receiving app may read a shared file long after the sheet closes, so each stays until the next. */
-export function removeSharedFiles(): void {
+function removeSharedFiles(): void {
   if (sharedFolder().exists) sharedFolder().delete();
+}
+
+/** The last shared file, and the addresses that Android's HTTP cache kept before requests said `no-store`. */
+export function removeCachedFiles(): void {
+  removeSharedFiles();
+  const httpCache = new Directory(Paths.cache, 'http-cache');
+  if (httpCache.exists) httpCache.delete();
 }
 
 async function share(
@@ -46,7 +53,8 @@ export async function pickTextFile({ maxBytes }: PickOptions): Promise<PickedFil
     const copy = new File(asset.uri);
     try {
       if (copy.size > maxBytes) return { status: 'tooLarge', name: asset.name };
-      return { status: 'picked', name: asset.name, text: await copy.text() };
+      // On iOS `text()` throws on a byte that is not UTF-8. This marks it, as a browser does.
+      return { status: 'picked', name: asset.name, text: new TextDecoder().decode(await copy.bytes()) };
     } finally {
       copy.delete();
     }

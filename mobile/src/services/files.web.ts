@@ -9,7 +9,7 @@ import {
 const DOWNLOAD_LIFETIME_MS = 60_000;
 
 /** A download belongs to the user, and the page keeps no copy. */
-export function removeSharedFiles(): void {}
+export function removeCachedFiles(): void {}
 
 export async function shareFile({ name, uri }: FileToShare): Promise<void> {
   const link = document.createElement('a');

@@ -1,3 +1,5 @@
+import { createHttpClient } from '@stock-research/market/httpClient';
+import type { MarketData } from '@stock-research/market/marketData';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -15,3 +17,8 @@ function hostAddress(): string {
 
 /** Used until the user sets an address. Empty in a phone's release build that was given none. */
 export const defaultBackendAddress: string = process.env.EXPO_PUBLIC_BACKEND_URL || hostAddress();
+
+// Android's HTTP cache would write each address, symbols and search text included, to the disk.
+const headers = Platform.select({ android: { 'Cache-Control': 'no-store' } });
+
+export const marketAt = (address: string): MarketData => createHttpClient({ address, headers });

@@ -95,5 +95,8 @@ export function copyPreferencesAgain(): Promise<unknown> {
   return Promise.all(Object.values(areas).map(({ copy }) => copy.update()));
 }
 
+/** Counts "Delete all data", so that every tab lets go of what it holds in memory. */
+export const erasures = definePreference('erasures', z.number(), 0, 'device');
+
 /** Empty for the address that the app was built with. */
 export const backendAddress = definePreference('backendAddress', z.string(), '', 'device');

@@ -3,11 +3,17 @@ import type { Records } from '@/lib/records/collections';
 import { instantSchema } from '@/lib/records/fields';
 import type { Backup } from '@/services/backup';
 import { nowIso } from '@/services/clock';
-import { removeSharedFiles } from '@/services/files';
+import { removeCachedFiles } from '@/services/files';
 import { cacheStore, quotesArea } from '@/services/storage';
 import type { SetAside } from '@/services/storage/layout';
 import type { Occasion } from '@/services/storage/setAside';
-import { copyPreferencesAgain, definePreference, replacePreferences, storedPreferences } from './preferences';
+import {
+  copyPreferencesAgain,
+  definePreference,
+  erasures,
+  replacePreferences,
+  storedPreferences,
+} from './preferences';
 import { catchUp, getRecords, loadReportBody, storage } from './records';
 
 export type { SetAside };
@@ -68,10 +74,11 @@ export function returnToLastGoodCopy(): Promise<boolean> {
 export async function eraseEverything(): Promise<boolean> {
   if (!(await storage.erase())) return false;
   await replacePreferences({});
+  erasures.set(erasures.get() + 1);
   await Promise.all([copyPreferencesAgain(), cacheStore.erase()]);
   quotesArea.clearAll();
   quotesArea.scrub();
-  removeSharedFiles();
+  removeCachedFiles();
   return true;
 }
 

@@ -1,9 +1,9 @@
-import { createHttpClient, datasetOf } from '@stock-research/market/httpClient';
+import { datasetOf } from '@stock-research/market/httpClient';
 import { MarketError, type MarketData } from '@stock-research/market/marketData';
 import type { Query } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { defaultBackendAddress } from '@/services/marketAddress';
-import { backendAddress } from '@/store/preferences';
+import { defaultBackendAddress, marketAt } from '@/services/marketAddress';
+import { backendAddress, erasures } from '@/store/preferences';
 import { MINUTE, queryClient } from './client';
 import { discardOfflineCopy, openOfflineCopy, saveSourceAndQuotes, sourceKey } from './offlineCopy';
 import { getSourceInfo } from './source';
@@ -31,7 +31,7 @@ openOfflineCopy(firstAddress);
 
 export const useConnection = create<Connection>(() => ({
   address: firstAddress,
-  market: createHttpClient({ address: firstAddress }),
+  market: marketAt(firstAddress),
   sourceEpoch: 0,
   blockedUntil: null,
   awaitedDownloads: 0,
@@ -42,7 +42,7 @@ let sourceCheck: Promise<void> | undefined;
 /** Whether the server was last seen to name its data set in every reply. */
 let repliesAreNamed = false;
 
-export function connect(address: string, market: MarketData = createHttpClient({ address })): void {
+export function connect(address: string, market: MarketData = marketAt(address)): void {
   clearTimeout(backOffTimer);
   sourceCheck = undefined;
   repliesAreNamed = false;
@@ -56,10 +56,16 @@ export function connect(address: string, market: MarketData = createHttpClient({
 }
 
 /** Empties the cache, in memory and on the device. What is on screen is asked for again. */
-export function forgetMarketData(): void {
+function forgetMarketData(): void {
   discardOfflineCopy();
   useConnection.setState(({ sourceEpoch }) => ({ sourceEpoch: sourceEpoch + 1 }));
 }
+
+let knownErasures = erasures.get();
+erasures.subscribe(() => {
+  if (erasures.get() > knownErasures) forgetMarketData();
+  knownErasures = erasures.get();
+});
 
 const isCurrent = (market: MarketData): boolean => market === useConnection.getState().market;
 
@@ -130,16 +136,24 @@ export async function whileDownloading<Result>(work: () => Promise<Result>): Pro
   return work().finally(() => count(-1));
 }
 
-/** The one way to the market. It keeps asking for as long as the server is downloading what was asked for. */
-export function askMarket<Reply>(
-  call: Call<Reply>,
-  giveUpAt = Date.now() + DOWNLOAD_PATIENCE_MS,
-): Promise<Reply> {
-  return askOnce(call).catch((error: MarketError) => {
-    if (error.code !== 'downloading' || Date.now() > giveUpAt) throw error;
-    return whileDownloading(async () => {
-      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_POLL_MS));
-      return askMarket(call, giveUpAt);
+/**
+ * The one way to the market. It keeps asking for as long as the server is downloading what was asked for.
+ * A reply to what was asked before "Delete all data" is not handed over, so nothing saves it.
+ */
+export function askMarket<Reply>(call: Call<Reply>): Promise<Reply> {
+  const giveUpAt = Date.now() + DOWNLOAD_PATIENCE_MS;
+  const erasuresBefore = knownErasures;
+  const erased = (): boolean => knownErasures !== erasuresBefore;
+  const ask = (): Promise<Reply> =>
+    askOnce(call).catch((error: MarketError) => {
+      if (error.code !== 'downloading' || Date.now() > giveUpAt || erased()) throw error;
+      return whileDownloading(async () => {
+        await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_POLL_MS));
+        return ask();
+      });
     });
+  return ask().then((reply) => {
+    if (erased()) throw new MarketError('unreachable', 'All data was deleted meanwhile.');
+    return reply;
   });
 }
