@@ -36,15 +36,16 @@ test('another market server can be tested, and is used once saved', async ({ pag
   const other = await servers({ files: { 'AAA.csv': 'Date,Close\n2024-01-02,10\n2024-01-03,11\n' } });
   await page.goto('/more');
   await button(page, /Market server/).click();
-  await field(page, 'Address').fill('market.example');
+  await field(page, 'Address').fill('market.example?key=1');
   await button(page, 'Test connection').click();
-  await expect(page.getByText(/starts with https/)).toBeVisible();
+  await expect(page.getByText(/without a password/)).toBeVisible();
 
   await field(page, 'Address').fill(`${baseURL}/nowhere`);
-  await button(page, 'Test connection').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Not saved/)).toBeVisible();
   await expect(page.getByText(/not market data/)).toBeVisible();
 
-  await field(page, 'Address').fill(`${other.url}/v1/`);
+  await field(page, 'Address').fill(`${new URL(other.url).host}/v1/`);
   await button(page, 'Test connection').click();
   await expect(page.getByText('Connected.', { exact: true })).toBeVisible();
   await button(page, 'Save').click();

@@ -25,6 +25,8 @@ const DECIMALS = new Map([...CURRENCIES, ...FUNDS]);
 /** In alphabetical order. */
 export const CURRENCY_CODES: readonly string[] = CURRENCIES.map(([code]) => code).sort();
 
+export const isCurrency = (code: string): boolean => CURRENCY_CODES.includes(code);
+
 /** 2 for USD, 0 for JPY, 3 for KWD, and 2 for a code that is not listed. Never from `Intl`, whose answer varies. */
 export function minorUnits(currency: string): number {
   return DECIMALS.get(currency) ?? 2;

@@ -7,8 +7,9 @@ import { confirm } from '@/components/ui/confirm';
 import { Divider } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/toast';
-import { forgetMarketData, useConnection } from '@/hooks/queries/connection';
+import { useConnection } from '@/hooks/queries/connection';
 import { useGo } from '@/hooks/useGo';
+import { isCurrency } from '@/lib/currencies';
 import { settingsSchema } from '@/lib/records/settings';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
@@ -40,7 +41,9 @@ function ThemeSection(): ReactElement {
 function PortfolioSection(): ReactElement {
   const go = useGo();
   const settings = useRecords((records) => records.settings);
-  const currencyFixed = useRecords((records) => records.transactions.length > 0);
+  const currencyFixed =
+    useRecords((records) => records.transactions.length > 0) && isCurrency(settings.baseCurrency);
+  const currencyOpen = isCurrency(settings.baseCurrency) ? 'currencyOpen' : 'currencyUnknown';
   const address = useConnection((connection) => connection.address);
   const [sheet, setSheet] = useState<'currency' | 'tax' | 'server' | null>(null);
   const close = (): void => setSheet(null);
@@ -56,7 +59,7 @@ function PortfolioSection(): ReactElement {
           bare
           icon="money"
           title={t('currency')}
-          detail={t(currencyFixed ? 'currencyFixed' : 'currencyOpen', { currency: settings.baseCurrency })}
+          detail={t(currencyFixed ? 'currencyFixed' : currencyOpen, { currency: settings.baseCurrency })}
           onPress={currencyFixed ? undefined : () => setSheet('currency')}
         />
         <Divider />
@@ -93,7 +96,6 @@ function DataSection(): ReactElement {
     const message = t('eraseMessage', { lastBackup });
     if (!(await confirm({ title: t('eraseTitle'), message, yes: t('eraseYes'), danger: true }))) return;
     if (!(await eraseEverything())) return showToast({ message: t('notErased'), important: true });
-    forgetMarketData();
     showToast({ message: t('erased') });
   }
   return (

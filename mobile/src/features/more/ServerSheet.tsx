@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createHttpClient } from '@stock-research/market/httpClient';
 import type { MarketError } from '@stock-research/market/marketData';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { TextField } from '@/components/form/TextField';
@@ -9,37 +8,37 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
-import { defaultBackendAddress } from '@/services/marketAddress';
+import { defaultBackendAddress, marketAt } from '@/services/marketAddress';
 import { backendAddress } from '@/store/preferences';
 import { describeMarketError } from '@/kits/market/describeMarketError';
+import { addressRule } from './serverAddress';
 import { t } from './strings';
 
-/** No user name or password, query or fragment: any of them would ride along on every request. */
-const PLAIN_ADDRESS = /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
-
-const formSchema = z.object({
-  address: z
-    .string()
-    .trim()
-    .refine(
-      (text) => text === '' || (PLAIN_ADDRESS.test(text) && z.url().safeParse(text).success),
-      t('notAnAddress'),
-    )
-    .transform((text) => text.replace(/(\/v1)?\/*$/, '')),
-});
+const formSchema = z.object({ address: addressRule });
 
 interface TestResult {
   kind: 'success' | 'error';
   message: string;
 }
 
-async function testConnection(address: string): Promise<TestResult> {
+/** A try of what was typed, which a further keystroke or closing the sheet calls off. */
+interface Attempt {
+  typed: string;
+  purpose: 'test' | 'save';
+  stop: AbortController;
+  result?: TestResult;
+}
+
+async function testConnection(address: string, signal: AbortSignal): Promise<TestResult> {
   if (!address) return { kind: 'error', message: t('noDefault') };
   try {
-    const { sample } = await createHttpClient({ address }).info({});
+    const { sample } = await marketAt(address).info({}, signal);
     return { kind: 'success', message: t(sample ? 'connectedToSample' : 'connected') };
   } catch (error) {
-    return { kind: 'error', message: describeMarketError(error as MarketError) };
+    return {
+      kind: 'error',
+      message: t('tried', { address, cause: describeMarketError(error as MarketError) }),
+    };
   }
 }
 
@@ -50,26 +49,29 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactElement 
   });
   const { isDirty } = useFormState({ control });
   const typed = useWatch({ control, name: 'address' });
-  const [latest, setLatest] = useState<{ typed: string; result?: TestResult } | null>(null);
-  const shown = latest?.typed === typed ? latest : null;
+  const [latest, setLatest] = useState<Attempt | null>(null);
+  if (latest && latest.typed !== typed) setLatest(null);
+  useEffect(() => () => latest?.stop.abort(), [latest]);
+  const isBusy = (purpose: Attempt['purpose']): boolean => latest?.purpose === purpose && !latest.result;
 
-  const test = handleSubmit(async ({ address }) => {
-    const started = { typed };
-    setLatest(started);
-    const result = await testConnection(address || defaultBackendAddress);
-    setLatest((current) => (current === started ? { typed, result } : current));
-  });
-  const save = handleSubmit(({ address }) => {
-    const saved = backendAddress.set(address);
-    showToast({ message: t(saved ? 'addressSaved' : 'addressNotSaved'), important: !saved });
-    onClose();
-  });
+  // A new address ends the saved prices, so only one that answers is taken.
+  const attempt = (purpose: Attempt['purpose']): (() => Promise<void>) =>
+    handleSubmit(async ({ address }) => {
+      const started = { typed, purpose, stop: new AbortController() };
+      setLatest(started);
+      const result = await testConnection(address || defaultBackendAddress, started.stop.signal);
+      if (started.stop.signal.aborted) return;
+      if (purpose === 'test' || result.kind === 'error') return setLatest({ ...started, result });
+      const saved = backendAddress.set(address);
+      showToast({ message: t(saved ? 'addressSaved' : 'addressNotSaved'), important: !saved });
+      onClose();
+    });
   return (
     <Sheet
       title={t('server')}
       onClose={onClose}
       dirty={isDirty}
-      footer={<Button label={t('save')} onPress={save} />}
+      footer={<Button label={t('save')} busy={isBusy('save')} onPress={attempt('save')} />}
     >
       <TextField
         control={control}
@@ -80,16 +82,18 @@ export function ServerSheet({ onClose }: { onClose: () => void }): ReactElement 
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={() => test()}
+        onSubmitEditing={() => attempt('save')()}
       />
       <Button
         variant="outline"
         icon="plug"
         label={t('test')}
-        busy={shown !== null && !shown.result}
-        onPress={test}
+        busy={isBusy('test')}
+        onPress={attempt('test')}
       />
-      {shown?.result && <Notice {...shown.result} />}
+      {latest?.result && (
+        <Notice {...latest.result} title={latest.purpose === 'save' ? t('addressKept') : undefined} />
+      )}
     </Sheet>
   );
 }

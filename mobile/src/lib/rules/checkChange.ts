@@ -1,3 +1,4 @@
+import { isCurrency } from '../currencies';
 import type { z } from 'zod';
 import { applyChange, replay, type Ledger, type LedgerRefusal } from '../ledger';
 import { checkTracker, type TrackerRefusal } from '../tracker/check';
@@ -70,7 +71,9 @@ function nextLedger(before: Checked, records: Records, change: Change): Result<{
   const currency = records.settings.baseCurrency;
   const sameCurrency = currency === before.ledger.currency;
   const keepsTransactions = before.records.transactions.length > 0 && records.transactions.length > 0;
-  if (!sameCurrency && keepsTransactions) return refuse({ code: 'currencyFixed' });
+  // A mistyped code, which release 1 accepted, can still be put right.
+  if (!sameCurrency && keepsTransactions && isCurrency(before.ledger.currency))
+    return refuse({ code: 'currencyFixed' });
   if (sameCurrency && records.transactions === before.records.transactions) return { ok: true, ...before };
   const result = sameCurrency
     ? applyChange(before.ledger, { put: change.put?.transactions, remove: change.remove?.transactions })
