@@ -100,7 +100,7 @@ test('a future date and a fraction of a cent are refused beside their fields', a
   await expect(field(page, 'Amount')).toHaveValue('0.001');
 });
 
-test('a reset keeps the history, and writing before it needs a confirm', async ({ page }) => {
+test('a reset keeps the history, and editing before it needs a confirm', async ({ page }) => {
   await seed(page, paidIn, bought);
   await page.goto('/history');
   await button(page, 'Add a transaction').click();
@@ -109,11 +109,12 @@ test('a reset keeps the history, and writing before it needs a confirm', async (
   await button(page, 'Reset portfolio').click();
   await expect(button(page, /Earlier period/)).toHaveCount(2);
 
-  await page.goto('/entry/dividend?symbol=AAA&date=2025-01-10&amount=7.5');
+  await page.goto(`/entry/deposit?editId=${paidIn.id}`);
+  await field(page, 'Amount').fill('1507.50');
   await expect(fact(page, 'Cash, earlier period, $495.00 → $502.50')).toBeVisible();
   await button(page, 'Confirm').click();
   await button(page.getByRole('alertdialog'), 'Change it').click();
-  await expect(page.getByTestId('toast')).toContainText('Dividend saved');
+  await expect(page.getByTestId('toast')).toContainText('Deposit saved');
 });
 
 test('a split entered by hand multiplies the shares, once', async ({ page }) => {

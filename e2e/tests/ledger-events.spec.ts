@@ -73,7 +73,7 @@ test.describe('on a folder of prices', () => {
     await button(page, 'Put the money first').click();
     await confirmOrder(page);
     await follow(page, '/history');
-    await expect(rows(page)).toHaveText([/Buy 13.*Cash \$804\.00/, /Cash \$2,000\.00/, /Cash \$1,000\.00/]);
+    await expect(rows(page)).toHaveText([/Buy 13.*Cash \$804\.00/s, /Cash \$2,000\.00/, /Cash \$1,000\.00/]);
   });
 });
 

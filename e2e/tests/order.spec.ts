@@ -167,9 +167,10 @@ test.describe('saving', () => {
     await expectTransactions(page, 3);
   });
 
-  test('writing into an earlier period needs a confirm', async ({ page }) => {
-    await openOrder(page, 'symbol=AAA', cash(1000), reset('2024-05-01'));
-    await fillOrder(page, { Date: '2024-02-01', Quantity: '1', Price: '100' });
+  test('editing a trade of an earlier period needs a confirm', async ({ page }) => {
+    const rows = [cash(1000), buy('2024-02-01', 'AAA', 2, 100), reset('2024-05-01')];
+    await openOrder(page, `editId=${rows[1].id}`, ...rows);
+    await fillOrder(page, { Quantity: '1' });
     await button(page, 'Confirm').click();
     await button(page.getByRole('alertdialog'), 'Cancel').click();
     await button(page, 'Confirm').click();

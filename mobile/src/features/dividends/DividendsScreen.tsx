@@ -58,7 +58,7 @@ export function DividendsScreen(): ReactElement {
         <>
           {waiting!.length > 0 && <DueList rows={waiting!} currency={ledger.currency} />}
           {declined!.length > 0 && <DueList declined rows={declined!} currency={ledger.currency} />}
-          {due.length === 0 && !histories.error && (
+          {due.length === 0 && (!histories.error || histories.error.code === 'unknownSymbol') && (
             <Blank icon="gift" title={t('emptyTitle')} message={t('emptyMessage')} action={enter} />
           )}
         </>

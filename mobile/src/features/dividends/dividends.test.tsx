@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { buy, deposit } from '@/lib/ledger/testing/build';
-import { pickDate, press, renderApp } from '@/navigation/testing/renderApp';
-import { getLedger, getRecords } from '@/store/records';
+import { pass, pickDate, press, renderApp } from '@/navigation/testing/renderApp';
+import { getLedger, getRecords, revert, useStoreState } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 
 jest.mock('@/services/clock', () => ({
@@ -26,11 +26,15 @@ function seed(setting) {
 
 const received = () => `${getLedger().current.dividends}`;
 
-test('by default they are recorded when first seen, with a notice', async () => {
+test('by default they are recorded when first seen, with a notice, and an undo of that stands', async () => {
   seed('cash');
   await renderApp('History');
   await screen.findByText('Recorded 2 dividends from ALFA, $10.00 in all.');
   expect(received()).toBe('10');
+
+  await act(async () => void revert(useStoreState.getState().log.at(-1)!));
+  await pass(1000);
+  expect([received(), getRecords().dismissals.length]).toEqual(['0', 2]);
 });
 
 test('records from before the setting keep their figures, and are asked once', async () => {

@@ -39,6 +39,7 @@ export function HistoryFilters({ rows, filter, onChange }: Props): ReactElement 
         }
       />
       <Chips<HistoryFilter['type']>
+        oneLine
         label={t('types')}
         options={[{ value: '', label: t('allTypes') }, ...types]}
         value={filter.type}

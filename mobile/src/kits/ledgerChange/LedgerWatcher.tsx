@@ -1,10 +1,12 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { showToast } from '@/components/ui/toast';
 import { refreshHistory, useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { dueDividends, earningSymbols } from '@/lib/dividends/dueDividends';
 import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
+import { declinedOnUndo } from '@/lib/ledgerChange/declinedOnUndo';
+import { lookAt, type Looks, staleSymbols } from '@/lib/ledgerChange/staleSymbols';
 import { Decimal, sum } from '@/lib/money';
 import { isHistoryBehind, type MarketFacts } from '@/lib/splits/reported';
 import { format } from '@/services/locale';
@@ -48,11 +50,12 @@ function noticeOf(
 
 /** False where the ledger refuses it. A holding that lacks a split then stays marked "check split". */
 function catchUp(recheck: string[], factsOf: (symbol: string) => MarketFacts): boolean {
-  const plan = planChange({ recheck }, { ...currentContext(), factsOf });
+  const context = { ...currentContext(), factsOf };
+  const plan = planChange({ recheck }, context);
   const { preview } = plan;
   if (!preview.ok) return false;
   const message = noticeOf(plan, (symbol) => preview.ledger.current.positions.get(symbol)?.qty ?? 0);
-  if (message && commit(plan.change).ok) showToast({ message, important: true });
+  if (message && commit(declinedOnUndo(plan, context)).ok) showToast({ message, important: true });
   return true;
 }
 
@@ -78,10 +81,16 @@ export function LedgerWatcher(): null {
     if (behind) behind.split(' ').forEach(refreshHistory);
   }, [behind]);
 
+  const lastLook = useRef<Looks>(new Map());
   // Only a history shows whether the shares already count a split, so nothing is recorded while one is due.
   useEffect(() => {
     if (isFetching || !painted) return;
-    if (!catchUp(watched, factsOf)) for (const symbol of watched) catchUp([symbol], factsOf);
+    const context = { ...currentContext(), factsOf };
+    const [before, now] = [lastLook.current, lookAt(watched, context)];
+    lastLook.current = now;
+    const stale = staleSymbols(before, now, context);
+    if (stale.length === 0 && now.size === before.size) return;
+    if (!catchUp(stale, factsOf)) for (const symbol of stale) catchUp([symbol], factsOf);
     const asks = setting === 'ask' || setting === 'unasked';
     const due = asks ? dueDividends({ ...currentContext(), factsOf }) : [];
     useDueDividends.setState({ waiting: due.filter(({ declined }) => !declined).length });
