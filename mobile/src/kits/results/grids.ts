@@ -37,11 +37,12 @@ interface FigureLine {
 export interface FiguresProps {
   outcomes: readonly Outcome[];
   currency: string;
-  /** In place of a figure's usual explanation. */
+  /** In place of a figure's usual name and explanation. */
+  labels?: Partial<Record<FigureName, string>>;
   notes?: Partial<Record<FigureName, string>>;
 }
 
-export function figureLines({ outcomes, currency, notes }: FiguresProps): FigureLine[] {
+export function figureLines({ outcomes, currency, labels, notes }: FiguresProps): FigureLine[] {
   function show(name: FigureName, value: number | null): Figure {
     if (value === null) return percentChange(null);
     if (name === 'profit') return moneyWords({ currency }).change(value);
@@ -50,7 +51,7 @@ export function figureLines({ outcomes, currency, notes }: FiguresProps): Figure
     return name === 'volatility' ? { text: percentText(value) } : percentChange(value);
   }
   const figures = FIGURES.filter((name) => outcomes[0]!.figures[name] !== undefined).map((name) => ({
-    label: t(name),
+    label: labels?.[name] ?? t(name),
     note: notes?.[name] ?? t(`${name}Note`),
     figures: outcomes.map(({ figures, ranOutOn }) => ({
       ...show(name, figures[name] ?? null),
@@ -65,8 +66,8 @@ export function figureLines({ outcomes, currency, notes }: FiguresProps): Figure
       const year = years
         .filter(({ change }) => change !== null)
         .sort((a, b) => b.change! - a.change!)
-        .at(name === 'best' ? 0 : -1)!;
-      return { ...percentChange(year.change), detail: yearText(year) };
+        .at(name === 'best' ? 0 : -1);
+      return { ...percentChange(year?.change ?? null), detail: year && yearText(year) };
     }),
   }));
   return outcomes[0]!.years.length > 0 ? [...figures, ...extremes] : figures;

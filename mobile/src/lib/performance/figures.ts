@@ -1,3 +1,4 @@
+import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { Course } from './course';
@@ -45,4 +46,13 @@ export function figuresOf(
     values,
     drawdown: growth?.drawdown ?? null,
   };
+}
+
+/** The values that are known, with NaN on each day that lacks a price; null where fewer than two are. */
+export function pricedValues({ values, gaps }: Figures, days: readonly Day[]): Float64Array | null {
+  if (!values) return null;
+  const priced = values.slice();
+  for (const { from, to } of gaps)
+    priced.fill(NaN, indexOnOrBefore(days, addDays(from, -1)) + 1, indexOnOrBefore(days, to) + 1);
+  return priced.filter(Number.isFinite).length < 2 ? null : priced;
 }
