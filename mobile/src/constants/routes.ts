@@ -43,6 +43,7 @@ export const PAGES = {
   Article: page<{ slug: string }>('Research', 'learn/:slug'),
   Calendars: page('Research', 'calendars'),
 
+  Performance: page('Portfolio', 'performance'),
   Holdings: page('Portfolio', 'holdings'),
   Holding: page<{ symbol: string }>('Portfolio', 'holdings/:symbol'),
   History: page<{ symbol?: string } | undefined>('Portfolio', 'history'),

@@ -18,6 +18,9 @@ export const size = {
   iconLarge: 20,
   chart: 200,
   subChart: 84,
+  /** The Portfolio tab's chart and its card, which leave the first holding in sight. */
+  glanceChart: 112,
+  glanceCard: 294,
   donut: 188,
   sidebar: 240,
   sheet: 520,

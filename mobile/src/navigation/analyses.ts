@@ -1,4 +1,5 @@
 import { backtestAnalysis, comparisonAnalysis } from '@/features/backtest/analysis';
+import { performanceReport } from '@/features/performance/report';
 import { rebalanceAnalysis } from '@/features/rebalance/analysis';
 import { scenarioAnalysis } from '@/features/scenario/analysis';
 import type { Analyses, Reportables } from '@/kits/analysis/analysis';
@@ -10,4 +11,4 @@ export const ANALYSES: Analyses = {
   scenario: scenarioAnalysis,
 };
 
-export const REPORTABLES: Reportables = { ...ANALYSES };
+export const REPORTABLES: Reportables = { ...ANALYSES, performance: performanceReport };

@@ -16,6 +16,7 @@ import { LedgerImportScreen } from '@/features/ledgerFile/LedgerImportScreen';
 import { MoreScreen } from '@/features/more/MoreScreen';
 import { PrivacyScreen } from '@/features/more/PrivacyScreen';
 import { OrderScreen } from '@/features/order/OrderScreen';
+import { PerformanceScreen } from '@/features/performance/PerformanceScreen';
 import { PositionScreen } from '@/features/portfolio/PositionScreen';
 import { PositionsScreen } from '@/features/portfolio/PositionsScreen';
 import { RebalanceScreen } from '@/features/rebalance/RebalanceScreen';
@@ -69,6 +70,7 @@ export const laterScreens: ScreenTable = {
   Privacy: () => <PrivacyScreen />,
   Order: (props) => <OrderScreen {...props} />,
   Splits: (props) => <SplitsScreen {...props} />,
+  Performance: () => <PerformanceScreen />,
   Holdings: () => <PositionsScreen />,
   Holding: (props) => <PositionScreen {...props} />,
   Research: () => <ResearchScreen />,

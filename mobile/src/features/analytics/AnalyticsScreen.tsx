@@ -15,6 +15,12 @@ export function AnalyticsScreen({ analyses }: { analyses: Analyses }): ReactElem
   const setups = useRecords((records) => records.setups.length);
   const reports = useRecords((records) => records.reports.length);
   const tools = [
+    {
+      icon: 'line-chart',
+      title: t('performance'),
+      purpose: t('performanceDetail'),
+      route: 'Performance',
+    } as const,
     ...Object.values(analyses).map(({ icon, tool }) => ({ icon, ...tool })),
     { icon: 'calculator', title: t('tax'), purpose: t('taxDetail'), route: 'Tax' } as const,
   ];

@@ -4,6 +4,8 @@ export const t = defineStrings('analytics', {
   title: 'Analytics',
   tools: 'Tools',
   saved: 'Saved',
+  performance: 'Performance',
+  performanceDetail: 'How your portfolio did, against what, and which holding did it',
   tax: 'Tax',
   taxDetail: 'Realized gains, fees and an estimate',
   setups: 'Saved setups',

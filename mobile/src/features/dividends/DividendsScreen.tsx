@@ -11,7 +11,8 @@ import { useGo } from '@/hooks/useGo';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
-import { dueDividends, earningSymbols } from '@/lib/dividends/dueDividends';
+import { dueDividends } from '@/lib/dividends/dueDividends';
+import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import type { MarketFacts } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 import { DueList } from './DueList';
@@ -26,7 +27,7 @@ export function DividendsScreen(): ReactElement {
   const setting = records.settings.dividends;
   const [picked, setPicked] = useState<Choice>();
   const choice = picked ?? (setting === 'unasked' ? 'cash' : setting);
-  const symbols = useMemo(() => earningSymbols(ledger), [ledger]);
+  const symbols = useMemo(() => heldSymbols(ledger), [ledger]);
   const histories = useLedgerHistories(symbols);
   const due = useMemo(() => {
     const factsOf = (symbol: string): MarketFacts => ({

@@ -1,34 +1,39 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/states';
 import { size } from '@/constants/tokens';
+import { useToday } from '@/hooks/useToday';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useHeldCloses } from '@/kits/valuation/useHeldCloses';
+import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
+import { dailyValues } from '@/lib/performance/dailyValues';
 import { DividendNotice } from './DividendNotice';
 import { LargestHoldings } from './LargestHoldings';
-import { ReturnTiles } from './ReturnTiles';
 import { t } from './strings';
-import { usePortfolioHistory } from '@/kits/valuation/usePortfolioHistory';
-import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
+import { TotalTiles } from './TotalTiles';
 import { ValueChart } from './ValueChart';
 
-/** All of the Portfolio tab that needs daily closes or draws a chart. */
+/** As tall as the chart's card, so that the holdings stay where they are when it arrives. */
+export function ChartSkeleton(): ReactElement {
+  return <Skeleton rows={1} height={size.glanceCard} />;
+}
+
+/** All of the Portfolio tab below the total. */
 export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {
   const { ledger, quotes } = portfolio;
-  const { history, closes } = usePortfolioHistory(portfolio);
+  const today = useToday();
+  const { inputs, histories, questions, causeOf } = useHeldCloses(portfolio);
+  const daily = useMemo(() => inputs && dailyValues(ledger, inputs, today), [ledger, inputs, today]);
   return (
     <>
-      <DividendNotice />
+      <SplitQuestions questions={questions} />
+      {!quotes.error && <ConnectionBanner results={[histories]} />}
+      {daily ? <ValueChart daily={daily} causeOf={causeOf} /> : <ChartSkeleton />}
       <LargestHoldings {...portfolio} />
-      <Section title={t('valueOverTime')}>
-        {!quotes.error && <ConnectionBanner results={[closes]} />}
-        {history ? (
-          <ValueChart history={history} currency={ledger.currency} />
-        ) : (
-          <Skeleton rows={1} height={size.chart} />
-        )}
-      </Section>
-      <Section title={t('returns')}>
-        {history ? <ReturnTiles ledger={ledger} history={history} /> : <Skeleton rows={2} />}
+      <DividendNotice />
+      <Section title={t('totals')}>
+        <TotalTiles {...portfolio} isRealizedInDoubt={questions.some(({ sales }) => sales.length > 0)} />
       </Section>
     </>
   );

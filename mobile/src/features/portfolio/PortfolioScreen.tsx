@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/screens/Screen';
-import { Blank, Skeleton } from '@/components/ui/states';
-import { size } from '@/constants/tokens';
+import { Blank } from '@/components/ui/states';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useGo } from '@/hooks/useGo';
@@ -10,11 +9,10 @@ import type { Ledger } from '@/lib/ledger';
 import { format } from '@/services/locale';
 import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { AddressNote } from './AddressNote';
-import { PortfolioDetails } from './PortfolioDetails';
+import { ChartSkeleton, PortfolioDetails } from './PortfolioDetails';
 import { RecordLinks } from './RecordLinks';
 import { t } from './strings';
 import { TotalHero } from './TotalHero';
-import { TotalTiles } from './TotalTiles';
 import { useValuation, type ValuedPortfolio } from '@/kits/valuation/useValuation';
 
 export function PortfolioScreen(): ReactElement {
@@ -41,7 +39,7 @@ export function PortfolioScreen(): ReactElement {
         { label: t('history'), icon: 'history', onPress: () => go.navigate('History') },
       ]}
       refresh={{ busy: false, onRefresh: quotes.retry }}
-      add={{ label: t('add'), onPress: () => setAdding(true) }}
+      headerAdd={{ label: t('add'), onPress: () => setAdding(true) }}
     >
       {isEmpty ? <Start ledger={ledger} /> : <Overview portfolio={portfolio} />}
       {ledger.rows.length > 0 ? <RecordLinks ledger={ledger} /> : <AddressNote />}
@@ -68,7 +66,7 @@ function Start({ ledger }: { ledger: Ledger }): ReactElement {
 }
 
 function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
-  // What is below the tiles reads the whole ledger. It waits for the total, and rests while out of sight.
+  // What is below the total reads the whole ledger. It waits for it, and rests while out of sight.
   const painted = useAfterFirstPaint(!portfolio.quotes.isLoading);
   const inSight = useIsFocused() && painted;
   const [lastSeen, setLastSeen] = useState<ValuedPortfolio>();
@@ -79,8 +77,7 @@ function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
     <>
       <MarketNotice results={[portfolio.quotes]} />
       <TotalHero {...portfolio} awaitingPrices={awaitingPrices} />
-      {awaitingPrices ? <Skeleton /> : <TotalTiles {...portfolio} />}
-      {details ? <PortfolioDetails {...details} /> : <Skeleton rows={1} height={size.chart} />}
+      {details ? <PortfolioDetails {...details} /> : <ChartSkeleton />}
     </>
   );
 }

@@ -9,9 +9,10 @@ import { useGo } from '@/hooks/useGo';
 import { type Ledger, rowsOf } from '@/lib/ledger';
 import { latestName, renamesOf } from '@/lib/ledger/renames';
 import { resultsBySymbol, valueLots } from '@/lib/ledger/results';
+import { HoldingChart } from './HoldingChart';
 import { LotCard } from './LotCard';
 import { positionText } from './positionStrings';
-import { ClosedSummary, OpenSummary, ResultsSoFar } from './PositionSummary';
+import { ClosedSummary, OpenSummary, PositionFacts, ResultsSoFar } from './PositionSummary';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { ToldSplits } from '@/kits/splits/ToldSplits';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
@@ -67,7 +68,9 @@ export function PositionScreen({ route }: ScreenProps<'Holding'>): ReactElement 
       ) : (
         !isGainInDoubt && <ClosedSummary result={result} currency={currency} />
       )}
+      {questions.length === 0 && <HoldingChart symbol={symbol} portfolio={portfolio} />}
       {!isGainInDoubt && <ResultsSoFar result={result} holding={holding} currency={currency} />}
+      {holding && <PositionFacts holding={holding} valuation={valuation} />}
       <ToldSplits symbol={symbol} />
       {holding && <Section title={positionText('lots')}>{null}</Section>}
     </>

@@ -7,16 +7,25 @@ import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useGo } from '@/hooks/useGo';
-import type { Holding } from '@/lib/ledger';
+import type { Holding, Valuation } from '@/lib/ledger';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
-import type { SymbolResult } from '@/lib/ledger/results';
+import { gainFraction, type SymbolResult } from '@/lib/ledger/results';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
 import { addUp, gainFact, otherResults, realizedNote } from './explainTotals';
 import { positionText } from './positionStrings';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
-import { averageText, gainText, gainWithRate, markOf, sharesText, spanText, weightText } from './wording';
+import {
+  averageText,
+  gainText,
+  gainWithRate,
+  markOf,
+  rateText,
+  sharesText,
+  spanText,
+  weightText,
+} from './wording';
 
 function useTradeActions(symbol: string): { buy: Action; sell: Action } {
   const go = useGo();
@@ -43,7 +52,7 @@ export function OpenSummary({
 }): ReactElement {
   const { valuation, quotes } = portfolio;
   const { currency } = valuation;
-  const { symbol, qty, cost, value, unrealizedPnL, averageCost, pricing } = holding;
+  const { symbol, qty, cost, value, unrealizedPnL, pricing } = holding;
   const { buy, sell } = useTradeActions(symbol);
   const shares = sharesText(qty);
   const priced =
@@ -54,12 +63,6 @@ export function OpenSummary({
           asOf: t('pricesAsOf', { moment: format.moment(pricing.asOf) }),
         }
       : { breakdown: positionText('sharesAtCost', { shares, mark: markOf(pricing)! }) };
-  const facts = [
-    { label: positionText('quantity'), value: format.quantity(qty) },
-    { label: positionText('averageCost'), value: averageText(averageCost, currency) },
-    { label: positionText('cost'), value: format.money(cost, currency) },
-    { label: positionText('weight'), value: weightText(roundedWeights(valuation).bySymbol.get(symbol)!) },
-  ];
   return (
     <>
       <MarketNotice results={[quotes]} />
@@ -79,12 +82,31 @@ export function OpenSummary({
           }
         />
       )}
-      <Section title={positionText('position')}>
-        <Card>
-          <Facts facts={facts} />
-        </Card>
-      </Section>
     </>
+  );
+}
+
+export function PositionFacts({
+  holding,
+  valuation,
+}: {
+  holding: Holding;
+  valuation: Valuation;
+}): ReactElement {
+  const { currency } = valuation;
+  const { symbol, qty, cost, averageCost } = holding;
+  const facts = [
+    { label: positionText('quantity'), value: format.quantity(qty) },
+    { label: positionText('averageCost'), value: averageText(averageCost, currency) },
+    { label: positionText('cost'), value: format.money(cost, currency) },
+    { label: positionText('weight'), value: weightText(roundedWeights(valuation).bySymbol.get(symbol)!) },
+  ];
+  return (
+    <Section title={positionText('position')}>
+      <Card>
+        <Facts facts={facts} />
+      </Card>
+    </Section>
   );
 }
 
@@ -120,10 +142,15 @@ export function ResultsSoFar({
     { label: t('dividends'), amount: result.dividends },
     ...otherResults(result),
   ];
-  const note = positionText('feesNote', {
-    fees: format.money(result.buyFees.plus(result.sellFees), currency),
-  });
-  const total = { label: positionText('totalResult'), amount: sum(parts.map((part) => part.amount)), note };
+  const amount = sum(parts.map((part) => part.amount));
+  const bought = result.costSold.plus(holding?.cost ?? 0);
+  const rate = gainFraction(amount, bought);
+  const fees = format.money(result.buyFees.plus(result.sellFees), currency);
+  const note =
+    rate === null
+      ? undefined
+      : positionText('returnNote', { percent: rateText(rate), bought: format.money(bought, currency), fees });
+  const total = { label: positionText('totalResult'), amount, note };
   return (
     <Section title={positionText('results')}>
       <Card>

@@ -3,15 +3,12 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
-import type { Pricing } from '@/lib/ledger';
 import { format } from '@/services/locale';
 import { ExplanationSheet } from '@/components/ui/Explanation';
 import { explainValue } from './explainTotals';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { gainWithRate, symbolList } from './wording';
-
-const CHECKS_OFFERED = 3;
 
 function asOfText({ isLoading, asOf }: ValuedPortfolio['quotes']): string | undefined {
   if (isLoading) return t('fetchingPrices');
@@ -27,10 +24,9 @@ export function TotalHero({ ledger, valuation, quotes, awaitingPrices }: Props):
   const go = useGo();
   const [explaining, setExplaining] = useState(false);
   const { currency, holdings, gain } = valuation;
-  const marked = (status: Pricing['status']): string[] =>
-    holdings.filter((holding) => holding.pricing.status === status).map((holding) => holding.symbol);
-  const unpriced = quotes.isLoading ? [] : marked('noPrice');
-  const doubted = marked('checkSplit');
+  const unpriced = holdings
+    .filter(({ pricing }) => !quotes.isLoading && pricing.status === 'noPrice')
+    .map(({ symbol }) => symbol);
   const priced = (text: string): string => (awaitingPrices ? t('awaited') : text);
 
   return (
@@ -63,16 +59,6 @@ export function TotalHero({ ledger, valuation, quotes, awaitingPrices }: Props):
         <Notice
           kind="warning"
           message={t('noPriceNotice', { count: unpriced.length, symbols: symbolList(unpriced) })}
-        />
-      )}
-      {doubted.length > 0 && (
-        <Notice
-          kind="warning"
-          message={t('checkSplitNotice', { count: doubted.length, symbols: symbolList(doubted) })}
-          actions={doubted.slice(0, CHECKS_OFFERED).map((symbol) => ({
-            label: t('checkSymbol', { symbol }),
-            onPress: () => go.navigate('Holding', { symbol }),
-          }))}
         />
       )}
       {explaining && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TileGrid } from '@/components/ui/FigureTile';
+import { FigureTile, TileGrid } from '@/components/ui/FigureTile';
 import { toneOf, usePalette } from '@/components/ui/theme';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
@@ -10,6 +10,7 @@ import {
   explainCash,
   explainCosts,
   explainIncome,
+  explainPaidIn,
   explainRealized,
   explainUnrealized,
   incomeOf,
@@ -19,7 +20,12 @@ import { TodayTile } from './TodayTile';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import { gainText, rateText, weightText } from './wording';
 
-export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): ReactElement {
+interface Props extends ValuedPortfolio {
+  /** Some sale's gain rests on an open question about a split. */
+  isRealizedInDoubt: boolean;
+}
+
+export function TotalTiles({ ledger, valuation, pricings, isRealizedInDoubt }: Props): ReactElement {
   const [blue, violet, pink, orange] = usePalette().series;
   const { current, currency } = ledger;
   const onCost = gainFraction(valuation.unrealizedPnL, valuation.holdingsCost);
@@ -43,15 +49,25 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
         detail={onCost === null ? t('nothingHeld') : t('unrealizedOnCost', { percent: rateText(onCost) })}
         explain={() => explainUnrealized(valuation)}
       />
-      <ExplainedTile
-        label={t('realized')}
-        icon="check-circle"
-        color={current.realizedPnL.isZero() ? violet : undefined}
-        value={gainText(current.realizedPnL, currency)}
-        tone={toneOf(current.realizedPnL)}
-        detail={t('realizedDetail')}
-        explain={() => explainRealized(ledger)}
-      />
+      {isRealizedInDoubt ? (
+        <FigureTile
+          label={t('realized')}
+          icon="check-circle"
+          color={violet}
+          value={t('none')}
+          detail={t('waitsForSplit')}
+        />
+      ) : (
+        <ExplainedTile
+          label={t('realized')}
+          icon="check-circle"
+          color={current.realizedPnL.isZero() ? violet : undefined}
+          value={gainText(current.realizedPnL, currency)}
+          tone={toneOf(current.realizedPnL)}
+          detail={t('realizedDetail')}
+          explain={() => explainRealized(ledger)}
+        />
+      )}
       <ExplainedTile
         label={income.label}
         icon="gift"
@@ -67,6 +83,16 @@ export function TotalTiles({ ledger, valuation, pricings }: ValuedPortfolio): Re
         value={format.money(costs.amount, currency)}
         detail={costs.note}
         explain={() => explainCosts(ledger)}
+      />
+      <ExplainedTile
+        label={t('paidIn')}
+        icon="bank"
+        value={format.money(valuation.paidIn, currency)}
+        detail={t('paidInDetail', {
+          deposits: format.money(current.deposits, currency),
+          withdrawals: format.money(current.withdrawals, currency),
+        })}
+        explain={() => explainPaidIn(ledger)}
       />
     </TileGrid>
   );

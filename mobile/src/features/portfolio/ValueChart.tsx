@@ -1,121 +1,140 @@
-import { dayFromNumber, dayNumber, daysBetween } from '@stock-research/market/day';
+import { dayNumber } from '@stock-research/market/day';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { LineChart } from '@/components/charts/LineChart';
 import type { ChartSeries, Reading } from '@/components/charts/types';
 import { Segments } from '@/components/ui/Chips';
+import { Icon } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { FitText, Text } from '@/components/ui/Text';
+import { FitText, Footnote, Text } from '@/components/ui/Text';
 import { toneOf, usePalette } from '@/components/ui/theme';
-import { gainOver, RANGES, withinRange, type Range } from '@/lib/ledger/ranges';
-import { timeWeightedReturn } from '@/lib/ledger/returns';
-import type { ValueHistory } from '@/lib/ledger/valueHistory';
-import { Decimal, roundMoney } from '@/lib/money';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/tokens';
+import { useGo } from '@/hooks/useGo';
+import { type CauseOf, describeGaps } from '@/kits/performance/GapNotice';
+import { paidInSoFar, portfolioCourse } from '@/lib/performance/course';
+import type { DailyValues } from '@/lib/performance/dailyValues';
+import { presetSpan, windowOf } from '@/lib/performance/periods';
+import { isPricedOn } from '@/lib/performance/prices';
+import { moneyRounder, statementOf } from '@/lib/performance/statement';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
-import { BenchmarkChip } from './BenchmarkChip';
-import { atCostNote } from './explainReturns';
+import { dateAxis, type Range, RANGE_OPTIONS, RANGES } from './chartRanges';
 import { t } from './strings';
-import { useBenchmark } from './useBenchmark';
 import { gainText, rateText } from './wording';
 
 const chartRange = definePreference<Range>('portfolioRange', z.enum(RANGES), 'All');
-const RANGE_OPTIONS = RANGES.map((range) => ({
-  value: range,
-  label: range === 'All' ? t('allTime') : range,
-}));
-const DAYS_ON_AXIS_UP_TO = 300;
 
 interface Props {
-  history: ValueHistory;
-  currency: string;
+  daily: DailyValues;
+  causeOf: CauseOf;
 }
 
-const toMoney = (amount: number, currency: string): Decimal => roundMoney(new Decimal(amount), currency);
+export function ValueChart(props: Props): ReactElement {
+  if (props.daily.days.length < 2) return <Notice icon="line-chart" message={t('chartTomorrow')} />;
+  return <RangeChart {...props} />;
+}
 
-function readingsAt({ history, currency }: Props, index: number): Reading[] {
-  const value = toMoney(history.value[index]!, currency);
-  const gain = value.minus(toMoney(history.paidIn[index]!, currency));
-  return [
-    { label: t('gain'), value: gainText(gain, currency), tone: toneOf(gain) },
-    { label: t('holdings'), value: format.money(value.minus(history.cash[index]!), currency) },
-    { label: t('cash'), value: format.money(history.cash[index]!, currency) },
+function RangeChart({ daily, causeOf }: Props): ReactElement {
+  const palette = usePalette();
+  const range = chartRange.useValue();
+  const { currency } = daily;
+  const window = windowOf(daily, presetSpan(range, daily.days.at(-1)!))!;
+  const { days, offset } = window;
+  const course = portfolioCourse(daily, window);
+  const { values, gaps, growth } = course;
+  const { gain, endValue } = statementOf(daily, window, course);
+  const paidIn = paidInSoFar(windowOf(daily, presetSpan('All', window.to))!, daily.value).subarray(offset);
+  const round = moneyRounder(daily);
+  const valueAt = (point: number): number => (point === days.length - 1 && endValue) || round(values[point]!);
+  const money = (amount: number): string => format.money(amount, currency);
+
+  function readingsAt(point: number): Reading[] {
+    const cash = daily.cash[offset + point]!;
+    const gained = round(valueAt(point) - paidIn[point]!);
+    return [
+      ...(isPricedOn(gaps, days[point]!)
+        ? [{ label: t('gain'), value: gainText(gained, currency), tone: toneOf(gained) }]
+        : []),
+      { label: t('holdings'), value: money(valueAt(point) - cash) },
+      { label: t('cash'), value: money(cash) },
+    ];
+  }
+
+  const series: ChartSeries[] = [
+    { label: t('value'), values, shape: 'area' },
+    { label: t('paidIn'), values: paidIn, shape: 'step', color: palette.quiet },
   ];
-}
-
-function RangeGain({ label, history, currency }: Props & { label: string }): ReactElement {
-  const gain = toMoney(gainOver(history), currency);
+  const spans = new Map(
+    gaps.map(({ from, to }) => [
+      from + to,
+      { from: dayNumber(from), to: dayNumber(to), color: palette.warning },
+    ]),
+  );
   return (
-    <Stack gap="xs" grow>
-      <Text variant="caption" tone="quiet">
-        {label}
-      </Text>
-      <FitText variant="figure" tone={toneOf(gain)}>
-        {gainText(gain, currency)}
-      </FitText>
-      <Text variant="caption" tone="quiet">
-        {t('timeWeightedShort', { percent: rateText(timeWeightedReturn(history)) })}
-      </Text>
+    <Stack gap="xs">
+      <LineChart
+        panels={[
+          {
+            series,
+            height: size.glanceChart,
+            formatValue: (value, point, order) => money(order === 0 ? valueAt(point) : value),
+          },
+        ]}
+        {...dateAxis(days, [dayNumber(days[0]!), ...daily.dayNumbers.slice(offset + 1)])}
+        summary={t('chartSummary', {
+          from: format.day(days[0]!),
+          to: format.day(window.to),
+          value: money(valueAt(days.length - 1)),
+        })}
+        moreReadings={readingsAt}
+        shades={[...spans.values()]}
+      >
+        <RangeResult gain={gain} rate={growth && growth.index.at(-1)! - 1} currency={currency} />
+        <Segments label={t('range')} options={RANGE_OPTIONS} value={range} onChange={chartRange.set} />
+      </LineChart>
+      {gaps.length > 0 && <Footnote>{`${describeGaps(gaps, causeOf)} ${t('chartGaps')}`}</Footnote>}
     </Stack>
   );
 }
 
-export function ValueChart({ history, currency }: Props): ReactElement {
-  if (history.days.length < 2) return <Notice icon="line-chart" message={t('chartTomorrow')} />;
-  return <RangeChart history={history} currency={currency} />;
-}
-
-function RangeChart({ history: whole, currency }: Props): ReactElement {
-  const palette = usePalette();
-  const [, , , orange] = palette.series;
-  const range = chartRange.useValue();
-  const history = withinRange(whole, range);
-  const { symbol = '', followed, notes } = useBenchmark(history, currency);
-  const { days } = history;
-  const [first, last] = [days[0]!, days.at(-1)!];
-  const axisStyle = daysBetween(first, last) > DAYS_ON_AXIS_UP_TO ? 'monthYear' : 'dayMonth';
-
-  const series: ChartSeries[] = [
-    { label: t('value'), values: history.value, shape: 'area' },
-    { label: t('paidIn'), values: history.paidIn, shape: 'step', color: palette.quiet },
-    ...(followed ? [{ label: symbol, values: followed.value, color: orange }] : []),
-  ];
-  const footnotes = [atCostNote(history), ...notes].filter(Boolean).join(' ');
+/** The range in two figures, and the way to all the others. */
+function RangeResult({
+  gain,
+  rate,
+  currency,
+}: {
+  gain: number | null;
+  rate: number | null;
+  currency: string;
+}): ReactElement {
+  const go = useGo();
   return (
-    <>
-      <LineChart
-        panels={[
-          { series, formatValue: (value) => format.money(value, currency), formatAxis: format.compact },
-        ]}
-        positions={days.map(dayNumber)}
-        formatPosition={(position) => format.day(dayFromNumber(position), axisStyle)}
-        summary={t('chartSummary', {
-          from: format.day(first),
-          to: format.day(last),
-          value: format.money(history.value.at(-1)!, currency),
-        })}
-        titleAt={(index) => format.day(days[index]!)}
-        moreReadings={(index) => readingsAt({ history, currency }, index)}
-      >
-        <Segments label={t('range')} options={RANGE_OPTIONS} value={range} onChange={chartRange.set} />
-        <Inline top gap="md">
-          <RangeGain
-            label={t('gainInRange', { date: format.day(first) })}
-            history={history}
-            currency={currency}
-          />
-          {followed && (
-            <RangeGain label={t('inBenchmark', { symbol })} history={followed} currency={currency} />
-          )}
-        </Inline>
-      </LineChart>
-      <BenchmarkChip symbol={symbol || undefined} />
-      {footnotes ? (
-        <Text variant="caption" tone="quiet">
-          {footnotes}
+    <Touchable onPress={() => go.navigate('Performance')} style={styles.result}>
+      <Inline>
+        <Stack grow style={styles.figures}>
+          <FitText variant="strong" tone={gain === null ? 'quiet' : toneOf(gain)}>
+            {gain === null ? t('gainUnknown') : gainText(gain, currency)}
+          </FitText>
+          {rate !== null && <Footnote>{t('timeWeightedShort', { percent: rateText(rate) })}</Footnote>}
+        </Stack>
+        <Text variant="smallStrong" tone="accent">
+          {t('performance')}
         </Text>
-      ) : null}
-    </>
+        <Icon name="angle-right" tone="accent" />
+      </Inline>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  result: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    marginVertical: -space.sm,
+    paddingHorizontal: space.xs,
+  },
+  figures: { gap: 0 },
+});

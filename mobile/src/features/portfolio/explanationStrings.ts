@@ -39,22 +39,4 @@ export const explanationText = defineStrings('explanations', {
   leftOut: 'Left out, for want of that day’s price: {{symbols}}.',
 
   lastSession: 'There is no price from today yet. This is the last trading day, {{date}}.',
-
-  timeWeightedTitle: 'Time-weighted return',
-  timeWeightedIntro:
-    'How your choices did, whatever the size or timing of your deposits. Each day’s growth is (value + withdrawals) ÷ (previous value + deposits). The days are multiplied together, skipping any with nothing in the account.',
-  growth: '× {{factor}}',
-  lastDay:
-    'For example, {{date}}: ({{value}} + {{withdrawals}}) ÷ ({{previous}} + {{deposits}}) = {{factor}}.',
-  allTogether: 'All together',
-  moneyWeightedTitle: 'Money-weighted return',
-  yearlyIntro:
-    'The steady yearly rate at which your deposits and withdrawals would have grown into today’s value: the internal rate of return. It counts when the money came and went.',
-  soFarIntro:
-    'The steady rate at which your deposits and withdrawals would have grown into today’s value. It becomes a yearly rate {{days}} days after the first deposit.',
-  earlierFlows: '{{count}} earlier days, together',
-  valueToday: 'Value today',
-  overDays_one: 'Over {{count}} day',
-  overDays_other: 'Over {{count}} days',
-  underAYear: 'Over {{count}} days, compounded to a year',
 });

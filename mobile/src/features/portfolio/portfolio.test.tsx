@@ -45,7 +45,7 @@ test('the totals add up, and a tile shows its arithmetic', async () => {
   await renderApp();
   await expectText('$10,103.00');
   await labelled(/^Today, \+\$12\.00/);
-  await labelled(/^Time-weighted, \+1\.03%/);
+  await expectText('+1.03% time-weighted');
   await press(/^Realized P&L, \+\$76\.00/);
   expect(screen.getByText('$480.00 proceeds − $2.00 fees − $402.00 cost')).toBeOnTheScreen();
 });

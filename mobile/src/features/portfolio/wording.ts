@@ -1,6 +1,4 @@
 import type { Day } from '@stock-research/market/day';
-import { toneOf } from '@/components/ui/theme';
-import type { Tone } from '@/constants/palette';
 import type { Amount } from '@/lib/format';
 import type { Pricing } from '@/lib/ledger';
 import { WEIGHT_DECIMALS } from '@/lib/ledger/holdingOrder';
@@ -19,11 +17,6 @@ export function gainText(gain: Amount, currency: string): string {
 
 export function rateText(rate: number | null): string {
   return rate === null ? t('none') : format.percent(rate, { signed: true, decimals: PERCENT_DECIMALS });
-}
-
-/** A rate that shows as 0.00% is neither a gain nor a loss. */
-export function rateTone(rate: number | null): Tone {
-  return toneOf(((rate ?? 0) * 100).toFixed(PERCENT_DECIMALS));
 }
 
 /** `+$12.00 (+1.20%)`, without the percentage where there is nothing to measure it on. */

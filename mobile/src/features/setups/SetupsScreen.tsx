@@ -7,7 +7,7 @@ import { Menu, type MenuItem } from '@/components/ui/Sheet';
 import { Blank } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
-import { reportSchema, type AnalysisKind, type Setup } from '@/lib/records/analysis';
+import { type AnalysisKind, type Setup } from '@/lib/records/analysis';
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { commit, useRecords } from '@/store/records';
@@ -18,15 +18,15 @@ import { nameOfCopy, setupNamed } from '@/kits/analysis/setupNames';
 import { NameSheet } from '@/kits/analysis/NameSheet';
 import { t } from './strings';
 
-const kindSchema = reportSchema.shape.kind;
-
 export function SetupsScreen({
   route,
   analyses,
 }: ScreenProps<'Setups'> & { analyses: Analyses }): ReactElement {
   const go = useGo();
   const setups = useRecords((records) => records.setups);
-  const [kind, setKind] = useState(kindSchema.safeParse(route.params?.kind).data ?? null);
+  const [kind, setKind] = useState(
+    Object.values(analyses).find(({ kind }) => kind === route.params?.kind)?.kind ?? null,
+  );
   const [chosen, setChosen] = useState<Setup | null>(null);
   const [renamed, setRenamed] = useState<Setup | null>(null);
   const listed = setups

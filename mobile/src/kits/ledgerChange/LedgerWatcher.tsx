@@ -3,7 +3,8 @@ import { showToast } from '@/components/ui/toast';
 import { refreshHistory, useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
-import { dueDividends, earningSymbols } from '@/lib/dividends/dueDividends';
+import { dueDividends } from '@/lib/dividends/dueDividends';
+import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
 import { declinedOnUndo } from '@/lib/ledgerChange/declinedOnUndo';
 import { lookAt, type Looks, staleSymbols } from '@/lib/ledgerChange/staleSymbols';
@@ -68,7 +69,7 @@ export function LedgerWatcher(): null {
   const held = useMemo(() => [...positions.keys()], [positions]);
   const { data: quotes, isLoading } = useQuotes(held);
   const painted = useAfterFirstPaint(!isLoading);
-  const watched = useMemo(() => (painted ? earningSymbols(ledger) : []), [painted, ledger]);
+  const watched = useMemo(() => (painted ? heldSymbols(ledger) : []), [painted, ledger]);
   const { data: histories, isFetching } = useLedgerHistories(watched);
   const factsOf = useMemo(
     () =>

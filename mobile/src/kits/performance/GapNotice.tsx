@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { GapCause } from '@/kits/valuation/useDailyValues';
+import type { GapCause } from '@/kits/valuation/useHeldCloses';
 import type { PriceGap } from '@/lib/performance/prices';
 import { format } from '@/services/locale';
 import { gapText } from './gapStrings';

@@ -1,6 +1,5 @@
 import { linkedNames, renamesIn } from '../ledger/renames';
 import { byPeriod, compareReplayOrder } from '../ledger/replayOrder';
-import type { Ledger } from '../ledger/types';
 import type { Settings } from '../records/settings';
 import { symbolOf } from '../records/transactionTypes';
 import type { JoinContext } from '../splits/joinSplits';
@@ -41,17 +40,4 @@ export function dividendBook(
 /** The current period's reported dividends that were earned but are not in the ledger, oldest first. */
 export function dueDividends(context: Omit<Market, 'earlier'> & { records: SplitRecords }): DueDividend[] {
   return reckonDividends(dividendBook('all', context.records, 'ask', context)).due;
-}
-
-/** Each history is a download. Past this many, the closed positions bought earliest are not looked at again. */
-const MAX_CLOSED = 200;
-
-/** The symbols that may have earned a dividend in the current period: those held, then those that were. */
-export function earningSymbols({ rows, current }: Ledger): string[] {
-  const closed = new Set<string>();
-  for (const { tx, position } of rows.slice(current.firstRow)) {
-    const symbol = position?.symbol ?? (tx.type === 'dividend' && tx.perShare && tx.symbol);
-    if (symbol && !current.positions.has(symbol)) closed.add(symbol);
-  }
-  return [...current.positions.keys(), ...[...closed].slice(-MAX_CLOSED)];
 }

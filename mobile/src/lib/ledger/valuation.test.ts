@@ -40,11 +40,11 @@ describe('10 shares at 400 and a 4:1 split show no loss', () => {
     ['entered a day late', THU],
   ])('%s', (_, day) => {
     const ledger = ledgerOf(...opening, split(day, 'AAA', '4:1'));
-    const { valuation, history } = appraise(ledger, THU, [...reported[0]], [...reported[1]]);
+    const { valuation, daily } = appraise(ledger, THU, [...reported[0]], [...reported[1]]);
     expect(plain(valuation.holdings)).toMatchObject([
       { qty: '40', unrealizedPnL: '0', pricing: { price: '100' } },
     ]);
-    expect(history.value).toEqual([4000, 4000, 4000, 4000]);
+    expect([...daily.value]).toEqual([4000, 4000, 4000, 4000]);
   });
 
   it('when the only quote is a cached 400', () => {
@@ -57,14 +57,15 @@ describe('10 shares at 400 and a 4:1 split show no loss', () => {
   });
 
   it('marked "check split" when the source silently re-adjusts its history', () => {
-    const { valuation, history } = appraise(
+    const { valuation, daily } = appraise(
       ledgerOf(...opening),
       THU,
       [quoteOf('AAA', THU, 100)],
       [historyOf('AAA', closes)],
     );
     expect(plain(valuation.holdings)).toMatchObject([{ value: '4000', pricing: { status: 'checkSplit' } }]);
-    expect(history).toMatchObject({ value: [4000, 4000], atCost: ['AAA'] });
+    expect([...daily.value]).toEqual([4000, 4000]);
+    expect(daily.holdings[0]!.gaps).toEqual([{ symbol: 'AAA', from: MON, to: THU }]);
   });
 
   it('and the mark goes once the split is recorded', () => {

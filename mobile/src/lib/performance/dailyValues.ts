@@ -1,5 +1,5 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
-import type { Ledger, LedgerPeriod } from '../ledger/types';
+import type { Ledger } from '../ledger/types';
 import { latestName, priceSymbolOn, renamesOf } from '../ledger/renames';
 import { rowsOf } from '../ledger/replayOrder';
 import { toFloat } from '../ledger/units';
@@ -23,8 +23,8 @@ export interface DailyInputs {
   compared?: ReadonlyMap<string, PriceSeries>;
   /** Dividends that are due and not recorded. */
   due?: readonly { symbol: string; date: Day; amount: number }[];
-  /** The current one unless given. */
-  period?: LedgerPeriod;
+  /** Holdings with an open question about a split. Not even their shares are known, from their first day on. */
+  doubted?: readonly string[];
 }
 
 /** An account day by day, from which any period is cut. Floats: these are drawn and measured, never booked. */
@@ -73,11 +73,11 @@ function followCash(
   return { value, cash, earned, flows };
 }
 
-/** From a period's first transaction to `lastDay`, or to its last transaction if that is later. Null if it has none. */
+/** From the current period's first transaction to `lastDay`, or to its last transaction if that is later. Null if it has none. */
 export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): DailyValues | null {
-  const { closes, compared = new Map<string, PriceSeries>(), due = [], period } = inputs;
+  const { closes, compared = new Map<string, PriceSeries>(), due = [], doubted = [] } = inputs;
   const { currency } = ledger;
-  const rows = rowsOf(ledger, period);
+  const rows = rowsOf(ledger);
   if (rows[0]?.tx.type === 'reset') rows.shift();
   if (rows.length === 0) return null;
   const ownDays: Day[] = [];
@@ -91,7 +91,7 @@ export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): 
   const ownIndexes = indexesOf(ownDays, days);
   const dated = { rows, dayOfRow: ownDayOfRow.map((own) => ownIndexes[own]!) };
   const totals = { value: new Float64Array(days.length), untraded: new Float64Array(days.length) };
-  const renames = renamesOf(ledger, period);
+  const renames = renamesOf(ledger);
   const nameOf: NameOf = (symbol, day) => (renames.length === 0 ? symbol : latestName(renames, symbol, day));
   const holdings = [...dayEndsByName(dated, nameOf)].map(([name, bySymbol]) => {
     const holding: HoldingDays = { symbol: name, values: new Float64Array(days.length), held: [], gaps: [] };
@@ -99,6 +99,8 @@ export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): 
       const pricedAs = priceSymbolOn(renames, symbol, days[ends[0]!.day]!, (name) => closes.get(name));
       addShares(holding, totals, calendar, ends, closes.get(pricedAs));
     }
+    const since = holding.held[0]?.from;
+    if (since && doubted.includes(name)) holding.gaps = [{ symbol: name, from: since, to: days.at(-1)! }];
     return holding;
   });
   const { cashDays, entries } = cashDaysOf(dated, nameOf);

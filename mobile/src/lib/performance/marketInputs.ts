@@ -28,7 +28,8 @@ export function withLivePrices(
 
 /** Prices with dividends where the source has them, up to the quote where it follows on from the last close. */
 export function withDividends(history: History, quote: Quote | undefined, today: Day): PriceSeries {
-  const series = { dates: history.dates, close: history.adjClose ?? history.close };
+  const jumps = history.suspectedSplits?.map(({ date }) => date);
+  const series = { dates: history.dates, close: history.adjClose ?? history.close, jumps };
   const lastClose = history.close.at(-1);
   if (!quote || !lastClose) return series;
   const followsOn = Math.abs((quote.price - quote.change) / lastClose - 1) <= SAME_CLOSE;

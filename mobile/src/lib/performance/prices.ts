@@ -3,6 +3,8 @@ import { addDays, type Day, dayNumber, daysBetween, indexOnOrBefore } from '@sto
 export interface PriceSeries {
   dates: readonly Day[];
   close: readonly number[];
+  /** Days on which the close jumps as if by a split that nobody has confirmed. */
+  jumps?: readonly Day[];
 }
 
 /** `factorOn` turns a close into the price of a share as the ledger counts it that day. */
@@ -95,13 +97,13 @@ export function calendarOf(ownDays: readonly Day[], series: readonly PriceSeries
 /** The series must be one of those that the calendar was made from. */
 export function dailyPrices(
   { days, dayNumbers, tradingDays }: Calendar,
-  { dates, close }: PriceSeries,
+  { dates, close, jumps = [] }: PriceSeries,
 ): DailyPrices {
   const prices = new Float64Array(days.length);
   const [first, last] = [days[0]!, days.at(-1)!];
   const spacing = dates.length > 1 ? daysBetween(dates[0]!, dates.at(-1)!) / (dates.length - 1) : 0;
   const allowance = LONGEST_HOLIDAY_DAYS + 2 * spacing;
-  const gaps: Span[] = [];
+  const gaps: Span[] = jumps.map((day) => ({ from: day, to: day }));
   if (!dates[0] || dates[0] > first) gaps.push({ from: first, to: dates[0] ? addDays(dates[0], -1) : last });
 
   let next = indexOnOrBefore(dates, addDays(first, -1)) + 1;

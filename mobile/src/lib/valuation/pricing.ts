@@ -4,7 +4,7 @@ import { closeFactors, quoteInLedgerShares } from '../splits/ledgerShares';
 import { ledgerQuestion } from '../splits/questions';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { Pricing, Valuation } from '../ledger/valuation';
-import type { Closes } from '../ledger/valueHistory';
+import type { Closes } from '../performance/prices';
 
 export interface MarketView {
   quotes: ReadonlyMap<string, Quote>;

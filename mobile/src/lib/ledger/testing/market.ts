@@ -1,9 +1,10 @@
 import type { Day } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
+import { dailyValues } from '../../performance/dailyValues';
+import { withLivePrices } from '../../performance/marketInputs';
 import { closesOf, priceSymbols, symbolsAtCost, usableHistories } from '../../valuation/pricing';
 import type { Ledger } from '../types';
 import { valueLedger } from '../valuation';
-import { endingAt, valueOverTime } from '../valueHistory';
 
 export function quoteOf(symbol: string, day: Day, price: number, more: Partial<Quote> = {}): Quote {
   const noRange = { dayHigh: null, dayLow: null, volume: null };
@@ -37,6 +38,6 @@ export function appraise(ledger: Ledger, today: Day, quotes: Quote[] = [], histo
   const pricings = priceSymbols(symbols, records, 'USD', market);
   const valuation = valueLedger(ledger, pricings);
   const closes = closesOf(usableHistories(market.histories, symbolsAtCost(valuation), 'USD'), records);
-  const history = endingAt(valueOverTime(ledger, closes, today), valuation.value.toNumber());
-  return { pricings, valuation, history };
+  const daily = dailyValues(ledger, { closes: withLivePrices(closes, pricings, today) }, today)!;
+  return { pricings, valuation, daily };
 }
