@@ -12,16 +12,13 @@ import { type BacktestParams, backtestParamsSchema } from '@/lib/records/backtes
 import { finish } from '@/lib/slices';
 import { openDataFolder } from '../backend/src/sources/folder/dataFolder';
 import { createFolderSource } from '../backend/src/sources/folder/folderSource';
+import { assertMatches, MONEY_TOLERANCE, RATIO_TOLERANCE } from './closeEnough';
 
 interface Case {
   name: string;
   inputs: Record<string, unknown> & { assets: Record<string, number>; everyStartYears?: number };
   expected: Record<string, unknown> & { values?: Record<Day, number> };
 }
-
-const RELATIVE_TOLERANCE = 1e-9;
-const MONEY_TOLERANCE = 1e-5;
-const RATIO_TOLERANCE = 1e-9;
 
 const folder = process.env.REFERENCE_DIR!;
 const market = createFolderSource(openDataFolder(path.join(folder, 'market')));
@@ -90,20 +87,6 @@ function otherFields(result: BacktestResult): Record<string, unknown> {
     maxDrawdownDate: drawdowns[0]?.trough ?? days[0],
     yearlyReturns: Object.fromEntries(years.map(({ year, returns }) => [year, returns.portfolio])),
   };
-}
-
-function assertMatches(actual: unknown, expected: unknown, tolerance: number, field: string): void {
-  if (typeof expected === 'number' && typeof actual === 'number') {
-    const allowed = Math.max(tolerance, RELATIVE_TOLERANCE * Math.abs(expected));
-    assert.ok(Math.abs(actual - expected) <= allowed, `${field} is ${actual}, not ${expected}`);
-  } else if (expected && actual && typeof expected === 'object') {
-    assert.deepEqual(Object.keys(actual).sort(), Object.keys(expected).sort(), field);
-    for (const [key, value] of Object.entries(expected)) {
-      assertMatches((actual as Record<string, unknown>)[key], value, tolerance, `${field}.${key}`);
-    }
-  } else {
-    assert.equal(actual, expected, `${field} is ${actual}, not ${expected}`);
-  }
 }
 
 async function check({ inputs, expected }: Case): Promise<void> {
