@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center' },
   legend: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 280,
     maxWidth: 420,
     flexDirection: 'row',

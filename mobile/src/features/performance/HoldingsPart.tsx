@@ -19,6 +19,11 @@ interface Presses {
   showAll?: () => void;
 }
 
+function nameOf({ symbol, endValue }: Contribution): string {
+  if (symbol === null) return t('cash');
+  return endValue === 0 ? t('soldOut', { symbol }) : symbol;
+}
+
 function smallest(lines: readonly Contribution[]): Set<Contribution> {
   const known = lines.filter(({ symbol, amount }) => symbol !== null && amount !== null);
   const rest = known.sort((a, b) => Math.abs(b.amount!) - Math.abs(a.amount!)).slice(HOLDINGS_LISTED);
@@ -31,32 +36,20 @@ export function contributionGrid(summary: Summary, presses?: Presses): Grid {
   const lines = contributions
     .filter((line) => !folded.has(line))
     .map((line) => ({
-      cells: [
-        line.symbol ?? t('cash'),
-        changeFigure(line.amount, summary),
-        line.symbol === null
-          ? ''
-          : line.endValue === 0
-            ? { text: t('soldOut'), tone: 'quiet' as const }
-            : valueFigure(line.endValue, summary),
-      ],
+      cells: [nameOf(line), changeFigure(line.amount, summary)],
       bar: line.amount ?? 0,
       onPress: presses && (() => presses.open(line)),
     }));
   const rest = [...folded].reduce((sum, { amount }) => sum + amount!, 0);
   const others = {
-    cells: [t('others', { count: folded.size }), changeFigure(rest, summary), ''],
+    cells: [t('others', { count: folded.size }), changeFigure(rest, summary)],
     bar: rest,
     onPress: presses?.showAll,
   };
   return {
     label: t('contributions'),
-    columns: [t('holding'), t('contribution'), t('endValue')],
-    lines: [
-      ...lines,
-      ...(folded.size > 0 ? [others] : []),
-      totalLine(changeFigure(statement.gain, summary), ''),
-    ],
+    columns: [t('holding'), t('contribution')],
+    lines: [...lines, ...(folded.size > 0 ? [others] : []), totalLine(changeFigure(statement.gain, summary))],
   };
 }
 

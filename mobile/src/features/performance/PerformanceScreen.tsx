@@ -52,7 +52,7 @@ export function PerformanceScreen(): ReactElement {
       <SaveReportButton
         reportable={performanceReport}
         freeze={() => freezeSummary(summary)}
-        name={`${t('title')} ${summary.from} – ${summary.to}`}
+        name={t('reportName', { from: summary.from, to: summary.to })}
       />
     </Inline>
   );
@@ -74,8 +74,8 @@ export function PerformanceScreen(): ReactElement {
         <PerformanceView
           summary={summary}
           causeOf={causeOf}
-          showFrom={(day) =>
-            choosePeriod({ kind: 'dates', from: day, to: summary.to === life.to ? '' : summary.to })
+          showSpan={(span) =>
+            choosePeriod({ kind: 'dates', ...span, ...(span.to === life.to && { to: '' }) })
           }
           benchmarkChoice={<BenchmarkChip symbol={symbol} />}
         />

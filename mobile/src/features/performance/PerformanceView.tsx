@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { addDays } from '@stock-research/market/day';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
 import { Returns } from '@/kits/results/Returns';
 import { useSwitch } from '@/kits/results/useSwitch';
 import { percentChange } from '@/kits/results/words';
-import type { PriceGap } from '@/lib/performance/prices';
+import type { PriceGap, Span } from '@/lib/performance/prices';
 import type { Summary } from '@/lib/performance/summary';
 import { format } from '@/services/locale';
 import { HoldingsPart } from './HoldingsPart';
@@ -50,12 +50,12 @@ interface Props {
   summary: Summary;
   /** A saved report has none of these three. */
   causeOf?: CauseOf;
-  showFrom?: (day: Day) => void;
+  showSpan?: (span: Span) => void;
   benchmarkChoice?: ReactNode;
 }
 
 /** One period, live or from a saved report. */
-export function PerformanceView({ summary, causeOf, showFrom, benchmarkChoice }: Props): ReactElement {
+export function PerformanceView({ summary, causeOf, showSpan, benchmarkChoice }: Props): ReactElement {
   const { Shown, choice } = useSwitch(PARTS, t);
   const { portfolio, benchmark } = summary;
   const rate = portfolio.returns && percentChange(portfolio.returns.totalReturn);
@@ -63,14 +63,32 @@ export function PerformanceView({ summary, causeOf, showFrom, benchmarkChoice }:
   const notes = comparisonNotes(summary);
   const pricesEnd = pricesEndNote(summary);
 
-  function pastGaps(gaps: readonly PriceGap[]): Action[] {
-    // The period also needs the close of the day before its first.
-    const day = gaps
-      .map(({ to }) => addDays(to, 2))
-      .sort()
-      .at(-1);
-    if (!showFrom || !day || day > summary.to) return [];
-    return [{ label: t('showFrom', { date: format.day(day) }), onPress: () => showFrom(day) }];
+  /** Offers the part of the period after the gaps, or else the part before them. */
+  function aroundGaps(gaps: readonly PriceGap[]): Action[] {
+    if (!showSpan || gaps.length === 0) return [];
+    // A period also needs the close of the day before its first.
+    const from = addDays(
+      gaps
+        .map((gap) => gap.to)
+        .sort()
+        .at(-1)!,
+      2,
+    );
+    const to = addDays(gaps.map((gap) => gap.from).sort()[0]!, -1);
+    if (from <= summary.to)
+      return [
+        {
+          label: t('showFrom', { date: format.day(from) }),
+          onPress: () => showSpan({ from, to: summary.to }),
+        },
+      ];
+    if (to < summary.from) return [];
+    return [
+      {
+        label: t('showUntil', { date: format.day(to) }),
+        onPress: () => showSpan({ from: summary.from, to }),
+      },
+    ];
   }
 
   return (
@@ -104,13 +122,13 @@ export function PerformanceView({ summary, causeOf, showFrom, benchmarkChoice }:
           </>
         )}
       </HeroCard>
-      <GapNotice gaps={portfolio.gaps} causeOf={causeOf} actions={pastGaps(portfolio.gaps)} />
+      <GapNotice gaps={portfolio.gaps} causeOf={causeOf} actions={aroundGaps(portfolio.gaps)} />
       {benchmark && (
         <GapNotice
           title={t('noComparison', { symbol: benchmark.symbol })}
           gaps={benchmark.figures.gaps}
           causeOf={causeOf}
-          actions={pastGaps(benchmark.figures.gaps)}
+          actions={aroundGaps(benchmark.figures.gaps)}
         />
       )}
       {pricesEnd && <Footnote>{pricesEnd}</Footnote>}

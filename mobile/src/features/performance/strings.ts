@@ -2,6 +2,7 @@ import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('performance', {
   title: 'Performance',
+  reportName: 'Performance {{from}} to {{to}}',
   emptyTitle: 'Nothing to measure yet',
   emptyMessage: 'Once the portfolio has money in it, this shows how it did and which holding did it.',
   deposit: 'Deposit starting cash',
@@ -9,12 +10,12 @@ export const t = defineStrings('performance', {
   outsideMessage: 'The portfolio runs from {{from}} to {{to}}.',
   showAll: 'Show all of it',
   showFrom: 'Show from {{date}}',
+  showUntil: 'Show until {{date}}',
   noComparison: 'No comparison with {{symbol}}',
-  pricesEnd: 'The source’s prices end on {{date}}. After that, holdings stay at their last close.',
 
   period: 'Period',
   MTD: 'This month',
-  YTD: 'This year',
+  YTD: 'YTD',
   '1Y': '1Y',
   '3Y': '3Y',
   '5Y': '5Y',
@@ -54,7 +55,7 @@ export const t = defineStrings('performance', {
   drawdown: 'Max drawdown',
   drawdowns: 'Drawdown',
   aYear: '{{percent}} a year',
-  yearly: 'A year',
+  yearly: 'Yearly rate',
   overPeriod: 'Over the period',
   needsPrices: 'Needs the missing prices',
   noRateFits: 'No rate fits',
@@ -79,7 +80,7 @@ export const t = defineStrings('performance', {
   noContributions: 'Nothing was held, earned or charged in this period.',
   others: '{{count}} others',
   holding: 'Holding',
-  soldOut: 'sold',
+  soldOut: '{{symbol}} · sold',
   cash: 'Cash',
   contribution: 'Contribution',
   holdingIntro: 'What {{symbol}} added to the gain, {{span}}.',
@@ -91,7 +92,7 @@ export const t = defineStrings('performance', {
   fees: 'Fees',
   tax: 'Tax',
 
-  returns: 'Time-weighted returns',
+  returns: 'Time-weighted',
   noReturns: 'Returns need a price for every holding on every day. Choose a period that has them.',
 
   income: 'Income and costs',

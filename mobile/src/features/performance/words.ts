@@ -1,7 +1,7 @@
 import type { Action } from '@/components/ui/Button';
 import type { Fact } from '@/components/ui/Facts';
 import type { Figure } from '@/components/ui/Table';
-import { leadSentence, likeWithLikeNotes, outcomeOf } from '@/kits/performance/comparisons';
+import { endedPricesNote, leadSentence, likeWithLikeNotes, outcomeOf } from '@/kits/performance/comparisons';
 import { exportAction } from '@/kits/results/exportAction';
 import type { Outcome } from '@/kits/results/grids';
 import type { ReturnsProps } from '@/kits/results/Returns';
@@ -65,8 +65,8 @@ export function comparisonNotes({ benchmark, currency }: Summary): string[] {
   return [...likeWithLikeNotes({ ...benchmark, compared: [symbol], currency }), ...overdrawn];
 }
 
-export function pricesEndNote({ pricesEnd }: Summary): string | null {
-  return pricesEnd && t('pricesEnd', { date: format.day(pricesEnd) });
+export function pricesEndNote({ portfolio, benchmark }: Summary): string | null {
+  return endedPricesNote(benchmark ? [portfolio, benchmark.figures] : [portfolio]);
 }
 
 /** The portfolio alone, or like with like beside its benchmark. */

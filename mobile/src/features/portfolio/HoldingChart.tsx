@@ -7,7 +7,7 @@ import { Skeleton } from '@/components/ui/states';
 import { Footnote } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { size } from '@/constants/tokens';
-import { useHistory } from '@/hooks/queries/history';
+import { useLedgerHistories } from '@/hooks/queries/history';
 import { useToday } from '@/hooks/useToday';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
@@ -36,17 +36,18 @@ export function HoldingChart({
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
   const today = useToday();
-  const history = useHistory(symbol);
+  const histories = useLedgerHistories([symbol]);
+  const history = histories.data.get(symbol);
   const lines = useMemo(() => {
-    if (history.data?.currency !== ledger.currency || history.data.dates.length === 0) return null;
-    const closes = withLivePrices(closesOf([history.data], { transactions, dismissals }), pricings, today);
+    if (history?.currency !== ledger.currency || history.dates.length === 0) return null;
+    const closes = withLivePrices(closesOf([history], { transactions, dismissals }), pricings, today);
     return tradeLines(ledger, symbol, closes.get(symbol)!, today);
-  }, [history.data, ledger, transactions, dismissals, pricings, symbol, today]);
+  }, [history, ledger, transactions, dismissals, pricings, symbol, today]);
 
-  if (history.isLoading) return <Skeleton rows={1} height={size.chart} />;
+  if (histories.isLoading) return <Skeleton rows={1} height={size.chart} />;
   return (
     <>
-      {!quotes.error && <ConnectionBanner results={[history]} />}
+      {!quotes.error && <ConnectionBanner results={[histories]} />}
       {lines ? (
         <TradeChart lines={lines} symbol={symbol} currency={ledger.currency} />
       ) : (

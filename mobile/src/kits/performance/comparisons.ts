@@ -3,7 +3,11 @@ import type { FiguresProps, Outcome } from '@/kits/results/grids';
 import { moneyWords } from '@/kits/results/words';
 import type { Figures } from '@/lib/performance/figures';
 import { isAYearOrMore } from '@/lib/performance/returnFigures';
+import { format } from '@/services/locale';
 import { t } from './strings';
+
+const SYMBOLS_NAMED = 6;
+const ENDS_NAMED = 3;
 
 interface Period {
   currency: string;
@@ -60,6 +64,25 @@ export function leadSentence(lead: number, name: string, currency: string): stri
   return t(lead > 0 ? 'ahead' : lead < 0 ? 'behind' : 'level', { amount, name });
 }
 
+function listOf(symbols: readonly string[]): string {
+  const named = symbols.slice(0, SYMBOLS_NAMED).join(', ');
+  const count = symbols.length - SYMBOLS_NAMED;
+  return count > 0 ? t('andMore', { symbols: named, count }) : named;
+}
+
+/** Names the prices that stop before the period does, the earliest first. Null where none does. */
+export function endedPricesNote(all: readonly Figures[]): string | null {
+  const ended = all.flatMap((figures) => figures.ended);
+  const sentences = [...new Set(ended.map(({ lastClose }) => lastClose))]
+    .sort()
+    .slice(0, ENDS_NAMED)
+    .map((day) => {
+      const symbols = new Set(ended.filter(({ lastClose }) => lastClose === day).map(({ symbol }) => symbol));
+      return t('pricesEnd', { symbols: listOf([...symbols]), date: format.day(day) });
+    });
+  return ended.length === 0 ? null : [...sentences, t('lastCloseStands')].join(' ');
+}
+
 interface LikeWithLike {
   due: number;
   /** The symbols on either side for which the source has no dividends. */
@@ -75,7 +98,7 @@ export function likeWithLikeNotes({ due, priceOnly, compared, currency }: LikeWi
   const own = priceOnly.filter((symbol) => !compared.includes(symbol));
   return [
     ...(due === 0 ? [] : [t('due', { amount: moneyWords({ currency }).plain(due) })]),
-    ...(own.length === 0 ? [] : [t('priceOnly', { symbols: own.join(', ') })]),
-    ...(theirs.length === 0 ? [] : [t('comparedPriceOnly', { symbols: theirs.join(', ') })]),
+    ...(own.length === 0 ? [] : [t('priceOnly', { symbols: listOf(own) })]),
+    ...(theirs.length === 0 ? [] : [t('comparedPriceOnly', { symbols: listOf(theirs) })]),
   ];
 }

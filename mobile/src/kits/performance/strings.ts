@@ -13,6 +13,9 @@ export const t = defineStrings('comparison', {
   due: 'Like with like: your side counts {{amount}} of dividends that are due but not recorded.',
   priceOnly: 'The source has no dividends for {{symbols}}, so only those that you recorded count.',
   comparedPriceOnly: 'The source has no dividends for {{symbols}}, so the same money there earns none.',
+  pricesEnd: 'The prices of {{symbols}} end on {{date}}.',
+  lastCloseStands: 'After that the last close stands.',
+  andMore: '{{symbols}} and {{count}} more',
 
   gain: 'Gain',
   gainNote: 'End value − start value − paid in.',

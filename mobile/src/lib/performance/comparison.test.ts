@@ -52,6 +52,13 @@ describe('the same money in a benchmark', () => {
     });
   });
 
+  it('is withheld across a jump that may be a split', () => {
+    const jumping = { ...week('FUND', 100, 100, 25, 26), suspectedSplits: [{ date: WED, ratio: '4:1' }] };
+    const daily = dailyOf(ledgerOf(deposit(MON, 100)), THU, [jumping]);
+    expect(compareWith(reviewOf(daily), allIn('FUND')).lead).toBeNull();
+    expect(compareWith(reviewOf(daily, MON, TUE), allIn('FUND')).lead).toBe(0);
+  });
+
   it('is withheld for days before it has a price', () => {
     const daily = dailyOf(ledgerOf(deposit(MON, 100)), THU, [historyOf('FUND', { [WED]: 10, [THU]: 20 })]);
     const gaps = [{ symbol: 'FUND', from: MON, to: TUE }];

@@ -1,7 +1,7 @@
 import { type Growth, growthOf } from '../returns/growth';
 import type { DailyValues } from './dailyValues';
 import { flowsFrom, type Window, within } from './periods';
-import { clipSpans, isPricedOn, type PriceGap } from './prices';
+import { clipSpans, endedBefore, type EndedPrices, isPricedOn, type PriceGap } from './prices';
 
 /** How an account, or the same money elsewhere, did in a period. Null stands for what needs a missing price. */
 export interface Course {
@@ -15,6 +15,7 @@ export interface Course {
   growth: Growth | null;
   /** The prices that the period needs and lacks. */
   gaps: PriceGap[];
+  ended: EndedPrices[];
 }
 
 export function paidIn({ flows }: Window): { deposits: number; withdrawals: number } {
@@ -43,5 +44,8 @@ export function portfolioCourse(daily: DailyValues, window: Window): Course {
   const startValue = !hasOpening ? 0 : isPricedOn(gaps, days[0]!) ? values[0]! : null;
   const endValue = isPricedOn(gaps, to) ? values[values.length - 1]! : null;
   const growth = gaps.length > 0 ? null : growthOf(earned, flowsFrom(window, earned));
-  return { values, startValue, endValue, gain: gainOf(window, startValue, endValue), growth, gaps };
+  const ended = daily.holdings
+    .filter((holding) => holding.values[window.last]! > 0 && isPricedOn(holding.gaps, to))
+    .flatMap(({ symbol, lastClose }) => endedBefore(to, symbol, lastClose));
+  return { values, startValue, endValue, gain: gainOf(window, startValue, endValue), growth, gaps, ended };
 }

@@ -13,6 +13,7 @@ export const figuresSchema = z.object({
   moneyWeighted: z.number().nullable(),
   returns: returnsSchema.nullable(),
   gaps: z.array(z.object({ symbol: symbolSchema, from: daySchema, to: daySchema })),
+  ended: z.array(z.object({ symbol: symbolSchema, lastClose: daySchema })),
 });
 
 /** A course as it is shown: money to the minor unit, and null for whatever needs a missing price. */
@@ -31,7 +32,7 @@ export function figuresOf(
   gain: number | null,
 ): Figures {
   const { startValue, deposits, withdrawals } = statement;
-  const { growth, gaps } = course;
+  const { growth, gaps, ended } = course;
   const endValue =
     gain === null || startValue === null ? course.endValue : startValue + deposits - withdrawals + gain;
   const values = Number.isNaN(course.values[0]) ? null : course.values.slice();
@@ -43,6 +44,7 @@ export function figuresOf(
     moneyWeighted: gain === null ? null : moneyWeighted(window, course.values),
     returns: growth && returnFigures(daily, window, growth),
     gaps,
+    ended,
     values,
     drawdown: growth?.drawdown ?? null,
   };

@@ -69,7 +69,6 @@ const frozenSchema = z.object({
   portfolio: packedFiguresSchema,
   contributions: z.array(contributionSchema),
   income: z.array(incomeSchema),
-  pricesEnd: daySchema.nullable(),
   benchmark: z
     .object({
       symbol: symbolSchema,

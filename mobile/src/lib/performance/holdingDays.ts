@@ -1,4 +1,4 @@
-import { addDays } from '@stock-research/market/day';
+import { addDays, type Day } from '@stock-research/market/day';
 import type { Position } from '../ledger/types';
 import { toFloat } from '../ledger/units';
 import type { DatedRows, NameOf } from './cashDays';
@@ -25,6 +25,7 @@ export interface HoldingDays {
   values: Float64Array;
   held: Span[];
   gaps: PriceGap[];
+  lastClose?: Day;
 }
 
 /** By latest name in the order first held, and within it by the symbol that the shares were held under. */
@@ -80,7 +81,7 @@ export function addShares(
 ): void {
   const { days } = calendar;
   const { symbol, values } = holding;
-  const { prices, gaps } = dailyPrices(calendar, closes ?? NO_PRICES);
+  const { prices, gaps, lastClose } = dailyPrices(calendar, closes ?? NO_PRICES);
   const held: Span[] = [];
   let shares = 0;
   let cost = 0;
@@ -100,6 +101,7 @@ export function addShares(
     if (shares > 0) addWorth(values, total, prices, shares, cost, day, ends[index + 1]?.day ?? days.length);
   }
   const named = gaps.map((gap) => ({ ...gap, symbol }));
+  holding.lastClose = lastClose;
   holding.held.push(...held);
   holding.gaps.push(...held.flatMap((span) => clipSpans(named, span)));
 }

@@ -23,6 +23,12 @@ export interface PriceGap extends Span {
   symbol: string;
 }
 
+/** A symbol whose last close stands in for the days after it. */
+export interface EndedPrices {
+  symbol: string;
+  lastClose: Day;
+}
+
 export interface Calendar {
   /** Every trading day and every day with a transaction, oldest first. */
   days: Day[];
@@ -35,10 +41,14 @@ export interface DailyPrices {
   /** For each day of the calendar, the last close so far; NaN before the first. */
   prices: Float64Array;
   gaps: Span[];
+  lastClose: Day | undefined;
 }
 
 /** Markets close for up to this long. A series may pause for that, plus twice its usual spacing. */
 const LONGEST_HOLIDAY_DAYS = 10;
+/** Files are often saved weeks apart. One that ends this much before the rest is still carried on, and named. */
+const LONGEST_LAG_DAYS = 45;
+const OLD_AFTER_DAYS = 7;
 
 export const NO_PRICES: PriceSeries = { dates: [], close: [] };
 
@@ -55,6 +65,11 @@ export function clipSpans<Item extends Span>(spans: readonly Item[], within: Spa
 
 export function isPricedOn(gaps: readonly Span[], day: Day): boolean {
   return !gaps.some(({ from, to }) => from <= day && day <= to);
+}
+
+/** Nothing, unless the last close is over a week before `day`. */
+export function endedBefore(day: Day, symbol: string, lastClose: Day | undefined): EndedPrices[] {
+  return lastClose && daysBetween(lastClose, day) > OLD_AFTER_DAYS ? [{ symbol, lastClose }] : [];
 }
 
 /** Adds `more[first..last]` to the ascending `days`. Most symbols add nothing, which costs one comparison a day. */
@@ -120,10 +135,10 @@ export function dailyPrices(
     prices[day] = price;
   }
   // Where every series ends together, the source has ended, and the last closes stand as the latest prices.
-  if (dayNumbers[tradingDays.at(-1) ?? -1]! - pricedOn > allowance) {
+  if (dayNumbers[tradingDays.at(-1) ?? -1]! - pricedOn > allowance + LONGEST_LAG_DAYS) {
     gaps.push({ from: addDays(dates[next - 1]!, 1), to: last });
   }
-  return { prices, gaps: clipSpans(gaps, { from: first, to: last }) };
+  return { prices, gaps: clipSpans(gaps, { from: first, to: last }), lastClose: dates[next - 1] };
 }
 
 /** The series with `price` as the close of `day`, unless it has a later close. */

@@ -15,6 +15,7 @@ import {
 } from '../ledger/testing/build';
 import { historyOf } from '../ledger/testing/market';
 import { incomeIn } from './contributions';
+import { dailyValues } from './dailyValues';
 import { presetSpan } from './periods';
 import { reviewPeriod } from './review';
 import { dailyOf, reviewOf } from './testing/account';
@@ -258,6 +259,37 @@ describe('a missing price', () => {
 
   it('is not the end of all prices, which is only told', () => {
     const daily = dailyOf(ledgerOf(...bought().slice(0, 2)), '2025-12-01', [market]);
-    expect(reviewOf(daily)).toMatchObject({ pricesEnd: FRI, portfolio: { gain: 0, gaps: [] } });
+    expect(reviewOf(daily)).toMatchObject({
+      portfolio: { gain: 0, gaps: [], ended: [{ symbol: 'AAA', lastClose: FRI }] },
+    });
+  });
+
+  it('is not a file saved some weeks before the others, but is one that stopped months before', () => {
+    const until = (day: string) =>
+      reviewOf(
+        dailyOf(ledgerOf(...bought()), FRI, [
+          market,
+          historyOf('BBB', weekdayCloses('2024-01-02', day, 100)),
+        ]),
+      ).portfolio;
+    expect(until('2025-02-07')).toMatchObject({
+      gain: 0,
+      ended: [{ symbol: 'BBB', lastClose: '2025-02-07' }],
+    });
+    expect(until('2024-12-06')).toMatchObject({
+      gain: null,
+      ended: [],
+      gaps: [{ from: '2024-12-07', to: FRI }],
+    });
+  });
+
+  it('is every day of a holding whose shares are in doubt, sold or not', () => {
+    const ledger = ledgerOf(...bought(), sell('2024-06-03', 'BBB', 1, 50));
+    const daily = dailyValues(
+      ledger,
+      { closes: new Map([['AAA', { ...market, factorOn: () => 1 }]]), doubted: ['BBB'] },
+      FRI,
+    )!;
+    expect(reviewOf(daily, MON).statement).toMatchObject({ startValue: null, endValue: null });
   });
 });

@@ -1,4 +1,3 @@
-import { type Day, daysBetween } from '@stock-research/market/day';
 import { minorUnits } from '../money';
 import { roundToTotal } from '../rounding';
 import { type Contribution, roundedContributions } from './contributions';
@@ -10,8 +9,6 @@ import { type Window, windowOf } from './periods';
 import type { Span } from './prices';
 import { sameMoney, type Version } from './sameMoney';
 import { moneyRounder, type Statement, statementOf } from './statement';
-
-const PRICES_ARE_OLD_AFTER_DAYS = 7;
 
 /** How the portfolio did in one period. */
 export interface Review {
@@ -26,8 +23,6 @@ export interface Review {
   due: number;
   /** The portfolio with those dividends, which is what a benchmark or a target is compared with. */
   likeWithLike: Figures;
-  /** The last trading day, where the period goes on for more than a week after it. */
-  pricesEnd: Day | null;
 }
 
 /** Null where the account has no day in the span. */
@@ -50,11 +45,8 @@ export function reviewPeriod(daily: DailyValues, span: Span): Review | null {
           withDueDividends(daily, window, course),
           gain === null ? null : round(gain + due),
         );
-  const lastTraded = daily.days[daily.tradingDays.at(-1) ?? -1];
-  const pricesEnd =
-    lastTraded && daysBetween(lastTraded, window.to) > PRICES_ARE_OLD_AFTER_DAYS ? lastTraded : null;
   const contributions = roundedContributions(daily, window);
-  return { daily, window, course, statement, portfolio, contributions, due, likeWithLike, pricesEnd };
+  return { daily, window, course, statement, portfolio, contributions, due, likeWithLike };
 }
 
 /** One asset's part of the lead: `own` − `there`. Cash has no symbol. */

@@ -4,7 +4,7 @@ import { type Growth, growthOf } from '../returns/growth';
 import { type Course, gainOf } from './course';
 import type { DailyValues } from './dailyValues';
 import type { Window } from './periods';
-import { clipSpans, type PriceGap } from './prices';
+import { clipSpans, endedBefore, type PriceGap } from './prices';
 
 /** Weights in force from the close of `since`. Oldest first; the first also covers the days before it. */
 export interface Version {
@@ -30,6 +30,7 @@ interface Leg {
   symbol: string;
   weight: number;
   prices: Float64Array;
+  lastClose: Day | undefined;
   /** The points whose moves it earns. */
   first: number;
   last: number;
@@ -65,6 +66,7 @@ function legsOf(
           symbol,
           weight: Number(weightPct) / whole,
           prices: own.prices.subarray(offset),
+          lastClose: own.lastClose,
           first: opens + 1,
           last,
         });
@@ -93,6 +95,7 @@ export function sameMoney(
     gain: null,
     contributions: null,
     gaps,
+    ended: [],
   };
   if (gaps.length > 0) return { ...unknown, values: values.fill(NaN), growth: null };
 
@@ -120,11 +123,15 @@ export function sameMoney(
     contributions.set(symbol, (contributions.get(symbol) ?? 0) + weight * earned);
   }
   const endValue = values[length - 1]!;
+  const ended = legs
+    .filter(({ last }) => last === length - 1)
+    .flatMap(({ symbol, lastClose }) => endedBefore(window.to, symbol, lastClose));
   return {
     ...unknown,
     endValue,
     gain: gainOf(window, portfolio.startValue, endValue),
     growth,
     contributions,
+    ended,
   };
 }

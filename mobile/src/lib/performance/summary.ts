@@ -33,7 +33,6 @@ export interface Summary extends Span {
   portfolio: Figures;
   contributions: Contribution[];
   income: IncomeLine[];
-  pricesEnd: Day | null;
   benchmark: BenchmarkSummary | null;
 }
 
@@ -52,7 +51,7 @@ function benchmarkOf(review: Review, { symbol, priceOnly }: BenchmarkChoice): Be
 }
 
 export function summarise(review: Review, benchmark: BenchmarkChoice | null): Summary {
-  const { daily, window, course, statement, portfolio, contributions, pricesEnd } = review;
+  const { daily, window, course, statement, portfolio, contributions } = review;
   const { from, to, days, hasOpening } = window;
   return {
     currency: daily.currency,
@@ -65,7 +64,6 @@ export function summarise(review: Review, benchmark: BenchmarkChoice | null): Su
     portfolio,
     contributions,
     income: incomeIn(daily, window),
-    pricesEnd,
     benchmark: benchmark && benchmarkOf(review, benchmark),
   };
 }
