@@ -1,7 +1,7 @@
 import type { Split, Trade, Transaction } from './transaction';
 
 export type TransactionType = Transaction['type'];
-export type TransactionOf<Type extends TransactionType> = Transaction & { type: Type };
+type TransactionOf<Type extends TransactionType> = Transaction & { type: Type };
 
 /** What a user gives of a transaction, besides its date and note. */
 export type Field = 'symbol' | 'newSymbol' | 'qty' | 'price' | 'fee' | 'amount' | 'ratio';
