@@ -107,12 +107,15 @@ async function checkSource(market: MarketData): Promise<void> {
 }
 
 /** Asks which data set the backend serves now. Calls made while one is under way share it. */
-export function confirmSource(): Promise<void> {
+function checkSourceAgain(): Promise<void> {
   sourceCheck ??= checkSource(useConnection.getState().market).finally(() => {
     sourceCheck = undefined;
   });
   return sourceCheck;
 }
+
+/** A server that names its data set in every reply is asked only once. */
+export const confirmSource = (): Promise<void> => (repliesAreNamed ? Promise.resolve() : checkSourceAgain());
 
 /**
  * A reply is handed over only once the data set is confirmed, so that a backend restarted on other data never
@@ -120,9 +123,9 @@ export function confirmSource(): Promise<void> {
  */
 async function askOnce<Reply>(call: Call<Reply>): Promise<Reply> {
   const { market } = useConnection.getState();
-  const check = repliesAreNamed ? undefined : confirmSource();
-  const [, reply] = await Promise.all([check, send(market, call)]);
-  if (!check && datasetOf(reply) !== getSourceInfo()?.dataset) await confirmSource();
+  const mustNameItself = repliesAreNamed;
+  const [, reply] = await Promise.all([confirmSource(), send(market, call)]);
+  if (mustNameItself && datasetOf(reply) !== getSourceInfo()?.dataset) await checkSourceAgain();
   return isCurrent(market) ? reply : askOnce(call);
 }
 
