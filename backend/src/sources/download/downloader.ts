@@ -62,7 +62,7 @@ export function createDownloader({ feed, store, now, warn }: DownloaderOptions):
     const { kind, message, retryAfterMs } = error;
     const pauseFeed = (ms: number): void => {
       const until = now() + Math.min(ms, LONGEST_PAUSE_MS);
-      if (until > (feedPause?.until ?? 0)) feedPause = { until, error };
+      if (until > (feedPause?.until ?? 0)) feedPause = { until, error: new DownloadError('failed', message) };
     };
     symbolPauses.set(symbol, { until: now() + SYMBOL_PAUSE_MS[kind], error });
     if (kind === 'rateLimited') pauseFeed(Math.max(RATE_LIMIT_PAUSE_MS, retryAfterMs));
