@@ -1,9 +1,10 @@
 import { createServer } from '@stock-research/backend/server';
 import { openDataFolder } from '@stock-research/backend/sources/folder/dataFolder';
 import { createFolderSource } from '@stock-research/backend/sources/folder/folderSource';
+import { readPriceFile } from '@stock-research/backend/sources/folder/priceFile';
 import { historySchema } from '@stock-research/market/schemas';
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -44,3 +45,44 @@ for (const [symbol, expected] of Object.entries(symbols)) {
     }
   });
 }
+
+const market = createFolderSource(openDataFolder(join(root, 'market')));
+const isInMarket = (symbol: string): boolean => existsSync(join(root, 'market', `${symbol}.csv`));
+
+test('the real crashes and rallies of well-known stocks are not suspected splits', async () => {
+  const known = 'AAPL AGG AMZN BRK-B EFA GLD GOOGL KO MSFT NFLX NVDA QQQ SPY TSLA VTI'.split(' ');
+  for (const symbol of known.filter(isInMarket)) {
+    assert.deepEqual((await market.history({ symbol })).suspectedSplits, [], symbol);
+  }
+});
+
+test('the dividends of KO are worked out from its adjusted closes', { skip: !isInMarket('KO') }, async () => {
+  const { dividends } = await market.history({ symbol: 'KO', from: '2015-01-03' });
+  const paid = (from: string, to: string): number[] =>
+    dividends!.filter(({ date }) => date >= from && date < to).map(({ amount }) => amount);
+  assert.deepEqual(paid('2024', '2025'), [0.485, 0.485, 0.485, 0.485]);
+  const all = paid('2015', '2026-04');
+  assert.deepEqual(
+    [all.length, all.reduce((sum, amount) => sum + 100 * amount, 0).toFixed(2)],
+    [45, '1879.00'],
+  );
+});
+
+test(
+  'KO as yfinance writes it by default has the closes that were traded',
+  { skip: !isInMarket('KO') },
+  async () => {
+    const { dates, adjClose, dividends } = await market.history({ symbol: 'KO', from: '2015-01-02' });
+    const paid = new Map(dividends!.map(({ date, amount }) => [date, amount]));
+    const rows = dates.map((date, row) => [date, adjClose![row], paid.get(date) ?? 0, 0]);
+    const prices = readPriceFile(
+      ['Date,Close,Dividends,Stock Splits', ...rows].join('\n'),
+      'daily',
+      dates.at(-1)!,
+    );
+    assert.deepEqual(
+      [prices.close[0]!.toFixed(2), prices.adjClose, prices.dividends],
+      ['42.14', adjClose, dividends],
+    );
+  },
+);
