@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buy, deposit, sell, split } from '../../mobile/src/lib/ledger/testing/build';
 import type { Transaction } from '../../mobile/src/lib/records/transaction';
-import { chooseFile, download, downloadedBy, radio } from '../support/controls';
+import { runToResults, setUpBacktest } from '../support/backtest';
+import { chooseFile, download, downloadedBy, heroValue, radio } from '../support/controls';
 import {
   confirmOrder,
   fact,
@@ -146,6 +147,16 @@ test('a suspected split is asked about once, is in the backup, and can be change
   await expectSharesAndNoLoss(page, 40);
   await expectFill(page, 'JUMP', '2024-03-01', '400.00');
   await expect(page.getByText('Did JUMP split?')).toBeHidden();
+
+  const fields = {
+    'Start date': '2024-01-02',
+    'End date': '2024-06-28',
+    'Fee per trade': '0',
+    Slippage: '0',
+  };
+  await setUpBacktest(page, { assets: { JUMP: 100 }, fields: { ...fields, 'Starting capital': '5000' } });
+  await runToResults(page);
+  await expect(heroValue(page)).toHaveText('$5,000.00');
 
   await page.goto('/backup');
   expect(await downloadedBy(page, /^Back up/)).toMatch(/"splitAnswers":\s*\[[^\]]*"4:1"/);

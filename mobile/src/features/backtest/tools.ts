@@ -4,14 +4,13 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { useConnection } from '@/hooks/queries/connection';
 import { getSourceInfo } from '@/hooks/queries/source';
+import { getStatements, type Statements, useStatements } from '@/hooks/queries/splitAnswers';
 import { type Comparison, type ComparisonOutcome, runComparison } from '@/lib/backtest/comparison';
 import type { Histories, PreparedRun } from '@/lib/backtest/prepare';
 import { runBacktest } from '@/lib/backtest/run';
 import { backtestParamsSchema, type Mix, mixedPlanSchema } from '@/lib/records/backtestParams';
-import type { Records } from '@/lib/records/collections';
 import type { Sliced } from '@/lib/slices';
 import { definePreference, type Preference } from '@/store/preferences';
-import { getRecords, useRecords } from '@/store/records';
 import { blankDraft, type Draft, draftSchema, type Inputs, inputsOf, paramsOf, UNNAMED } from './form/draft';
 
 export interface Run {
@@ -22,8 +21,8 @@ export interface Run {
   /** Why saved history stood in, if it did. */
   error: MarketError | null;
   sourceEpoch: number;
-  /** What had been said of suspected splits, which changes the prices. */
-  splitAnswers: Records['splitAnswers'];
+  /** What had been said of splits, in the ledger too, which changes the prices. */
+  statements: Statements;
 }
 
 /** What sets Backtest and Compare mixes apart. They share the form, the runner and the frame of the results. */
@@ -81,7 +80,7 @@ const useRuns = create<Partial<Record<Tool['page'], Run>>>(() => ({}));
 export function keepRun(tool: Tool, run: Pick<Run, 'result' | 'prepared' | 'error'>): void {
   const sample = getSourceInfo()?.sample ?? false;
   const { sourceEpoch } = useConnection.getState();
-  useRuns.setState({ [tool.page]: { ...run, sample, sourceEpoch, splitAnswers: getRecords().splitAnswers } });
+  useRuns.setState({ [tool.page]: { ...run, sample, sourceEpoch, statements: getStatements() } });
   tool.lastInputs.set(run.result.params);
 }
 
@@ -93,6 +92,6 @@ export function useLastInputs({ lastInputs }: Tool): Inputs | null {
 export function useLastRun({ page }: Tool): Run | null {
   const run = useRuns((runs) => runs[page]);
   const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
-  const splitAnswers = useRecords((records) => records.splitAnswers);
-  return run?.sourceEpoch === sourceEpoch && run.splitAnswers === splitAnswers ? run : null;
+  const statements = useStatements();
+  return run?.sourceEpoch === sourceEpoch && run.statements === statements ? run : null;
 }

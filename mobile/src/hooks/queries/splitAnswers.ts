@@ -5,7 +5,7 @@ import { getRecords, useRecords } from '@/store/records';
 
 // The cache holds what the source said. The investor's answers about splits are applied on the way out, here.
 
-type Statements = ReadonlyMap<string, readonly Statement[]>;
+export type Statements = ReadonlyMap<string, readonly Statement[]>;
 
 let latest: { records?: Records; text?: string; statements: Statements } = { statements: new Map() };
 
@@ -18,13 +18,14 @@ function statementsOf(records: Records): Statements {
   return latest.statements;
 }
 
+export const getStatements = (): Statements => statementsOf(getRecords());
 export const useStatements = (): Statements => useRecords(statementsOf);
 
 function remembering<Reply extends { symbol: string }>(
   answer: (reply: Reply, statements?: readonly Statement[]) => Reply,
 ): (reply: Reply, statements?: Statements) => Reply {
   const results = new WeakMap<Reply, { text: string; answered: Reply }>();
-  return (reply, statements = statementsOf(getRecords())) => {
+  return (reply, statements = getStatements()) => {
     const own = statements.get(reply.symbol);
     if (!own) return reply;
     const text = JSON.stringify(own);

@@ -6,6 +6,7 @@ import { marketFill, planOrder } from '../order/plan';
 import type { ChangeDraft } from '../records/collections';
 import type { Transaction } from '../records/transaction';
 import { isSplit } from '../records/transactionTypes';
+import { portfolioOn, priceAtClose } from '../tracker/prices';
 import { type JoinContext, recordableSplits } from './joinSplits';
 import { ledgerQuestion, suspectQuestions } from './questions';
 import type { MarketFacts } from './reported';
@@ -241,6 +242,19 @@ describe('a suspected split', () => {
     expectSettledAt(asMove, '10');
     expect(historyOf(asMove).close).toEqual(suspecting.history.close);
     expectSettledAt(tell(asMove, FOUR_FOR_ONE), '40');
+  });
+
+  test("holds for the tracker's past days, on both sides of the jump", () => {
+    const pricesIn = (after: JoinContext) =>
+      ['2024-03-01', '2024-03-04'].map((day) => {
+        const histories = new Map([[SYMBOL, historyOf(after)]]);
+        const pricing = priceAtClose(portfolioOn(after.ledger, day), day, after.records, histories).get(
+          SYMBOL,
+        )!;
+        return pricing.status === 'priced' ? pricing.price.toNumber() : pricing.status;
+      });
+    expect(pricesIn(context)).toEqual(['checkSplit', 'checkSplit']);
+    expect(pricesIn(tell(context, FOUR_FOR_ONE))).toEqual([400, 100]);
   });
 
   test('is answered by a split in the ledger, a day off too', () => {

@@ -6,10 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useToday';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
+import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import type { StrategyPeriod } from '@/lib/tracker/log';
 import { reviewPeriod } from '@/lib/tracker/review';
 import { standingOf } from '@/lib/tracker/state';
 import { format } from '@/services/locale';
+import { useLedger } from '@/store/records';
 import { t as tracker } from '../strings';
 import { bandVerdict, counted, EVENT_LOOK, joinParts, percentText, STATE_LOOK } from '../wording';
 import { CurrentWeights } from './CurrentWeights';
@@ -26,12 +30,14 @@ interface Props {
 
 export function Overview({ periods, context }: Props): ReactElement {
   const today = useToday();
+  const { questions } = useSplitQuestions({ held: heldSymbols(useLedger()) });
   const latest = periods
     .flatMap((period) => period.events.slice(-LATEST_EVENTS))
     .slice(-LATEST_EVENTS)
     .reverse();
   return (
     <>
+      <SplitQuestions questions={questions} />
       <Summary periods={periods} context={context} today={today} />
       <Section title={t('loggedDrift')}>
         <DriftChart target={context.target} periods={periods} today={today} onOpen={context.onOpen} />
