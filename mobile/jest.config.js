@@ -43,6 +43,8 @@ module.exports = {
   testTimeout: 240_000,
   // The browser tests run alongside.
   maxWorkers: '50%',
+  // Each file of screen tests leaves tens of megabytes behind in its worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...shared,
