@@ -1,6 +1,7 @@
 import { weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { runToResults, setUpBacktest } from '../support/backtest';
 import { choose, downloadedBy, heroValue } from '../support/controls';
+import { seedRecords } from '../support/seed';
 import { shelfKeys } from '../support/shelf';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
@@ -34,6 +35,16 @@ async function exported(page) {
 }
 
 test.use({ market: { files } });
+
+test.beforeEach(({ page }) => {
+  const realMoves = ['2020-03-02', '2021-06-01'].map((date) => ({
+    id: `SWING:${date}`,
+    symbol: 'SWING',
+    date,
+    ratio: null,
+  }));
+  return seedRecords(page, { put: { splitAnswers: realMoves } });
+});
 
 test('the value chart and a chosen day show the full data', async ({ page }) => {
   await setUpBacktest(page, swing);
@@ -112,6 +123,7 @@ test('effects, returns and trades answer whether rebalancing paid', async ({ pag
     /^Monthly\$1,125.00/,
     /^Quarterly/,
     /^Yearly/,
+    /^Band 5%\$1,125.00/,
   ]);
   await expectAccessible(page);
 
@@ -149,7 +161,6 @@ test('a half-typed draft survives a reload', async ({ page }) => {
 });
 
 test('loading shows progress and can be cancelled', async ({ page }) => {
-  await setUpBacktest(page, swing);
   const held = [];
   // The first reply leaves one history for later.
   await page.route('**/v1/histories?*', (route) => {
@@ -161,6 +172,7 @@ test('loading shows progress and can be cancelled', async ({ page }) => {
     url.searchParams.set('symbols', others.join());
     return others.length > 0 ? route.continue({ url: url.href }) : held.push(route);
   });
+  await setUpBacktest(page, swing);
   await button(page, 'Run backtest').click();
   await expect(page.getByText('Loading history: 2 of 3')).toBeVisible();
   await button(page, 'Cancel').click();
@@ -195,7 +207,7 @@ test('offline it runs on saved history, and is disabled without it', async ({ pa
 
   await page.unroute('**/v1/**');
   await button(page, 'Retry').click();
-  await expect(page.getByRole('alert')).toContainText('The history of LATE starts');
+  await expect(page.getByRole('alert')).toContainText('The history of the benchmark LATE starts');
 });
 
 test('the weights can be tracked as a strategy', async ({ page }) => {

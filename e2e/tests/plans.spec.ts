@@ -40,9 +40,17 @@ test('three saved setups are compared in six taps, and the comparison is saved',
   expect(taps).toHaveLength(6);
   for (const target of taps) await target.click();
 
-  await expect(page.getByText('shortened by Newcomer: the history of LATE.ZZ starts on 15 Sep')).toBeVisible();
+  await expect(
+    page.getByText('shortened by Newcomer: the history of LATE.ZZ starts on 15 Sep'),
+  ).toBeVisible();
   const years = page.getByRole('table', { name: 'Yearly returns' }).getByRole('row');
-  await expect(years).toHaveText([/^YearBalancedGoldenNewcomerBenchmark/, /^2022\*/, /^2023/, /^2024/, /^Total/]);
+  await expect(years).toHaveText([
+    /^YearBalancedGoldenNewcomerBenchmark/,
+    /^2022\*/,
+    /^2023/,
+    /^2024/,
+    /^Total/,
+  ]);
   await expectAccessible(page);
   const [header, ...days] = (await downloadedBy(page, 'Export CSV')).trim().split('\r\n');
   expect(header).toMatch(/^date,Balanced,Golden,Newcomer,benchmark,/);
@@ -68,7 +76,11 @@ test.describe('on real prices', () => {
     await expect(field(page, 'End date')).toHaveValue('2026-05-04');
     await runToResults(page);
     await choose(page, 'Effects');
-    const monthly = await page.getByRole('row', { name: /^Monthly/ }).getByRole('cell').nth(1).textContent();
+    const monthly = await page
+      .getByRole('row', { name: /^Monthly/ })
+      .getByRole('cell')
+      .nth(1)
+      .textContent();
 
     await button(page, 'Adjust').click();
     const panel = page.getByTestId('adjust');
@@ -86,10 +98,18 @@ test.describe('on real prices', () => {
     await expect(field(page, 'SPY weight')).toHaveValue('70');
   });
 
-  test('rising withdrawals from a million end at 2,246,054.53, and no ten-year start runs out', async ({ page }) => {
+  test('rising withdrawals from a million end at 2,246,054.53, and no ten-year start runs out', async ({
+    page,
+  }) => {
     await setUpBacktest(page, {
       assets: { SPY: 60, AGG: 40 },
-      fields: { 'Start date': '2004-01-02', 'End date': '2026-05-04', 'Starting capital': '1,000,000', 'Fee per trade': '0', Slippage: '0' },
+      fields: {
+        'Start date': '2004-01-02',
+        'End date': '2026-05-04',
+        'Starting capital': '1,000,000',
+        'Fee per trade': '0',
+        Slippage: '0',
+      },
       rebalance: 'Monthly',
     });
     await button(page, 'Withdrawals and more').click();

@@ -39,7 +39,9 @@ const LONGEST_UNBROKEN = 18;
 
 export const textOf = (cell: Cell | undefined): string =>
   typeof cell === 'string' ? cell : (cell?.text ?? '');
-const longestWord = (text: string): number => Math.max(...text.split(' ').map((word) => word.length));
+/** A symbol's capitals are wider than figures. */
+const lengthOf = (word: string): number => word.length * (/^[A-Z.-]+$/.test(word) ? 1.3 : 1);
+const longestWord = (text: string): number => Math.max(...text.split(' ').map(lengthOf));
 
 /** Figures never wrap; headings and words may. Where that is too wide, the table scrolls sideways. */
 function columnWidths({ columns, lines }: Grid): number[] {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Section } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/layout';
 import { FitText, Footnote, Text } from '@/components/ui/Text';
@@ -9,8 +9,9 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { figureLines, type FiguresProps } from './grids';
 import { t } from './strings';
 
-/** With more than this, a phone puts them in two rows, each under its name. */
+/** With more than this, a phone puts them in rows, each under its name. */
 const MOST_IN_A_ROW = 3;
+const LEAST_WIDTH_FOR_THIRDS = 360;
 
 /** On a phone each explanation takes the full width, above its figures; a table's first column is too narrow. */
 export function SideBySide(props: FiguresProps): ReactElement {
@@ -20,9 +21,8 @@ export function SideBySide(props: FiguresProps): ReactElement {
   const lines = figureLines(props);
   const wraps = !wide && names.length > MOST_IN_A_ROW;
   const figuresWidth = wide && { flex: Math.max(1, names.length / MOST_IN_A_ROW) };
-  const cell = wraps
-    ? ({ width: names.length === 4 ? '50%' : '33.3%', paddingRight: space.sm } as const)
-    : styles.half;
+  const inPairs = useWindowDimensions().width < LEAST_WIDTH_FOR_THIRDS || names.length === 4;
+  const cell = wraps ? [styles.wrapped, inPairs && styles.paired] : styles.half;
   const align = wraps ? 'left' : 'right';
   const row = [styles.row, wide && styles.wideRow];
   return (
@@ -90,5 +90,7 @@ const styles = StyleSheet.create({
   wideRow: { flexDirection: 'row', alignItems: 'center' },
   ruled: { borderTopWidth: 1 },
   half: { flex: 1, minWidth: 0 },
-  touching: { columnGap: 0 },
+  touching: { gap: 0 },
+  wrapped: { width: '33.3%', paddingRight: space.sm, paddingTop: space.xs },
+  paired: { width: '50%' },
 });

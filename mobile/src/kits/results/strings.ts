@@ -15,7 +15,7 @@ export const t = defineStrings('results', {
   withdrawnNote: 'What was paid out along the way, after costs.',
   profit: 'Profit',
   profitNote: 'Final value + withdrawn − paid in.',
-  ranOut: 'Ran out {{month}}',
+  ranOut: 'Ran out in {{month}}',
   sideBySide: 'Side by side',
   finalValueNote: 'What it is worth at the last close, with nothing sold.',
   totalReturnNote: 'Growth over the whole range, cash flows left out.',

@@ -8,12 +8,12 @@ import { type Histories, type Lineup, type PreparedRun, seriesFor } from './prep
 import { type PriceSeries, tradingDays } from './prices';
 import { runBacktest } from './run';
 import { fundedDrawdown } from './tables';
-import type { BacktestProblem, BacktestResult, DayRange } from './types';
+import type { BacktestProblem, BacktestResult } from './types';
 import { commonSpan, workingRange } from './workingRange';
 
-/** A symbol whose history sets one end of the common range. */
+/** The symbols whose histories set one end of the common range. */
 export const rangeLimitSchema = z.object({
-  symbol: symbolSchema,
+  symbols: z.array(symbolSchema).min(1),
   edge: z.enum(['start', 'end']),
   day: daySchema,
 });
@@ -34,16 +34,20 @@ export function lineupOf({ mixes, benchmark }: { mixes: readonly Mix[]; benchmar
   return { assets: mixes.flatMap((mix) => mix.assets), benchmark };
 }
 
-/** Those at or inside an end of the wanted range, where more was wanted or another symbol has more. */
-function limitsOf(all: readonly PriceSeries[], wanted: DayRange): RangeLimit[] {
+/** An end is limited where more was wanted, or where it sits on the edge of a mix's history that others outlast. */
+function limitsOf(all: readonly PriceSeries[], wanted: ComparisonParams): RangeLimit[] {
   function limit(edge: RangeLimit['edge'], wantedDay: Day): RangeLimit[] {
-    const inward = (day: Day): number => daysBetween(wantedDay, day) * (edge === 'start' ? 1 : -1);
     const ends = all
-      .map(({ symbol, dates }) => ({ symbol, edge, day: dates.at(edge === 'start' ? 0 : -1)! }))
-      .sort((a, b) => inward(b.day) - inward(a.day));
-    const shortest = inward(ends[0]!.day);
-    const longest = Math.min(0, inward(ends.at(-1)!.day));
-    return shortest >= 0 && shortest - longest > EDGE_DAYS ? [ends[0]!] : [];
+      .map(({ symbol, dates }) => {
+        const day = dates.at(edge === 'start' ? 0 : -1)!;
+        return { symbol, day, lost: daysBetween(wantedDay, day) * (edge === 'start' ? 1 : -1) };
+      })
+      .sort((a, b) => b.lost - a.lost);
+    const { day, lost } = ends[0]!;
+    const symbols = [...new Set(ends.filter((end) => lost - end.lost <= EDGE_DAYS).map((end) => end.symbol))];
+    return lost > EDGE_DAYS || (lost >= 0 && !symbols.includes(wanted.benchmark))
+      ? [{ symbols, edge, day }]
+      : [];
   }
   return [...limit('start', wanted.startDate), ...limit('end', wanted.endDate)];
 }

@@ -123,7 +123,7 @@ describe('a comparison', () => {
     (startDate) => {
       const { result } = compare([flat, late], { startDate });
       expect(result.results.map(({ days }) => days[0])).toEqual([DAYS[300], DAYS[300]]);
-      expect(result.limits).toEqual([{ symbol: 'LATE', edge: 'start', day: DAYS[300] }]);
+      expect(result.limits).toEqual([{ symbols: ['LATE'], edge: 'start', day: DAYS[300] }]);
     },
   );
 

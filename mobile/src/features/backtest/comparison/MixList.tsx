@@ -31,6 +31,7 @@ export function MixList({ form }: { form: DraftForm }): ReactElement {
     setEdited(mixes.length);
   }
   function remove(at: number): void {
+    const putBack = (): void => setValue('mixes', withMix(getValues(), mixes[at]!).mixes.slice(0, MAX_MIXES));
     setValue(
       'mixes',
       mixes.filter((_, other) => other !== at),
@@ -38,7 +39,7 @@ export function MixList({ form }: { form: DraftForm }): ReactElement {
     setEdited(null);
     showToast({
       message: t('mixRemoved', { name: mixes[at]!.name }),
-      action: { label: t('undo'), onPress: () => setValue('mixes', mixes) },
+      action: { label: t('undo'), onPress: putBack },
     });
   }
   const rename = (at: number, name: string): void => {

@@ -7,10 +7,9 @@ import { Inline } from '@/components/ui/layout';
 import { useHoldingWeights } from '@/kits/weights/LoadWeights';
 import { typedWeights } from '@/kits/weights/typedWeights';
 import { type BacktestPlan, MAX_MIXES } from '@/lib/records/backtestParams';
-import { MAX_NAME_LENGTH } from '@/lib/records/fields';
 import { useRecords } from '@/store/records';
 import { useClassicMixes } from '../form/classicMixes';
-import { type TypedMix, withMix } from '../form/draft';
+import { stemOf, type TypedMix, withMix } from '../form/draft';
 import type { DraftForm } from '../form/useDraftForm';
 import { t } from '../strings';
 
@@ -34,9 +33,7 @@ function SourceChips({
 
   const placeOf = ({ name, assets }: Source): number =>
     mixes.findIndex(
-      (mix) =>
-        mix.name.startsWith(name.slice(0, MAX_NAME_LENGTH - 2)) &&
-        JSON.stringify(mix.assets) === JSON.stringify(assets),
+      (mix) => mix.name.startsWith(stemOf(name)) && JSON.stringify(mix.assets) === JSON.stringify(assets),
     );
   function toggle(source: Source): void {
     const draft = getValues();

@@ -70,12 +70,13 @@ export function comparisonVerdict({ params, results }: Comparison): string {
 }
 
 export function limitSentences({ params, limits }: Comparison): string[] {
-  return limits.map(({ symbol, edge, day }) => {
+  return limits.map(({ symbols, edge, day }) => {
     const holders = params.mixes.filter(({ assets }) =>
-      assets.some((asset) => asset.symbol === symbol && Number(asset.weightPct) > 0),
+      assets.some((asset) => symbols.includes(asset.symbol) && Number(asset.weightPct) > 0),
     );
     const names = holders.map(({ name }) => name).join(', ') || t('theBenchmark');
-    return t(`${edge}Limit`, { names, symbol, day: format.day(day) });
+    const ofAll = holders.length === params.mixes.length;
+    return t(ofAll ? `${edge}OfAll` : `${edge}Limit`, { names, symbol: symbols[0]!, day: format.day(day) });
   });
 }
 

@@ -10,7 +10,7 @@ import { RunStatus } from '../RunStatus';
 import { t } from '../strings';
 import type { Tool } from '../tools';
 import { useRunner } from '../useRunner';
-import { type Draft, draftOf, type Inputs } from './draft';
+import { type Draft, draftOf, type Inputs, sameDraft } from './draft';
 import { MixWeights } from './MixFields';
 import { CostFields, RebalanceFields } from './PlanFields';
 import { RangeFields } from './RangeFields';
@@ -67,7 +67,7 @@ export function AdjustPanel({
     const ran = await run(data, draft.preset);
     // The form follows too, unless it has moved on to something else since these results.
     const inForm = rule.safeParse(tool.draft.get()).data;
-    if (ran && JSON.stringify(inForm) === JSON.stringify(before)) tool.draft.set(draftOf(ran));
+    if (ran && inForm && before && sameDraft(draftOf(inForm), draftOf(before))) tool.draft.set(draftOf(ran));
   }
   const redrawLater = useEffectEvent(redraw);
   useEffect(() => {

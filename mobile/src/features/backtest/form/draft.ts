@@ -108,14 +108,20 @@ export function blankDraft(mixes: Mix[]): Draft {
   return { ...usual, preset: USUAL_PRESET };
 }
 
+export function sameDraft(one: Draft, other: Draft): boolean {
+  return JSON.stringify(draftSchema.parse(one)) === JSON.stringify(draftSchema.parse(other));
+}
+
+/** As much of a name as leaves room for a number after it. */
+export const stemOf = (name: string): string => name.slice(0, MAX_NAME_LENGTH - ' (2)'.length);
+
 /** The mix joins under a name of its own. As the first, on an untouched form, it brings its range and plan. */
 export function withMix(draft: Draft, { name, assets }: TypedMix, plan?: BacktestPlan): Draft {
   const taken = (wanted: string): boolean => draft.mixes.some((mix) => mix.name === wanted);
   let free = name.slice(0, MAX_NAME_LENGTH);
-  for (let serial = 2; taken(free); serial++) free = `${name.slice(0, MAX_NAME_LENGTH - 2)} ${serial}`;
+  for (let serial = 2; taken(free); serial++) free = `${stemOf(name)} (${serial})`;
   const blank = { ...blankDraft([]), startDate: draft.startDate, endDate: draft.endDate };
-  const untouched = JSON.stringify(draftSchema.parse(draft)) === JSON.stringify(draftSchema.parse(blank));
-  const base = plan && untouched ? draftOf({ ...plan, mixes: [] }) : draft;
+  const base = plan && sameDraft(draft, blank) ? draftOf({ ...plan, mixes: [] }) : draft;
   return draftSchema.parse({ ...base, mixes: [...draft.mixes, { name: free, assets }] });
 }
 

@@ -5,7 +5,7 @@ import { useSourceInfo } from '@/hooks/queries/source';
 import { defaultBenchmark } from '@/lib/benchmark';
 import { useRecords } from '@/store/records';
 import type { Tool } from '../tools';
-import { blankDraft, type Draft, draftSchema, type Inputs } from './draft';
+import { blankDraft, type Draft, draftSchema, type Inputs, sameDraft } from './draft';
 import { draftRule } from './readDraft';
 export type DraftForm = UseFormReturn<Draft, unknown, Inputs>;
 
@@ -14,8 +14,7 @@ export function useCurrency(): string {
 }
 
 /** What the user asked for: under a preset the dates are not theirs. */
-const asked = (draft: Draft): string =>
-  JSON.stringify(draft.preset ? { ...draft, startDate: '', endDate: '' } : draft);
+const asked = (draft: Draft): Draft => (draft.preset ? { ...draft, startDate: '', endDate: '' } : draft);
 
 /** `onChange` hears every new value, and whether the user made it. */
 export function useTypedForm(
@@ -32,11 +31,11 @@ export function useTypedForm(
 
   const hear = useEffectEvent((values: Draft, faulty: boolean) => {
     const [before, draft] = [heard.current, draftSchema.parse(values)];
-    if (JSON.stringify(draft) === JSON.stringify(before)) return;
+    if (sameDraft(draft, before)) return;
     heard.current = draft;
     // One field's fault is often mended in another.
     if (faulty) void trigger();
-    onChange(draft, asked(draft) !== asked(before));
+    onChange(draft, !sameDraft(asked(draft), asked(before)));
   });
   useEffect(
     () =>
@@ -62,13 +61,14 @@ export function useDraftForm(tool: Tool, onEdit: () => void): DraftForm {
   const { reset, getValues, setValue } = form;
 
   const load = useEffectEvent(() => {
-    inForm.current = stored;
-    reset(stored ?? blankDraft(tool.firstMixes));
+    // Not the rendered value: a field's effect may have stored a newer one since.
+    const latest = tool.draft.get();
+    if (latest === inForm.current) return;
+    inForm.current = latest;
+    reset(latest ?? blankDraft(tool.firstMixes));
     onEdit();
   });
-  useEffect(() => {
-    if (stored !== inForm.current) load();
-  }, [stored]);
+  useEffect(() => load(), [stored]);
 
   // The usual benchmark depends on the source, which a first visit may not know yet.
   useEffect(() => {

@@ -46,7 +46,10 @@ export function AssetsPart({ result }: { result: BacktestResult }): ReactElement
         <Shown result={result} />
       </Section>
       {result.correlation && (
-        <Section title={t('correlation')} action={exportSheet(result, 'correlation')}>
+        <Section
+          title={t('correlation')}
+          action={{ ...exportSheet(result, 'correlation'), label: t('exportTable') }}
+        >
           {unfolded || result.assets.length <= MOST_CORRELATED_AT_ONCE ? (
             <Correlation result={result} />
           ) : (

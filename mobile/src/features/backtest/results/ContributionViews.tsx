@@ -75,7 +75,7 @@ export function Correlation({ result }: Props): ReactElement {
         inks={[orange, violet]}
         leastCellWidth={Math.max(
           CORRELATION_CELL,
-          ...symbols.map(({ length }) => length * AXIS_FONT_SIZE * 0.7),
+          ...symbols.map(({ length }) => length * AXIS_FONT_SIZE * 0.8),
         )}
         formatCell={correlationText}
         describeCell={(row, column) =>

@@ -2,8 +2,8 @@ import type { Day } from '@stock-research/market/day';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { TextBox } from '@/components/form/TextBox';
-import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { everyStartOf, mostStartYears, usualStartYears } from '@/lib/backtest/everyStart';
 import type { PreparedRun } from '@/lib/backtest/prepare';
@@ -42,7 +42,7 @@ function YearsChoice({ years, most }: { years: number; most: number }): ReactEle
     label: formText('presetYears', { years: value }),
   }));
   return (
-    <Card>
+    <Stack gap="xs">
       <TextBox
         numeric
         selectTextOnFocus
@@ -52,12 +52,13 @@ function YearsChoice({ years, most }: { years: number; most: number }): ReactEle
         onChangeText={type}
       />
       <Chips
+        oneLine
         label={t('everyStart')}
         options={options}
         value={years}
         onChange={(value) => type(String(value))}
       />
-    </Card>
+    </Stack>
   );
 }
 

@@ -35,7 +35,7 @@ export function startFigures(result: BacktestResult, everyStart: EveryStart): St
     return {
       start,
       value: money(start.finalValue),
-      detail: [format.day(start.startDate), ...ending].join(' · '),
+      detail: [format.day(start.startDate), ...ending].join('\n'),
     };
   }
   const counted = (part: number): Pick<StartFigure, 'value' | 'detail'> => ({
@@ -77,7 +77,7 @@ export function startSections(result: BacktestResult): ReportSection[] {
   if (!everyStart) return [];
   const facts = startFigures(result, everyStart).map(({ label, value, detail }) => ({
     label,
-    value: `${value} (${detail})`,
+    value: `${value} (${detail.replace('\n', ', ')})`,
   }));
   return [
     { label: t('startsOver', yearsText(everyStart)), facts },
