@@ -37,15 +37,17 @@ export class Account {
 
   /** Takes `wanted` shares, or all where there are fewer. Costs are rounded to `minorUnit`. */
   take(wanted: Units, minorUnit: Units): Taken {
-    const taken: Taken = { matches: [], qty: 0n, cost: 0n };
-    while (taken.qty < wanted && this.first < this.queue.length) {
-      const match = this.takeFromFirstLot(wanted - taken.qty, minorUnit);
-      taken.matches.push(match);
-      taken.qty += match.qty;
-      taken.cost += match.cost;
+    const qty = wanted < this.position.qtyUnits ? wanted : this.position.qtyUnits;
+    const matches: Match<Units>[] = [];
+    let cost = 0n;
+    for (let left = qty; left > 0n;) {
+      const match = this.takeFromFirstLot(left, minorUnit);
+      matches.push(match);
+      left -= match.qty;
+      cost += match.cost;
     }
-    this.changePosition(-taken.qty, -taken.cost);
-    return taken;
+    this.changePosition(-qty, -cost);
+    return { matches, qty, cost };
   }
 
   /** Rounds the holding down, and each lot but the newest. False where a lot that has a cost is left with no shares. */

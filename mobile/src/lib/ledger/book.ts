@@ -1,7 +1,6 @@
 import { type Decimal, MAX_WHOLE_DIGITS, minorUnits, ZERO } from '../money';
 import type { Trade, Transaction } from '../records/transaction';
 import {
-  isTrade,
   movesShares,
   type ShareMove,
   type Total,
@@ -46,8 +45,8 @@ export class Book {
   }
 
   post(tx: Transaction): LedgerRefusal | undefined {
-    if (isTrade(tx)) return this.trade(tx);
-    if (movesShares(tx)) return this.moveShares(tx);
+    if (tx.type === 'buy' || tx.type === 'sell') return this.trade(tx);
+    if (movesShares(tx)) return this.moveShares(tx, 0n, 0n, 0n, 0n);
     return tx.type === 'reset' ? this.reset(tx) : this.moveCash(tx);
   }
 
@@ -62,12 +61,18 @@ export class Book {
     const gross = proportion(toUnits(tx.price), qty, ONE, this.minorUnit);
     if (gross === 0n) return { code: 'zeroGross', tx };
     if (fee % this.minorUnit !== 0n) return this.tooPrecise(tx, 'fee');
-    this.added[TRANSACTION_TYPES[tx.type].total] += fee;
-    return this.moveShares(tx, qty, gross, fee);
+    const { cashSign, total } = TRANSACTION_TYPES[tx.type];
+    this.added[total] += fee;
+    return this.moveShares(tx, qty, gross, fee, cashSign < 0 ? -(gross + fee) : gross - fee);
   }
 
-  private moveShares(tx: ShareMove, qty = 0n, gross = 0n, fee = 0n): LedgerRefusal | undefined {
-    const change = (TRANSACTION_TYPES[tx.type].cashSign < 0 ? -gross : gross) - fee;
+  private moveShares(
+    tx: ShareMove,
+    qty: Units,
+    gross: Units,
+    fee: Units,
+    change: Units,
+  ): LedgerRefusal | undefined {
     const { taken, fault } = this.shares.move(tx, -change, qty);
     if (fault === 'notEnoughShares') {
       return { code: fault, tx, available: toDecimal(taken!.qty), shortfall: toDecimal(qty - taken!.qty) };

@@ -1,6 +1,6 @@
 import type { Transaction } from '../records/transaction';
 import { Book, emptyPeriod } from './book';
-import { byPeriod, compareReplayOrder, periodOf } from './replayOrder';
+import { byPeriod, compareByDay, compareReplayOrder, periodOf } from './replayOrder';
 import type { Ledger, LedgerChange, ReplayResult } from './types';
 
 export const MAX_TRANSACTIONS = 200_000;
@@ -33,8 +33,9 @@ function continueReplay(from: Ledger, transactions: readonly Transaction[]): Rep
     return { ok: false, refusal: { code: 'tooManyTransactions', limit: MAX_TRANSACTIONS } };
   }
   const book = new Book(from);
-  for (const period of byPeriod(transactions)) {
-    for (const tx of period.sort(compareReplayOrder)) {
+  for (const [index, period] of byPeriod(transactions).entries()) {
+    // The first has no reset, and sorts faster without looking for one.
+    for (const tx of period.sort(index === 0 ? compareByDay : compareReplayOrder)) {
       const refusal = book.post(tx);
       if (refusal) return { ok: false, refusal };
     }

@@ -9,12 +9,16 @@ export function compareEntryOrder(a: Slot, b: Slot): number {
   return a.seq - b.seq || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 }
 
-/** Within a period: its reset, then by date; within a date splits first, then entry order. */
-export function compareReplayOrder(a: Slot, b: Slot): number {
-  if ((a.type === 'reset') !== (b.type === 'reset')) return a.type === 'reset' ? -1 : 1;
+/** By date; within a date splits first, then entry order. */
+export function compareByDay(a: Slot, b: Slot): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
   if ((a.type === 'split') !== (b.type === 'split')) return a.type === 'split' ? -1 : 1;
   return compareEntryOrder(a, b);
+}
+
+/** Within a period, whose reset comes first whatever its date. */
+export function compareReplayOrder(a: Slot, b: Slot): number {
+  return Number(b.type === 'reset') - Number(a.type === 'reset') || compareByDay(a, b);
 }
 
 /** A row belongs to the last reset that was entered before it, whatever their dates. */
