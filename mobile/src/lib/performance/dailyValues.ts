@@ -90,11 +90,12 @@ export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): 
   const { days } = calendar;
   const ownIndexes = indexesOf(ownDays, days);
   const dated = { rows, dayOfRow: ownDayOfRow.map((own) => ownIndexes[own]!) };
-  const totals = { value: new Float64Array(days.length), untraded: new Float64Array(days.length) };
+  const column = (): Float64Array => new Float64Array(days.length);
+  const totals = { value: column(), untraded: column(), scratch: column() };
   const renames = renamesOf(ledger);
   const nameOf: NameOf = (symbol, day) => (renames.length === 0 ? symbol : latestName(renames, symbol, day));
   const holdings = [...dayEndsByName(dated, nameOf)].map(([name, bySymbol]) => {
-    const holding: HoldingDays = { symbol: name, values: new Float64Array(days.length), held: [], gaps: [] };
+    const holding: HoldingDays = { symbol: name, values: column(), held: [], gaps: [] };
     for (const [symbol, ends] of bySymbol) {
       const pricedAs = priceSymbolOn(renames, symbol, days[ends[0]!.day]!, (name) => closes.get(name));
       addShares(holding, totals, calendar, ends, closes.get(pricedAs));

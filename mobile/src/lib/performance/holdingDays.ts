@@ -52,6 +52,8 @@ export function dayEndsByName(
 export interface HoldingTotals {
   value: Float64Array;
   untraded: Float64Array;
+  /** Takes each holding's prices in turn, which halves what a large portfolio allocates. */
+  scratch: Float64Array;
 }
 
 function addWorth(
@@ -74,14 +76,14 @@ function addWorth(
 /** Adds the daily worth of the shares under one symbol to their holding, and to the totals. */
 export function addShares(
   holding: HoldingDays,
-  { value: total, untraded }: HoldingTotals,
+  { value: total, untraded, scratch }: HoldingTotals,
   calendar: Calendar,
   ends: readonly DayEnd[],
   closes: Closes | undefined,
 ): void {
   const { days } = calendar;
   const { symbol, values } = holding;
-  const { prices, gaps, lastClose } = dailyPrices(calendar, closes ?? NO_PRICES);
+  const { prices, gaps, lastClose } = dailyPrices(calendar, closes ?? NO_PRICES, scratch);
   const held: Span[] = [];
   let shares = 0;
   let cost = 0;

@@ -109,12 +109,12 @@ export function calendarOf(ownDays: readonly Day[], series: readonly PriceSeries
   return { days, dayNumbers: days.map(dayNumber), tradingDays: indexesOf(trading, days) };
 }
 
-/** The series must be one of those that the calendar was made from. */
+/** The series must be one of those that the calendar was made from. `prices` is written over. */
 export function dailyPrices(
   { days, dayNumbers, tradingDays }: Calendar,
   { dates, close, jumps = [] }: PriceSeries,
+  prices: Float64Array = new Float64Array(days.length),
 ): DailyPrices {
-  const prices = new Float64Array(days.length);
   const [first, last] = [days[0]!, days.at(-1)!];
   const spacing = dates.length > 1 ? daysBetween(dates[0]!, dates.at(-1)!) / (dates.length - 1) : 0;
   const allowance = LONGEST_HOLIDAY_DAYS + 2 * spacing;
