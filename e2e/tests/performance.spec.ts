@@ -63,6 +63,19 @@ test.describe('on a few closes', () => {
     await choose(page, 'Income');
     await expect(fact(page, /^Income after costs, \+\$5\.00/)).toBeVisible();
   });
+
+  test('a history that fails to load withholds what needs it, until it is retried', async ({ page }) => {
+    await page.route('**/v1/histories?*', (route) => route.abort());
+    await page.goto('/');
+    await expect(page.getByText(/The price history of AAA could not be loaded/)).toBeVisible();
+    await expect(button(page, /^\+\$165\.00 Performance/)).toBeVisible();
+    await choose(page, 'YTD');
+    await button(page, /^Gain not known Performance/).click();
+    await expect(button(page, /^Time-weighted, n\/a/)).toBeVisible();
+    await page.unroute('**/v1/histories?*');
+    await button(page, 'Retry').click();
+    await expect(button(page, /^Time-weighted, \+8\.25%/)).toBeVisible();
+  });
 });
 
 test.describe('on real prices', () => {
@@ -86,6 +99,13 @@ test.describe('on real prices', () => {
     await expect(
       fact(page, /^Time-weighted return, You, with dividends due \+56\.\d\d%, SPY \+56\.09%/),
     ).toBeVisible();
+  });
+
+  test('nothing but the benchmark, its dividends reinvested, is level with it', async ({ page }) => {
+    const transactions = [deposit('2024-01-02', 47_265), buy('2024-01-02', 'SPY', 100, 472.65)];
+    await seedRecords(page, { put: { transactions }, settings: { dividends: 'reinvest' } });
+    await page.goto('/performance');
+    await expect(fact(page, /^Time-weighted return, You \+56\.(0\d|1\d)%, SPY \+56\.09%/)).toBeVisible();
   });
 
   test('the benchmark goes on after a withdrawal of more than it is worth', async ({ page }) => {

@@ -18,9 +18,9 @@ export const size = {
   iconLarge: 20,
   chart: 200,
   subChart: 84,
-  /** The Portfolio tab's chart and its card, which leave the first holding in sight. */
+  /** The Portfolio tab's chart on a phone, which leaves the first holding in sight, and the rest of its card. */
   glanceChart: 112,
-  glanceCard: 294,
+  aroundChart: 181,
   donut: 188,
   sidebar: 240,
   sheet: 520,

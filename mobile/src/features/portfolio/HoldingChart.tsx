@@ -23,8 +23,6 @@ import { positionText } from './positionStrings';
 import { t } from './strings';
 import { averageText } from './wording';
 
-const HEIGHT = size.chart - size.touch;
-
 export function HoldingChart({
   symbol,
   portfolio,
@@ -89,9 +87,7 @@ function TradeChart({
   return (
     <>
       <LineChart
-        panels={[
-          { series, height: HEIGHT, formatValue: (price) => averageText(new Decimal(price), currency) },
-        ]}
+        panels={[{ series, formatValue: (price) => averageText(new Decimal(price), currency) }]}
         summary={positionText('chartSummary', {
           symbol,
           from: format.day(days[0]!),

@@ -1,7 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 import { Section } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/states';
-import { size } from '@/constants/tokens';
 import { useToday } from '@/hooks/useToday';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
@@ -12,12 +10,7 @@ import { DividendNotice } from './DividendNotice';
 import { LargestHoldings } from './LargestHoldings';
 import { t } from './strings';
 import { TotalTiles } from './TotalTiles';
-import { ValueChart } from './ValueChart';
-
-/** As tall as the chart's card, so that the holdings stay where they are when it arrives. */
-export function ChartSkeleton(): ReactElement {
-  return <Skeleton rows={1} height={size.glanceCard} />;
-}
+import { ChartSkeleton, ValueChart } from './ValueChart';
 
 /** All of the Portfolio tab below the total. */
 export function PortfolioDetails(portfolio: ValuedPortfolio): ReactElement {

@@ -9,10 +9,11 @@ import type { Ledger } from '@/lib/ledger';
 import { format } from '@/services/locale';
 import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { AddressNote } from './AddressNote';
-import { ChartSkeleton, PortfolioDetails } from './PortfolioDetails';
+import { PortfolioDetails } from './PortfolioDetails';
 import { RecordLinks } from './RecordLinks';
 import { t } from './strings';
 import { TotalHero } from './TotalHero';
+import { ChartSkeleton } from './ValueChart';
 import { useValuation, type ValuedPortfolio } from '@/kits/valuation/useValuation';
 
 export function PortfolioScreen(): ReactElement {

@@ -8,11 +8,13 @@ import { Segments } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/states';
 import { FitText, Footnote, Text } from '@/components/ui/Text';
 import { toneOf, usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
+import { useIsWide } from '@/hooks/useIsWide';
 import { type CauseOf, describeGaps } from '@/kits/performance/GapNotice';
 import { paidInSoFar, portfolioCourse } from '@/lib/performance/course';
 import type { DailyValues } from '@/lib/performance/dailyValues';
@@ -32,6 +34,15 @@ interface Props {
   causeOf: CauseOf;
 }
 
+function useChartHeight(): number {
+  return useIsWide() ? size.chart : size.glanceChart;
+}
+
+/** As tall as the chart's card, so that the holdings stay where they are when it arrives. */
+export function ChartSkeleton(): ReactElement {
+  return <Skeleton rows={1} height={useChartHeight() + size.aroundChart} />;
+}
+
 export function ValueChart(props: Props): ReactElement {
   if (props.daily.days.length < 2) return <Notice icon="line-chart" message={t('chartTomorrow')} />;
   return <RangeChart {...props} />;
@@ -39,6 +50,7 @@ export function ValueChart(props: Props): ReactElement {
 
 function RangeChart({ daily, causeOf }: Props): ReactElement {
   const palette = usePalette();
+  const height = useChartHeight();
   const range = chartRange.useValue();
   const { currency } = daily;
   const window = windowOf(daily, presetSpan(range, daily.days.at(-1)!))!;
@@ -79,7 +91,7 @@ function RangeChart({ daily, causeOf }: Props): ReactElement {
         panels={[
           {
             series,
-            height: size.glanceChart,
+            height,
             formatValue: (value, point, order) => money(order === 0 ? valueAt(point) : value),
           },
         ]}

@@ -22,6 +22,7 @@ export function useDailyValues(portfolio: ValuedPortfolio, compare: readonly str
   const { ledger } = portfolio;
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
+  const asks = useRecords(({ settings }) => settings.dividends === 'ask' || settings.dividends === 'unasked');
   const today = useToday();
   const { inputs, ...held } = useHeldCloses(portfolio, compare);
   const histories = held.histories.data;
@@ -30,13 +31,18 @@ export function useDailyValues(portfolio: ValuedPortfolio, compare: readonly str
   const compareList = compare.join();
 
   const due = useMemo(() => {
-    if (!ready) return [];
+    // Where dividends are recorded as they are seen, only a declined one can be due. That spares reading them all.
+    const declined = dismissals.flatMap(({ kind, symbol }) => (kind === 'dividend' && symbol) || []);
+    if (!ready || (!asks && declined.length === 0)) return [];
     const factsOf = (symbol: string): MarketFacts => ({ history: histories.get(symbol) });
-    return dueDividends({ records: { transactions, dismissals }, ledger, factsOf }).map(({ row }) => ({
+    return dueDividends(
+      { records: { transactions, dismissals }, ledger, factsOf },
+      asks ? 'all' : declined,
+    ).map(({ row }) => ({
       ...row,
       amount: Number(row.amount),
     }));
-  }, [ready, histories, transactions, dismissals, ledger]);
+  }, [ready, asks, histories, transactions, dismissals, ledger]);
 
   const daily = useMemo(() => {
     if (!ready) return undefined;

@@ -38,6 +38,9 @@ export function dividendBook(
 }
 
 /** The current period's reported dividends that were earned but are not in the ledger, oldest first. */
-export function dueDividends(context: Omit<Market, 'earlier'> & { records: SplitRecords }): DueDividend[] {
-  return reckonDividends(dividendBook('all', context.records, 'ask', context)).due;
+export function dueDividends(
+  context: Omit<Market, 'earlier'> & { records: SplitRecords },
+  symbols: readonly string[] | 'all' = 'all',
+): DueDividend[] {
+  return reckonDividends(dividendBook(symbols, context.records, 'ask', context)).due;
 }
