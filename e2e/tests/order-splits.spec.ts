@@ -23,6 +23,7 @@ test.use({
     files: {
       'TOLD.csv': flatPriceFile(100, { splits: { '2024-03-04': 4 } }),
       'MUTE.csv': flatPriceFile(100),
+      'SPY.csv': flatPriceFile(100),
       'JUMP.csv': flatPriceFile(100).replace(/^(2024-0[12]-..|2024-03-01),100$/gm, '$1,400'),
     },
   },
