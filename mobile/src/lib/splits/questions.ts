@@ -9,7 +9,7 @@ import { judgeSplits, namesHeld } from './followShares';
 import type { MarketFacts } from './reported';
 import type { SymbolBook } from './symbolBook';
 
-export type CheckedTrade = Agreement & { trade: Trade };
+type CheckedTrade = Agreement & { trade: Trade };
 
 type Doubt =
   /** The close jumps as if by a split, whose ratio is only the source's estimate. */
