@@ -56,7 +56,7 @@ test('nothing is sent during the back-off, and the screen then recovers by itsel
 
   await fifty(page).click();
   await expect(button(page, 'Trade')).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   expect(sent).toEqual([]);
 
   await page.clock.fastForward(30_000);
