@@ -79,7 +79,6 @@ export const t = defineStrings('portfolio', {
   shares_other: '{{qty}} shares',
   holdingDetail: '{{shares}} · {{weight}}\nAverage {{average}}',
   atCost: 'at cost',
-  allocation: 'Allocation',
   allocationSummary: 'Allocation: {{parts}}',
   holdingCount_one: 'Holding',
   holdingCount_other: 'Holdings',

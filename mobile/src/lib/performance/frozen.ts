@@ -13,24 +13,24 @@ const DAYS = { decimals: 0, level: true };
 const RATIOS = { decimals: RATIO_DECIMALS, level: true };
 const moneyIn = (currency: string): typeof DAYS => ({ decimals: minorUnits(currency), level: true });
 
-export const packedDaysSchema = z.object({ count: z.int().min(1).max(MAX_POINTS), text: z.string() });
+const packedDaysSchema = z.object({ count: z.int().min(1).max(MAX_POINTS), text: z.string() });
 type PackedDays = z.infer<typeof packedDaysSchema>;
 
-export function packDays(days: readonly Day[]): PackedDays {
+function packDays(days: readonly Day[]): PackedDays {
   return { count: days.length, text: packColumn(days.map(dayNumber), DAYS) };
 }
 
-export function unpackDays({ count, text }: PackedDays): Day[] {
+function unpackDays({ count, text }: PackedDays): Day[] {
   return Array.from(unpackColumn(text, count, DAYS), dayFromNumber);
 }
 
-export const packedFiguresSchema = figuresSchema.extend({
+const packedFiguresSchema = figuresSchema.extend({
   values: z.string().nullable(),
   drawdown: z.string().nullable(),
 });
 type PackedFigures = z.infer<typeof packedFiguresSchema>;
 
-export function packFigures({ values, drawdown, ...rest }: Figures, currency: string): PackedFigures {
+function packFigures({ values, drawdown, ...rest }: Figures, currency: string): PackedFigures {
   return {
     ...rest,
     values: values && packColumn(values, moneyIn(currency)),
@@ -39,7 +39,7 @@ export function packFigures({ values, drawdown, ...rest }: Figures, currency: st
 }
 
 /** Throws on damaged text. */
-export function unpackFigures(
+function unpackFigures(
   { values, drawdown, ...rest }: PackedFigures,
   count: number,
   currency: string,

@@ -50,7 +50,7 @@ export function reviewPeriod(daily: DailyValues, span: Span): Review | null {
 }
 
 /** One asset's part of the lead: `own` − `there`. Cash has no symbol. */
-export interface GapShare {
+interface GapShare {
   symbol: string | null;
   own: number;
   there: number;

@@ -13,7 +13,7 @@ export interface BenchmarkChoice {
   priceOnly: string[];
 }
 
-export interface BenchmarkSummary extends BenchmarkChoice {
+interface BenchmarkSummary extends BenchmarkChoice {
   figures: Figures;
   /** Those of the portfolio with the dividends that are `due`. */
   likeWithLike: Figures;
@@ -37,7 +37,7 @@ export interface Summary extends Span {
 }
 
 /** Those of `symbols` that were held in the period. */
-export function heldAmong({ daily, window }: Review, symbols: readonly string[]): string[] {
+function heldAmong({ daily, window }: Review, symbols: readonly string[]): string[] {
   const span = { from: window.days[0]!, to: window.to };
   return daily.holdings
     .filter(({ symbol, held }) => symbols.includes(symbol) && clipSpans(held, span).length > 0)
