@@ -1,7 +1,7 @@
 import { buy, deposit, dividend, sell } from '../../mobile/src/lib/ledger/testing/build';
-import { chooseFile, downloadedBy } from '../support/controls';
+import { choose, chooseFile, downloadedBy, sheet as dialog } from '../support/controls';
 import { seedRecords } from '../support/seed';
-import { button, expect, expectAccessible, test } from '../support/test';
+import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const ACME =
   'Date,Close,Stock Splits\n2024-01-02,100,0\n2024-01-03,100,0\n2024-02-01,100,4\n2024-03-01,100,0';
@@ -11,6 +11,7 @@ const sheet = (...rows: string[]) => ['date,type,symbol,qty,price,fee,amount', .
 const DEPOSIT = '2024-01-02,deposit,,,,,10000';
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
+const result = (page) => page.getByRole('group', { name: 'After the import' });
 const chooseCsv = (page, text) => chooseFile(page, /^Choose (a|another) file/, text, 'trades.csv');
 
 async function openImport(page, text: string) {
@@ -60,20 +61,52 @@ test('buy 10, then sell 40 across a reported 4:1 split is accepted, and one undo
 
 test('bad cells are named by row, and nothing can be imported until they are fixed', async ({ page }) => {
   await openImport(page, sheet(DEPOSIT, '2024-02-02,buy,ACME,ten,100', '2024-02-30,deposit,,,,,5'));
-  await expect(shown(page, '2 rows need fixing')).toBeVisible();
+  await expect(shown(page, '2 rows cannot be read')).toBeVisible();
+  await button(page, 'Show why').click();
   await expect(shown(page, '“ten” under “qty” is not a number')).toBeVisible();
   await expect(shown(page, 'Row 4')).toBeVisible();
-  await expect(button(page, /^Import \d/)).toHaveCount(0);
+  await expect(button(page, /^Import \d/)).toBeDisabled();
   await expectAccessible(page);
 
   await chooseCsv(page, sheet(DEPOSIT));
   await expect(button(page, 'Import 1 transaction')).toBeEnabled();
 });
 
-test('a row that the ledger refuses stops the whole file', async ({ page }) => {
+test('cash that runs short stops the file until the deposit is agreed', async ({ page }) => {
   await openImport(page, sheet(DEPOSIT, '2024-02-02,buy,ACME,101,100'));
-  await expect(shown(page, /Not enough cash.*\$100\.00 short.*row 3 of the file/)).toBeVisible();
-  await expect(button(page, /^Import \d/)).toHaveCount(0);
+  await expect(shown(page, 'Cash runs $100.00 short on 2 Feb 2024.')).toBeVisible();
+  await expect(button(page, 'Import 2 transactions')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Add the deposit that it needs' }).click();
+  await expect(result(page)).toContainText('$0.00ACME101 shares');
+  await expect(button(page, 'Import 3 transactions')).toBeEnabled();
+});
+
+test('corrections are remembered for the header, and an overlapping statement adds only what is new', async ({
+  page,
+}) => {
+  const january =
+    'Date,Activity,ISIN,Quantity,Settled\n2024-02-02,Deposit,,,500\n2024-02-05,Zork,US0000000019,2,200';
+  await openImport(page, january);
+  await expect(shown(page, '1 row cannot be read')).toBeVisible();
+  await button(page, /Columns/).click();
+  await button(dialog(page), /^Settled/).click();
+  await choose(dialog(page), 'Cash amount');
+  await button(dialog(page), 'Close').click();
+  await button(page, /Actions/).click();
+  await button(dialog(page), /^Zork/).click();
+  await expectAccessible(page);
+  await choose(dialog(page), 'Buy');
+  await button(dialog(page), 'Close').click();
+  await button(page, /Symbols/).click();
+  await field(page, 'US0000000019').fill('acme');
+  await button(page, 'Use these tickers').click();
+  await expect(result(page)).toContainText('$300.00ACME2 shares');
+  await button(page, 'Import 2 transactions').click();
+  await expect(page.getByTestId('toast')).toContainText('Imported 2');
+
+  await openImport(page, `${january}\n2024-02-06,Zork,US0000000019,1,100`);
+  await expect(result(page)).toContainText('$200.00Now $300.00ACME3 shares');
+  await expect(button(page, 'Import 1 transaction')).toBeEnabled();
 });
 
 test('an ambiguous date and number are asked', async ({ page }) => {
@@ -88,8 +121,10 @@ test('an ambiguous date and number are asked', async ({ page }) => {
 test('repeats are flagged and left out unless asked for', async ({ page }) => {
   await seedRecords(page, { put: { transactions: [deposit('2024-01-02', 10000)] } });
   await openImport(page, sheet(DEPOSIT, '2024-01-03,deposit,,,,,5'));
+  await choose(page, 'Rows');
   await expect(shown(page, 'Repeat, left out')).toHaveCount(1);
   await expect(button(page, 'Import 1 transaction')).toBeEnabled();
+  await choose(page, 'Summary');
   await page.getByRole('checkbox', { name: 'Import repeats too' }).click();
   await expect(button(page, 'Import 2 transactions')).toBeEnabled();
 });

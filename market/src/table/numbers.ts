@@ -3,7 +3,7 @@ import type { Cell } from './table';
 
 /** No real number is longer, and it keeps the patterns' work small. */
 const MAX_NUMBER_LENGTH = 48;
-const PLAIN = /^\d+(\.\d+)?$/;
+const PLAIN = /^-?\d+(\.\d+)?$/;
 const SCIENTIFIC = /^(-?\d(?:[.,]\d+)?)[eE]([-+]?\d{1,2})$/;
 /** The minus sign and the dashes that spreadsheets and word processors put for a hyphen. */
 const MINUS = /[−–‒﹣－]/g;
@@ -14,6 +14,12 @@ export function isNoValue(text: string): boolean {
   return NO_VALUE.test(text);
 }
 
+/** The decimal mark that a cell alone proves, in brackets or not. */
+export function markProvenBy(text: string): DecimalMark | null {
+  if (text.length > MAX_NUMBER_LENGTH) return null;
+  return provenDecimalMark(text.replace(MINUS, '-').replace(IN_BRACKETS, '$1'));
+}
+
 type MarkFinding = { mark: DecimalMark; provenBy?: Cell } | { mark: null; ambiguous: Cell };
 
 /** One decimal mark for a whole file: the first that a cell proves. Null where it matters and none does. */
@@ -21,7 +27,7 @@ export function findDecimalMark(cells: Iterable<Cell>): MarkFinding {
   let ambiguous: Cell | undefined;
   for (const cell of cells) {
     if (cell.text.length > MAX_NUMBER_LENGTH || !/[.,]/.test(cell.text)) continue;
-    const mark = provenDecimalMark(cell.text);
+    const mark = markProvenBy(cell.text);
     if (mark) return { mark, provenBy: cell };
     if (readNumberCell(cell.text, '.') !== readNumberCell(cell.text, ',')) ambiguous ??= cell;
   }

@@ -22,3 +22,16 @@ export function* eachSliced<Item, Result>(
   for (const item of items) yield results.push(map(item, results.length)) / items.length;
   return results;
 }
+
+const BATCH_SIZE = 500;
+
+/** A map for many cheap items, which can pause after every few hundred. */
+export function* inBatches<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item) => Result,
+): Sliced<Result[]> {
+  const results: Result[] = [];
+  for (const item of items)
+    if (results.push(map(item)) % BATCH_SIZE === 0) yield results.length / items.length;
+  return results;
+}

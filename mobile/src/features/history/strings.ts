@@ -16,7 +16,7 @@ export const t = defineStrings('history', {
   files: 'Export or import',
   export: 'Export as CSV',
   exportDetail: 'Every transaction, whatever the filter',
-  import: 'Import a CSV file',
+  import: 'Import a statement',
   importDetail: 'You see a preview first',
   emptyTitle: 'No transactions yet',
   emptyMessage: 'Deposits, trades and dividends are listed here, newest first.',

@@ -1,92 +1,155 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ListScreen } from '@/components/screens/ListScreen';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Segments } from '@/components/ui/Chips';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import type { PlannedEntry } from '@/lib/ledgerFile/planImport';
-import type { Answers } from '@/lib/ledgerFile/questions';
-import { readLedgerFile, type BadRow, type LedgerFile } from '@/lib/ledgerFile/readLedgerFile';
-import { newId } from '@/services/ids';
-import { useLedger } from '@/store/records';
-import { FileNotices } from './FileNotices';
-import { ImportEffect } from './ImportEffect';
-import { FaultyRow, PlannedRow } from './ImportRows';
-import { SpellingQuestions } from './SpellingQuestions';
+import type { ShareGap } from '@/lib/statement/plan/gaps';
+import { isUnreadable, type PlannedRow } from '@/lib/statement/plan/plannedRow';
+import type { StatementFile } from '@/lib/statement/readStatement';
+import { format } from '@/services/locale';
+import { FileQuestions } from './FileQuestions';
+import { ImportRow } from './ImportRow';
+import { ImportSummary } from './ImportSummary';
+import { LeftOutCash } from './LeftOutCash';
+import { MeaningSheet } from './MeaningSheets';
+import { OpeningSheet } from './OpeningSheet';
+import { OPENING_SHARE, Reading, ReadingProgress } from './Reading';
 import { t } from './strings';
-import { useImportPreview } from './useImportPreview';
+import { type Import, useImport } from './useImport';
 import { counted } from './wording';
+
+type Part = 'summary' | 'rows' | 'leftOut';
+
+/** What stands between the preview and a save. */
+function obstacleOf({ plan, answers, shareGaps, unreadableCount }: Import): string | undefined {
+  if (unreadableCount > 0 && !answers.skipUnreadable) return t('firstUnreadable');
+  if (shareGaps.length > 0) return t('firstOpenings');
+  return plan?.cashGaps.length && !answers.addDeposits ? t('firstDeposits') : undefined;
+}
+
+function Footer({ state, onImported }: { state: Import; onImported: () => void }): ReactElement {
+  const { plan, reviewed, histories, progress } = state;
+  const count = counted((plan?.draft.put?.transactions?.length ?? 0) - (reviewed.plan?.repeats.length ?? 0));
+  const obstacle = obstacleOf(state);
+  const isWaiting = histories.isLoading || reviewed.loading;
+
+  async function save(): Promise<void> {
+    if (progress === null && (await reviewed.save(t('imported', count)))) onImported();
+  }
+  return (
+    <>
+      {progress ? <ReadingProgress fraction={progress} /> : null}
+      {obstacle && !isWaiting && (
+        <Text variant="caption" tone="quiet" align="center">
+          {obstacle}
+        </Text>
+      )}
+      <Button
+        label={isWaiting ? t('checkingSplits') : t('import', count)}
+        busy={isWaiting || reviewed.busy || progress !== null}
+        disabled={reviewed.blocked || obstacle !== undefined}
+        onPress={save}
+      />
+    </>
+  );
+}
+
+function describeFile({ file, statement }: Import): string {
+  const rows = t('rows', counted(file.tables.reduce((count, table) => count + table.rows.length, 0)));
+  if (!statement?.contents) return rows;
+  const { span, currency } = statement.contents;
+  const days = span && [...new Set(span)].map((day) => format.day(day)).join(' – ');
+  return [days, t('fileDetail', { rows, currency })].filter(Boolean).join('\n');
+}
 
 interface Props {
   name: string;
-  file: LedgerFile;
+  file: StatementFile;
   onChooseAnother: () => void;
   onImported: () => void;
 }
 
 export function FilePreview({ name, file, onChooseAnother, onImported }: Props): ReactElement {
-  const [answers, setAnswers] = useState<Answers>({});
-  const [keepRepeats, setKeepRepeats] = useState(false);
-  const ownCurrency = useLedger().currency;
-  const currency = file.currency ?? ownCurrency;
-  const contents = useMemo(
-    () => readLedgerFile(file, answers, { currency, newId }),
-    [file, answers, currency],
+  const state = useImport(file);
+  const { statement, plan, progress } = state;
+  const [part, setPart] = useState<Part>('summary');
+  const [gap, setGap] = useState<ShareGap>();
+  const [label, setLabel] = useState<string>();
+  const leftOut = useMemo(
+    () =>
+      (plan?.rows ?? [])
+        .filter(({ reason }) => reason)
+        .sort((a, b) => Number(isUnreadable(b)) - Number(isUnreadable(a))),
+    [plan],
   );
-  const preview = useImportPreview(contents, keepRepeats);
-  const canImport = preview && (preview.loading || (!preview.blocked && preview.importedIds.size > 0));
-  const count = counted(preview?.importedIds.size ?? 0);
+  if (!plan && progress !== null)
+    return <Reading name={name} fraction={OPENING_SHARE + progress * (1 - OPENING_SHARE)} />;
+
+  const contents = statement?.contents;
   const chooseAnother = {
     label: t('chooseAnother'),
     icon: 'folder-open-o',
     onPress: onChooseAnother,
   } as const;
+  const hasNews = Boolean(plan?.draft.put?.transactions?.length);
+  const parts = [
+    { value: 'summary', label: t('summary') },
+    { value: 'rows', label: t('allRows') },
+    { value: 'leftOut', label: t('leftOutPart', counted(leftOut.length)) },
+  ] as const;
 
   const header = (
     <>
       <ListRow
         icon="file-text-o"
         title={name}
-        detail={t('fileDetail', { rows: t('rows', counted(file.table.rows.length)), currency })}
-        trailing={canImport && <IconButton tone="accent" {...chooseAnother} />}
+        detail={describeFile(state)}
+        detailLines={3}
+        trailing={hasNews && <IconButton tone="accent" {...chooseAnother} />}
       />
-      <SpellingQuestions questions={file.questions} answers={answers} onAnswer={setAnswers} />
-      {contents && <FileNotices file={file} contents={contents} />}
-      {preview && (
-        <>
-          <ImportEffect {...{ preview, currency, keepRepeats }} onKeepRepeats={setKeepRepeats} />
-          <Text variant="label" tone="quiet" role="heading" aria-level={2}>
-            {t('fileRows')}
-          </Text>
-        </>
+      {plan && <Segments<Part> label={t('parts')} options={parts} value={part} onChange={setPart} />}
+      {(part === 'summary' || !plan) && <FileQuestions state={state} />}
+      {(part === 'summary' || !plan) && statement && (
+        <ImportSummary
+          state={state}
+          leftOut={leftOut}
+          onShowLeftOut={() => setPart('leftOut')}
+          onOpening={setGap}
+        />
       )}
+      {part === 'leftOut' && plan && <LeftOutCash state={state} leftOut={leftOut} />}
     </>
   );
 
   return (
-    <ListScreen<PlannedEntry | BadRow>
-      narrow
-      title={t('title')}
-      header={header}
-      items={preview?.entries ?? contents?.badRows ?? []}
-      keyOf={({ line }) => String(line)}
-      renderItem={(item) =>
-        'faults' in item ? (
-          <FaultyRow row={item} contents={contents!} />
-        ) : (
-          <PlannedRow entry={item} preview={preview!} currency={currency} />
-        )
-      }
-      footer={
-        canImport ? (
-          <Button
-            label={preview.loading ? t('checkingSplits') : t('import', count)}
-            busy={preview.busy}
-            onPress={async () => (await preview.save(t('imported', count))) && onImported()}
-          />
-        ) : (
-          <Button variant="outline" {...chooseAnother} />
-        )
-      }
-    />
+    <>
+      <ListScreen<PlannedRow>
+        narrow
+        title={t('title')}
+        header={header}
+        items={part === 'summary' ? [] : part === 'rows' ? (plan?.rows ?? []) : leftOut}
+        keyOf={({ id }) => id}
+        renderItem={(row) => <ImportRow row={row} state={state} onOpening={setGap} onMeaning={setLabel} />}
+        footer={
+          hasNews ? (
+            <Footer state={state} onImported={onImported} />
+          ) : (
+            <Button variant="outline" {...chooseAnother} />
+          )
+        }
+      />
+      {gap && contents && (
+        <OpeningSheet
+          gap={gap}
+          state={state}
+          currency={contents.currency}
+          onClose={() => setGap(undefined)}
+        />
+      )}
+      {label !== undefined && (
+        <MeaningSheet label={label} state={state} onClose={() => setLabel(undefined)} />
+      )}
+    </>
   );
 }

@@ -1,13 +1,13 @@
-import type { FileProblem } from '@/lib/ledgerFile/readLedgerFile';
-import type { Fault } from '@/lib/ledgerFile/rowReader';
+import type { FileProblem } from '@/lib/statement/layout/tables';
+import type { Fault } from '@/lib/statement/rows/rowCells';
 import { format } from '@/services/locale';
-import { t } from './strings';
+import { t, tRole } from './strings';
 
 const MAX_QUOTED_LENGTH = 30;
 const MAX_LISTED = 8;
 
-export function shortened(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+export function shortened(text: string, length = MAX_QUOTED_LENGTH): string {
+  return text.length > length ? `${text.slice(0, length)}…` : text;
 }
 
 /** The values for a text that has a singular and a plural. */
@@ -25,22 +25,16 @@ export function listed(values: readonly (string | number)[]): string {
 }
 
 export function describeProblem(problem: FileProblem): string {
-  switch (problem.code) {
-    case 'missingColumns':
-      return t(problem.code, { columns: problem.columns.map((column) => `“${column}”`).join(t('and')) });
-    case 'tooManyRows':
-      return t(problem.code, { limit: format.quantity(problem.limit) });
-    default:
-      return t(problem.code, problem);
-  }
+  return t(problem.code, 'limit' in problem ? { limit: format.quantity(problem.limit) } : problem);
 }
 
 export function describeFault(
-  { code, heading, text, limit = 0 }: Fault,
+  { code, role, heading, text, limit = 0 }: Fault,
   file: { currency: string; decimalMark: string },
 ): string {
+  if (code === 'missing' && !heading) return t('noColumn', { role: tRole(role) });
   return t(code === 'tooLarge' ? 'tooLargeNumber' : code, {
-    heading: shortened(heading),
+    heading: shortened(heading || tRole(role)),
     text: shortened(text),
     limit: format.quantity(limit),
     currency: file.currency,

@@ -53,7 +53,7 @@ export const t = defineStrings('ledgerChange', {
   closeOf: 'Close of {{day}}',
   quotedAt: 'Quoted {{time}}',
   add: 'Add a transaction',
-  import: 'Import a CSV file',
+  import: 'Import a statement',
   resetAction: 'Reset the portfolio',
   resetDetail: 'Start again from nothing. The history stays.',
 });

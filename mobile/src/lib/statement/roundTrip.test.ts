@@ -4,31 +4,33 @@ import { replay, type Ledger } from '../ledger';
 import {
   accepted,
   buy,
+  cost,
   deposit,
   dividend,
+  interest,
   ledgerOf,
+  rename,
   reset,
   sell,
   split,
   withdraw,
+  writeOff,
 } from '../ledger/testing/build';
 import { busyLedger } from '../ledger/testing/busyLedger';
+import { writeLedgerFile } from '../ledgerFile/writeLedgerFile';
 import { Decimal } from '../money';
 import { transactionSchema } from '../records/transaction';
-import { LEDGER_COLUMNS } from './columns';
-import { contentsOf, importText, open } from './testing/importText';
-import { writeLedgerFile } from './writeLedgerFile';
+import { importText, planOf, read } from './testing/importText';
 
-const FIGURES = ['qty', 'price', 'fee', 'amount', 'marketPrice'];
+const FIGURES = ['qty', 'price', 'fee', 'amount', 'marketPrice', 'shares', 'perShare'];
 
 /** Everything but ids, which are new on each device. */
 function essenceOf({ rows, currency }: Ledger) {
   const plain = rows.map(({ tx, cash }) => {
     const { id, seq, ...fields } = transactionSchema.parse(tx);
-    const exact = Object.entries(fields).map(([key, value]) => [
-      key,
-      FIGURES.includes(key) ? new Decimal(value).toString() : value,
-    ]);
+    const exact = Object.entries(fields)
+      .filter(([, value]) => value !== undefined)
+      .map(([key, value]) => [key, FIGURES.includes(key) ? new Decimal(value).toString() : value]);
     return { ...Object.fromEntries(exact), cash: cash.toString() };
   });
   return { currency, rows: plain };
@@ -47,9 +49,17 @@ const everyKind = () =>
     { ...sell('2024-03-04', '0700', 4, 101), note: 'two\r\nlines; "quoted", é' },
     split('2024-03-04', '0700', '4:1'),
     dividend('2024-04-05', '0700', '0.07'),
-    withdraw('2024-04-05', 100),
+    { ...dividend('2024-04-06', 'BRK.B', '2.5'), exDate: '2024-04-06', shares: '10', perShare: '0.250' },
+    { ...buy('2024-04-06', 'BRK.B', '0.5', 5), reinvests: '2024-04-06' },
+    { ...dividend('2024-04-07', 'A', 3), symbol: undefined },
+    interest('2024-04-08', '1.25'),
+    cost('fee', '2024-04-08', 4),
+    cost('tax', '2024-04-08', '-0.5', 'USD'),
+    rename('2024-04-09', 'BRK.B', '007'),
+    writeOff('2024-04-10', '007'),
+    withdraw('2024-04-15', 100),
     reset('2024-05-16'),
-    deposit('2024-05-16', 5),
+    deposit('2023-01-13', 5),
   );
 
 test('every kind of transaction comes back as it was', () => {
@@ -66,14 +76,19 @@ test('a spreadsheet finds no formula, time or number where there is text', () =>
 test('three decimals in the only figure raise no question, and the currency comes along', () => {
   const ledger = accepted(replay([deposit('2024-01-02', '1.234')], 'KWD'));
   const text = writeLedgerFile(ledger, []);
-  expect(open(text).questions).toEqual({});
+  expect(read(text).questions).toEqual({});
   expect(essenceOf(importText(text))).toEqual(essenceOf(ledger));
 });
 
-test('a reported split that the user removed stays removed', () => {
-  const declined = { kind: 'split', symbol: 'A', date: '2024-02-01', ratio: '1:10' } as const;
-  const text = writeLedgerFile(ledgerOf(deposit('2024-01-02', 1)), [{ id: 'd', ...declined }]);
-  expect(contentsOf(text)!.dismissals).toMatchObject([declined]);
+test('splits and dividends that the user kept out stay out', () => {
+  const keptOut = [
+    { kind: 'split', symbol: 'A', date: '2024-02-01', ratio: '1:10' },
+    { kind: 'dividend', symbol: 'A', date: '2024-03-01' },
+    { kind: 'statement', date: '2024-01-02', until: '2024-06-30' },
+  ] as const;
+  const dismissals = keptOut.map((dismissal) => ({ id: dismissal.kind, ...dismissal }));
+  const text = writeLedgerFile(ledgerOf(deposit('2024-01-02', 1)), dismissals);
+  expect(planOf(text).change.put!.dismissals).toMatchObject(keptOut);
 });
 
 test('any note comes back unchanged', () => {
@@ -111,10 +126,10 @@ test('a file sorted and saved again by a spreadsheet gives the same ledger', () 
   });
   fc.assert(
     fc.property(saving, ({ ledger, separator, decimalMark, dateOrder, newline, title, sortColumn }) => {
-      const { headings, rows } = readTable(writeLedgerFile(ledger, []), LEDGER_COLUMNS, ['date']).table;
+      const { headings, rows } = readTable(writeLedgerFile(ledger, []), { date: ['date'] }, ['date']).table;
       const respell = (cell: string) => {
         if (/^\d{4}-\d\d-\d\d$/.test(cell)) return DATE_SPELLINGS[dateOrder](cell);
-        return /^\d+\.\d+$/.test(cell) ? String(Number(cell)).replace('.', decimalMark) : cell;
+        return /^-?\d+\.\d+$/.test(cell) ? String(Number(cell)).replace('.', decimalMark) : cell;
       };
       const sorted = rows
         .map(({ cells }) => cells)

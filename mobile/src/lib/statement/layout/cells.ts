@@ -1,0 +1,50 @@
+import type { DecimalMark } from '@stock-research/market/numberText';
+import { isNoValue, markProvenBy, readNumberCell } from '@stock-research/market/table/numbers';
+import { currencyWithin } from '../vocabulary/currencies';
+
+const MAX_FIGURE_LENGTH = 64;
+const PLAIN_NUMBER = /^-?[\d.,]+$/;
+const DOLLARS = /^[-(]?\$[\d.,]+\)?$/;
+const CURRENCY_TEXT = /(?:US|CA|C|A|R|HK)?\$|[€£¥₹₩]|zł|kr\.?|^@/g;
+/** `S` marks shares that are surrendered. */
+const TRAILING_SIGN = /^(.*\d)\s?([-−+S]|CR|DR)$/;
+const NO_FIGURE = /^(not available|free|\$?-+|\.)$/i;
+const QUOTED_FOR_EXCEL = /^="(.*)"$/;
+const AS_OF = /^.* as of /i;
+const TIME_ONWARD = /(?:T|[,;-]? +(?:um |at |à )?|[;_-])(?:\d\d?:\d\d.*|\d{6}|\d\d\.\d\d\.\d\d)$/;
+
+export function cellText(cells: readonly string[], column: number | undefined): string {
+  const text = column === undefined ? '' : (cells[column]?.trim() ?? '');
+  return text[0] === '=' ? text.replace(QUOTED_FOR_EXCEL, '$1') : text;
+}
+
+export function isBlank(text: string): boolean {
+  return text === '' || isNoValue(text) || NO_FIGURE.test(text);
+}
+
+/** A figure without its currency, and with its sign in front: `USD 12.50-` is `-12.50`. */
+export function bareNumber(text: string): string {
+  if (text.length > MAX_FIGURE_LENGTH || PLAIN_NUMBER.test(text)) return text;
+  if (DOLLARS.test(text)) return text.replace('$', '');
+  const code = currencyWithin(text);
+  const bare = (code ? text.replace(code, '') : text).replace(CURRENCY_TEXT, '').trim();
+  const [, digits, sign] = TRAILING_SIGN.exec(bare) ?? [];
+  return digits ? `${sign === '+' || sign === 'CR' ? '' : '-'}${digits}` : bare;
+}
+
+export function readFigure(text: string, mark: DecimalMark): string | null {
+  return readNumberCell(bareNumber(text), mark);
+}
+
+export function markOfFigure(text: string): DecimalMark | null {
+  return markProvenBy(bareNumber(text.trim()));
+}
+
+export function isFigure(text: string): boolean {
+  return readFigure(text, '.') !== null || readFigure(text, ',') !== null;
+}
+
+/** A date without its time. A row booked on one day "as of" another happened on the second. */
+export function bareDate(text: string): string {
+  return text.length <= 10 ? text : text.replace(AS_OF, '').replace(TIME_ONWARD, '');
+}

@@ -1,0 +1,207 @@
+import { readDay } from '@stock-research/market/table/dates';
+import { plainHeading } from '@stock-research/market/table/table';
+import { meaningOf } from '../vocabulary/actions';
+import { candidatesFor, GUESSED, type Role, ROLES } from '../vocabulary/columns';
+import { currencyNamed, currencyWithin } from '../vocabulary/currencies';
+import { bareDate, cellText, isBlank, isFigure } from './cells';
+import type { SourceTable } from './tables';
+
+const SAMPLE_SIZE = 60;
+const ANY_DAY = '2050-01-01';
+const MAX_ACTION_LENGTH = 60;
+const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
+const TICKER = /^[A-Z][A-Z0-9.]{0,7}(\/[A-Z]{3})?$/;
+const CURRENCY_WORD = /currency|ccy|wa?hrung|valuta|devise|divisa|moneda/;
+
+/** What the user said of a table's columns, by their place. Null is "do not read". */
+export type ColumnChoices = Record<number, Role | null>;
+
+export interface Layout {
+  table: SourceTable;
+  /** By column. */
+  roles: (Role | null)[];
+  /** The columns of each role, best first. */
+  columns: Partial<Record<Role, number[]>>;
+  /** By column: the currency that its heading names, or the column that names it row by row. */
+  currencies: (string | number | undefined)[];
+  /** The columns of fees and taxes that write a cost with a minus. */
+  negativeCharges: number[];
+  /** The name that starts the header and every row, in a file of several tables. */
+  title: string;
+  /** The app's own columns, whose figures are exact and whose types say which way money goes. */
+  isOwn: boolean;
+}
+
+export const FIGURE_ROLES: readonly Role[] = [
+  ...['qty', 'price', 'amount', 'gross', 'moneyIn', 'moneyOut', 'fee', 'tax', 'rate'],
+  ...['marketPrice', 'dividendShares', 'perShare'],
+] as Role[];
+const MANY_COLUMNS: readonly Role[] = ['date', 'action', 'fee', 'tax', 'kind', 'status', 'account'];
+/** Other files use these headings for other things. */
+export const OWN_ROLES: readonly Role[] = ROLES.slice(ROLES.indexOf('entryOrder'));
+const OWN_HEADINGS = 'date type symbol qty price fee amount ratio currency note newsymbol'.split(' ');
+
+/** Filled cells from all over a column. */
+export function sampleOf({ rows }: SourceTable, column: number): string[] {
+  const sample: string[] = [];
+  const stride = Math.ceil(rows.length / SAMPLE_SIZE);
+  for (let at = 0; at < rows.length; at++) {
+    const text = cellText(rows[at]!.cells, column);
+    if (isBlank(text)) continue;
+    sample.push(text);
+    at += stride - 1;
+  }
+  return sample;
+}
+
+const mostly = (sample: string[], test: (text: string) => unknown): boolean =>
+  sample.filter(test).length * 2 >= sample.length;
+
+const isDate = (text: string): boolean =>
+  (['dmy', 'mdy', 'ymd'] as const).some((order) => readDay(bareDate(text), order, ANY_DAY));
+
+/** A heading such as "Type", "Time" or "Valuta" means different things in different files; its cells tell which. */
+function suits(role: Role, sample: string[]): boolean {
+  if (sample.length === 0) return false;
+  if (FIGURE_ROLES.includes(role)) return sample.some(isFigure);
+  switch (role) {
+    case 'date':
+      return mostly(sample, isDate);
+    case 'time':
+      return mostly(sample, (text) => /^\d\d?:\d\d/.test(text));
+    case 'currency':
+      return mostly(sample, (text) => /^[A-Za-z]{3}$/.test(text) || currencyNamed(text));
+    case 'symbol':
+      return sample.some((text) => /^[^a-z]{1,24}$|^\S+$/.test(text));
+    case 'isin':
+      return mostly(sample, (text) => /\b[A-Z0-9]{6,12}$/.test(text));
+    case 'action':
+    case 'name':
+      return !mostly(sample, (text) => isFigure(text) || isDate(text));
+    default:
+      return true;
+  }
+}
+
+interface Claim {
+  role: Role;
+  column: number;
+  rank: number;
+}
+
+/** One heading may span two columns, the currency and then the figure. */
+function spannedHeadings(headings: string[], samples: string[][]): string[] {
+  const isSpanning = (column: number): boolean =>
+    headings[column + 1]?.trim() === '' &&
+    samples[column]!.length > 0 &&
+    samples[column]!.every(currencyNamed) &&
+    suits('amount', samples[column + 1]!);
+  return headings.map((heading, column) => {
+    if (isSpanning(column)) return '';
+    return column > 0 && isSpanning(column - 1) ? headings[column - 1]! : heading;
+  });
+}
+
+/** Columns that their cells give away, whatever their headings. */
+function claimsByCells(headings: string[], samples: string[][]): Claim[] {
+  const hasSymbols = headings.some((heading) => candidatesFor(heading).some(({ role }) => role === 'symbol'));
+  return samples.flatMap((sample, column): Claim[] => {
+    if (sample.length === 0) return [];
+    const roles = candidatesFor(headings[column]!).map(({ role }) => role);
+    const claim = (role: Role): Claim[] => [{ role, column, rank: GUESSED + 1 }];
+    if (roles.length === 0 && mostly(sample, (text) => ISIN.test(text))) return claim('isin');
+    if (
+      roles.includes('description') &&
+      !hasSymbols &&
+      mostly(sample, (text) => TICKER.test(text) && !meaningOf(text))
+    )
+      return claim('symbol');
+    const says = (text: string): boolean => text.length < MAX_ACTION_LENGTH && meaningOf(text) !== undefined;
+    return roles.length === 0 && sample.filter(says).length * 3 >= sample.length ? claim('action') : [];
+  });
+}
+
+function claimsOn(headings: string[], samples: string[][], isOwn: boolean): Claim[] {
+  const claims = headings.flatMap((heading, column) =>
+    candidatesFor(heading)
+      .filter(({ role }) => isOwn || (!OWN_ROLES.includes(role) && suits(role, samples[column]!)))
+      .map((candidate) => ({ ...candidate, column })),
+  );
+  if (!isOwn) claims.push(...claimsByCells(headings, samples));
+  // A "Type" of Cash or Margin is no action, where another column holds some.
+  const speaks = ({ role, column }: Claim): boolean => role === 'action' && samples[column]!.some(meaningOf);
+  const hasAction = claims.some(speaks);
+  // Beside a price, "Change" is that of a quote. Beside a balance it is the row's cash.
+  const hasPrice = claims.some(({ role }) => role === 'price');
+  return claims
+    .filter((claim) => claim.role !== 'action' || !hasAction || speaks(claim))
+    .filter(({ column }) => !hasPrice || plainHeading(headings[column]!) !== 'change')
+    .sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.rank - b.rank);
+}
+
+function currencyOf(column: number, headings: string[], samples: string[][]): Layout['currencies'][number] {
+  const named = currencyWithin(headings[column]!);
+  if (named) return named;
+  const plain = headings.map(plainHeading);
+  const holdsCurrencies = (other: number): boolean =>
+    (samples[other]?.length ?? 0) > 0 && samples[other]!.every(currencyNamed);
+  const paired = plain.findIndex(
+    (heading, other) =>
+      other !== column && heading.replace(CURRENCY_WORD, '') === plain[column] && holdsCurrencies(other),
+  );
+  if (paired >= 0) return paired;
+  // An unnamed or repeated currency column belongs to the figure beside it.
+  const isLoose = (other: number): boolean =>
+    holdsCurrencies(other) &&
+    (plain[other] === '' || plain.indexOf(plain[other]!) !== plain.lastIndexOf(plain[other]!));
+  const isSpanned = headings[column - 1] === '' && isLoose(column - 1) && !isLoose(column + 1);
+  return isSpanned ? column - 1 : isLoose(column + 1) ? column + 1 : undefined;
+}
+
+/** The user's choices with one more. Most roles have one column, so the one chosen for it before is let go. */
+export function chooseColumn(chosen: ColumnChoices, column: number, role: Role | null): ColumnChoices {
+  const kept = Object.entries(chosen).filter(
+    ([, other]) => !role || other !== role || MANY_COLUMNS.includes(role),
+  );
+  return { ...Object.fromEntries(kept), [column]: role };
+}
+
+/** What each column of a table holds, from its heading and its cells, unless the user has said. */
+export function layOut(table: SourceTable, chosen: ColumnChoices = {}): Layout {
+  const samples = table.headings.map((_, column) => sampleOf(table, column));
+  const headings = spannedHeadings(table.headings, samples);
+  const plain = headings.map(plainHeading).filter(Boolean);
+  const isOwn = plain.includes('entryorder') || plain.every((heading) => OWN_HEADINGS.includes(heading));
+  const first = table.headings[0]!.trim();
+  const title = first && table.rows.every(({ cells }) => cells[0]!.trim() === first) ? first : '';
+
+  const roles: Layout['roles'] = headings.map(() => null);
+  const columns: Layout['columns'] = {};
+  const said = Object.entries(chosen).flatMap(([column, role]) =>
+    role ? { role, column: Number(column), rank: 0 } : [],
+  );
+  const found = claimsOn(headings, samples, isOwn).filter(
+    ({ column }) => !(column in chosen) && !(title && column === 0),
+  );
+  for (const { role, column, rank } of [...said, ...found]) {
+    if (
+      roles[column] !== null ||
+      (columns[role] && ((rank >= GUESSED && role !== 'date') || !MANY_COLUMNS.includes(role)))
+    )
+      continue;
+    roles[column] = role;
+    (columns[role] ??= []).push(column);
+  }
+  const currencies = roles.map((role, column) =>
+    role && FIGURE_ROLES.includes(role) ? currencyOf(column, headings, samples) : undefined,
+  );
+  const negativeCharges = [...(columns.fee ?? []), ...(columns.tax ?? [])].filter(
+    (column) =>
+      !isOwn &&
+      mostly(
+        samples[column]!.filter((text) => /[1-9]/.test(text)),
+        (text) => /[-−(]/.test(text),
+      ),
+  );
+  return { table, roles, columns, currencies, negativeCharges, title, isOwn };
+}
