@@ -6,6 +6,7 @@ import type { Day } from '@stock-research/market/day';
 import { everyStartOf, summariseStarts } from '@/lib/backtest/everyStart';
 import { symbolsNeeded } from '@/lib/backtest/prepare';
 import { runBacktest } from '@/lib/backtest/run';
+import { withSideStudies } from '@/lib/backtest/sideStudies';
 import { effectsOf } from '@/lib/backtest/tables';
 import type { BacktestResult, EveryStart } from '@/lib/backtest/types';
 import { type BacktestParams, backtestParamsSchema } from '@/lib/records/backtestParams';
@@ -99,7 +100,7 @@ async function check({ inputs, expected }: Case): Promise<void> {
   const everyStart = years ? finish(everyStartOf(params, outcome.prepared, years)) : undefined;
 
   const money = moneyFields({ ...outcome.result, everyStart }, Object.keys(expected.values ?? {}));
-  const others = otherFields(outcome.result);
+  const others = otherFields(withSideStudies(outcome.result, outcome.prepared));
   for (const [field, value] of Object.entries(expected)) {
     if (field in money) assertMatches(money[field], value, MONEY_TOLERANCE, field);
     else assertMatches(others[field], value, RATIO_TOLERANCE, field);

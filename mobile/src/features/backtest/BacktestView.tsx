@@ -8,6 +8,7 @@ import { t as resultText } from '@/kits/results/strings';
 import { useSwitch } from '@/kits/results/useSwitch';
 import { moneyWords, percentChange, spanText } from '@/kits/results/words';
 import { profitOf } from '@/lib/backtest/roundedFigures';
+import { withSideStudies } from '@/lib/backtest/sideStudies';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetsPart } from './results/AssetsPart';
 import { EffectsPart } from './results/EffectsPart';
@@ -45,6 +46,8 @@ export function BacktestView({ result, live }: Props): ReactElement {
   const { finalValue, withdrawn, ranOutOn } = result.metrics.portfolio;
   const lasting = lastingSentence(result);
   const priceOnly = priceOnlySentence(result);
+  const studied = live && (choice.value === 'assetsTab' || choice.value === 'effectsTab');
+  const detailed = studied ? withSideStudies(result, live.prepared) : result;
   return (
     <Stack>
       <HeroCard
@@ -64,7 +67,7 @@ export function BacktestView({ result, live }: Props): ReactElement {
       {lasting && <Notice kind={ranOutOn ? 'warning' : 'success'} message={lasting} />}
       {priceOnly && <Notice message={priceOnly} />}
       <Segments label={t('sections')} {...choice} />
-      <Shown key={`${result.days[0]} ${result.days.length}`} result={result} live={live} />
+      <Shown key={`${result.days[0]} ${result.days.length}`} result={detailed} live={live} />
     </Stack>
   );
 }

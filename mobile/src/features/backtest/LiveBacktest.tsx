@@ -7,14 +7,16 @@ import { SetupActions } from '@/kits/analysis/SetupActions';
 import { everyStartOf, runStart } from '@/lib/backtest/everyStart';
 import { freezeBacktest, type FrozenBacktest } from '@/lib/backtest/frozen';
 import type { PreparedRun } from '@/lib/backtest/prepare';
+import { withSideStudies } from '@/lib/backtest/sideStudies';
 import type { BacktestResult, DayRange } from '@/lib/backtest/types';
+import type { Sliced } from '@/lib/slices';
 import { inSlices } from '@/services/inSlices';
 import { format } from '@/services/locale';
 import { backtestAnalysis } from './analysis';
 import { BacktestView } from './BacktestView';
 import { describeProblem } from './describeProblem';
 import { useCurrency } from './form/useDraftForm';
-import { useStartYears } from './results/StartsPart';
+import { startYearsFor } from './results/StartsPart';
 import { t } from './strings';
 
 /** A result with the prices that it came from, so that other starts can be tried. */
@@ -24,12 +26,16 @@ export interface LiveRun {
   sample: boolean;
 }
 
+/** A report keeps no prices, so it takes along all that is otherwise worked out when opened. */
+export function* forReport(result: BacktestResult, prepared: PreparedRun): Sliced<BacktestResult> {
+  const years = startYearsFor(result.days);
+  const everyStart = years ? yield* everyStartOf(result.params, prepared, years) : undefined;
+  return { ...withSideStudies(result, prepared), everyStart };
+}
+
 export function SaveBacktest({ result, prepared, sample }: LiveRun): ReactElement {
-  const years = useStartYears(result.days);
-  async function freeze(): Promise<FrozenBacktest> {
-    const everyStart = years ? await inSlices(everyStartOf(result.params, prepared, years)) : undefined;
-    return inSlices(freezeBacktest({ ...result, everyStart }));
-  }
+  const freeze = (): Promise<FrozenBacktest> =>
+    inSlices(forReport(result, prepared)).then((whole) => inSlices(freezeBacktest(whole)));
   return (
     <SetupActions
       finished

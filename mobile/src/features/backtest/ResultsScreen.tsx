@@ -14,17 +14,19 @@ import { MarketNotice } from '@/kits/market/MarketNotice';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { typedWeights } from '@/kits/weights/typedWeights';
-import { lineupOf } from '@/lib/backtest/comparison';
+import { type Comparison, lineupOf } from '@/lib/backtest/comparison';
 import { freezeComparison } from '@/lib/backtest/frozen';
-import { symbolsNeeded } from '@/lib/backtest/prepare';
+import { type PreparedRun, symbolsNeeded } from '@/lib/backtest/prepare';
+import type { BacktestResult } from '@/lib/backtest/types';
 import { type BacktestParams, MAX_MIXES } from '@/lib/records/backtestParams';
+import type { Sliced } from '@/lib/slices';
 import { inSlices } from '@/services/inSlices';
 import { backtestAnalysis, comparisonAnalysis } from './analysis';
 import { ComparisonView } from './comparison/ComparisonView';
 import { weightsLine } from './describeParams';
 import { AdjustPanel } from './form/AdjustPanel';
 import { blankDraft, type Inputs, paramsOf, withMix } from './form/draft';
-import { LiveBacktest, type LiveRun, RunSheet, SaveBacktest } from './LiveBacktest';
+import { forReport, LiveBacktest, type LiveRun, RunSheet, SaveBacktest } from './LiveBacktest';
 import { RunStatus } from './RunStatus';
 import { t } from './strings';
 import { BACKTEST, COMPARISON, type Run, type Tool, useLastInputs, useLastRun } from './tools';
@@ -143,6 +145,13 @@ export function BacktestResultsScreen(): ReactElement {
   );
 }
 
+function* freezeMixes(comparison: Comparison, prepared: readonly PreparedRun[]): Sliced<unknown> {
+  const results: BacktestResult[] = [];
+  for (const [mix, result] of comparison.results.entries())
+    results.push(yield* forReport(result, prepared[mix]!));
+  return yield* freezeComparison({ ...comparison, results });
+}
+
 export function ComparisonResultsScreen(): ReactElement {
   const view = (run: Run): ReactElement => (
     <ComparisonView
@@ -150,13 +159,13 @@ export function ComparisonResultsScreen(): ReactElement {
       opened={(mix, sheet) => <RunSheet {...sheet} {...liveRun(run, mix)} />}
     />
   );
-  const saving = ({ result, sample }: Run): ReactElement => (
+  const saving = ({ result, prepared, sample }: Run): ReactElement => (
     <SetupActions
       finished
       analysis={comparisonAnalysis}
       params={result.params}
       sample={sample}
-      freeze={() => inSlices(freezeComparison(result))}
+      freeze={() => inSlices(freezeMixes(result, prepared))}
     />
   );
   return <ResultsScreen tool={COMPARISON} view={view} saving={saving} />;

@@ -24,6 +24,7 @@ function edgeProblem(series: PriceSeries, range: DayRange): HistoryProblem | nul
   const firstDay = dates[0]!;
   const lastDay = dates[dates.length - 1]!;
   const tooFar = (from: Day, to: Day): boolean =>
+    from < to &&
     daysBetween(from, to) > EDGE_DAYS &&
     (daysBetween(from, to) > MONTHLY_EDGE_DAYS || periodsPerYear(dates.slice(-MIN_TRADING_DAYS)) !== 12);
   if (tooFar(range.startDate, firstDay)) return { code: 'startsLate', symbol, firstDay };

@@ -12,31 +12,42 @@ export function tradesOf(
   { steps, shares }: Simulation,
   rates: CostRates,
 ): { columns: TradeColumns; totals: TradeTotals } {
-  const column = (): Float64Array => new Float64Array(steps.length);
-  const [quantity, fill, amount, fee, slippage, invested] = [
-    column(),
-    column(),
-    column(),
-    column(),
-    column(),
-    column(),
-  ];
-  const totals = { purchases: 0, sales: 0, fees: 0, slippage: 0 };
-  let sharesBefore = 0;
-  for (let step = 0; step < steps.length; step++) {
+  const { length } = steps;
+  const all = new Float64Array(6 * length);
+  const column = (place: number): Float64Array => all.subarray(place * length, (place + 1) * length);
+  const columns = {
+    quantity: column(0),
+    fill: column(1),
+    amount: column(2),
+    fee: column(3),
+    slippage: column(4),
+    invested: column(5),
+  };
+  const { quantity, fill, amount, fee, slippage, invested } = columns;
+  const closes = prices[asset]!;
+  let [sharesBefore, net, turned, slipped] = [0, 0, 0, 0];
+  for (let step = 0; step < length; step++) {
     const sharesAfter = shares[step]![asset]!;
     const traded = (quantity[step] = sharesAfter - sharesBefore);
-    const close = prices[asset]![steps[step]!.day]!;
-    const slip = traded < 0 ? -close * rates.slippage : close * rates.slippage;
+    const close = closes[steps[step]!.day]!;
+    const slip = close * rates.slippage * (1 - 2 * Number(traded < 0));
     const gross = (amount[step] = traded * (fill[step] = close + slip));
-    if (traded < 0) totals.sales -= gross;
-    else totals.purchases += gross;
-    totals.fees += fee[step] = Math.abs(gross) * rates.fee;
-    totals.slippage += slippage[step] = traded * slip;
-    invested[step] = totals.purchases + totals.fees - totals.sales;
+    net += gross;
+    turned += Math.abs(gross);
+    fee[step] = Math.abs(gross) * rates.fee;
+    slipped += slippage[step] = traded * slip;
+    invested[step] = net + turned * rates.fee;
     sharesBefore = sharesAfter;
   }
-  return { columns: { quantity, fill, amount, fee, slippage, invested }, totals };
+  return {
+    columns,
+    totals: {
+      purchases: (turned + net) / 2,
+      sales: (turned - net) / 2,
+      fees: turned * rates.fee,
+      slippage: slipped,
+    },
+  };
 }
 
 export function totalTurnover(
@@ -44,12 +55,13 @@ export function totalTurnover(
   trades: readonly TradeColumns[],
   total: Float64Array,
 ): number {
+  const sold = new Float64Array(steps.length);
+  for (const { amount } of trades)
+    for (let step = 0; step < steps.length; step++)
+      sold[step]! += (Math.abs(amount[step]!) - amount[step]!) / 2;
   let turnover = 0;
   steps.forEach(({ day, cashOut, rebalances }, step) => {
-    if (!rebalances) return;
-    let sold = 0;
-    for (const { amount } of trades) if (amount[step]! < 0) sold -= amount[step]!;
-    turnover += Math.max(0, sold - cashOut) / total[day]!;
+    if (rebalances) turnover += Math.max(0, sold[step]! - cashOut) / total[day]!;
   });
   return turnover;
 }

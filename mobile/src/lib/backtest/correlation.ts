@@ -20,9 +20,14 @@ function directionOf(prices: Closes, months: readonly TradingMonth[]): Float64Ar
 }
 
 function dot(a: Float64Array, b: Float64Array): number {
-  let sum = 0;
-  for (let at = 0; at < a.length; at++) sum += a[at]! * b[at]!;
-  return sum;
+  // Two sums, so that neither addition waits for the other.
+  let even = a.length % 2 === 1 ? a[0]! * b[0]! : 0;
+  let odd = 0;
+  for (let at = a.length % 2; at < a.length; at += 2) {
+    even += a[at]! * b[at]!;
+    odd += a[at + 1]! * b[at + 1]!;
+  }
+  return even + odd;
 }
 
 /** Pearson's, of the returns between the months' last trading days. */

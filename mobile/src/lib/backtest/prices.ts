@@ -36,8 +36,9 @@ export function spanOf(days: readonly Day[]): DayRange {
   return { startDate: days[0]!, endDate: days[days.length - 1]! };
 }
 
-/** The first close that a run from `startDate` can use. One from over a week before is too old to carry in. */
+/** The day of a close that a run from `startDate` can start with. One from over a week before is too old to carry in. */
 export function firstPricedDay({ dates }: PriceSeries, startDate: Day): Day | undefined {
+  if (dates[indexOnOrBefore(dates, startDate)] === startDate) return startDate;
   return dates[indexOnOrBefore(dates, addDays(startDate, -EDGE_DAYS - 1)) + 1];
 }
 
@@ -104,5 +105,10 @@ export function pricesOn(days: readonly Day[], { dates, closes }: PriceSeries): 
 export function assetPricesOn(days: readonly Day[], series: PriceSeries): DailyPrices {
   const [from, until] = boundsWithin(series.dates, spanOf(days));
   if (until - from !== days.length) return pricesOn(days, series);
-  return { prices: series.closes.slice(from, until), carriedOn: [], gaps: [] };
+  const { closes } = series;
+  return {
+    prices: closes.length === days.length ? closes : closes.slice(from, until),
+    carriedOn: [],
+    gaps: [],
+  };
 }

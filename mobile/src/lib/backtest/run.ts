@@ -1,47 +1,19 @@
-import type { Day } from '@stock-research/market/day';
-import { type BacktestParams, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
+import type { BacktestParams } from '../records/backtestParams';
 import { returnsByYear, tradingMonths } from '../returns/calendarReturns';
-import { datedFall, deepestFalls, type Growth, growthOf, returnOver } from '../returns/growth';
+import { datedFall, deepestFalls, returnOver } from '../returns/growth';
 import { moneyWeightedReturn, periodsPerYear, returnsOf, riskOf } from '../returns/measures';
 import { standingOn, totalTurnover, tradesOf } from './contributions';
-import { correlationOf } from './correlation';
 import { MAX_VALUE } from './limits';
+import { follow, type Path, periodsOf } from './paths';
 import { type Histories, type PreparedRun, prepareRun } from './prepare';
 import { monthNumber, scheduleOf } from './schedule';
-import {
-  type Basket,
-  type CostRates,
-  costRatesOf,
-  endingOf,
-  NO_COSTS,
-  simulate,
-  type Simulation,
-} from './simulate';
+import { costRatesOf, endingOf, NO_COSTS, simulate } from './simulate';
 import { byTrack } from './tracks';
 import type { BacktestProblem, BacktestResult, Metrics, Standing } from './types';
-import { averageWeights, dailyValues } from './valuation';
+import { averageWeights } from './valuation';
 
 export type BacktestOutcome =
   { ok: true; result: BacktestResult; prepared: PreparedRun } | { ok: false; problem: BacktestProblem };
-
-interface Path {
-  simulation: Simulation;
-  values: Float64Array;
-  growth: Growth;
-  /** Up to the day on which the money ran out, where returns and risk end. */
-  days: readonly Day[];
-}
-
-function follow(basket: Basket, days: readonly Day[], simulation: Simulation): Path {
-  const values = dailyValues(basket.prices, simulation);
-  const { ranOut, steps } = simulation;
-  return {
-    simulation,
-    values,
-    growth: growthOf(values, steps),
-    days: ranOut === null ? days : days.slice(0, ranOut + 1),
-  };
-}
 
 function metricsOf({ simulation, growth, days }: Path, periods: number, riskFree: number): Metrics {
   const returns = returnsOf(growth, days);
@@ -62,18 +34,14 @@ function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestRes
   const periods = periodsPerYear(days, months);
   const basket = { prices, weights };
   const rates = costRatesOf(params);
-  const run = (held: Basket, rule: RebalancePeriod, costs: CostRates): Simulation =>
-    simulate(held, scheduleOf({ days, months, lastDay }, params, rule), costs);
-  const path = (held: Basket, rule: RebalancePeriod, costs: CostRates): Path =>
-    follow(held, days, run(held, rule, costs));
-
-  const portfolio = path(basket, params.rebalancePeriod, rates);
+  const stretch = { days, months, lastDay };
+  const portfolio = follow(basket, stretch, params, params.rebalancePeriod, rates);
   const paths = {
     portfolio,
-    buyAndHold: path(basket, 'none', NO_COSTS),
-    benchmark: path({ prices: [benchmark], weights: [1] }, 'none', NO_COSTS),
+    buyAndHold: follow(basket, stretch, params, 'none', NO_COSTS),
+    benchmark: follow({ prices: [benchmark], weights: [1] }, stretch, params, 'none', NO_COSTS),
   };
-  const costFree = run(basket, params.rebalancePeriod, NO_COSTS);
+  const costFree = simulate(basket, scheduleOf(stretch, params, params.rebalancePeriod), NO_COSTS);
   const { steps, shares, paidIn } = portfolio.simulation;
 
   const heldWeights = averageWeights(prices, portfolio.simulation, portfolio.values);
@@ -112,7 +80,6 @@ function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestRes
       contribution: contributions[asset]!,
       ...traded[asset]!.totals,
     })),
-    correlation: correlationOf(prices, months),
     years: returnsByYear(portfolio.growth, days, months).map(({ year, partial, first, last, months }) => ({
       year,
       partial,
@@ -126,18 +93,7 @@ function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestRes
     worstDrawdown: episodes[0]
       ? { atPeak: standing(episodes[0].peak), atTrough: standing(episodes[0].trough) }
       : null,
-    periods: REBALANCE_PERIODS.map((period) => {
-      const { simulation, growth, days } =
-        period === params.rebalancePeriod ? portfolio : path(basket, period, rates);
-      const { maxDrawdown } = growth;
-      return {
-        period,
-        ...endingOf(simulation, days),
-        costsPaid: simulation.costsPaid,
-        maxDrawdown,
-        ...returnsOf(growth, days),
-      };
-    }),
+    periods: periodsOf(basket, stretch, params, paths),
   };
 }
 

@@ -2,7 +2,8 @@ import type { Day } from '@stock-research/market/day';
 import type { BacktestPlan } from '../records/backtestParams';
 import type { Closes } from './prices';
 import type { Appointment, Schedule } from './schedule';
-import type { Ending, Step } from './types';
+import type { Ending } from './types';
+import { firstDayOutside, type Holdings } from './valuation';
 
 /** As fractions. */
 export interface CostRates {
@@ -22,14 +23,9 @@ export interface Basket {
   weights: readonly number[];
 }
 
-export interface Simulation {
-  steps: Step[];
-  /** Each asset's shares after each step. */
-  shares: number[][];
+export interface Simulation extends Holdings {
   paidIn: number;
   withdrawn: number;
-  /** The day on which selling everything did not cover a withdrawal. */
-  ranOut: number | null;
   costsPaid: number;
   finalValue: number;
 }
@@ -56,11 +52,11 @@ function valueAfterRebalance(
     for (let asset = 0; asset < length; asset++) {
       const weight = weights[asset]!;
       const holding = held[asset]!;
-      const buys = weight * value > holding;
-      const rate = buys ? buyCost : -sellCost;
+      const buys = Number(weight * value > holding);
+      const rate = buys * (buyCost + sellCost) - sellCost;
       available += rate * holding;
       share += rate * weight;
-      if (buys) buyers++;
+      buyers += buys;
     }
     if (buyers === lastBuyers) break;
     lastBuyers = buyers;
@@ -80,35 +76,6 @@ function valueHoldings(
   for (let asset = 0; asset < prices.length; asset++)
     value += held[asset] = shares[asset]! * prices[asset]![day]!;
   return value;
-}
-
-/** The first day from `from` up to `to` that closes with more drift than the band, if any. */
-function firstDayOutside(
-  band: number,
-  { prices, weights }: Basket,
-  shares: readonly number[],
-  from: number,
-  to: number,
-  held: Float64Array,
-): number | null {
-  const count = weights.length;
-  let value = valueHoldings(prices, shares, from, held);
-  for (let day = from; day <= to; day++) {
-    // Measured against yesterday's value, drift takes one pass, and is out by no more than the value moved.
-    const before = value;
-    let apart = (value = 0);
-    for (let asset = 0; asset < count; asset++) {
-      const holding = shares[asset]! * prices[asset]![day]!;
-      value += holding;
-      apart += Math.abs(holding - weights[asset]! * before);
-    }
-    if (apart + Math.abs(value - before) <= 2 * band * value) continue;
-    apart = 0;
-    for (let asset = 0; asset < count; asset++)
-      apart += Math.abs(shares[asset]! * prices[asset]![day]! - weights[asset]! * value);
-    if (apart > 2 * band * value) return day;
-  }
-  return null;
 }
 
 const NOTHING_DUE: Appointment = { day: -1, cashIn: 0, cashOut: 0, rebalances: false, share: 0 };
@@ -140,7 +107,7 @@ export function simulate(
     const until = coming?.day ?? lastDay;
     // A single asset is always at its weight.
     const drifted =
-      band === null || count === 1 ? null : firstDayOutside(band, basket, shares, day, until, held);
+      band === null || count === 1 ? null : firstDayOutside(band, prices, weights, shares, day, until);
     day = drifted ?? until;
     const due = day === coming?.day ? appointments[next++]! : NOTHING_DUE;
 

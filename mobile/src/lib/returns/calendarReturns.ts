@@ -1,4 +1,4 @@
-import { type Day, indexOnOrBefore } from '@stock-research/market/day';
+import type { Day } from '@stock-research/market/day';
 import { type Growth, returnOver } from './growth';
 
 /** The trading days of one calendar month, as indexes. */
@@ -25,11 +25,17 @@ export interface YearReturn {
 const YEAR_OPENS_BY = '01-05';
 const YEAR_CLOSES_FROM = '12-28';
 
+/** Where the search for a month's end starts. */
+const USUAL_MONTH_DAYS = 21;
+
 export function tradingMonths(days: readonly Day[], start = 0): TradingMonth[] {
   const months: TradingMonth[] = [];
   for (let first = start; first < days.length;) {
     const day = days[first]!;
-    const last = indexOnOrBefore(days, `${day.slice(0, 8)}31`);
+    const monthEnd = `${day.slice(0, 8)}31`;
+    let last = Math.min(first + USUAL_MONTH_DAYS, days.length) - 1;
+    while (days[last]! > monthEnd) last--;
+    while (last + 1 < days.length && days[last + 1]! <= monthEnd) last++;
     months.push({ year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) - 1, first, last });
     first = last + 1;
   }

@@ -29,10 +29,13 @@ function growthAcross({ cashIn, cashOut = 0, carried }: Flow, previous: number, 
 }
 
 /** Chains each day's growth in one pass. `flows` are in order, at most one a day. An empty account stands still. */
-export function growthOf(values: ArrayLike<number>, flows: readonly Flow[]): Growth {
+export function growthOf(
+  values: ArrayLike<number>,
+  flows: readonly Flow[],
+  index: Float64Array = new Float64Array(values.length),
+  drawdown: Float64Array = new Float64Array(values.length),
+): Growth {
   const { length } = values;
-  const index = new Float64Array(length);
-  const drawdown = new Float64Array(length);
   let level = 1;
   let peak = 1;
   let maxDrawdown = 0;
@@ -46,10 +49,8 @@ export function growthOf(values: ArrayLike<number>, flows: readonly Flow[]): Gro
     previous = value;
     index[day] = level;
     if (level > peak) peak = level;
-    else if (level < peak * (1 - NOISE)) {
-      const fall = (drawdown[day] = level / peak - 1);
-      if (fall < maxDrawdown) maxDrawdown = fall;
-    }
+    const fall = (drawdown[day] = level < peak * (1 - NOISE) ? level / peak - 1 : 0);
+    if (fall < maxDrawdown) maxDrawdown = fall;
   }
   return { index, drawdown, maxDrawdown };
 }
@@ -71,21 +72,18 @@ export interface Episode {
 /** Falls from a peak until it is regained, the deepest first. */
 export function deepestFalls({ drawdown }: Growth): Episode[] {
   const episodes: Episode[] = [];
-  let open: Episode | null = null;
   for (let day = 0; day < drawdown.length; day++) {
-    const depth = drawdown[day]!;
-    if (depth === 0) {
-      if (open) open.recovery = day;
-      open = null;
-    } else if (!open) {
-      open = { depth, peak: day - 1, trough: day, recovery: null };
-      episodes.push(open);
-    } else if (depth < open.depth) {
-      open.depth = depth;
-      open.trough = day;
-    }
+    if (drawdown[day] === 0) continue;
+    const peak = day - 1;
+    let trough = day;
+    for (; day < drawdown.length && drawdown[day] !== 0; day++)
+      if (drawdown[day]! < drawdown[trough]!) trough = day;
+    const depth = drawdown[trough]!;
+    if (episodes.length === LISTED_DRAWDOWNS && depth >= episodes.at(-1)!.depth) continue;
+    episodes.push({ depth, peak, trough, recovery: day < drawdown.length ? day : null });
+    episodes.sort((a, b) => a.depth - b.depth).splice(LISTED_DRAWDOWNS);
   }
-  return episodes.sort((a, b) => a.depth - b.depth).slice(0, LISTED_DRAWDOWNS);
+  return episodes;
 }
 
 export interface Drawdown {

@@ -7,6 +7,7 @@ import type { Flow, Growth } from './growth';
 const LEAST_RISK = 5e-5;
 const WEEKLY_FROM_DAYS = 5;
 const MONTHLY_FROM_DAYS = 20;
+const SAMPLED_MONTHS = 24;
 const FIRST_SATURDAY = dayNumber('1970-01-03');
 const ZERO_CODE = '0'.charCodeAt(0);
 
@@ -41,6 +42,15 @@ export function periodsPerYear(days: readonly Day[], months = tradingMonths(days
   const spacing = daysBetween(days[0]!, days.at(-1)!) / (days.length - 1);
   if (spacing >= MONTHLY_FROM_DAYS) return 12;
   if (spacing >= WEEKLY_FROM_DAYS) return 52;
+  // Were a fifth of the days weekends, months spread evenly over the range would hold some.
+  const stride = Math.ceil(months.length / SAMPLED_MONTHS);
+  if (
+    weekendCount(
+      days,
+      months.filter((_, at) => at % stride === 0),
+    ) === 0
+  )
+    return 252;
   return weekendCount(days, months) * 5 >= days.length ? 365 : 252;
 }
 
@@ -63,7 +73,9 @@ export function riskOf({ index }: { index: ArrayLike<number> }, periods: number,
     const excess = index[count + 1]! / index[count]! - hurdle;
     sum += excess;
     squares += excess * excess;
-    if (excess < 0) squaredLosses += excess * excess;
+    // Without a branch, which would go either way by chance.
+    const loss = (excess - Math.abs(excess)) / 2;
+    squaredLosses += loss * loss;
   }
   if (count < 2) return { volatility: 0, sharpe: null, sortino: null };
   const mean = sum / count;

@@ -25,8 +25,7 @@ const OFFERED_YEARS = [1, 3, 5, 10, 15, 20, 30];
 const useChosenYears = create<number | null>(() => null);
 
 /** The length that was last chosen, where it fits; a saved report takes it too. Null where none fits. */
-export function useStartYears(days: readonly Day[]): number | null {
-  const chosen = useChosenYears();
+export function startYearsFor(days: readonly Day[], chosen = useChosenYears.getState()): number | null {
   return chosen !== null && chosen <= mostStartYears(days) ? chosen : usualStartYears(days);
 }
 
@@ -111,7 +110,7 @@ function LiveStarts({
 }
 
 export function StartsPart({ result, live }: { result: BacktestResult; live?: Live }): ReactElement {
-  const years = useStartYears(result.days);
+  const years = startYearsFor(result.days, useChosenYears());
   if (result.everyStart) return <StartsView result={result} everyStart={result.everyStart} />;
   if (years === null || !live)
     return <Notice message={t(years === null ? 'tooShortForStarts' : 'noStartsSaved')} />;

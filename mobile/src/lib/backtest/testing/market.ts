@@ -2,6 +2,7 @@ import { addDays, type Day, weekdaysBetween } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import type { BacktestParams } from '../../records/backtestParams';
 import { runBacktest } from '../run';
+import { withSideStudies } from '../sideStudies';
 import type { BacktestProblem, BacktestResult } from '../types';
 
 export function weekdays(count: number, from: Day = '2020-01-01'): Day[] {
@@ -54,7 +55,7 @@ export const bySymbol = (histories: History[]) =>
 export function resultOf(histories: History[], overrides?: Partial<BacktestParams>): BacktestResult {
   const outcome = runBacktest(paramsFor(histories, overrides), bySymbol(histories), 'USD');
   if (!outcome.ok) throw new Error(JSON.stringify(outcome.problem));
-  return outcome.result;
+  return withSideStudies(outcome.result, outcome.prepared);
 }
 
 export function problemOf(histories: History[], overrides?: Partial<BacktestParams>): BacktestProblem | null {
