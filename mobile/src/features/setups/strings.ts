@@ -6,7 +6,8 @@ export const t = defineStrings('setups', {
   kindFilter: 'Kind of setup',
   all: 'All',
   emptyTitle: 'No saved setups',
-  emptyMessage: 'Choose Save setup in a rebalance, a backtest or a scenario to keep its inputs here.',
+  emptyMessage:
+    'Choose Save setup in a rebalance, a backtest, a comparison or a scenario to keep its inputs here.',
   start: 'Start a {{kind}}',
   moreFor: 'More for {{name}}',
   open: 'Open',
