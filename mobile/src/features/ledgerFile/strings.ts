@@ -268,7 +268,7 @@ export const tReason = defineStrings<Reason>('leftOutReasons', {
   noCash: 'Moves no cash',
   reversal: 'Cancelled or corrected trade',
   takenBack: 'Dividend paid and taken back',
-  listedTwice: 'Also in another table of the file',
+  listedTwice: 'Listed twice in the file',
   otherCurrency: 'In another currency',
   costUnknown: 'Sale of shares with no known cost',
   unknownAction: 'Action not known',

@@ -1,172 +1,9 @@
 import fc from 'fast-check';
 import { Decimal } from '../money';
 import { unitsText } from './figures';
-import { NO_CORRECTIONS } from './readStatement';
-import { importText, type Options, planOf, read } from './testing/importText';
-import { meaningOf } from './vocabulary/actions';
-
-/** Each row as its cash and then its transactions, or its reason. */
-function told(lines: string[], options?: Options) {
-  return planOf(lines.join('\n'), options).rows.map(({ cash, reason, entries }) => {
-    const words = entries.map(({ id, date, note, amount, ...rest }) => Object.values(rest).join(' '));
-    return `${unitsText(cash)} ${reason ?? words.join(', ')}`.trim();
-  });
-}
+import { importText, planOf, read, told } from './testing/importText';
 
 const SIGNED = 'Date,Action,Symbol,Description,Quantity,Price,Fees,Amount';
-
-describe('the table', () => {
-  test('is found under titles and a table of positions, and above totals and disclaimers', () => {
-    const text = [
-      'Transactions for account "Main, as of 31 Jan',
-      'Symbol,Quantity,Price,Value',
-      'A,1,5,5',
-      '',
-      'Run Date,Action,Amount ($)',
-      '01/31/2024,Wire received,"1,000.00"',
-      'Total,,"1,000.00"',
-      ',,,For information only.',
-    ].join('\n');
-    expect(told([text])).toEqual(['1000 deposit']);
-    expect(read(text).file.skippedLines).toEqual([7, 8]);
-  });
-
-  test('may be several, each named at the start of its lines', () => {
-    expect(
-      told([
-        'Trades,Header,Asset Category,Currency,Symbol,Date/Time,Quantity,T. Price,Proceeds,Comm/Fee',
-        'Trades,Data,Stocks,USD,BRK B,"2024-01-15, 10:30:00",5,400,-2000,-1',
-        'Trades,Data,Stocks,USD,BRK B,"2024-01-16, 10:30:00",-2,410,820,-1',
-        'Trades,SubTotal,Stocks,USD,BRK B,,3,,-1180,-2',
-        'Trades,Data,Forex,USD,EUR.USD,"2024-01-17, 10:30:00",100,1.1,-110,0',
-        'Dividends,Header,Currency,Date,Description,Amount',
-        'Dividends,Data,USD,2024-03-14,KO(US1912161007) Cash Dividend USD 0.50 per Share,2.5',
-        'Codes,Header,Code,Meaning',
-        'Codes,Data,O,Opening 1',
-        'Deposits & Withdrawals,Header,Currency,Settle Date,Description,Amount',
-        'Deposits & Withdrawals,Data,USD,2024-01-02,Electronic Fund Transfer,5000',
-      ]),
-    ).toEqual([
-      '-2001 buy BRK.B 5 400 1',
-      '819 sell BRK.B 2 410 1',
-      '-110 exchange',
-      '2.5 dividend KO',
-      '5000 deposit',
-    ]);
-  });
-
-  test('a trade that two tables list counts once', () => {
-    expect(
-      told([
-        'Date,Details,Amount,Balance',
-        '15/03/2024,"Bought 1,500 Acme Fund (ACME)",-3000.50,0',
-        'Date,Investment Name,Transaction Details,Quantity,Price',
-        '17/03/2024,Acme Fund (ACME),Bought Acme Fund,1500,2.00',
-      ]),
-    ).toEqual(['-3000.5 buy ACME 1500 2.00033 0', '0 listedTwice']);
-  });
-});
-
-describe('columns', () => {
-  const rolesOf = (...lines: string[]) => read(lines.join('\n')).layouts[0].roles;
-
-  test('are told by their cells where a heading could be several things', () => {
-    expect(
-      rolesOf('Time,Type,Action,Valuta,Change,Price,Quantity', '2024-01-15 10:00,Margin,Buy,EUR,0.4,5,1'),
-    ).toEqual([...['date', null, 'action', 'currency'], ...[null, 'price', 'qty']]);
-  });
-
-  test('are told by one word, or by their cells alone, where the heading is not listed', () => {
-    expect(
-      rolesOf(
-        'Deal Date/Time,Type,Asset Id,Asset Quantity,Total Deal Value,Cash Balance Amount,Ref',
-        '2024-01-15,Order,IE00B4L5Y983,2,10,90,Sold',
-      ),
-    ).toEqual(['date', 'action', 'isin', 'qty', 'amount', null, null]);
-  });
-
-  test('are known when a wrong encoding has lost their accents', () => {
-    expect(rolesOf('Datum;Typ;St\uFFFDck;Geb\uFFFDhren', '15.01.2024;Kauf;1;2')).toEqual([
-      'date',
-      'action',
-      'qty',
-      'fee',
-    ]);
-  });
-
-  test("follow the user's word, as do actions and symbols", () => {
-    const text = 'Date,Action,ISIN,Quantity,Amount,Paid\n2024-01-15,Zork,IE00B4L5Y983,2,7,10';
-    const { key } = read(text).file.tables[0];
-    expect(told([text])).toEqual(['0 unknownAction']);
-    const corrections = {
-      columns: { [key]: { 5: 'amount' } },
-      meanings: { Zork: 'buy' },
-      symbols: { IE00B4L5Y983: 'IWDA.AS' },
-    } as const;
-    expect(told([text], { corrections })).toEqual(['-10 buy IWDA.AS 2 5 0']);
-  });
-});
-
-test.each([
-  [
-    'buy',
-    'Market buy',
-    'YOU BOUGHT HIGH DIVIDEND TAX FUND',
-    'Kauf',
-    'Achat',
-    'Köp',
-    'Acquisto',
-    'BUY_TO_OPEN',
-  ],
-  ['sell', 'SELL - LIMIT', 'Verkauf', 'Verkoop', 'Vente', 'Venta', 'Sälj', 'Sprzedaż'],
-  ['dividend', 'Non-Qualified Div', 'Long Term Cap Gain', 'Ausschüttung', 'Utdelning', 'Payment in Lieu'],
-  ['interest', 'Credit Interest', 'Zinsen', 'Intérêts', 'Rente', 'INTEREST_FROM_CASH'],
-  ['tax', 'Foreign Tax Paid', 'Dividendbelasting', 'Quellensteuer', 'Ritenuta', 'Interest tax'],
-  ['fee', 'ADR Mgmt Fee', 'Wire fee', 'Depotgebühren', 'Frais', 'Buy commission', 'Margin Interest'],
-  ['deposit', 'CASH TOP-UP', 'Deposit for investment purchases', 'Einzahlung', 'Storting', 'Versement'],
-  ['withdraw', 'Wire Sent', 'Auszahlung', 'Retrait', 'Uttag'],
-  ['derivative', 'Sell to Open', 'Sell Short', 'Expired'],
-  ['corporateAction', 'Stock Merger', 'Spin-off', 'Stock Div Dist', 'Cash In Lieu'],
-])('the words for %s', (meaning, ...actions) => {
-  expect(actions.map((action) => [action, meaningOf(action)?.meaning])).toEqual(
-    actions.map((action) => [action, meaning]),
-  );
-});
-
-describe('spelling', () => {
-  test.each(['($1,234.50)', '-$1,234.50', '1.234,50-', 'USD -1,234.50', '−1 234,50', '1,234.50 DR'])(
-    '%s leaves the account',
-    (amount) => {
-      expect(told(['Date;Activity;Amount', `2024-01-15;Transfer;${amount}`])).toEqual(['-1234.5 withdraw']);
-    },
-  );
-
-  test.each([
-    '20240115;093000',
-    '01/17/2024 as of 01/15/2024',
-    '15.01.2024 um 09:30 Uhr',
-    '2024-01-15T23:30:00-0500',
-  ])('%s is one day', (date) => {
-    expect(planOf(`Date,Activity,Amount\n${date},Deposit,5`).rows[0].date).toBe('2024-01-15');
-  });
-
-  test('the order of dates follows from their being in the past, or from their sequence, and else is asked', () => {
-    const questionsOf = (...dates: string[]) =>
-      read(['Date,Activity,Amount', ...dates.map((date) => `${date},Deposit,5`)].join('\n'), {
-        today: '2024-03-15',
-      }).questions;
-    expect(questionsOf('01/09/2024')).toEqual({});
-    expect(
-      questionsOf('9/1/2023', '3/2/2023', '8/2/2023', '1/3/2023', '7/3/2023', '2/4/2023', '5/4/2023'),
-    ).toEqual({});
-    expect(questionsOf('9/1/2023', '3/2/2023')).toHaveProperty('dateOrder');
-  });
-
-  test('in a column with both decimal marks, a row that proves neither is not guessed', () => {
-    const rows = ['1,50', '2.25', '1.500'].map((amount) => `2024-01-15;Deposit;${amount}`);
-    expect(told(['Date;Activity;Amount', ...rows])).toEqual(['1.5 deposit', '2.25 deposit', '0 badCells']);
-  });
-});
 
 describe("a row's cash", () => {
   test('rules over a rounded price, and over one in another currency', () => {
@@ -309,7 +146,7 @@ describe('accounts and currencies', () => {
   });
 
   test('an account can be left out', () => {
-    const { contents } = read(text, { omittedAccounts: ['Main'], corrections: NO_CORRECTIONS });
+    const { contents } = read(text, { omittedAccounts: ['Main'] });
     expect(contents).toMatchObject({
       currency: 'CHF',
       accounts: [{ value: 'Main' }, { value: 'Pension' }],
@@ -324,5 +161,51 @@ describe('accounts and currencies', () => {
     expect(told(['Symbol,Trade Date,Price,Quantity,Currency', 'AB.L,20240115,1250,2,GBp'])).toEqual([
       '-25 buy AB.L 2 12.5 0',
     ]);
+  });
+});
+
+describe('shapes of other brokers', () => {
+  test('an order that is listed with its fills counts once', () => {
+    expect(
+      told([
+        'Level of Detail,Symbol,Trade Date,Quantity,Price,Proceeds',
+        'ORDER,A,2024-01-15,-3,10,30',
+        'EXECUTION,A,2024-01-15,-1,10,10',
+        'EXECUTION,A,2024-01-15,-2,10,20',
+      ]),
+    ).toEqual(['30 sell A 3 10 0', '0 listedTwice', '0 listedTwice']);
+  });
+
+  test("a dividend at a share's price bought shares, unless it is one times its amount", () => {
+    expect(
+      told([
+        'Date,Fund,Category,Price,Shares,Amount,Total Value',
+        '2024-01-15,ABC,Buy,100,2,200,200',
+        '2024-02-15,ABC,Dividend,110,0.1,11,231',
+        '2024-03-15,ABC,Dividend,90,1,90,231',
+      ]),
+    ).toEqual(['-200 buy ABC 2 100 0', '0 dividend ABC, buy ABC 0.1 110 0', '90 dividend ABC']);
+  });
+
+  test('the first of two descriptions may be the action', () => {
+    expect(
+      told([
+        'Trade Date,Type,Description 1,Description 2,Symbol,Quantity,Amount',
+        '2024-01-15,SecurityTransactions,Sale,ACME INC,A,-2,50',
+        '2024-01-16,Other,Withdrawal,TO BANK,--,--,(20)',
+      ]),
+    ).toEqual(['50 sell A 2 25 0', '-20 withdraw']);
+  });
+
+  test('a security with no ticker takes that of another row, else its ISIN, else its name', () => {
+    expect(
+      told([
+        'Datum;Typ;Ticker;ISIN;Instrument;Stück;Betrag',
+        '15.01.2024;Kauf;ACM;DE000ACME001;Acme AG;1;-5',
+        '16.01.2024;Kauf;;DE000ACME001;Acme AG;1;-5',
+        '17.01.2024;Kauf;;DE000BETA001;Beta AG;1;-5',
+        '18.01.2024;Kauf;;;Gamma AG;1;-5',
+      ]),
+    ).toEqual(['ACM', 'ACM', 'DE000BETA001', 'GAMMA-AG'].map((symbol) => `-5 buy ${symbol} 1 5 0`));
   });
 });

@@ -105,6 +105,7 @@ function spannedHeadings(headings: string[], samples: string[][]): string[] {
 /** Columns that their cells give away, whatever their headings. */
 function claimsByCells(headings: string[], samples: string[][]): Claim[] {
   const hasSymbols = headings.some((heading) => candidatesFor(heading).some(({ role }) => role === 'symbol'));
+  const descriptions = headings.filter((heading) => candidatesFor(heading)[0]?.role === 'description').length;
   return samples.flatMap((sample, column): Claim[] => {
     if (sample.length === 0) return [];
     const roles = candidatesFor(headings[column]!).map(({ role }) => role);
@@ -117,6 +118,9 @@ function claimsByCells(headings: string[], samples: string[][]): Claim[] {
     )
       return claim('symbol');
     const says = (text: string): boolean => text.length < MAX_ACTION_LENGTH && meaningOf(text) !== undefined;
+    // Of two descriptions, one may be the action.
+    if (roles.includes('description') && descriptions > 1 && sample.every(says))
+      return [{ role: 'action', column, rank: GUESSED - 1 }];
     return roles.length === 0 && sample.filter(says).length * 3 >= sample.length ? claim('action') : [];
   });
 }
@@ -131,10 +135,19 @@ function claimsOn(headings: string[], samples: string[][], isOwn: boolean): Clai
   // A "Type" of Cash or Margin is no action, where another column holds some.
   const speaks = ({ role, column }: Claim): boolean => role === 'action' && samples[column]!.some(meaningOf);
   const hasAction = claims.some(speaks);
+  // An "Instrument" is a ticker in one file and a name in the next.
+  const holdsNames = ({ column }: Claim): boolean =>
+    claims.some((other) => other.column === column && other.role === 'name') &&
+    mostly(samples[column]!, (text) => /^[A-Z][a-z]{3}/.test(text));
+  const feeTotal = claims.find(
+    ({ role, column }) => role === 'fee' && /^(total|samlede|gesamt)/i.test(headings[column]!.trim()),
+  );
   // Beside a price, "Change" is that of a quote. Beside a balance it is the row's cash.
   const hasPrice = claims.some(({ role }) => role === 'price');
   return claims
     .filter((claim) => claim.role !== 'action' || !hasAction || speaks(claim))
+    .filter((claim) => claim.role !== 'symbol' || !holdsNames(claim))
+    .filter((claim) => claim.role !== 'fee' || !feeTotal || claim === feeTotal)
     .filter(({ column }) => !hasPrice || plainHeading(headings[column]!) !== 'change')
     .sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.rank - b.rank);
 }
@@ -144,7 +157,7 @@ function currencyOf(column: number, headings: string[], samples: string[][]): La
   if (named) return named;
   const plain = headings.map(plainHeading);
   const holdsCurrencies = (other: number): boolean =>
-    (samples[other]?.length ?? 0) > 0 && samples[other]!.every(currencyNamed);
+    (samples[other]?.length ?? 0) > 0 && mostly(samples[other]!, currencyNamed);
   const paired = plain.findIndex(
     (heading, other) =>
       other !== column && heading.replace(CURRENCY_WORD, '') === plain[column] && holdsCurrencies(other),
@@ -183,12 +196,12 @@ export function layOut(table: SourceTable, chosen: ColumnChoices = {}): Layout {
   const found = claimsOn(headings, samples, isOwn).filter(
     ({ column }) => !(column in chosen) && !(title && column === 0),
   );
+  // A further column that is only guessed must not be able to change a row's cash.
+  const mayHaveAnother = (role: Role, rank: number): boolean =>
+    MANY_COLUMNS.includes(role) &&
+    (rank < GUESSED || role === 'date' || (role === 'fee' && 'amount' in columns));
   for (const { role, column, rank } of [...said, ...found]) {
-    if (
-      roles[column] !== null ||
-      (columns[role] && ((rank >= GUESSED && role !== 'date') || !MANY_COLUMNS.includes(role)))
-    )
-      continue;
+    if (roles[column] !== null || (columns[role] && !mayHaveAnother(role, rank))) continue;
     roles[column] = role;
     (columns[role] ??= []).push(column);
   }

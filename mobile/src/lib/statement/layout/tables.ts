@@ -13,9 +13,11 @@ import { candidatesFor, GUESSED, type Role } from '../vocabulary/columns';
 import { cellText } from './cells';
 
 const MAX_LINES_ABOVE_HEADER = 2000;
+const MAX_DATE_LENGTH = 64;
 const TOTALS_LABEL =
   /^(\w+ )?(sub ?)?(totals?|totaal|totale|sum|summe|gesamt|summa|saldo|balance|average)( in \w+)?:?$|^totals? /i;
 const VALUE = /^[-+−($€£\s]*\d[\d\s.,:/)TZ-]*$/;
+const SENTENCE = /^[A-Za-z]{4,} [a-z]{2,} /;
 const SUBSTANCE: Role[] = ['action', 'qty', 'amount', 'gross', 'moneyIn', 'moneyOut'];
 
 export interface SourceTable {
@@ -55,10 +57,16 @@ function isRemark({ cells }: GridRow, dateColumns: readonly number[]): boolean {
   if (cells[0]!.startsWith('# ')) return true;
   const filled = cells.filter(isFilled);
   const isDated = dateColumns.some((column) => /\d/.test(cellText(cells, column)));
+  const isProse = dateColumns.every((column) => cellText(cells, column).length > MAX_DATE_LENGTH);
+  if (isProse) return true;
   if (isDated && filled.length > 2) return false;
   if (filled.some((cell) => TOTALS_LABEL.test(cell.trim()))) return true;
   if (!filled.some((cell) => /\d/.test(cell))) return true;
-  return filled.length <= 2 && !/^\s*\d/.test(filled[0]!) && (filled.length === 1 || !isDated);
+  return (
+    filled.length <= 2 &&
+    !/^\s*\d/.test(filled[0]!) &&
+    (filled.length === 1 || !isDated || SENTENCE.test(filled[0]!))
+  );
 }
 
 /** Sorts rows into tables. A header starts one, and a header that comes again continues its table. */
@@ -103,7 +111,7 @@ function firstHeader(text: string): Header | undefined {
 /** The tables of dated rows in a file, under any titles and above any disclaimers. */
 export function* findTables(text: string): Sliced<SourceTables | FileProblem> {
   if (!isFilled(text)) return { code: 'empty' };
-  if (text.slice(0, 1000).includes('\0') || text.startsWith('%PDF')) return { code: 'notText' };
+  if (text.slice(0, 1000).split('\0').length > 2 || text.startsWith('%PDF')) return { code: 'notText' };
   const header = firstHeader(text);
   if (!header) return { code: 'noTable' };
 

@@ -3,6 +3,7 @@ import type { Line } from './line';
 import { leftOut, type Reading } from './reading';
 
 const SETTLED_WITHIN_DAYS = 7;
+const FILL_LEVELS = ['trade', 'execution'];
 
 /** A dividend that a later row takes back was never income, so neither is recorded. */
 function dropReversedDividends(lines: readonly Line[], readings: readonly Reading[]): void {
@@ -44,8 +45,21 @@ function dropRepeatedTrades(lines: readonly Line[], readings: readonly Reading[]
   }
 }
 
+/** A table may list each order and then its fills. The orders count. */
+function dropFills(lines: readonly Line[], readings: readonly Reading[]): void {
+  const levelOf = ({ cells }: Line): string => cells.text('status').toLowerCase();
+  const withOrders = new Set(
+    lines.filter((line) => levelOf(line) === 'order').map(({ cells }) => cells.layout),
+  );
+  if (withOrders.size === 0) return;
+  for (const [at, line] of lines.entries())
+    if (withOrders.has(line.cells.layout) && FILL_LEVELS.includes(levelOf(line)))
+      Object.assign(readings[at]!, leftOut('listedTwice'));
+}
+
 /** `readings` are those of `lines`, one for one. */
 export function dropDoubles(lines: readonly Line[], readings: readonly Reading[]): void {
+  dropFills(lines, readings);
   dropReversedDividends(lines, readings);
   dropRepeatedTrades(lines, readings);
 }

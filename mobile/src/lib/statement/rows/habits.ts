@@ -22,6 +22,8 @@ export interface Habits {
   amountsAreGross: boolean;
   /** A dividend's quantity is the shares that earned it, not shares that it bought. */
   dividendsCountShares: boolean;
+  /** A dividend whose price is a share's, not a payment's, bought its quantity. */
+  isPaidInShares: (line: Line) => boolean;
   /** Whether the file has a dividend of this row's symbol about its date. */
   listsDividendFor: (line: Line) => boolean;
 }
@@ -67,8 +69,18 @@ export function isConverted(line: Line): boolean {
 }
 
 export function habitsOf(lines: readonly Line[]): Habits {
+  const sharePrices = new Map<string, Units>();
+  for (const line of lines)
+    if (isTrade(line) && line.price) sharePrices.set(line.security.symbol, magnitude(line.price));
+  function isPaidInShares({ qty, price, security }: Line): boolean {
+    const traded = sharePrices.get(security.symbol);
+    // Some files write any payment as one times its amount.
+    return !!qty && qty !== ONE && !!price && !!traded && price * 2n > traded && price < traded * 2n;
+  }
   const dividends = lines.filter(
-    ({ meaning, qty, date }) => date && (meaning === 'dividend' || (meaning === 'reinvest' && !qty)),
+    (line) =>
+      line.date &&
+      (line.meaning === 'dividend' ? !isPaidInShares(line) : line.meaning === 'reinvest' && !line.qty),
   );
   const dividendDays = new Map<string, Set<Day>>();
   for (const { security, date } of dividends)
@@ -86,6 +98,7 @@ export function habitsOf(lines: readonly Line[]): Habits {
     isInverted,
     amountsAreGross: grossLead(lines) > 0,
     dividendsCountShares: dividends.some(({ qty, amount = 0n }) => qty && amount < 0n === isInverted),
+    isPaidInShares,
     listsDividendFor({ security, date }) {
       const days = dividendDays.get(security.symbol);
       if (!days || !date) return false;

@@ -85,6 +85,7 @@ function outcomeOf(meaning: Meaning, row: Dated, context: RowContext): Outcome {
     case 'reinvest':
       return readReinvestment(row, context);
     case 'dividend': {
+      if (!cells.layout.isOwn && habits.isPaidInShares(line)) return readReinvestment(row, context);
       const buysShares = qty && qty > 0n && amount < 0n && !habits.dividendsCountShares;
       return buysShares ? readTrade('buy', row, context) : readCash(meaning, row, context);
     }
@@ -170,7 +171,8 @@ export function readRow(line: Line, id: string, context: RowContext): Reading {
       ? outcomeOf(meaning, row, context)
       : leftOut('unknownAction', cashBeside(line, context));
   if (cells.faults.length > 0 && outcome.reason !== 'nothing') outcome = leftOut('badCells');
-  else if (isForeign && outcome.cash !== 0n) outcome = leftOut('otherCurrency', outcome.cash);
+  else if (isForeign && (outcome.cash !== 0n || outcome.entries.length > 1))
+    outcome = leftOut('otherCurrency', outcome.cash);
   const moment = cells.text('time') || cells.text('date');
   return {
     id,

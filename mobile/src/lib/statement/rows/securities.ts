@@ -1,5 +1,6 @@
 import { readTextCell } from '@stock-research/market/csv';
 import { normalizeSymbol, symbolSchema } from '@stock-research/market/schemas';
+import { meaningOf } from '../vocabulary/actions';
 import { currencyNamed } from '../vocabulary/currencies';
 import { plainWords, wordPattern } from '../vocabulary/words';
 import type { RowCells } from './rowCells';
@@ -50,21 +51,22 @@ function tickerOf(text: string, isOwn: boolean): string {
   const ticker = isOwn
     ? written
     : written
-        .replace(/:x?[a-z]+$|^[A-Z]+:(?=[A-Z0-9])|\*+$|\/[A-Z]{3}$| \(.*\)$/g, '')
+        .replace(/:x?[a-z]+$|^[A-Z]+:(?=[A-Z0-9])|[*.]+$|\/[A-Z]{3}$| \(.*\)$/g, '')
         .replace(/^([A-Z]+)[ /]([A-Z]{1,2})$/, '$1.$2');
   return symbolSchema.safeParse(normalizeSymbol(ticker)).data ?? '';
 }
 
 function identify(
   [written = '', isinText = '', named = '', description = '', kind = '']: string[],
-  isOwn: boolean,
+  { isOwn, hasShares }: { isOwn: boolean; hasShares: boolean },
 ): Security {
   const [, describedSymbol = '', describedIsin = ''] = SYMBOL_AND_ISIN.exec(description) ?? [];
   const [, tradedName = ''] = NAME_IN_TRADE.exec(description)?.filter(Boolean) ?? [];
   const wordy = [named, written, isinText.replace(ISIN_WITHIN, '')].find((text) =>
     text === named ? named : /^[A-Za-z].* /.test(text),
   );
-  const name = wordy || tradedName;
+  const isOnlyName = hasShares && !written && !isinText && !describedSymbol && !meaningOf(description);
+  const name = wordy || tradedName || (isOnlyName ? description : '');
   const bracketed = isOwn ? '' : (TICKER_IN_BRACKETS.exec(name)?.[1] ?? '');
   const ticker = tickerOf(written || describedSymbol, isOwn) || (currencyNamed(bracketed) ? '' : bracketed);
   const isin = ISIN_WITHIN.exec(`${isinText} ${name}`)?.[1] ?? (tickerOf(isinText, isOwn) || describedIsin);
@@ -95,11 +97,12 @@ export class Securities {
     const name = cells.text('name');
     const description = cells.text('description');
     const kind = cells.texts('kind').join('\n');
-    const key = `${symbol}\t${isin}\t${name}\t${description}\t${kind}`;
+    const hasShares = /[1-9]/.test(cells.text('qty'));
+    const key = `${hasShares}${symbol}\t${isin}\t${name}\t${description}\t${kind}`;
     let security = this.known.get(key);
     if (!security) {
       const texts = [symbol, isin, name, description, kind].map((text) => text.slice(0, MAX_TEXT_LENGTH));
-      this.known.set(key, (security = identify(texts, cells.layout.isOwn)));
+      this.known.set(key, (security = identify(texts, { isOwn: cells.layout.isOwn, hasShares })));
     }
     return security;
   }

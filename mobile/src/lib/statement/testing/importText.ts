@@ -2,11 +2,13 @@ import { emptyLedger, type Ledger } from '../../ledger';
 import { accepted } from '../../ledger/testing/build';
 import { planChange } from '../../ledgerChange/planChange';
 import { NO_RECORDS } from '../../records/changes';
+import { unitsText } from '../figures';
 import { type ImportChoices, NO_IMPORT_CHOICES, planImport } from '../plan/planImport';
 import { NO_CORRECTIONS, openStatement, type ReadChoices, readStatement } from '../readStatement';
 import { finish } from '../../slices';
 
 export const TODAY = '2090-06-01';
+const UNTOLD = ['id', 'date', 'note', 'amount'];
 let lastId = 0;
 
 export type Options = Partial<ReadChoices & ImportChoices> & {
@@ -50,4 +52,17 @@ export function importText(text: string, options: Options = {}): Ledger {
   const bad = rows.find(({ reason }) => reason === 'badCells');
   if (bad) throw new Error(`Row ${bad.line}: ${JSON.stringify(bad.faults)}`);
   return accepted(preview);
+}
+
+/** Each row as its cash and then its transactions, or its reason. */
+export function told(lines: string[], options?: Options) {
+  return planOf(lines.join('\n'), options).rows.map(({ cash, reason, entries }) => {
+    const words = entries.map((entry) =>
+      Object.entries(entry)
+        .filter(([field]) => !UNTOLD.includes(field))
+        .map(([, value]) => value)
+        .join(' '),
+    );
+    return `${unitsText(cash)} ${reason ?? words.join(', ')}`.trim();
+  });
 }

@@ -39,7 +39,8 @@ const CURRENCY_MARK = /(?:US|CA|C|A|R|HK)\$|[€£₹₩]|zł|(?:^|[^A-Za-z])[A-
 /** The code that a cell such as `eur` or `€` stands for. */
 export function currencyNamed(text: string): string | undefined {
   if (text === 'GBp') return 'GBX';
-  const code = text.toUpperCase();
+  if (CODES.has(text)) return text;
+  const code = text.normalize('NFKC').toUpperCase().replace(/\.$/, '');
   return CODES.has(code) ? code : Object.hasOwn(SIGNS, text) ? SIGNS[text] : undefined;
 }
 
