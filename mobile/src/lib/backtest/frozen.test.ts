@@ -58,6 +58,15 @@ test('a report of version 1 shows what it showed then, and its setup reads as it
   expect(backtestParamsSchema.parse(version1.params)).toEqual(version1.params);
 });
 
+test('a report in HUF has the same values whether it was packed in whole units or with decimals', () => {
+  const result = resultOf(wandering(2, 60));
+  for (const packedAs of ['JPY', 'HUF']) {
+    const frozen = freeze({ ...result, currency: packedAs });
+    frozen.head.summary.currency = 'HUF';
+    expect(thaw(frozen)!.values.portfolio[59]).toBeCloseTo(result.values.portfolio[59]!, -0.5);
+  }
+});
+
 test('damaged text of version 1 is refused, never misread', () => {
   const text = version1.frozen;
   for (let at = 0; at < text.length; at += 7) {

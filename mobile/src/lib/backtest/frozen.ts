@@ -44,9 +44,8 @@ const headSchema = z
 const frozenSchema = z.object({ head: headSchema, columns: z.array(z.string()) });
 
 function columnFormats(
-  currency: string,
+  money: number,
 ): Record<keyof TradeColumns | 'day' | 'value' | 'drawdown', ColumnFormat> {
-  const money = minorUnits(currency);
   return {
     day: { decimals: 0, level: true },
     value: { decimals: money, level: true },
@@ -84,7 +83,7 @@ export function* freezeBacktest(result: BacktestResult): Sliced<FrozenBacktest> 
     thawed: _,
     ...summary
   } = result;
-  const formats = columnFormats(result.currency);
+  const formats = columnFormats(minorUnits(result.currency));
   const assetValues = yield* within(
     0,
     0.4,
@@ -133,9 +132,20 @@ function partsOfVersion1(text: string): unknown {
   return { head: JSON.parse(strFromU8(unpackBytes(head, VERSION_1_HEAD_BYTES))), columns };
 }
 
+/**
+ * Version 1 packed money to the device's minor unit, which for HUF and others was a whole one on some devices.
+ * Buy-and-hold starts at the capital, and so shows which it was.
+ */
+function moneyDecimalsOf({ head: { dayCount, summary }, columns }: z.infer<typeof frozenSchema>): number {
+  const decimals = minorUnits(summary.currency);
+  const buyAndHold = columns[1 + summary.assets.length * (1 + TRADE_COLUMNS.length)] ?? '';
+  const [start = 0] = unpackColumn(buyAndHold, dayCount, columnFormats(decimals).value);
+  return start < Number(summary.params.capital) / 2 ? 0 : decimals;
+}
+
 function* thaw({ head, columns }: z.infer<typeof frozenSchema>): Sliced<BacktestResult> {
   const { dayCount, steps, summary } = head;
-  const formats = columnFormats(summary.currency);
+  const formats = columnFormats(moneyDecimalsOf({ head, columns }));
   let read = 0;
   function* next(count: number, format: ColumnFormat): Sliced<Float64Array> {
     yield read / columns.length;
