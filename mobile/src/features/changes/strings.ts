@@ -17,6 +17,6 @@ export const t = defineStrings('changes', {
   redoDone: 'Change made again',
   undoRefused: 'Not undone',
   redoRefused: 'Not redone',
-  undoGone: 'Too large to keep an undo for',
-  redoGone: 'Too large to keep a redo for',
+  undoGone: 'No room to keep its undo',
+  redoGone: 'No room to keep its redo',
 });

@@ -12,7 +12,7 @@ export const t = defineStrings('saving', {
   changedElsewhere:
     'Another tab changed or deleted this while it was open here. Close it and open it again to see what it is now.',
   tooLate: 'It is already undone, or your data has been replaced since.',
-  noWayBack: 'It was too large to keep an undo for.',
+  noWayBack: 'There was no room to keep its undo.',
   changedSince: 'What it touched has been changed again since.',
   inTheWay: 'A later change is in the way: “{{change}}”, {{when}}. Undo that first, in Changes. {{reason}}',
   uncopied:

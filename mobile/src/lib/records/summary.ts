@@ -3,7 +3,7 @@ import type { Change, CollectionName } from './collections';
 import type { Settings } from './settings';
 
 /** A record's plain fields: enough to name it, whatever has become of it since. */
-export type Sketch = Record<string, string | number | boolean>;
+type Sketch = Record<string, string | number | boolean>;
 
 export interface SummaryPart {
   collection: CollectionName;

@@ -9,8 +9,8 @@ import { SecondCopy } from './secondCopy';
 import type { Occasion } from './setAside';
 import type { Shelf } from './shelf';
 
-/** In characters. It keeps the backup of the fullest store within what a device can hold as one text. */
-const REPORTS_CAPACITY = 150_000_000;
+/** In characters, of up to three bytes each, so that the backup of the fullest store can be restored. */
+const REPORTS_CAPACITY = 50_000_000;
 
 /** Every place that one set of records is kept in. */
 export interface Device extends Pick<JournalOptions, 'marker' | 'capacity' | 'writer' | 'migrations'> {
