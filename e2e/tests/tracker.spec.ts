@@ -105,7 +105,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
     await button(page, 'Edit strategy').click();
     await field(page, 'ALFA weight').fill('65');
     await field(page, 'BRVO weight').fill('35');
-    await field(page, 'New weights apply from').fill('2024-09-02');
+    await field(page, 'The change applies from').fill('2024-09-02');
     await button(page, 'Save').click();
 
     await startEntry(page, 'Drift');
@@ -147,7 +147,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
 
   await test.step('the timeline shows the change of weights, and filters', async () => {
     await choose(page, 'Timeline');
-    await expect(button(page, /^Weights changed/)).toContainText('ALFA 60% → 65% · BRVO 40% → 35%');
+    await expect(button(page, /^Target changed/)).toContainText('ALFA 60% → 65% · BRVO 40% → 35%');
     await expectAccessible(page);
     await page.getByRole('checkbox', { name: 'Drift' }).click();
     await expect(page.getByText('3 matches')).toBeVisible();

@@ -1,26 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type FieldErrors, useController, useForm } from 'react-hook-form';
+import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/screens/Screen';
 import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Card';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { type ScreenProps, TARGET_USERS, type TargetUser } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import { useLastKnown } from '@/hooks/useLastKnown';
 import { useToday } from '@/hooks/useToday';
-import type { Target } from '@/lib/records/target';
+import type { BacktestFigures, Target } from '@/lib/records/target';
 import { putStrategy } from '@/lib/tracker/changes';
-import { diffWeights } from '@/lib/tracker/versions';
+import { format } from '@/services/locale';
 import { useOpenForm } from '@/store/records';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
-import { weightsRule } from '@/kits/weights/typedWeights';
-import { WeightsEditor } from '@/kits/weights/WeightsEditor';
+import { agreeToStart } from './agreeToStart';
 import {
+  changesTerms,
+  linkedBacktest,
+  RHYTHM_CHOICES,
   type StrategyDraft,
   strategyFrom,
   strategySchema,
@@ -29,6 +31,7 @@ import {
 } from './strategyForm';
 import { StrategyGone } from './StrategyGone';
 import { t } from './strings';
+import { TermFields } from './TermFields';
 import { useTarget } from './useTarget';
 
 export function StrategyEditorScreen({ route: { params } }: ScreenProps<'StrategyEditor'>): ReactElement {
@@ -39,6 +42,7 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
       key={params?.id ?? params?.weights}
       target={target}
       linked={params?.weights ?? ''}
+      backtest={linkedBacktest(undefined)}
       returnTo={TARGET_USERS.find((name) => name === params?.returnTo)}
     />
   );
@@ -47,10 +51,11 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
 interface Props {
   target: Target | undefined;
   linked: string;
+  backtest: BacktestFigures | undefined;
   returnTo: TargetUser | undefined;
 }
 
-function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
+function StrategyEditor({ target, linked, backtest, returnTo }: Props): ReactElement {
   useOpenForm();
   const go = useGo();
   const today = useToday();
@@ -60,9 +65,9 @@ function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
     defaultValues: strategyValues(target, linked, today),
     resolver: zodResolver(strategySchema(target)),
   });
-  const weights = useController({ control, name: 'items' });
-  const items = weightsRule.safeParse(weights.field.value).data;
-  const revising = target && (!items || diffWeights(target.items, items).length > 0);
+  const [items, tolerancePct, since] = useWatch({ control, name: ['items', 'tolerancePct', 'since'] });
+  const revising = target && changesTerms(target, { items, tolerancePct });
+  const until = target?.earlierVersions.find(({ replacedOn }) => replacedOn > since)?.replacedOn;
   const editing = target !== undefined;
 
   usePreventRemove(formState.isDirty && savedId === undefined, async ({ data }) => {
@@ -76,8 +81,9 @@ function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
     else go.replace('Strategy', { id: savedId });
   }, [savedId, editing, returnTo, go]);
 
-  function save(draft: StrategyDraft): void {
-    const strategy = strategyFrom(draft, target);
+  async function save(draft: StrategyDraft): Promise<void> {
+    const strategy = { backtest, ...strategyFrom(draft, target) };
+    if (!(await agreeToStart({ ...strategy, startDate: draft.startDate }, strategy.startDate))) return;
     if (saveWithUndo(putStrategy(strategy), t('strategySaved')).ok) setSavedId(strategy.id);
   }
 
@@ -93,31 +99,24 @@ function StrategyEditor({ target, linked, returnTo }: Props): ReactElement {
       footer={<Button label={t('save')} onPress={() => handleSubmit(save, showFault)()} />}
     >
       <TextField control={control} name="name" label={t('name')} />
-      <Section title={t('targetWeights')}>
-        <WeightsEditor
-          value={weights.field.value}
-          onChange={weights.field.onChange}
-          error={weights.fieldState.error?.message}
-        />
-      </Section>
-      {(revising || formState.errors.appliesFrom) && (
+      <TermFields control={control} />
+      {(revising || formState.errors.since) && (
         <DateField
           control={control}
-          name="appliesFrom"
+          name="since"
           label={t('appliesFrom')}
-          hint={t('appliesFromHint')}
+          hint={until ? t('appliesUntilHint', { date: format.day(until) }) : t('appliesFromHint')}
           latest={today}
         />
       )}
-      <TextField
-        numeric
-        control={control}
-        name="tolerancePct"
-        label={t('tolerance')}
-        unit="%"
-        hint={t('toleranceHint')}
-      />
       <DateField control={control} name="startDate" label={t('startDate')} latest={today} />
+      <ChoiceField
+        control={control}
+        name="rhythm"
+        label={t('rhythm')}
+        hint={t('rhythmHint')}
+        options={RHYTHM_CHOICES.map((value) => ({ value, label: t(value) }))}
+      />
     </Screen>
   );
 }

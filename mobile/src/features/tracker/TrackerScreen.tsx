@@ -13,9 +13,7 @@ import { groupByTarget } from '@/lib/tracker/sequence';
 import { type Standing, standingOf } from '@/lib/tracker/state';
 import { useRecords } from '@/store/records';
 import { t } from './strings';
-import { bandVerdict, counted, joinParts, percentText, STATE_LOOK, weightText } from './wording';
-
-const WEIGHTS_IN_A_ROW = 3;
+import { bandVerdict, counted, percentText, STATE_LOOK, weightsLine } from './wording';
 
 export function TrackerScreen(): ReactElement {
   const go = useGo();
@@ -42,14 +40,6 @@ export function TrackerScreen(): ReactElement {
       empty={<Blank icon="bullseye" title={t('emptyTitle')} message={t('emptyMessage')} action={create} />}
     />
   );
-}
-
-function weightsLine({ items }: Target): string {
-  const shown = items
-    .slice(0, WEIGHTS_IN_A_ROW)
-    .map((item) => `${item.symbol}\u00a0${weightText(item.weightPct)}`);
-  const hidden = items.length - shown.length;
-  return joinParts(...shown, hidden > 0 && t('andMore', { count: hidden }));
 }
 
 function lastEntryLine({ lastEntryDate }: Standing, today: Day): string {

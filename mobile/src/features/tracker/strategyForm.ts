@@ -2,10 +2,20 @@ import type { Day } from '@stock-research/market/day';
 import { normalizeSymbol } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import { dayRule, nameRule, numberRule } from '@/components/form/rules';
-import { MAX_ASSETS, type Target, type Weight, weightSchema } from '@/lib/records/target';
+import {
+  type BacktestFigures,
+  backtestFiguresSchema,
+  MAX_ASSETS,
+  RHYTHMS,
+  type Target,
+  type TargetTerms,
+  type Weight,
+  weightSchema,
+} from '@/lib/records/target';
 import { isNameTaken } from '@/lib/tracker/changes';
-import { PERCENT_DECIMALS } from '@/lib/tracker/measure';
-import { lastRevisedOn, reviseWeights } from '@/lib/tracker/versions';
+import { PERCENT_DECIMALS } from '@/lib/tracker/drift';
+import { entriesOf, firstLoggedDay } from '@/lib/tracker/sequence';
+import { putVersion, sameTerms, startingBy, type TargetVersion } from '@/lib/tracker/versions';
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
@@ -14,15 +24,29 @@ import { getRecords } from '@/store/records';
 import { type TypedWeight, typedWeights, weightsRule } from '@/kits/weights/typedWeights';
 import { t } from './strings';
 
-export interface StrategyValues {
-  name: string;
+export const RHYTHM_CHOICES = ['never', ...RHYTHMS] as const;
+
+export interface VersionValues {
   items: TypedWeight[];
   tolerancePct: string;
-  startDate: Day;
-  appliesFrom: Day;
+  since: Day;
 }
 
-export type StrategyDraft = Omit<StrategyValues, 'items'> & { items: Weight[] };
+export interface StrategyValues extends VersionValues {
+  name: string;
+  startDate: Day;
+  rhythm: (typeof RHYTHM_CHOICES)[number];
+}
+
+export type VersionDraft = Omit<TargetVersion, 'seq'>;
+export type StrategyDraft = Omit<StrategyValues, keyof VersionValues> & VersionDraft;
+
+const termRules = {
+  items: weightsRule,
+  tolerancePct: numberRule({ positive: true, max: 100, decimals: PERCENT_DECIMALS, ifEmpty: '' }).transform(
+    (pct) => pct || undefined,
+  ),
+};
 
 /** Reads a link's `SPY:60,AGG:40`, leaving out what is not a symbol with a weight. */
 function linkedWeights(text: string): Weight[] {
@@ -35,28 +59,53 @@ function linkedWeights(text: string): Weight[] {
   return [...bySymbol.values()];
 }
 
-export function strategyValues(target: Target | undefined, linked: string, today: Day): StrategyValues {
-  const lastRevised = (target && lastRevisedOn(target)) ?? today;
+export function linkedBacktest(json: string | undefined): BacktestFigures | undefined {
+  try {
+    return backtestFiguresSchema.parse(JSON.parse(json ?? ''));
+  } catch {
+    return undefined;
+  }
+}
+
+export function versionValues({ items, tolerancePct }: TargetTerms, since: Day): VersionValues {
   return {
+    items: typedWeights(items),
+    tolerancePct: tolerancePct === undefined ? '' : format.editable(tolerancePct),
+    since,
+  };
+}
+
+export function versionSchema(kept: Day | undefined): z.ZodType<VersionDraft, VersionValues> {
+  return z.object({ ...termRules, since: dayRule(kept) });
+}
+
+/** Whether what is typed would make a new version, as half-typed text would. */
+export function changesTerms(target: Target, typed: Omit<VersionValues, 'since'>): boolean {
+  const terms = z.object(termRules).safeParse(typed).data;
+  return !terms || !sameTerms(target, terms);
+}
+
+export function strategyValues(target: Target | undefined, linked: string, today: Day): StrategyValues {
+  return {
+    ...versionValues(target ?? { items: linkedWeights(linked) }, today),
     name: target?.name ?? '',
-    items: typedWeights(target?.items ?? linkedWeights(linked)),
-    tolerancePct: target?.tolerancePct === undefined ? '' : format.editable(target.tolerancePct),
     startDate: target?.startDate ?? today,
-    appliesFrom: lastRevised > today ? lastRevised : today,
+    rhythm: target?.reviewEvery ?? 'never',
   };
 }
 
 export function strategySchema(target: Target | undefined): z.ZodType<StrategyDraft, StrategyValues> {
-  const lastRevised = target && lastRevisedOn(target);
   const isFree = (name: string): boolean => name === target?.name || !isNameTaken(name, othersThan(target));
+  const firstLogged = (): Day | undefined =>
+    target && firstLoggedDay(target, entriesOf(target.id, getRecords().trackerEntries));
   return z.object({
+    ...termRules,
+    since: dayRule(),
     name: nameRule.refine(isFree, t('nameTaken')),
-    items: weightsRule,
-    tolerancePct: numberRule({ positive: true, max: 100, decimals: PERCENT_DECIMALS, ifEmpty: '' }),
-    startDate: dayRule(target?.startDate),
-    appliesFrom: dayRule(lastRevised).refine((day) => day >= (lastRevised ?? day), {
-      error: () => t('beforeLastRevision', { date: format.day(lastRevised!) }),
+    startDate: dayRule(target?.startDate).refine((day) => day <= (firstLogged() ?? day), {
+      error: () => t('afterFirstEntry', { date: format.day(firstLogged()!) }),
     }),
+    rhythm: z.enum(RHYTHM_CHOICES),
   });
 }
 
@@ -64,10 +113,13 @@ function othersThan(target: Target | undefined): Target[] {
   return getRecords().targets.filter(({ id }) => id !== target?.id);
 }
 
+/** Other weights or another band are a new version. One from before the start moves that, so ask first. */
 export function strategyFrom(draft: StrategyDraft, edited: Target | undefined): Target {
-  const { name, items, startDate, appliesFrom } = draft;
-  const weighted = edited
-    ? reviseWeights(edited, items, { date: appliesFrom, seq: nextSeq(getRecords().trackerEntries) })
-    : { id: newId(), createdAt: nowIso(), items, earlierVersions: [] };
-  return { ...weighted, name, startDate, tolerancePct: draft.tolerancePct || undefined };
+  const { name, items, tolerancePct, startDate, since, rhythm } = draft;
+  const fields = { name, startDate, reviewEvery: rhythm === 'never' ? undefined : rhythm };
+  if (!edited)
+    return { ...fields, id: newId(), createdAt: nowIso(), items, tolerancePct, earlierVersions: [] };
+  if (sameTerms(edited, draft)) return { ...edited, ...fields, items };
+  const seq = nextSeq(getRecords().trackerEntries);
+  return putVersion(startingBy({ ...edited, ...fields }, since), { items, tolerancePct, since, seq });
 }

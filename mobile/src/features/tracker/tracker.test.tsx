@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { buy, deposit, split } from '@/lib/ledger/testing/build';
-import { entry, strategy, weights } from '@/lib/tracker/testing/builders';
-import { reviseWeights } from '@/lib/tracker/versions';
+import { entry, revised, strategy } from '@/lib/tracker/testing/builders';
 import { pass, pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -56,7 +55,7 @@ test('Measure now saves 20% with the weights, prices and their time', async () =
 
 test('a past day is measured in that day’s shares, against that day’s target', async () => {
   const market = seed({
-    targets: [reviseWeights(strategy(), weights({ ALFA: 100 }), { date: '2025-01-08', seq: 0 })],
+    targets: [revised(strategy(), '2025-01-08', { ALFA: 100 })],
     transactions: [
       deposit('2025-01-06', 1000),
       buy('2025-01-06', 'ALFA', 3, 200),
@@ -93,11 +92,54 @@ test('a late measurement does not overwrite a typed drift', async () => {
   expect(driftField()).toBe('7');
 });
 
-test('a paused strategy is offered a resume and no pause', async () => {
-  seed({ trackerEntries: [entry('pause', '2024-02-01')] });
+test('a paused strategy is offered a resume, and a pause only with its end', async () => {
+  seed({ trackerEntries: [entry('pause', '2024-06-01')] });
   await openForm({});
   expect(await screen.findByText('Resume')).toBeTruthy();
   expect(screen.queryByText('Pause')).toBeNull();
+  await press(/Earlier pause/);
+  await pickDate('Date', '2024-02-01');
+  await pickDate('Resumed on', '2024-03-01');
+  await press('Save');
+  expect(getRecords().trackerEntries.map(({ type }) => type)).toEqual(['pause', 'pause', 'resume']);
+});
+
+test('an entry from before the start moves it only once that is agreed, and one undo takes back both', async () => {
+  seed();
+  await openForm({ type: 'fee' });
+  await type('Amount', '5');
+  await pickDate('Date', '2023-11-01');
+  await press('Save');
+  await press('Cancel');
+  expect(getRecords().trackerEntries).toEqual([]);
+  await press('Save');
+  await press('Move the start');
+  expect(getRecords()).toMatchObject({
+    targets: [{ startDate: '2023-11-01' }],
+    trackerEntries: { length: 1 },
+  });
+  await press('Undo');
+  expect(getRecords()).toMatchObject({ targets: [{ startDate: '2024-01-01' }], trackerEntries: [] });
+});
+
+test('the start cannot be set after the first entry', async () => {
+  seed({ trackerEntries: [entry('fee', '2024-02-01')] });
+  await renderApp('StrategyEditor', { id: 'core' });
+  await pickDate('Start date', '2024-03-01');
+  await press('Save');
+  expect(await screen.findByText(/The log begins on 1 Feb 2024/)).toBeTruthy();
+});
+
+test('an entry keeps its currency when the base currency changes, through an edit too', async () => {
+  const fee = entry('fee', '2024-02-01', { amount: '10.5' });
+  resetStore({ put: { targets: [strategy()], trackerEntries: [fee] }, settings: { baseCurrency: 'JPY' } });
+  plugInStandIn();
+  await renderApp('Strategy', { id: 'core' });
+  await press('Timeline', 'radio');
+  await press(/\$10\.50/);
+  await type('Amount', '11.25');
+  await press('Save');
+  expect(getRecords().trackerEntries).toMatchObject([{ amount: '11.25', currency: 'USD' }]);
 });
 
 test('a logged trade stays as recorded when its source has gone', async () => {

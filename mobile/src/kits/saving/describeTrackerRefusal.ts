@@ -10,6 +10,8 @@ const t = defineStrings('trackerRefusals', {
   notPaused:
     'The resume on {{date}} needs a paused strategy, but it would already be active since {{since}}.',
   neverPaused: 'The resume on {{date}} needs a paused strategy, but no pause would come before it.',
+  beforeStart: '{{name}} would start on {{start}}, after what it has logged for {{date}}.',
+  versionsOutOfOrder: 'The change of {{name}} on {{date}} is out of order.',
   tradeLoggedTwice: 'The {{symbol}} trade of {{date}} is already in this log.',
   noSuchStrategy: 'The strategy of the entry on {{date}} no longer exists.',
   tooManyStrategies: 'The tracker holds up to {{limit}} strategies. Delete one first.',
@@ -28,6 +30,11 @@ export function describeTrackerRefusal(refusal: TrackerRefusal): string {
       const date = format.day(refusal.entry.date);
       if (!refusal.previous) return t('neverPaused', { date });
       return t(refusal.code, { date, since: format.day(refusal.previous.date) });
+    }
+    case 'beforeStart':
+    case 'versionsOutOfOrder': {
+      const { name, startDate } = refusal.target;
+      return t(refusal.code, { name, start: format.day(startDate), date: format.day(refusal.date) });
     }
     case 'tradeLoggedTwice':
       return t('tradeLoggedTwice', { symbol: refusal.entry.symbol, date: format.day(refusal.entry.date) });

@@ -1,4 +1,4 @@
-import { daySchema, symbolSchema } from '@stock-research/market/schemas';
+import { currencySchema, daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import { decimalSchema, idSchema, noteSchema, positiveDecimalSchema, seqSchema } from './fields';
 
@@ -26,6 +26,7 @@ export type MeasuredAsset = z.infer<typeof measuredAssetSchema>;
 /** The weights and prices that a drift was measured with, frozen in its entry. */
 const measurementSchema = z.object({
   assets: z.array(measuredAssetSchema),
+  currency: currencySchema,
   cash: decimalSchema,
   cashPct: percentSchema,
   /** The prices were generated sample data. */
@@ -52,10 +53,11 @@ export const trackerEntrySchema = z.discriminatedUnion('type', [
     fee: decimalSchema,
     /** The gross, without the fee. */
     amount: positiveDecimalSchema,
+    currency: currencySchema,
     /** The ledger trade that this one was copied from. */
     transactionId: idSchema.optional(),
   }),
-  z.object({ ...common, type: z.literal('fee'), amount: positiveDecimalSchema }),
+  z.object({ ...common, type: z.literal('fee'), amount: positiveDecimalSchema, currency: currencySchema }),
   z.object({ ...common, type: z.literal('pause') }),
   z.object({ ...common, type: z.literal('resume') }),
   z.object({
@@ -68,3 +70,8 @@ export const trackerEntrySchema = z.discriminatedUnion('type', [
 export type TrackerEntry = z.infer<typeof trackerEntrySchema>;
 export type EntryType = TrackerEntry['type'];
 export type EntryOf<Type extends EntryType> = Extract<TrackerEntry, { type: Type }>;
+
+type Unplaced<Entry> = Entry extends unknown ? Omit<Entry, 'id' | 'seq' | 'targetId'> : never;
+
+/** An entry before it has its place in a log. */
+export type EntryDraft = Unplaced<TrackerEntry>;

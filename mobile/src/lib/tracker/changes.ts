@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import type { Change, ChangeDraft } from '../records/collections';
-import { MAX_NAME_LENGTH } from '../records/fields';
+import { MAX_NAME_LENGTH, nextSeq } from '../records/fields';
 import type { Target } from '../records/target';
-import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
+import type { EntryDraft, EntryOf, TrackerEntry } from '../records/trackerEntry';
 import { entriesOf } from './sequence';
 
 export function putStrategy(target: Target): Change {
@@ -12,6 +12,17 @@ export function putStrategy(target: Target): Change {
 export function removeStrategy(targetId: string, entries: readonly TrackerEntry[]): Change {
   const trackerEntries = entriesOf(targetId, entries).map((entry) => entry.id);
   return { remove: { targets: [targetId], trackerEntries } };
+}
+
+/** Gives drafts their place at the end of the entry order. */
+export function placeEntries(
+  drafts: readonly EntryDraft[],
+  targetId: string,
+  entries: readonly TrackerEntry[],
+  newId: () => string,
+): TrackerEntry[] {
+  const firstSeq = nextSeq(entries);
+  return drafts.map((draft, index) => ({ ...draft, id: newId(), seq: firstSeq + index, targetId }));
 }
 
 export function putEntries(trackerEntries: readonly TrackerEntry[]): Change {
@@ -46,9 +57,11 @@ export function copyStrategy(
   fresh: Pick<Target, 'id' | 'createdAt' | 'startDate'>,
 ): Target {
   const stem = original.name.replace(/ \(\d+\)$/, '');
+  // The backtest was of the first weights.
+  const backtest = original.earlierVersions.length === 0 ? original.backtest : undefined;
   for (let number = 2; ; number++) {
     const suffix = ` (${number})`;
     const name = stem.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-    if (!isNameTaken(name, targets)) return { ...original, ...fresh, name, earlierVersions: [] };
+    if (!isNameTaken(name, targets)) return { ...original, ...fresh, name, backtest, earlierVersions: [] };
   }
 }

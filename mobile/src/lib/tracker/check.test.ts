@@ -1,6 +1,6 @@
 import type { TrackerEntry } from '../records/trackerEntry';
 import { checkTracker } from './check';
-import { entry, strategy, weights } from './testing/builders';
+import { entry, revised, strategy, weights } from './testing/builders';
 
 const check = (...entries: TrackerEntry[]) => checkTracker([strategy(), strategy({ id: 'other' })], entries);
 
@@ -49,6 +49,12 @@ test('a ledger trade is logged once in a strategy, but may be in two strategies'
   const logged = (targetId: string) => entry('trade', '2024-02-01', { targetId, transactionId: 'buy' });
   expect(check(logged('core'), logged('core'))?.code).toBe('tradeLoggedTwice');
   expect(check(logged('core'), logged('other'))).toBeNull();
+});
+
+test('nothing is dated before the start', () => {
+  expect(check(entry('fee', '2023-12-31'))).toMatchObject({ code: 'beforeStart', date: '2023-12-31' });
+  const late = { ...revised(strategy(), '2024-02-01', { ALFA: 100 }), startDate: '2024-03-01' };
+  expect(checkTracker([late], [])).toMatchObject({ code: 'beforeStart', date: '2024-02-01' });
 });
 
 test('an entry needs its strategy', () => {

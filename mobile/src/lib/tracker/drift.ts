@@ -1,5 +1,9 @@
 import { Decimal, sum, ZERO } from '../money';
 import type { Weight } from '../records/target';
+import { roundToTotal } from '../rounding';
+
+export const PERCENT_DECIMALS = 2;
+const LEAST_SHOWN_PCT = 0.005;
 
 export interface AssetWeight {
   symbol: string;
@@ -37,4 +41,25 @@ export function compareWeights(
   const gaps = sum(assets.map((asset) => asset.currentPct.minus(asset.targetPct).abs())).plus(cashPct.abs());
   // A target may sum to 100.01, which would put an all-cash portfolio just past 100%.
   return { assets, cashPct, driftPct: Decimal.min(gaps.div(2), 100) };
+}
+
+/** The assets' weights and then cash's, rounded so that they add up to 100, and their excess to the drift as shown. */
+export function shownWeights({ assets, cashPct, driftPct }: WeightComparison): number[] {
+  const lines = [...assets, { currentPct: cashPct, targetPct: ZERO }];
+  const over = lines.filter(({ currentPct, targetPct }) => currentPct.gt(targetPct));
+  const under = lines.filter(({ currentPct, targetPct }) => currentPct.lte(targetPct));
+  const wanted = sum(over.map((line) => line.targetPct)).plus(driftPct.toDecimalPlaces(PERCENT_DECIMALS));
+  const holdsRest = under.some(({ currentPct }) => currentPct.gt(0));
+  const overPct = holdsRest ? Math.min(100, wanted.toDecimalPlaces(PERCENT_DECIMALS).toNumber()) : 100;
+
+  const shown = new Map<object, number>();
+  for (const [side, total] of [
+    [over, overPct],
+    [under, 100 - overPct],
+  ] as const) {
+    // What rounds to nothing must not be rounded further down.
+    const exact = side.map(({ currentPct }) => (currentPct.lt(LEAST_SHOWN_PCT) ? 0 : currentPct.toNumber()));
+    roundToTotal(exact, PERCENT_DECIMALS, total).forEach((pct, at) => shown.set(side[at]!, pct));
+  }
+  return lines.map((line) => shown.get(line)!);
 }

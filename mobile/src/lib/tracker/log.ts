@@ -20,9 +20,7 @@ export interface StrategyPeriod {
 export function periodsOf(target: Target, entries: readonly TrackerEntry[]): StrategyPeriod[] {
   const events = [...entriesOf(target.id, entries), ...revisionsOf(target)].sort(byLogOrder);
 
-  const firstDate = events[0]?.date ?? target.startDate;
-  const start = firstDate < target.startDate ? firstDate : target.startDate;
-  let current: StrategyPeriod = { number: 1, start, end: null, events: [] };
+  let current: StrategyPeriod = { number: 1, start: target.startDate, end: null, events: [] };
   const periods = [current];
   for (const event of events) {
     if (event.type === 'reset') {

@@ -30,6 +30,7 @@ test('70/20 with 10% cash drifts 20% from 60/40, and keeps what it was measured 
         },
         { symbol: 'BRVO', targetPct: '40', currentPct: '20', holding: { qty: '40', price: '50' } },
       ],
+      currency: 'USD',
       cash: '1000',
       cashPct: '10',
     },
@@ -50,6 +51,24 @@ test('a missing price is named, never taken as zero', () => {
     status: 'missingPrices',
     symbols: ['BRVO'],
   });
+});
+
+test.each([
+  { ALFA: 60, BRVO: 40 },
+  { ALFA: 33.33, BRVO: 33.33, CHRL: 33.33 },
+])('the excess of the weights as shown is the drift as shown, against %j', (pcts) => {
+  const amount = fc.integer({ min: 1000, max: 1e6 });
+  fc.assert(
+    fc.property(amount, amount, amount, (cash, alfa, bravo) => {
+      const held = { ALFA: [alfa, 1], BRVO: [bravo, 1], CHRL: [1000, 1] };
+      const { driftPct, measurement } = measure(cash, held, weights(pcts));
+      const excess = measurement.assets.map((one) =>
+        Decimal.max(Decimal.sub(one.currentPct, one.targetPct), 0),
+      );
+      expect(sum(excess).plus(measurement.cashPct).toString()).toBe(driftPct);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
 
 test('an empty portfolio has no drift', () => {

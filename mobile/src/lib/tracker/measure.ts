@@ -1,10 +1,7 @@
 import { type Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
 import type { Weight } from '../records/target';
 import type { MeasuredAsset, Measurement } from '../records/trackerEntry';
-import { roundToTotal } from '../rounding';
-import { compareWeights } from './drift';
-
-export const PERCENT_DECIMALS = 2;
+import { compareWeights, PERCENT_DECIMALS, shownWeights } from './drift';
 
 export interface Price {
   price: Decimal;
@@ -44,18 +41,22 @@ export function measureDrift(
   const comparison = compareWeights(values, portfolio.cash, target);
   if (!comparison) return { status: 'emptyPortfolio' };
 
-  const exact = [comparison.cashPct, ...comparison.assets.map((asset) => asset.currentPct)];
-  const [cashPct, ...assetPcts] = roundToTotal(exact.map(Number), PERCENT_DECIMALS, 100).map(String);
+  const shown = shownWeights(comparison).map(String);
   const assets = comparison.assets.map(({ symbol, targetPct }, index) => ({
     symbol,
     targetPct: targetPct.toString(),
-    currentPct: assetPcts[index]!,
+    currentPct: shown[index]!,
     ...(held.has(symbol) && { holding: held.get(symbol) }),
   }));
   return {
     status: 'measured',
     driftPct: comparison.driftPct.toDecimalPlaces(PERCENT_DECIMALS).toString(),
-    measurement: { assets, cash: portfolio.cash.toString(), cashPct: cashPct! },
+    measurement: {
+      assets,
+      currency: portfolio.currency,
+      cash: portfolio.cash.toString(),
+      cashPct: shown.at(-1)!,
+    },
   };
 }
 

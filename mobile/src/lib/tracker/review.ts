@@ -3,28 +3,37 @@ import { Decimal, sum, ZERO } from '../money';
 import type { Target } from '../records/target';
 import { eventsOfType, lastDayOf, pausesOf, type StrategyPeriod } from './log';
 import { isInsideBand } from './state';
+import { versionAt } from './versions';
+
+/** A sum for each currency that occurs. Nothing is converted. */
+export type Amounts = Record<string, Decimal>;
 
 export interface PeriodReview {
   period: StrategyPeriod;
   daysActive: number;
   daysPaused: number;
   trades: number;
-  bought: Decimal;
-  sold: Decimal;
+  bought: Amounts;
+  sold: Amounts;
   /** Bought plus sold, without fees. */
-  traded: Decimal;
-  tradeFees: Decimal;
-  otherFees: Decimal;
-  fees: Decimal;
+  traded: Amounts;
+  tradeFees: Amounts;
+  otherFees: Amounts;
+  fees: Amounts;
   readings: number;
   /** The plain mean of the readings; null without any. */
   averageDriftPct: Decimal | null;
   largestDriftPct: Decimal | null;
-  /** Null where the strategy has no band. */
-  readingsInsideBand: number | null;
+  /** The readings taken under a band, and those of them inside it. */
+  readingsWithBand: number;
+  readingsInsideBand: number;
 }
 
-const total = (amounts: string[]): Decimal => sum(amounts.map((amount) => new Decimal(amount)));
+function total(items: readonly { amount: string; currency: string }[]): Amounts {
+  const sums: Amounts = {};
+  for (const { amount, currency } of items) sums[currency] = (sums[currency] ?? ZERO).plus(amount);
+  return sums;
+}
 
 /** Each day counts once, in the period and the state that it ended in. Today counts. */
 function countDays(period: StrategyPeriod, today: Day): Pick<PeriodReview, 'daysActive' | 'daysPaused'> {
@@ -35,27 +44,27 @@ function countDays(period: StrategyPeriod, today: Day): Pick<PeriodReview, 'days
 
 export function reviewPeriod(period: StrategyPeriod, target: Target, today: Day): PeriodReview {
   const trades = eventsOfType([period], 'trade');
-  const bought = total(trades.filter((trade) => trade.side === 'buy').map((trade) => trade.amount));
-  const sold = total(trades.filter((trade) => trade.side === 'sell').map((trade) => trade.amount));
-  const tradeFees = total(trades.map((trade) => trade.fee));
-  const otherFees = total(eventsOfType([period], 'fee').map((fee) => fee.amount));
-  const drifts = eventsOfType([period], 'drift').map((reading) => new Decimal(reading.driftPct));
+  const tradeFees = trades.map(({ fee, currency }) => ({ amount: fee, currency }));
+  const otherFees = eventsOfType([period], 'fee');
+  const readings = eventsOfType([period], 'drift');
+  const drifts = readings.map((reading) => new Decimal(reading.driftPct));
+  const verdicts = readings.map((reading) => isInsideBand(reading.driftPct, versionAt(target, reading)));
   const hasReadings = drifts.length > 0;
-  const hasBand = target.tolerancePct !== undefined;
 
   return {
     period,
     ...countDays(period, today),
     trades: trades.length,
-    bought,
-    sold,
-    traded: bought.plus(sold),
-    tradeFees,
-    otherFees,
-    fees: tradeFees.plus(otherFees),
+    bought: total(trades.filter((trade) => trade.side === 'buy')),
+    sold: total(trades.filter((trade) => trade.side === 'sell')),
+    traded: total(trades),
+    tradeFees: total(tradeFees),
+    otherFees: total(otherFees),
+    fees: total([...tradeFees, ...otherFees]),
     readings: drifts.length,
     averageDriftPct: hasReadings ? sum(drifts).div(drifts.length) : null,
     largestDriftPct: hasReadings ? drifts.reduce((max, drift) => (drift.gt(max) ? drift : max), ZERO) : null,
-    readingsInsideBand: hasBand ? drifts.filter((drift) => isInsideBand(drift, target)).length : null,
+    readingsWithBand: verdicts.filter((inside) => inside !== null).length,
+    readingsInsideBand: verdicts.filter(Boolean).length,
   };
 }

@@ -1,4 +1,5 @@
 import type { Day } from '@stock-research/market/day';
+import type { Target } from '../records/target';
 import type { EntryOf, TrackerEntry } from '../records/trackerEntry';
 
 type StateEntry = EntryOf<'pause' | 'resume' | 'reset'>;
@@ -41,6 +42,14 @@ export function findSequenceBreak(entries: readonly TrackerEntry[]): SequenceBre
 
 export function entriesOf(targetId: string, entries: readonly TrackerEntry[]): TrackerEntry[] {
   return entries.filter((entry) => entry.targetId === targetId);
+}
+
+/** The day of a strategy's first entry or change of its target. Takes its own entries. */
+export function firstLoggedDay(target: Target, entries: readonly { date: Day }[]): Day | undefined {
+  return entries.reduce(
+    (first, { date }) => (first === undefined || date < first ? date : first),
+    target.earlierVersions[0]?.replacedOn,
+  );
 }
 
 /** Each strategy's entries, in the order given. */

@@ -37,11 +37,14 @@ export function sourceOf(entry: EntryOf<'trade'>, transaction: Transaction | und
 
 export type TradeTerms = Pick<
   EntryOf<'trade'>,
-  'date' | 'side' | 'symbol' | 'qty' | 'price' | 'fee' | 'amount' | 'transactionId'
+  'date' | 'side' | 'symbol' | 'qty' | 'price' | 'fee' | 'amount' | 'currency' | 'transactionId'
 >;
 
 /** What an entry copies from a ledger trade. */
-export function copyTrade({ id, type, date, symbol, qty, price, fee }: Trade, currency: string): TradeTerms {
+export function copyTrade(
+  { id, type, date, symbol, qty, price, fee }: Omit<Trade, 'seq'>,
+  currency: string,
+): TradeTerms {
   const amount = grossOf(qty, price, currency).toString();
-  return { date, side: type, symbol, qty, price, fee, amount, transactionId: id };
+  return { date, side: type, symbol, qty, price, fee, amount, currency, transactionId: id };
 }

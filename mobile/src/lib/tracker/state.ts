@@ -1,6 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import { Decimal } from '../money';
-import type { Target } from '../records/target';
+import { shiftMonths } from '../calendar';
+import type { Target, TargetTerms } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
 import type { StrategyPeriod } from './log';
 
@@ -11,6 +12,8 @@ export interface Standing {
   period: number;
   latestDrift: EntryOf<'drift'> | null;
   lastEntryDate: Day | null;
+  /** The day of the last drift reading or observation, or else the strategy's start. */
+  reviewedOn: Day;
   entryCount: number;
 }
 
@@ -22,6 +25,7 @@ export function standingOf(periods: readonly StrategyPeriod[]): Standing {
     period: periods.length,
     latestDrift: null,
     lastEntryDate: null,
+    reviewedOn: periods[0]!.start,
     entryCount: 0,
   };
   for (const period of periods) {
@@ -30,6 +34,7 @@ export function standingOf(periods: readonly StrategyPeriod[]): Standing {
       standing.entryCount += 1;
       standing.lastEntryDate = event.date;
       if (event.type === 'drift') standing.latestDrift = event;
+      if (event.type === 'drift' || event.type === 'observation') standing.reviewedOn = event.date;
       if (event.type === 'pause' || event.type === 'resume' || event.type === 'reset') {
         standing.state = event.type === 'pause' ? 'paused' : 'active';
         standing.since = event.date;
@@ -39,7 +44,14 @@ export function standingOf(periods: readonly StrategyPeriod[]): Standing {
   return standing;
 }
 
-/** The band includes its edge. Null where the strategy has no band. */
-export function isInsideBand(driftPct: Decimal | string, target: Target): boolean | null {
-  return target.tolerancePct === undefined ? null : new Decimal(driftPct).lte(target.tolerancePct);
+const MONTHS_APART = { monthly: 1, quarterly: 3, yearly: 12 };
+
+/** Null without a rhythm, and while paused. */
+export function nextReviewOn({ reviewEvery }: Target, { state, reviewedOn }: Standing): Day | null {
+  return reviewEvery && state === 'active' ? shiftMonths(reviewedOn, MONTHS_APART[reviewEvery]) : null;
+}
+
+/** The band includes its edge. Null where the version has no band. */
+export function isInsideBand(driftPct: Decimal | string, { tolerancePct }: TargetTerms): boolean | null {
+  return tolerancePct === undefined ? null : new Decimal(driftPct).lte(tolerancePct);
 }

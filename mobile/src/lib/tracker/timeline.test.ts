@@ -1,7 +1,6 @@
 import { periodsOf } from './log';
-import { entry, strategy, weights } from './testing/builders';
+import { entry, revised, strategy } from './testing/builders';
 import { buildTimeline, NO_FILTER, type TimelineFilter } from './timeline';
-import { reviseWeights } from './versions';
 
 const log = [
   entry('observation', '2024-01-10', { text: 'Rates (10y) look high' }),
@@ -10,10 +9,7 @@ const log = [
   entry('drift', '2024-02-20'),
   entry('fee', '2024-02-20'),
 ];
-const target = reviseWeights(strategy(), weights({ ALFA: 60, CHRL: 40 }), {
-  date: '2024-02-20',
-  seq: log[4].seq,
-});
+const target = revised(strategy(), '2024-02-20', { ALFA: 60, CHRL: 40 }, { seq: log[4].seq });
 
 function outline(filter: Partial<TimelineFilter>): string {
   const { rows } = buildTimeline(periodsOf(target, log), { ...NO_FILTER, ...filter });

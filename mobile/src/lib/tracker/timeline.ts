@@ -61,7 +61,7 @@ function matcherFor({ types, from, to, search }: TimelineFilter): (event: LogEve
 function searchableText(event: LogEvent): string {
   switch (event.type) {
     case 'weights':
-      return diffWeights(event.before, event.after)
+      return diffWeights(event.before.items, event.after.items)
         .map((edit) => edit.symbol)
         .join(' ');
     case 'trade':

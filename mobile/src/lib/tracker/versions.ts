@@ -1,11 +1,64 @@
 import type { Day } from '@stock-research/market/day';
 import { Decimal } from '../money';
-import type { Target, Weight } from '../records/target';
+import type { Target, TargetTerms, Weight } from '../records/target';
 import type { LogPosition } from './sequence';
 
-/** The version of the target that held at the end of `date`. */
-export function weightsOn(target: Target, date: Day): Weight[] {
-  return (target.earlierVersions.find((version) => date < version.replacedOn) ?? target).items;
+/** Weights and a band, in force from `since`. Within that day it comes before the entries from `seq` on. */
+export interface TargetVersion extends TargetTerms {
+  since: Day;
+  seq: number;
+}
+
+/** Oldest first. The first is dated at the strategy's start. */
+export function versionsOf(target: Target): TargetVersion[] {
+  const { earlierVersions, startDate } = target;
+  return [...earlierVersions, target].map(({ items, tolerancePct }, index) => ({
+    items,
+    tolerancePct,
+    since: earlierVersions[index - 1]?.replacedOn ?? startDate,
+    seq: earlierVersions[index - 1]?.beforeSeq ?? 0,
+  }));
+}
+
+function withVersions(target: Target, versions: readonly TargetVersion[]): Target {
+  const earlierVersions = versions.slice(1).map(({ since, seq }, index) => {
+    const { items, tolerancePct } = versions[index]!;
+    return { items, tolerancePct, replacedOn: since, beforeSeq: seq };
+  });
+  const { items, tolerancePct } = versions.at(-1)!;
+  return { ...target, items, tolerancePct, earlierVersions };
+}
+
+/** The target with its start moved back to `date`, if that is earlier. */
+export function startingBy(target: Target, date: Day | undefined): Target {
+  return date !== undefined && date < target.startDate ? { ...target, startDate: date } : target;
+}
+
+/** Adds a version, or replaces the one at `index`. It takes its place by date, and one from before the start moves that. */
+export function putVersion(target: Target, version: TargetVersion, index?: number): Target {
+  const versions = versionsOf(target);
+  versions[index ?? versions.length] = version;
+  versions.sort((a, b) => a.since.localeCompare(b.since) || a.seq - b.seq);
+  return withVersions(startingBy(target, version.since), versions);
+}
+
+/** The version before it takes over its days; those of the first go to the second. The start stays. */
+export function removeVersion(target: Target, index: number): Target {
+  return withVersions(
+    target,
+    versionsOf(target).filter((_, at) => at !== index),
+  );
+}
+
+/** The version in force at a place in the log, or without `seq` at the end of the day. */
+export function versionAt(
+  target: Target,
+  { date, seq = Infinity }: { date: Day; seq?: number },
+): TargetVersion {
+  const next = target.earlierVersions.findIndex(
+    ({ replacedOn, beforeSeq }) => date < replacedOn || (date === replacedOn && seq < beforeSeq),
+  );
+  return versionsOf(target).at(next)!;
 }
 
 /** A side is null where the asset was not in that version. */
@@ -15,7 +68,7 @@ export interface WeightEdit {
   toPct: string | null;
 }
 
-export function pairWeights(before: readonly Weight[], after: readonly Weight[]): WeightEdit[] {
+function pairWeights(before: readonly Weight[], after: readonly Weight[]): WeightEdit[] {
   const from = new Map(before.map((item) => [item.symbol, item.weightPct]));
   const to = new Map(after.map((item) => [item.symbol, item.weightPct]));
   const symbols = [...new Set([...to.keys(), ...from.keys()])];
@@ -33,35 +86,31 @@ export function diffWeights(before: readonly Weight[], after: readonly Weight[])
   );
 }
 
-/** Versions stay in order, so new weights cannot apply from before this day. */
-export function lastRevisedOn(target: Target): Day | undefined {
-  return target.earlierVersions.at(-1)?.replacedOn;
+export function sameTerms(a: TargetTerms, b: TargetTerms): boolean {
+  return (
+    Number(a.tolerancePct ?? 0) === Number(b.tolerancePct ?? 0) && diffWeights(a.items, b.items).length === 0
+  );
 }
 
-/** The target with new weights from `at` on. The ones they replace are kept, unless nothing differs. */
-export function reviseWeights(target: Target, items: Weight[], at: LogPosition): Target {
-  if (diffWeights(target.items, items).length === 0) return { ...target, items };
-  const earliest = lastRevisedOn(target) ?? at.date;
-  const replacedOn = at.date < earliest ? earliest : at.date;
-  const replaced = { items: target.items, replacedOn, beforeSeq: at.seq };
-  return { ...target, items, earlierVersions: [...target.earlierVersions, replaced] };
-}
-
-/** A change of weights, placed among the entries. */
+/** A change of the weights or the band, placed among the entries. */
 export interface Revision extends LogPosition {
   type: 'weights';
   id: string;
-  before: Weight[];
-  after: Weight[];
+  /** Of `after`, among the versions. */
+  index: number;
+  before: TargetTerms;
+  after: TargetTerms;
 }
 
 export function revisionsOf(target: Target): Revision[] {
-  return target.earlierVersions.map((version, index) => ({
+  const versions = versionsOf(target);
+  return versions.slice(1).map((after, at) => ({
     type: 'weights',
-    id: `weights-${index}`,
-    date: version.replacedOn,
-    seq: version.beforeSeq - 0.5,
-    before: version.items,
-    after: (target.earlierVersions[index + 1] ?? target).items,
+    id: `weights-${String(at).padStart(4, '0')}`,
+    index: at + 1,
+    date: after.since,
+    seq: after.seq - 0.5,
+    before: versions[at]!,
+    after,
   }));
 }

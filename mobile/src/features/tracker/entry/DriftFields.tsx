@@ -17,7 +17,7 @@ import { MissingPrices } from './MissingPrices';
 import { t } from './strings';
 import { useMeasuring } from './useMeasuring';
 
-export function DriftFields({ control, target, currency, edited }: FieldsProps): ReactElement {
+export function DriftFields({ control, target, edited }: FieldsProps): ReactElement {
   const today = useToday();
   const date = useWatch({ control, name: 'date' });
   const { field: drift } = useController({ control, name: 'driftPct' });
@@ -67,7 +67,7 @@ export function DriftFields({ control, target, currency, edited }: FieldsProps):
         hint={t(measured.value ? 'measuredHint' : 'driftHint')}
         onChangeText={dropMeasurement}
       />
-      {measured.value && <MeasuredWeights measurement={measured.value} currency={currency} />}
+      {measured.value && <MeasuredWeights measurement={measured.value} />}
       <EntryText control={control} />
     </>
   );
@@ -78,13 +78,8 @@ function priceTime(asOf: string | undefined): string {
   return isDay(asOf) ? t('closeOf', { date: format.day(asOf) }) : format.moment(asOf);
 }
 
-function MeasuredWeights({
-  measurement,
-  currency,
-}: {
-  measurement: Measurement;
-  currency: string;
-}): ReactElement {
+function MeasuredWeights({ measurement }: { measurement: Measurement }): ReactElement {
+  const { currency } = measurement;
   function noteOf({ holding }: MeasuredAsset): string {
     if (!holding) return t('notHeld');
     const { qty, price, asOf } = holding;

@@ -8,14 +8,16 @@ import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { useGo } from '@/hooks/useGo';
 import type { Target } from '@/lib/records/target';
-import type { EntryType, TrackerEntry } from '@/lib/records/trackerEntry';
+import type { EntryDraft, EntryType, TrackerEntry } from '@/lib/records/trackerEntry';
+import { periodsOf } from '@/lib/tracker/log';
 import { unloggedTrades } from '@/lib/tracker/source';
+import { standingOf } from '@/lib/tracker/state';
 import { today } from '@/services/clock';
 import { getRecords, useRecords } from '@/store/records';
 import { nameOfEvent } from '../wording';
 import { addEntries, deleteEntry, editEntry, type Outcome, resetWithPortfolio } from './entryActions';
 import { EntryFields } from './EntryFields';
-import { blankValues, type EntryDraft, entryRule, type EntryValues, valuesOf } from './entryForm';
+import { blankValues, entryRule, type EntryValues, valuesOf } from './entryForm';
 import { t } from './strings';
 
 interface Props {
@@ -27,6 +29,8 @@ interface Props {
 function startingValues({ target, type, edited }: Props): EntryValues {
   if (edited) return valuesOf(edited);
   const { transactions, trackerEntries } = getRecords();
+  if (type === 'pause' && standingOf(periodsOf(target, trackerEntries)).state === 'paused')
+    return blankValues('pastPause', today());
   const canPick = type === 'trade' && unloggedTrades(transactions, trackerEntries, target.id).length > 0;
   return blankValues(canPick ? 'ledgerTrades' : type, today());
 }
@@ -34,7 +38,8 @@ function startingValues({ target, type, edited }: Props): EntryValues {
 export function EntrySheet(props: Props): ReactElement {
   const { target, type, edited } = props;
   const go = useGo();
-  const currency = useRecords((records) => records.settings.baseCurrency);
+  const baseCurrency = useRecords((records) => records.settings.baseCurrency);
+  const currency = edited && 'currency' in edited ? edited.currency : baseCurrency;
   const [defaultValues] = useState(() => startingValues(props));
   const [refusal, setRefusal] = useState<{ title: string; message: string } | null>(null);
   const { control, handleSubmit, getValues, formState } = useForm<EntryValues, unknown, EntryDraft[]>({
@@ -52,7 +57,7 @@ export function EntrySheet(props: Props): ReactElement {
     if (outcome.status === 'done') go.goBack();
   }
 
-  function write(drafts: EntryDraft[]): Outcome | Promise<Outcome> {
+  function write(drafts: EntryDraft[]): Promise<Outcome> {
     if (edited) return editEntry(edited, drafts[0]!);
     return getValues('alsoPortfolio')
       ? resetWithPortfolio(drafts[0]!, target.id)

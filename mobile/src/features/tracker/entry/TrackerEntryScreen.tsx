@@ -46,18 +46,18 @@ export function TrackerEntryScreen({ route: { params } }: ScreenProps<'TrackerEn
 function TypeChooser({ target }: { target: Target }): ReactElement {
   const go = useGo();
   const entries = useRecords((records) => records.trackerEntries);
-  const invalid = standingOf(periodsOf(target, entries)).state === 'paused' ? 'pause' : 'resume';
+  const paused = standingOf(periodsOf(target, entries)).state === 'paused';
   return (
     <SheetScreen title={t('chooseTitle')}>
       <View style={styles.list}>
-        {TYPES.filter((type) => type !== invalid).map((type) => (
+        {TYPES.filter((type) => paused || type !== 'resume').map((type) => (
           <ListRow
             key={type}
             bare
             icon={EVENT_LOOK[type].icon}
             iconTone={EVENT_LOOK[type].tone}
-            title={nameOfEvent(type)}
-            detail={t(`${type}Detail`)}
+            title={paused && type === 'pause' ? t('pastPause') : nameOfEvent(type)}
+            detail={t(paused && type === 'pause' ? 'pastPauseDetail' : `${type}Detail`)}
             onPress={() => go.setParams({ type })}
           />
         ))}

@@ -20,7 +20,7 @@ import { t } from './strings';
 import { TradePicker } from './TradePicker';
 
 export function TradeFields(props: FieldsProps): ReactElement {
-  const { control, kind, currency, edited } = props;
+  const { control, kind, edited } = props;
   const sources = [
     { value: 'ledgerTrades', label: t('fromLedger') },
     { value: 'trade', label: t('typeIt') },
@@ -32,9 +32,7 @@ export function TradeFields(props: FieldsProps): ReactElement {
       )}
       {kind === 'trade' && <TypedTrade {...props} />}
       {kind === 'ledgerTrades' && <TradePicker {...props} />}
-      {kind === 'copiedTrade' && edited?.type === 'trade' && (
-        <CopiedTrade entry={edited} currency={currency} />
-      )}
+      {kind === 'copiedTrade' && edited?.type === 'trade' && <CopiedTrade entry={edited} />}
       <EntryText control={control} />
     </>
   );
@@ -66,15 +64,16 @@ function TypedTrade({ control, currency }: FieldsProps): ReactElement {
   );
 }
 
-function CopiedTrade({ entry, currency }: { entry: EntryOf<'trade'>; currency: string }): ReactElement {
+function CopiedTrade({ entry }: { entry: EntryOf<'trade'> }): ReactElement {
+  const { currency } = entry;
   return (
     <>
-      <SourceNotice entry={entry} currency={currency} />
+      <SourceNotice entry={entry} />
       <Facts
         facts={[
           { label: t('date'), value: format.day(entry.date) },
           { label: t('symbol'), value: entry.symbol },
-          { label: tracker('trade'), value: tradeLine(entry, currency) },
+          { label: tracker('trade'), value: tradeLine(entry) },
           { label: t('gross'), value: format.money(entry.amount, currency) },
           { label: tracker('fee'), value: format.money(entry.fee, currency) },
         ]}
@@ -83,7 +82,7 @@ function CopiedTrade({ entry, currency }: { entry: EntryOf<'trade'>; currency: s
   );
 }
 
-function SourceNotice({ entry, currency }: { entry: EntryOf<'trade'>; currency: string }): ReactElement {
+function SourceNotice({ entry }: { entry: EntryOf<'trade'> }): ReactElement {
   const go = useGo();
   const source = useTradeSource(entry);
   if (!source || !('transaction' in source)) {
@@ -94,8 +93,8 @@ function SourceNotice({ entry, currency }: { entry: EntryOf<'trade'>; currency: 
     { label: t('openSource'), onPress: () => go.navigate('Transaction', { id: transaction.id }) },
   ];
   if (status === 'unchanged') return <Notice message={t('unchanged')} actions={actions} />;
-  const now = copyTrade(transaction, currency);
-  const trade = joinParts(now.symbol, tradeLine(now, currency), feeLine(now, currency), format.day(now.date));
+  const now = copyTrade(transaction, entry.currency);
+  const trade = joinParts(now.symbol, tradeLine(now), feeLine(now), format.day(now.date));
   return (
     <Notice kind="warning" title={t('changedTitle')} message={t('changed', { trade })} actions={actions} />
   );

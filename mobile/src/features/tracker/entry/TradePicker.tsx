@@ -31,6 +31,7 @@ export function TradePicker({ control, target, currency }: FieldsProps): ReactEl
   const wanted = normalizeSymbol(search);
   const matches = trades.filter((trade) => trade.symbol.includes(wanted));
   const pickedIds = new Set(field.value.map((trade) => trade.id));
+  const unpicked = matches.filter(({ id, date }) => date >= target.startDate && !pickedIds.has(id));
 
   function choose(trade: Trade, picked: boolean): void {
     field.onChange(picked ? [...field.value, trade] : field.value.filter(({ id }) => id !== trade.id));
@@ -44,18 +45,24 @@ export function TradePicker({ control, target, currency }: FieldsProps): ReactEl
       {matches.length === 0 && (
         <Text tone="quiet">{t(trades.length === 0 ? 'allLogged' : 'noTradeMatches')}</Text>
       )}
+      {unpicked.length > 1 && (
+        <Button
+          variant="plain"
+          icon="check-square-o"
+          label={t(pickedIds.size === 0 ? 'pickAll' : 'pickRest', {
+            shown: format.quantity(unpicked.length),
+          })}
+          onPress={() => field.onChange([...field.value, ...unpicked])}
+        />
+      )}
       {matches.slice(0, room).map((trade) => {
         const terms = copyTrade(trade, currency);
         return (
           <Toggle
             key={trade.id}
             checkbox
-            label={joinParts(trade.symbol, tradeLine(terms, currency))}
-            detail={joinParts(
-              format.day(trade.date),
-              format.money(terms.amount, currency),
-              feeLine(terms, currency),
-            )}
+            label={joinParts(trade.symbol, tradeLine(terms))}
+            detail={joinParts(format.day(trade.date), format.money(terms.amount, currency), feeLine(terms))}
             value={pickedIds.has(trade.id)}
             onChange={(picked) => choose(trade, picked)}
           />

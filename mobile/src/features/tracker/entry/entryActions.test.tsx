@@ -6,6 +6,7 @@ import { copyStrategy, putStrategy, removeStrategy } from '@/lib/tracker/changes
 import { periodsOf } from '@/lib/tracker/log';
 import { standingOf } from '@/lib/tracker/state';
 import { entry, strategy, weights } from '@/lib/tracker/testing/builders';
+import { removeVersion } from '@/lib/tracker/versions';
 import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -29,6 +30,7 @@ const step = fc.record({
     'delete',
     'undo',
     'revise',
+    'unrevise',
     'copy',
     'drop',
     'both',
@@ -55,20 +57,19 @@ async function perform({ action, type, date, pick }) {
   const chosen = trackerEntries[pick % trackerEntries.length];
   const source = type === 'trade' && pick % 2 ? { transactionId: transactions[1].id } : {};
 
-  if (action === 'add') addEntries([entry(type, date, source)], target.id);
-  if (action === 'move' && chosen) editEntry(chosen, { ...chosen, date });
+  if (action === 'add') await addEntries([entry(type, date, source)], target.id);
+  if (action === 'move' && chosen) await editEntry(chosen, { ...chosen, date });
   if (action === 'delete' && chosen) await deleteEntry(chosen);
   if (action === 'both') await resetWithPortfolio(entry('reset', date), target.id);
   if (action === 'undo') jest.mocked(showToast).mock.lastCall?.[0].action?.onPress();
   if (action === 'copy')
     saveWithUndo(putStrategy(copyStrategy(target, targets, { ...target, id: newId() })), '');
   if (action === 'drop' && targets.length > 1) saveWithUndo(removeStrategy(target.id, trackerEntries), '');
+  if (action === 'unrevise' && target.earlierVersions.length > 0)
+    saveWithUndo(putStrategy(removeVersion(target, pick % 2)), '');
   if (action === 'revise') {
     const items = weights({ ALFA: pick, BRVO: 100 - pick });
-    saveWithUndo(
-      putStrategy(strategyFrom({ ...target, items, tolerancePct: '', appliesFrom: date }, target)),
-      '',
-    );
+    saveWithUndo(putStrategy(strategyFrom({ ...target, items, rhythm: 'never', since: date }, target)), '');
   }
 }
 
@@ -89,7 +90,7 @@ function expectStateToFollowTheLog({ targets, trackerEntries }) {
 test('only a confirmed portfolio reset changes the ledger, and the state follows the last pause, resume or reset', () =>
   fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
-      resetStore({ put: { transactions, targets: [strategy()] } });
+      resetStore({ put: { transactions, targets: [strategy({ startDate: '2024-02-01' })] } });
       jest.mocked(showToast).mockClear();
       let ledgerAfterUndo = transactions;
 

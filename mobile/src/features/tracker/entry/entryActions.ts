@@ -1,20 +1,21 @@
 import { confirm } from '@/components/ui/confirm';
 import { planChange } from '@/lib/ledgerChange/planChange';
 import type { Change } from '@/lib/records/collections';
-import { nextSeq } from '@/lib/records/fields';
-import type { EntryOf, TrackerEntry } from '@/lib/records/trackerEntry';
-import { putEntries, putResetWithPortfolio, removeEntries } from '@/lib/tracker/changes';
+import type { EntryDraft, EntryOf, TrackerEntry } from '@/lib/records/trackerEntry';
+import { placeEntries, putEntries, putResetWithPortfolio, removeEntries } from '@/lib/tracker/changes';
 import { entriesOf, findSequenceBreak, partnerOf } from '@/lib/tracker/sequence';
+import { startingBy } from '@/lib/tracker/versions';
 import { today } from '@/services/clock';
 import { refuseHaptic } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { commit, getLedger, getRecords } from '@/store/records';
+import { targetOf } from '@/kits/analysis/targets';
 import { currentContext } from '@/kits/ledgerChange/changeContext';
 import { describeRefusal } from '@/kits/saving/describeRefusal';
 import { announceSave } from '@/kits/saving/saveWithUndo';
 import { describeTrackerRefusal } from '@/kits/saving/describeTrackerRefusal';
-import type { EntryDraft } from './entryForm';
+import { agreeToStart } from '../agreeToStart';
 import { t } from './strings';
 
 export type Outcome = { status: 'done' | 'declined' } | { status: 'refused'; reason: string };
@@ -31,16 +32,38 @@ function attempt(change: () => Change, message: string): Outcome {
 }
 
 function place(drafts: readonly EntryDraft[], targetId: string): TrackerEntry[] {
-  const firstSeq = nextSeq(getRecords().trackerEntries);
-  return drafts.map((draft, index) => ({ ...draft, id: newId(), seq: firstSeq + index, targetId }));
+  return placeEntries(drafts, targetId, getRecords().trackerEntries, newId);
 }
 
-export function addEntries(drafts: readonly EntryDraft[], targetId: string): Outcome {
-  return attempt(() => putEntries(place(drafts, targetId)), t('saved', { count: drafts.length }));
+/** Entries from before the strategy's start move it, in the same write, if the user agrees. */
+async function attemptFrom(
+  drafts: readonly EntryDraft[],
+  targetId: string,
+  change: () => Change,
+  message: string,
+): Promise<Outcome> {
+  const date = drafts.map((draft) => draft.date).sort()[0]!;
+  const target = targetOf(getRecords().targets, targetId);
+  if (!target || date >= target.startDate) return attempt(change, message);
+  if (!(await agreeToStart(target, date))) return { status: 'declined' };
+  return attempt(() => {
+    const { put, ...rest } = change();
+    return { ...rest, put: { ...put, targets: [startingBy(target, date)] } };
+  }, message);
 }
 
-export function editEntry(entry: TrackerEntry, draft: EntryDraft): Outcome {
-  return attempt(() => putEntries([{ ...entry, ...draft }]), t('saved', { count: 1 }));
+export function addEntries(drafts: readonly EntryDraft[], targetId: string): Promise<Outcome> {
+  const message = t('saved', { count: drafts.length });
+  return attemptFrom(drafts, targetId, () => putEntries(place(drafts, targetId)), message);
+}
+
+export function editEntry(entry: TrackerEntry, draft: EntryDraft): Promise<Outcome> {
+  return attemptFrom(
+    [draft],
+    entry.targetId,
+    () => putEntries([{ ...entry, ...draft }]),
+    t('saved', { count: 1 }),
+  );
 }
 
 export async function resetWithPortfolio(draft: EntryDraft, targetId: string): Promise<Outcome> {
@@ -52,10 +75,11 @@ export async function resetWithPortfolio(draft: EntryDraft, targetId: string): P
     danger: true,
   });
   if (!agreed) return { status: 'declined' };
-  return attempt(() => {
+  function resetBoth(): Change {
     const entry = place([draft], targetId)[0] as EntryOf<'reset'>;
     return planChange(putResetWithPortfolio(entry, { id: newId(), date: today() }), currentContext()).change;
-  }, t('bothReset'));
+  }
+  return attemptFrom([draft], targetId, resetBoth, t('bothReset'));
 }
 
 /** A pause or resume that cannot go alone may go with its partner; otherwise neither could ever be deleted. */

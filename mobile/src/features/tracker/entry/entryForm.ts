@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { dayRule, noteRule, numberRule } from '@/components/form/rules';
 import { grossOf, MAX_WHOLE_DIGITS, minorUnits } from '@/lib/money';
 import type { Trade } from '@/lib/records/transaction';
-import type { EntryType, Measurement, TrackerEntry } from '@/lib/records/trackerEntry';
-import { PERCENT_DECIMALS } from '@/lib/tracker/measure';
+import type { EntryDraft, EntryType, Measurement, TrackerEntry } from '@/lib/records/trackerEntry';
+import { PERCENT_DECIMALS } from '@/lib/tracker/drift';
 import { byLogOrder } from '@/lib/tracker/sequence';
 import { copyTrade } from '@/lib/tracker/source';
 import { format } from '@/services/locale';
@@ -32,10 +32,6 @@ export interface EntryValues {
   alsoPortfolio: boolean;
 }
 
-type Unplaced<Entry> = Entry extends unknown ? Omit<Entry, 'id' | 'seq' | 'targetId'> : never;
-
-/** An entry before it has its place in a log. */
-export type EntryDraft = Unplaced<TrackerEntry>;
 export type EntryControl = Control<EntryValues, unknown, EntryDraft[]>;
 
 export function blankValues(kind: FormKind, today: Day): EntryValues {
@@ -99,7 +95,7 @@ function typedTradeRule(common: Common, currency: string): Rule {
         message: t(gross.isZero() ? 'zeroGross' : 'hugeGross'),
       });
     }
-    return [{ type: 'trade', ...trade, amount: gross.toString() }];
+    return [{ type: 'trade', ...trade, amount: gross.toString(), currency }];
   });
 }
 
@@ -139,7 +135,7 @@ export function entryRule(kind: FormKind, currency: string, edited: TrackerEntry
     case 'fee':
       return z
         .object({ ...common, amount: numberRule({ positive: true, decimals: minorUnits(currency) }) })
-        .transform((fields) => [{ type: kind, ...fields }]);
+        .transform((fields) => [{ type: kind, ...fields, currency }]);
     case 'drift':
       return driftRule(common);
     case 'trade':

@@ -7,6 +7,8 @@ export const t = defineStrings('trackerEntry', {
   tradeDetail: 'Typed, or picked from the portfolio',
   feeDetail: 'A cost that is not part of a trade',
   pauseDetail: 'Stop following the strategy for now',
+  pastPause: 'Earlier pause',
+  pastPauseDetail: 'One that is already over',
   resumeDetail: 'Follow the strategy again',
   resetDetail: 'Start a new period',
 
@@ -72,6 +74,8 @@ export const t = defineStrings('trackerEntry', {
   allLogged: 'The portfolio has no trades that this strategy has not logged.',
   noTradeMatches: 'No trade matches.',
   showMore: 'Show more',
+  pickAll: 'Choose all {{shown}} since the start',
+  pickRest: 'Choose the other {{shown}} since the start',
   pickOne: 'Choose at least one trade',
   logTrades_one: 'Log 1 trade',
   logTrades_other: 'Log {{count}} trades',

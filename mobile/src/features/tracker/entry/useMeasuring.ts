@@ -4,7 +4,7 @@ import type { Target } from '@/lib/records/target';
 import type { Measurement } from '@/lib/records/trackerEntry';
 import { measureDrift, type MeasureResult, type Price } from '@/lib/tracker/measure';
 import { usablePrices } from '@/lib/tracker/prices';
-import { weightsOn } from '@/lib/tracker/versions';
+import { versionAt } from '@/lib/tracker/versions';
 import { priceDay, type PricedDay } from './priceDay';
 
 interface Measuring {
@@ -27,7 +27,7 @@ export function useMeasuring(
 
   function settle(day: PricedDay, typed: ReadonlyMap<string, Price>): void {
     const prices = new Map([...usablePrices(day.pricings), ...typed]);
-    const result = measureDrift(day.portfolio, prices, weightsOn(target, day.date));
+    const result = measureDrift(day.portfolio, prices, versionAt(target, day).items);
     setLast({ day, result });
     if (result.status !== 'measured') return;
     const onSample = day.sample && prices.size > typed.size;

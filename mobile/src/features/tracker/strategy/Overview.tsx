@@ -12,10 +12,19 @@ import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import type { StrategyPeriod } from '@/lib/tracker/log';
 import { reviewPeriod } from '@/lib/tracker/review';
 import { standingOf } from '@/lib/tracker/state';
+import { versionAt } from '@/lib/tracker/versions';
 import { format } from '@/services/locale';
 import { useLedger } from '@/store/records';
 import { t as tracker } from '../strings';
-import { bandVerdict, counted, EVENT_LOOK, joinParts, percentText, STATE_LOOK } from '../wording';
+import {
+  amountsText,
+  bandVerdict,
+  counted,
+  EVENT_LOOK,
+  joinParts,
+  percentText,
+  STATE_LOOK,
+} from '../wording';
 import { CurrentWeights } from './CurrentWeights';
 import { DriftChart } from './DriftChart';
 import { t } from './strings';
@@ -67,7 +76,10 @@ function Summary({ periods, context: { target, currency }, today }: Props & { to
   const { state, since, period, latestDrift } = standingOf(periods);
   const review = reviewPeriod(periods.at(-1)!, target, today);
   const driftDetail = latestDrift
-    ? joinParts(format.day(latestDrift.date), bandVerdict(latestDrift.driftPct, target)?.text)
+    ? joinParts(
+        format.day(latestDrift.date),
+        bandVerdict(latestDrift.driftPct, versionAt(target, latestDrift))?.text,
+      )
     : t('notLogged');
   return (
     <TileGrid>
@@ -100,8 +112,8 @@ function Summary({ periods, context: { target, currency }, today }: Props & { to
         icon={EVENT_LOOK.trade.icon}
         color={pink}
         label={t('tradedInPeriod')}
-        value={format.money(review.traded, currency)}
-        detail={t('tradesAndFees', { ...counted(review.trades), fees: format.money(review.fees, currency) })}
+        value={amountsText(review.traded, currency)}
+        detail={t('tradesAndFees', { ...counted(review.trades), fees: amountsText(review.fees, currency) })}
       />
       {wide && (
         <FigureTile
@@ -109,7 +121,7 @@ function Summary({ periods, context: { target, currency }, today }: Props & { to
           icon={EVENT_LOOK.fee.icon}
           color={orange}
           label={t('fees')}
-          value={format.money(review.fees, currency)}
+          value={amountsText(review.fees, currency)}
           detail={t('thisPeriod')}
         />
       )}

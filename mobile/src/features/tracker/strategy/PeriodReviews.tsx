@@ -8,10 +8,10 @@ import { useToday } from '@/hooks/useToday';
 import type { Decimal } from '@/lib/money';
 import type { Target } from '@/lib/records/target';
 import type { StrategyPeriod } from '@/lib/tracker/log';
-import { type PeriodReview, reviewPeriod } from '@/lib/tracker/review';
+import { type Amounts, type PeriodReview, reviewPeriod } from '@/lib/tracker/review';
 import { format } from '@/services/locale';
 import { t as tracker } from '../strings';
-import { percentText } from '../wording';
+import { amountsText, percentText } from '../wording';
 import { t } from './strings';
 
 const SIDE_BY_SIDE = { phone: 2, wide: 4 };
@@ -62,11 +62,11 @@ export function PeriodReviews({ target, periods, currency }: Props): ReactElemen
   );
 }
 
-function insideBand({ readings, readingsInsideBand }: PeriodReview): string {
-  if (readingsInsideBand === null) return t('noBand');
+function insideBand({ readingsWithBand, readingsInsideBand }: PeriodReview): string {
+  if (readingsWithBand === 0) return t('none');
   return t('insideCount', {
     inside: format.quantity(readingsInsideBand),
-    readings: format.quantity(readings),
+    readings: format.quantity(readingsWithBand),
   });
 }
 
@@ -75,7 +75,7 @@ function reviewLines(reviews: PeriodReview[], currency: string): Line[] {
     cells: [label, ...reviews.map(cellOf)],
     total,
   });
-  const money = (amount: Decimal): string => format.money(amount, currency);
+  const money = (amounts: Amounts): string => amountsText(amounts, currency);
   const drift = (pct: Decimal | null): string => (pct ? percentText(pct) : t('none'));
   return [
     line(t('from'), ({ period }) => format.day(period.start)),

@@ -19,11 +19,10 @@ import { counted } from '../wording';
 interface Props {
   target: Target;
   periods: readonly StrategyPeriod[];
-  currency: string;
   onClose: () => void;
 }
 
-export function StrategyMenu({ target, periods, currency, onClose }: Props): ReactElement {
+export function StrategyMenu({ target, periods, onClose }: Props): ReactElement {
   const go = useGo();
 
   function duplicate(): void {
@@ -35,7 +34,7 @@ export function StrategyMenu({ target, periods, currency, onClose }: Props): Rea
   }
 
   function exportLog(): void {
-    const text = logToCsv(target, periods, currency);
+    const text = logToCsv(target, periods);
     shareTextFile({ name: `${target.name} log ${today()}.csv`, mimeType: 'text/csv', text }).catch(() =>
       showToast({ message: t('exportFailed'), important: true }),
     );

@@ -14,11 +14,11 @@ import { t as tracker } from '../strings';
 import { useTarget } from '../useTarget';
 import { Overview } from './Overview';
 import { PeriodReviews } from './PeriodReviews';
-import { RevisionSheet } from './RevisionSheet';
 import { StrategyMenu } from './StrategyMenu';
 import { t } from './strings';
 import { TimelineFilters } from './TimelineFilters';
 import { type RowContext, TimelineItem } from './TimelineItem';
+import { VersionSheet } from './VersionSheet';
 
 const VIEWS = ['overview', 'timeline', 'review'] as const;
 
@@ -105,15 +105,8 @@ function StrategyPage({ target }: { target: Target }): ReactElement {
         renderItem={(row) => <TimelineItem row={row} context={context} />}
         empty={onTimeline ? emptyTimeline : undefined}
       />
-      {menuOpen && (
-        <StrategyMenu
-          target={target}
-          periods={periods}
-          currency={currency}
-          onClose={() => setMenuOpen(false)}
-        />
-      )}
-      {revision && <RevisionSheet revision={revision} onClose={() => setRevision(null)} />}
+      {menuOpen && <StrategyMenu target={target} periods={periods} onClose={() => setMenuOpen(false)} />}
+      {revision && <VersionSheet target={target} index={revision.index} onClose={() => setRevision(null)} />}
     </>
   );
 }

@@ -9,10 +9,11 @@ import type { Target } from '@/lib/records/target';
 import type { LogEvent, StrategyPeriod } from '@/lib/tracker/log';
 import type { TradeSource } from '@/lib/tracker/source';
 import type { TimelineRow } from '@/lib/tracker/timeline';
-import { diffWeights, type WeightEdit } from '@/lib/tracker/versions';
+import { diffWeights, type Revision, versionAt, type WeightEdit } from '@/lib/tracker/versions';
 import { format } from '@/services/locale';
 import { useTradeSource } from '../useTradeSource';
 import {
+  bandLine,
   bandVerdict,
   EVENT_LOOK,
   feeLine,
@@ -63,8 +64,7 @@ export function EventRow({ event, context }: { event: LogEvent; context: RowCont
   const source = useTradeSource(event.type === 'trade' ? event : undefined);
   const { icon, tone } = EVENT_LOOK[event.type];
   const { summary, ...look } = describeEvent(event, context);
-  const words =
-    event.type === 'weights' ? diffWeights(event.before, event.after).map(editLine).join(' · ') : event.text;
+  const words = event.type === 'weights' ? revisionLine(event) : event.text;
   const warning = warningFor(event, source);
   return (
     <ListRow
@@ -82,10 +82,10 @@ export function EventRow({ event, context }: { event: LogEvent; context: RowCont
 
 type EventLook = Partial<ComponentProps<typeof ListRow>> & { summary?: string };
 
-function describeEvent(event: LogEvent, { target, currency }: RowContext): EventLook {
+function describeEvent(event: LogEvent, { target }: RowContext): EventLook {
   switch (event.type) {
     case 'drift': {
-      const verdict = bandVerdict(event.driftPct, target);
+      const verdict = bandVerdict(event.driftPct, versionAt(target, event));
       return {
         summary: t(event.measurement ? 'measured' : 'typed'),
         value: percentText(event.driftPct),
@@ -97,16 +97,16 @@ function describeEvent(event: LogEvent, { target, currency }: RowContext): Event
       return {
         title: event.symbol,
         symbol: true,
-        summary: tradeLine(event, currency),
-        value: format.money(event.amount, currency),
-        subvalue: feeLine(event, currency),
+        summary: tradeLine(event),
+        value: format.money(event.amount, event.currency),
+        subvalue: feeLine(event),
       };
     case 'fee':
-      return { value: format.money(event.amount, currency) };
+      return { value: format.money(event.amount, event.currency) };
     case 'reset':
       return { summary: event.transactionId && t('withPortfolio') };
     case 'weights':
-      return { title: t('weightsChanged') };
+      return { title: t('targetChanged') };
     default:
       return {};
   }
@@ -116,6 +116,14 @@ function warningFor(event: LogEvent, source: TradeSource | undefined): string | 
   if (source?.status === 'changed') return t('sourceChanged');
   if (source?.status === 'deleted') return t('sourceDeleted');
   return event.type === 'drift' && event.measurement?.sample ? t('sampleData') : undefined;
+}
+
+function revisionLine({ before, after }: Revision): string {
+  const band = bandLine(after);
+  return joinParts(
+    ...diffWeights(before.items, after.items).map(editLine),
+    band !== bandLine(before) && band,
+  );
 }
 
 function editLine({ symbol, fromPct, toPct }: WeightEdit): string {

@@ -1,5 +1,6 @@
 import type { Target, Weight } from '../../records/target';
 import type { EntryOf, EntryType } from '../../records/trackerEntry';
+import { putVersion, type TargetVersion } from '../versions';
 
 export function weights(pcts: Record<string, number | string>): Weight[] {
   return Object.entries(pcts).map(([symbol, pct]) => ({ symbol, weightPct: String(pct) }));
@@ -20,8 +21,8 @@ export function strategy(fields: Partial<Target> = {}): Target {
 const DEFAULTS: Partial<Record<EntryType, object>> = {
   observation: { text: 'A note' },
   drift: { driftPct: '5' },
-  trade: { side: 'buy', symbol: 'ALFA', qty: '10', price: '100', fee: '0', amount: '1000' },
-  fee: { amount: '10' },
+  trade: { side: 'buy', symbol: 'ALFA', qty: '10', price: '100', fee: '0', amount: '1000', currency: 'USD' },
+  fee: { amount: '10', currency: 'USD' },
 };
 
 let entriesMade = 0;
@@ -35,4 +36,14 @@ export function entry<Type extends EntryType>(
   const seq = ++entriesMade;
   const common = { id: `entry-${seq}`, seq, targetId: 'core', type, date, text: '' };
   return { ...common, ...DEFAULTS[type], ...fields } as EntryOf<Type>;
+}
+
+/** The target with other weights from `since` on, and the band given or else none. */
+export function revised(
+  target: Target,
+  since: string,
+  pcts: Record<string, number>,
+  more: Partial<TargetVersion> = {},
+): Target {
+  return putVersion(target, { since, seq: 0, items: weights(pcts), ...more });
 }

@@ -17,6 +17,7 @@ const MEASUREMENT = {
       holding: { qty: '70', price: '50.14', asOf: '2024-05-01' },
     },
   ],
+  currency: 'USD',
   cash: '170',
   cashPct: '1.7',
 };
