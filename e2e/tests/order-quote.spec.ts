@@ -138,7 +138,7 @@ test.describe('dated earlier', () => {
     await openOrder(page, 'symbol=AAA', cash);
     for (const [date, why] of [
       ['2023-05-01', 'The first close for AAA is on 2 Jan 2024.'],
-      ['2024-07-08', 'is on 28 Jun 2024, more than five trading days earlier.'],
+      ['2024-07-09', 'is on 28 Jun 2024, more than five trading days earlier.'],
     ] as const) {
       await fillOrder(page, { Date: date });
       await quoteButton(page).click();

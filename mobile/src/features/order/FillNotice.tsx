@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { format } from '@/services/locale';
 import { describeMarketError } from '@/kits/market/describeMarketError';
 import { RetryButton } from '@/kits/market/RetryButton';
-import { describeFillTime, describeNoFill } from './describeFill';
+import { describeFillTime, describeNoFill } from '@/kits/quotes/describeFill';
 import { t } from './strings';
 import type { Order } from './useOrder';
 
@@ -13,12 +13,13 @@ import type { Order } from './useOrder';
 export function FillNotice({ order, onRetry }: { order: Order; onRetry: () => void }): ReactElement | null {
   const { typed, quoteFill, context } = order;
   const { attempt } = quoteFill;
+  const { symbol = '' } = typed;
   const { currency } = context.ledger;
 
   if (attempt.status === 'none') {
     // Another currency bars the whole order, and the sheet says so above.
     if (attempt.reason.code === 'otherCurrency') return null;
-    return <Notice message={`${describeNoFill(attempt.reason, typed.symbol ?? '')} ${t('typeInstead')}`} />;
+    return <Notice message={`${describeNoFill(attempt.reason, symbol, currency)} ${t('typeInstead')}`} />;
   }
   if (attempt.status !== 'failed') return null;
 
@@ -26,7 +27,11 @@ export function FillNotice({ order, onRetry }: { order: Order; onRetry: () => vo
   const offer = cached ? t('cachedOffer', { time: describeFillTime(cached) }) : t('typeInstead');
   return (
     <Stack gap="sm">
-      <Notice kind="warning" title={describeMarketError(error, typed.symbol)} message={offer} />
+      <Notice
+        kind="warning"
+        title={error ? describeMarketError(error, symbol) : t('leftOut', { symbol })}
+        message={offer}
+      />
       <Inline wrap>
         {cached && (
           <Button

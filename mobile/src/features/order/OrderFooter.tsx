@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { type Fact, Facts } from '@/components/ui/Facts';
+import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Decimal } from '@/lib/money';
@@ -14,10 +16,10 @@ function headlineOf({ plan, typed, context }: Order): Fact[] {
   const money = (amount: Decimal | undefined): string =>
     amount ? format.money(amount, context.ledger.currency) : t('unknown');
   const preview = plan?.preview;
-  const total = {
-    label: t(`total.${typed.type ?? 'buy'}`),
-    value: money(plan && totalsOf(plan.trade, context.ledger.currency).total),
-  };
+  const net = plan && totalsOf(plan.trade, context.ledger.currency).total;
+  const total: Fact = net?.isNegative()
+    ? { label: t('netCost'), value: money(net.abs()), tone: 'warning', note: t('feeOverGross') }
+    : { label: t(`total.${typed.type ?? 'buy'}`), value: money(net) };
   if (preview?.ok === false && preview.refusal.code === 'notEnoughCash') {
     return [total, { label: t('shortBy'), value: money(preview.refusal.shortfall), tone: 'loss' }];
   }
@@ -33,7 +35,7 @@ function obstacleOf({ preview, obstacle }: OrderPlan): string | undefined {
 /** Stays in view above the keyboard. Its figures keep their room while empty, so they never push a field away. */
 export function OrderFooter({ order }: { order: Order }): ReactElement {
   const { plan, typed, confirmation } = order;
-  const { confirm, busy, pause } = confirmation;
+  const { confirm, addAnother, busy, isResting, pause } = confirmation;
   const obstacle = plan && obstacleOf(plan);
   return (
     <>
@@ -46,7 +48,20 @@ export function OrderFooter({ order }: { order: Order }): ReactElement {
           {obstacle}
         </Text>
       )}
-      <Button label={t('confirm')} busy={busy} onPress={confirm} />
+      <Inline style={styles.buttons}>
+        {addAnother && (
+          <Button
+            grow
+            variant="outline"
+            label={t('addAnother')}
+            disabled={busy || isResting}
+            onPress={addAnother}
+          />
+        )}
+        <Button grow label={t('confirm')} busy={busy} disabled={isResting} onPress={confirm} />
+      </Inline>
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { buy, deposit } from '@/lib/ledger/testing/build';
 import type { Transaction } from '@/lib/records/transaction';
-import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
+import { pass, pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 
@@ -123,9 +123,54 @@ test('an old quote in an open market is refreshed at Confirm, and its change sho
   market.setStock('ALFA', { quote: { price: 101, marketState: 'open' } });
   await press('Confirm');
   await screen.findByText(/moved from \$100\.00 to \$101\.00/);
+  await press('Confirm');
   expect(trades()).toEqual([]);
+  await pass(1000);
   await press('Confirm');
   await screen.findByText('Bought 1 ALFA for $101.00');
+});
+
+test('an amount fills the quantity, fee included, and follows until the quantity is typed over', async () => {
+  await open();
+  await type('Amount', '500');
+  screen.getByText('The quantity follows once there is a price.');
+  await press(USE_QUOTE);
+  expect(valueOf('Quantity')).toBe('5');
+  await type('Fee', '5');
+  expect(valueOf('Quantity')).toBe('4');
+  await press('Fractions', 'checkbox');
+  expect(valueOf('Quantity')).toBe('4.95');
+  await press('Fractions', 'checkbox');
+  await press('Sell', 'radio');
+  expect(valueOf('Quantity')).toBe('5');
+  await type('Quantity', '2');
+  expect([valueOf('Quantity'), valueOf('Amount')]).toEqual(['2', '']);
+});
+
+test('"Save and add another" keeps the date and fee, and saves the next order as a new row', async () => {
+  await open();
+  await pickDate('Date', '2025-01-06');
+  await type('Fee', '2');
+  for (const qty of ['1', '3']) {
+    await type('Price', '100');
+    await type('Quantity', qty);
+    await press('Save and add another');
+    await screen.findByText(new RegExp(`^Bought ${qty} ALFA`));
+    expect(['Price', 'Quantity', 'Fee'].map(valueOf)).toEqual(['', '', '2']);
+    await pass(1000);
+  }
+  expect(trades()).toMatchObject(['1', '3'].map((qty) => ({ qty, date: '2025-01-06', fee: '2' })));
+});
+
+test('a sell whose fee exceeds its gross says so before it is saved', async () => {
+  start(buy('2025-01-06', 'ALFA', 1, 100));
+  await renderApp('Order', { symbol: 'ALFA', side: 'sell' });
+  await type('Price', '100');
+  await type('Quantity', '1');
+  await type('Fee', '161');
+  screen.getByLabelText('Net cost, $61.00, The fee is more than this sell brings in.');
+  await press('Confirm');
+  await screen.findByText('Sold 1 ALFA. After the fee it cost you $61.00');
 });
 
 test('too little cash names the most that fits, and saves nothing', async () => {

@@ -11,6 +11,7 @@ import { isTrade } from '@/lib/records/transactionTypes';
 import { getRecords } from '@/store/records';
 import { MissingTransaction } from '@/kits/ledgerChange/MissingTransaction';
 import { MarketNotice } from '@/kits/market/MarketNotice';
+import { describeNoFill } from '@/kits/quotes/describeFill';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SymbolField } from '@/kits/symbols/SymbolField';
@@ -23,6 +24,7 @@ import { Shortcuts } from './Shortcuts';
 import { t } from './strings';
 import { useOrder } from './useOrder';
 
+const TYPED_FIELDS = ['qty', 'amount', 'price', 'fee', 'note'] as const;
 const SIDES = (['buy', 'sell'] as const).map((value) => ({ value, label: t(value) }));
 
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>): ReactElement {
@@ -61,7 +63,7 @@ function OrderSheet({
     from: typed.date ?? context.today,
   });
   const { dirtyFields } = useFormState({ control });
-  const hasTypedText = Boolean(dirtyFields.qty || dirtyFields.price || dirtyFields.fee || dirtyFields.note);
+  const hasTypedText = TYPED_FIELDS.some((name) => dirtyFields[name]);
 
   function changeSide(side: Trade['type']): void {
     if (side === typed.type) return;
@@ -97,7 +99,11 @@ function OrderSheet({
       {foreignCurrency && (
         <Notice
           kind="error"
-          message={t('otherCurrency', { symbol: typed.symbol!, currency: foreignCurrency, base: currency })}
+          message={describeNoFill(
+            { code: 'otherCurrency', currency: foreignCurrency },
+            typed.symbol!,
+            currency,
+          )}
         />
       )}
       <SplitQuestions questions={questions} />
@@ -114,6 +120,19 @@ function OrderSheet({
         />
         <TextField
           control={control}
+          name="amount"
+          label={t('amount')}
+          unit={currency}
+          placeholder={t(`amount.${typed.type ?? 'buy'}`)}
+          numeric
+          onChangeText={shortcut.followAmount}
+          onSubmitEditing={confirmation.onEnter}
+        />
+      </FieldPair>
+      <Shortcuts order={order} />
+      <FieldPair>
+        <TextField
+          control={control}
           name="fee"
           label={t('fee')}
           unit={currency}
@@ -121,11 +140,10 @@ function OrderSheet({
           numeric
           onSubmitEditing={confirmation.onEnter}
         />
+        <TextField control={control} name="note" label={t('note')} placeholder={t('optional')} />
       </FieldPair>
-      <Shortcuts order={order} />
       <OrderRefusal order={order} />
       <OrderReview order={order} />
-      <TextField control={control} name="note" label={t('note')} placeholder={t('optional')} />
     </SheetScreen>
   );
 }

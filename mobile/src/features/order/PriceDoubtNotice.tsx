@@ -52,7 +52,7 @@ export function PriceDoubtNotice({ order }: { order: Order }): ReactElement | nu
       price: format.price(price, currency),
       ratio,
     });
-    if (!order.shortcut.percent) setNumber(form, 'qty', converted.qty);
+    if (!order.shortcut.isActive) setNumber(form, 'qty', converted.qty);
     setNumber(form, 'price', converted.price);
     setConversion({ toPrice: converted.price, message });
   };

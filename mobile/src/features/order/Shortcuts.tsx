@@ -14,8 +14,8 @@ const OPTIONS = SHORTCUT_PERCENTS.map((value) => ({
   label: format.percent(value / 100, { decimals: 0 }),
 }));
 
-function whyNoQuantity({ shortcut: { percent, sizing }, context }: Order): string | undefined {
-  if (!percent || sizing?.ok) return undefined;
+function whyNoQuantity({ shortcut: { isActive, sizing }, context }: Order): string | undefined {
+  if (!isActive || sizing?.ok) return undefined;
   if (!sizing) return t('needsTerms');
   return sizing.code === 'refused'
     ? describeLedgerRefusal(sizing.refusal, context.ledger.currency)

@@ -1,18 +1,13 @@
 import { useMemo } from 'react';
 import { useHistory } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
-import { getSourceInfo, useSourceInfo } from '@/hooks/queries/source';
+import { useSourceInfo } from '@/hooks/queries/source';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import type { OrderContext } from '@/lib/order/plan';
-import { today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { useStoreState } from '@/store/records';
-import { cachedFacts, currentContext } from '@/kits/ledgerChange/changeContext';
-
-/** The records and market data of this moment, for use after a wait. */
-export function currentOrderContext(): OrderContext {
-  return { ...currentContext(), today: today(), sample: getSourceInfo()?.sample ?? false };
-}
+import { cachedFacts } from '@/kits/ledgerChange/changeContext';
 
 interface WatchedContext {
   context: OrderContext;
@@ -22,7 +17,7 @@ interface WatchedContext {
   historyFailed: boolean;
 }
 
-/** The same for drawing. It fetches the symbol's quote and history, against which a typed price is checked. */
+/** The records and market data to draw with. It fetches the symbol's quote and history, against which a typed price is checked. */
 export function useOrderContext(symbol: string | undefined): WatchedContext {
   const { records, ledger } = useStoreState();
   const sample = useSourceInfo()?.sample ?? false;
@@ -30,6 +25,7 @@ export function useOrderContext(symbol: string | undefined): WatchedContext {
   const { data: history, isLoading: historyLoading, error } = useHistory(symbol);
   const quote = quotes.data.get(symbol ?? '');
   const day = useToday();
+  const now = useNow();
 
   const context = useMemo<OrderContext>(
     () => ({
@@ -38,9 +34,10 @@ export function useOrderContext(symbol: string | undefined): WatchedContext {
       factsOf: (asked) => (asked === symbol ? { quote, history } : cachedFacts(asked)),
       newId,
       today: day,
+      now,
       sample,
     }),
-    [records, ledger, symbol, quote, history, day, sample],
+    [records, ledger, symbol, quote, history, day, now, sample],
   );
   const historyFailed = !history && error !== null && error.code !== 'unknownSymbol';
   return { context, quoteLoading: quotes.isLoading, historyLoading, historyFailed };

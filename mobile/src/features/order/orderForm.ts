@@ -14,11 +14,11 @@ import { symbolRule } from '@/kits/symbols/SymbolField';
 export const lastFee = definePreference('lastFee', decimalSchema, '0');
 export const fractionalShares = definePreference('fractionalShares', z.boolean(), false);
 
-/** The fields as typed. */
-export type OrderFields = OrderTerms;
-export type OrderForm = UseFormReturn<OrderFields, unknown, OrderTerms>;
+/** The fields as typed. `amount` only fills the quantity. */
+export type OrderFields = OrderTerms & { amount: string };
+export type OrderForm = UseFormReturn<OrderFields, unknown, OrderFields>;
 export type OrderRules = z.ZodObject<{
-  [Name in keyof OrderTerms]: z.ZodType<OrderTerms[Name], OrderFields[Name]>;
+  [Name in keyof OrderFields]: z.ZodType<OrderFields[Name], OrderFields[Name]>;
 }>;
 
 export function orderRules(currency: string, editing: Trade | undefined): OrderRules {
@@ -27,6 +27,7 @@ export function orderRules(currency: string, editing: Trade | undefined): OrderR
     symbol: symbolRule,
     date: dayRule(editing?.date),
     qty: numberRule({ positive: true }),
+    amount: numberRule({ positive: true, decimals: minorUnits(currency), ifEmpty: '' }),
     price: numberRule({ positive: true }),
     fee: numberRule({ decimals: minorUnits(currency), ifEmpty: '0' }),
     note: noteRule,
@@ -34,8 +35,8 @@ export function orderRules(currency: string, editing: Trade | undefined): OrderR
 }
 
 /** Each field that can be read so far. */
-export function readSoFar(rules: OrderRules, fields: OrderFields): Partial<OrderTerms> {
-  const names = Object.keys(rules.shape) as (keyof OrderTerms)[];
+export function readSoFar(rules: OrderRules, fields: OrderFields): Partial<OrderFields> {
+  const names = Object.keys(rules.shape) as (keyof OrderFields)[];
   return Object.fromEntries(names.map((name) => [name, rules.shape[name].safeParse(fields[name]).data]));
 }
 
@@ -47,6 +48,7 @@ export function firstFields(params: RouteParams['Order'], editing: Trade | undef
       symbol,
       date,
       qty: format.editable(qty),
+      amount: '',
       price: format.editable(price),
       fee: format.editable(fee),
       note,
@@ -57,6 +59,7 @@ export function firstFields(params: RouteParams['Order'], editing: Trade | undef
     symbol: params?.symbol ?? '',
     date: today(),
     qty: '',
+    amount: '',
     price: '',
     fee: Number(lastFee.get()) > 0 ? format.editable(lastFee.get()) : '',
     note: '',
@@ -64,7 +67,7 @@ export function firstFields(params: RouteParams['Order'], editing: Trade | undef
 }
 
 /** Puts plain decimal text into a number field, or empties it. */
-export function setNumber(form: OrderForm, name: 'qty' | 'price', plain: string): void {
+export function setNumber(form: OrderForm, name: 'qty' | 'amount' | 'price', plain: string): void {
   form.setValue(name, format.editable(plain), { shouldDirty: true });
   form.clearErrors(name);
 }

@@ -1,21 +1,21 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { loadHistories } from '@/hooks/queries/history';
 import { fetchQuotes } from '@/hooks/queries/quotes';
 import { useGo } from '@/hooks/useGo';
-import { type Fill, isOverAMinuteAgo } from '@/lib/order/fill';
+import { agedFill, type Fill } from '@/lib/order/fill';
 import { type OrderChoices, type OrderPlan, type OrderTerms, planOrder } from '@/lib/order/plan';
 import { totalsOf } from '@/lib/order/review';
 import type { Trade } from '@/lib/records/transaction';
+import { today } from '@/services/clock';
 import { refuseHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
 import { getLedger } from '@/store/records';
 import { type Approval, useSaveChange } from '@/kits/ledgerChange/useSaveChange';
-import { needsRefresh } from '@/kits/valuation/freshQuotes';
-import { currentOrderContext } from './orderContext';
+import { currentOrderContext } from '@/kits/quotes/fetchFills';
+import { useSecondConfirm } from '@/kits/quotes/useSecondConfirm';
 import { lastFee, type OrderForm } from './orderForm';
 import { t } from './strings';
-import { fetchFill } from './useQuoteFill';
 
 /** A typed price must work against a source that hangs. Splits that come later are recorded when they do. */
 const MARKET_PATIENCE_MS = 3000;
@@ -28,13 +28,19 @@ interface Sheet {
   /** The first answers about this symbol are still on their way. */
   awaited: { quote: boolean; history: boolean };
   applyFill(fill: Fill): void;
+  /** Makes the sheet ready for another order. */
+  startNext(): void;
 }
 
 export interface Confirmation {
   confirm(): Promise<void>;
+  /** Saves and stays open. An edit has none. */
+  addAnother: (() => void) | undefined;
   /** For Enter in a field. A phone's Done key only puts the keypad away. */
   onEnter: (() => void) | undefined;
   busy: boolean;
+  /** Just after a warning or a save, so that a double tap does not count as two. */
+  isResting: boolean;
   /** Why the last Confirm stopped short of saving, for the price that it left in the field. */
   pause: { message: string; price: string } | undefined;
 }
@@ -52,83 +58,82 @@ function awaitMarket(symbol: string, awaited: Sheet['awaited']): Promise<void> {
 
 function savedMessage(trade: Trade, isEdit: boolean): string {
   const { currency } = getLedger();
-  return t(isEdit ? 'saved.edit' : `saved.${trade.type}`, {
+  const { total } = totalsOf(trade, currency);
+  return t(isEdit ? 'saved.edit' : total.isNegative() ? 'saved.atACost' : `saved.${trade.type}`, {
     symbol: trade.symbol,
     qty: format.quantity(trade.qty),
-    total: format.money(totalsOf(trade, currency).total, currency),
+    total: format.money(total.abs(), currency),
   });
 }
 
-/** The fill to save, and what the user must see first if it is not the one that was on screen. */
-async function refreshed(
-  fill: Fill,
-  { symbol, date }: OrderTerms,
-): Promise<{ fill: Fill; message?: string }> {
-  const outcome = await fetchFill(symbol, date);
-  if (outcome.status !== 'filled') {
-    const { origin } = fill.fields;
-    const fields = {
-      ...fill.fields,
-      origin: origin.kind === 'sample' ? origin : { ...origin, kind: 'cached' as const },
-    };
-    // Whoever chose the cached quote has been told already.
-    const message = fill.cached ? undefined : t('notRefreshed', { time: format.moment(fill.quote!.asOf) });
-    return { fill: { ...fill, fields, cached: true }, message };
-  }
-  const [from, to] = [fill, outcome.fill].map(({ fields }) =>
-    format.price(fields.price, getLedger().currency),
-  );
-  return { fill: outcome.fill, message: from === to ? undefined : t('priceMoved', { from: from!, to: to! }) };
-}
-
-export function useConfirmOrder({ form, choices, shown, awaited, applyFill }: Sheet): Confirmation {
+export function useConfirmOrder({
+  form,
+  choices,
+  shown,
+  awaited,
+  applyFill,
+  startNext,
+}: Sheet): Confirmation {
   const go = useGo();
   const { stage, save } = useSaveChange();
-  const [pause, setPause] = useState<Confirmation['pause']>();
-  const refreshedAt = useRef(0);
+  const second = useSecondConfirm();
+  const [warnedAt, setWarnedAt] = useState<string>();
+
+  function pause(message: string, price: string): void {
+    second.warn(message);
+    setWarnedAt(price);
+  }
 
   async function approve(terms: OrderTerms): Promise<Approval | void> {
     const typed = JSON.stringify(form.getValues());
     const isOvertaken = (): boolean => JSON.stringify(form.getValues()) !== typed;
     let { fill } = choices;
+    second.warn(undefined);
 
-    // A delayed feed is always over a minute old, so one refresh stands for a minute.
-    if (fill?.quote && needsRefresh(fill.quote) && isOverAMinuteAgo(refreshedAt.current, Date.now())) {
-      const fresh = await refreshed(fill, terms);
+    if (fill) {
+      // Whoever chose the cached quote has been told already.
+      const { fills, warning } = await second.refresh([fill], fill.cached);
+      fill = fills[0]!;
       if (isOvertaken()) return;
-      refreshedAt.current = Date.now();
-      fill = fresh.fill;
-      if (fresh.message) {
-        applyFill(fill);
-        return setPause({ message: fresh.message, price: fill.fields.price });
-      }
+      applyFill(fill);
+      if (warning) return pause(warning, fill.fields.price);
     }
 
-    const isBackdated = terms.date < currentOrderContext().today;
+    const isBackdated = terms.date < today();
     await awaitMarket(terms.symbol, {
       quote: awaited.quote && !fill,
       history: awaited.history && isBackdated,
     });
     if (isOvertaken()) return;
 
-    const plan = planOrder(terms, { ...choices, fill }, currentOrderContext());
+    const context = currentOrderContext();
+    const plan = planOrder(terms, { ...choices, fill: fill && agedFill(fill, context.now) }, context);
     if (!plan.preview.ok || plan.obstacle) return refuseHaptic();
-    if (plan.splits.length !== shown?.splits.length) {
-      return setPause({ message: t('splitsJoined'), price: terms.price });
-    }
+    if (plan.splits.length !== shown?.splits.length) return pause(t('splitsJoined'), terms.price);
     return { plan, message: savedMessage(plan.trade, choices.editing !== undefined) };
   }
 
-  async function submit(terms: OrderTerms): Promise<void> {
-    const isSaved = await save(() => {
-      setPause(undefined);
-      return approve(terms);
+  async function submit(terms: OrderTerms, staysOpen: boolean): Promise<void> {
+    const isSaved = await save(async () => {
+      const approval = await approve(terms);
+      return approval && { ...approval, staysOpen };
     });
     if (!isSaved) return;
     if (!choices.editing) lastFee.set(terms.fee);
-    go.goBack();
+    if (!staysOpen) return go.goBack();
+    second.rest();
+    startNext();
   }
 
-  const confirm = (): Promise<void> => form.handleSubmit(submit, refuseHaptic)();
-  return { confirm, onEnter: Platform.OS === 'web' ? confirm : undefined, busy: stage !== 'open', pause };
+  const confirming = (staysOpen: boolean) => async (): Promise<void> => {
+    if (!second.isTooSoon()) await form.handleSubmit((terms) => submit(terms, staysOpen), refuseHaptic)();
+  };
+  return {
+    confirm: confirming(false),
+    addAnother: choices.editing ? undefined : confirming(true),
+    onEnter: Platform.OS === 'web' ? confirming(false) : undefined,
+    busy: stage !== 'open',
+    isResting: second.isResting,
+    pause: second.warning && warnedAt ? { message: second.warning, price: warnedAt } : undefined,
+  };
 }

@@ -8,7 +8,6 @@ import {
   type OrderChoices,
   type OrderContext,
   type OrderPlan,
-  type OrderTerms,
   planOrder,
   type SharesAnswer,
   type TypedPriceCheck,
@@ -26,7 +25,7 @@ import { type Shortcut, useShortcut } from './useShortcut';
 export interface Order {
   form: OrderForm;
   /** Each field that can be read so far. */
-  typed: Partial<OrderTerms>;
+  typed: Partial<OrderFields>;
   choices: OrderChoices;
   context: OrderContext;
   /** Set once every field can be read. */
@@ -44,7 +43,7 @@ export interface Order {
   setQuantity(qty: string): void;
 }
 
-function isComplete(typed: Partial<OrderTerms>): typed is OrderTerms {
+function isComplete(typed: Partial<OrderFields>): typed is OrderFields {
   return Object.values(typed).every((value) => value !== undefined);
 }
 
@@ -58,8 +57,8 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
   const { symbol, date, price } = typed;
 
   const { context, quoteLoading, historyLoading, historyFailed } = useOrderContext(symbol);
-  const quoteFill = useQuoteFill((filled) => setNumber(form, 'price', filled));
-  const [id] = useState(() => editing?.id ?? newId());
+  const quoteFill = useQuoteFill((filled) => setNumber(form, 'price', filled), context.now);
+  const [id, setId] = useState(() => editing?.id ?? newId());
   const [movesDeposit, setMovesDeposit] = useState(false);
   const [moneyFirst, setMoneyFirst] = useState(false);
   // An answer holds only for the price that it was given about.
@@ -89,6 +88,14 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
     shown: plan,
     awaited: { quote: quoteLoading, history: historyLoading },
     applyFill: quoteFill.apply,
+    startNext() {
+      setId(newId());
+      setMovesDeposit(false);
+      setMoneyFirst(false);
+      shortcut.choose(undefined);
+      quoteFill.release();
+      form.reset({ ...form.getValues(), qty: '', amount: '', price: '', note: '' });
+    },
   });
 
   return {

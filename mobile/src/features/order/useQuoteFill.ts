@@ -1,33 +1,10 @@
 import type { Day } from '@stock-research/market/day';
-import type { MarketError } from '@stock-research/market/marketData';
-import { useEffect, useRef, useState } from 'react';
-import { loadHistories } from '@/hooks/queries/history';
-import { loadQuotes } from '@/hooks/queries/quotes';
-import type { Fill, NoFill } from '@/lib/order/fill';
-import { marketFill } from '@/lib/order/plan';
-import { today } from '@/services/clock';
-import { currentOrderContext } from './orderContext';
-
-type Outcome =
-  | { status: 'filled'; fill: Fill }
-  | { status: 'none'; reason: NoFill }
-  | { status: 'failed'; error: MarketError; cached: Fill | undefined };
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { agedFill, type Fill } from '@/lib/order/fill';
+import { fetchFills, type FillOutcome } from '@/kits/quotes/fetchFills';
 
 /** How the last tap on "Use quote" stands. `cleared`: its price went when the symbol or date changed. */
-type FillAttempt = Exclude<Outcome, { status: 'filled' }> | { status: 'idle' | 'loading' | 'cleared' };
-
-export async function fetchFill(symbol: string, date: Day): Promise<Outcome> {
-  const wantsQuote = date >= today();
-  const none: Outcome = { status: 'none', reason: { code: wantsQuote ? 'noQuote' : 'noHistory' } };
-  const { error } = await (wantsQuote ? loadQuotes([symbol]) : loadHistories([symbol]));
-  if (error) {
-    const cached = marketFill(symbol, date, currentOrderContext(), true);
-    return { status: 'failed', error, cached: cached?.ok ? cached.fill : undefined };
-  }
-  const result = marketFill(symbol, date, currentOrderContext());
-  if (!result) return none;
-  return result.ok ? { status: 'filled', fill: result.fill } : { status: 'none', reason: result.reason };
-}
+type FillAttempt = Exclude<FillOutcome, { status: 'filled' }> | { status: 'idle' | 'loading' | 'cleared' };
 
 export interface QuoteFill {
   /** What the price field holds, unless that was typed. */
@@ -41,8 +18,9 @@ export interface QuoteFill {
   invalidate(): void;
 }
 
-export function useQuoteFill(setPrice: (price: string) => void): QuoteFill {
-  const [fill, setFill] = useState<Fill>();
+export function useQuoteFill(setPrice: (price: string) => void, now: number): QuoteFill {
+  const [filled, setFill] = useState<Fill>();
+  const fill = useMemo(() => filled && agedFill(filled, now), [filled, now]);
   const [attempt, setAttempt] = useState<FillAttempt>({ status: 'idle' });
   // Whatever happens after a request takes a new turn, so a late reply finds that its own is over.
   const turn = useRef(0);
@@ -63,7 +41,7 @@ export function useQuoteFill(setPrice: (price: string) => void): QuoteFill {
     turn.current += 1;
     const ownTurn = turn.current;
     setAttempt({ status: 'loading' });
-    const outcome = await fetchFill(symbol, date);
+    const outcome = (await fetchFills([symbol], date))[0]!;
     if (turn.current !== ownTurn) return;
     if (outcome.status === 'filled') apply(outcome.fill);
     else setAttempt(outcome);

@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Facts, type Fact } from '@/components/ui/Facts';
-import { Divider } from '@/components/ui/layout';
+import { Facts } from '@/components/ui/Facts';
+import { Divider, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -15,8 +15,8 @@ import { format } from '@/services/locale';
 import { RefusalNotice } from '@/kits/ledgerChange/ChangeReview';
 import { joinedFacts } from '@/kits/ledgerChange/joinedFacts';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
-import { describeMarketError } from '@/kits/market/describeMarketError';
-import { refreshStaleQuotes } from '@/kits/valuation/freshQuotes';
+import { FillLabel } from '@/kits/quotes/PriceLabel';
+import { useSecondConfirm } from '@/kits/quotes/useSecondConfirm';
 import { dropTypedQuantities } from './draft';
 import { cashFacts, isUnfunded, planWarnings, type RebalanceRun } from './planTables';
 import { t } from './strings';
@@ -48,16 +48,25 @@ function transactionsOf(
     : trades;
 }
 
-function tradeFacts({ plan, currency }: RebalanceRun): Fact[] {
-  return plan.trades.map(({ type, symbol, qty, price }) => ({
-    label: t(`${type}At`, { symbol, qty: format.quantity(qty), price: format.price(price, currency) }),
-    value: format.money(grossOf(qty, price, currency), currency),
-  }));
+function Trades({ run: { plan, currency }, fills }: Omit<Props, 'onClose'>): ReactElement[] {
+  return plan.trades.map(({ type, symbol, qty, price }) => {
+    const label = t(`${type}At`, { symbol, qty: format.quantity(qty), price: format.price(price, currency) });
+    return (
+      <Stack key={symbol} gap="xs">
+        <Facts facts={[{ label, value: format.money(grossOf(qty, price, currency), currency) }]} />
+        <FillLabel fill={fills.get(symbol)!} />
+      </Stack>
+    );
+  });
 }
 
-export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
-  const [moved, setMoved] = useState(false);
-  const [refreshFailure, setRefreshFailure] = useState<string | null>(null);
+export function RecordSheet({ run, fills: polled, onClose }: Props): ReactElement {
+  const second = useSecondConfirm();
+  const [unrefreshed, setUnrefreshed] = useState<Fill[]>([]);
+  const fills = useMemo(() => {
+    const known = (fill: Fill): Fill => unrefreshed.find(({ quote }) => quote === fill.quote) ?? fill;
+    return new Map([...polled].map(([symbol, fill]) => [symbol, known(fill)]));
+  }, [polled, unrefreshed]);
   const { trades } = run.plan;
   const date = useToday();
   const change = useMemo(
@@ -65,18 +74,17 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
     [run, fills, date],
   );
   const { plan, busy, blocked, save } = useReviewedChange(change);
+  const joined = plan ? joinedFacts(plan, run.currency) : [];
 
-  /** False when the user has something new to look at first. A failure is shown once, and can then be accepted. */
   async function pricesStand(): Promise<boolean> {
-    const quotes = trades.flatMap(({ symbol }) => fills.get(symbol)?.quote ?? []);
-    const { changed, failed } = await refreshStaleQuotes(quotes);
-    setMoved(changed.length > 0);
-    setRefreshFailure(failed && describeMarketError(failed));
-    return changed.length === 0 && (!failed || refreshFailure !== null);
+    const fresh = await second.refresh(trades.map(({ symbol }) => fills.get(symbol)!));
+    setUnrefreshed(fresh.fills.filter((fill) => fill.cached));
+    second.warn(fresh.warning);
+    return !fresh.warning;
   }
 
   async function record(): Promise<void> {
-    if (!(await save(t('recorded', { count: trades.length }), pricesStand))) return;
+    if (second.isTooSoon() || !(await save(t('recorded', { count: trades.length }), pricesStand))) return;
     dropTypedQuantities();
     onClose();
   }
@@ -88,14 +96,11 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       footer={
         <>
           {plan?.preview.ok === false && <RefusalNotice refusal={plan.preview.refusal} plan={plan} />}
-          {moved && <Notice kind="warning" message={t('moved')} />}
-          {refreshFailure !== null && (
-            <Notice kind="warning" message={t('notRefreshed', { reason: refreshFailure })} />
-          )}
+          {second.warning && <Notice kind="warning" message={second.warning} />}
           <Button
             busy={busy}
-            disabled={trades.length === 0 || blocked}
-            label={t(refreshFailure === null ? 'confirm' : 'confirmOld')}
+            disabled={trades.length === 0 || blocked || second.isResting}
+            label={t('confirm')}
             onPress={record}
           />
         </>
@@ -104,7 +109,8 @@ export function RecordSheet({ run, fills, onClose }: Props): ReactElement {
       <Text variant="small" tone="quiet">
         {t('reviewNote')}
       </Text>
-      <Facts facts={[...(plan ? joinedFacts(plan, run.currency) : []), ...tradeFacts(run)]} />
+      {joined.length > 0 && <Facts facts={joined} />}
+      <Trades run={run} fills={fills} />
       <Divider />
       <Facts facts={cashFacts(run, { depositsGap: true })} />
       {planWarnings(run, { depositsGap: true }).map((message) => (

@@ -29,9 +29,9 @@ const staleQuote = (price: number) => ({
   quote: { price, marketState: 'open' as const, asOf: new Date(Date.now() - 120_000).toISOString() },
 });
 
-async function confirm(label = 'Confirm') {
-  await screen.findByRole('button', { name: label, disabled: false });
-  await press(label);
+async function confirm() {
+  await screen.findByRole('button', { name: 'Confirm', disabled: false }, { timeout: 2000 });
+  await press('Confirm');
 }
 
 test('records the trades after a confirm, sells first, and one undo takes them all back', async () => {
@@ -108,6 +108,7 @@ test('a price that moved is shown before anything is recorded', async () => {
   market.setStock('BRVO', staleQuote(55));
   await confirm();
   await screen.findByText('Buy 9 BRVO at $55.00');
+  await press('Confirm');
   expect(recorded()).toEqual([]);
   await confirm();
   expect(recorded()).toEqual(['sell 5 ALFA at 100', 'buy 9 BRVO at 55']);
@@ -121,8 +122,20 @@ test('old prices that cannot be refreshed need a second confirm', async () => {
   market.fault = 'offline';
   await confirm();
   expect(recorded()).toEqual([]);
-  await confirm('Confirm at these prices');
-  expect(recorded()).toHaveLength(2);
+  screen.getByText(/could not be refreshed/);
+  await confirm();
+  expect(getRecords().transactions.slice(2)).toMatchObject([
+    { origin: { kind: 'cached' } },
+    { origin: { kind: 'cached' } },
+  ]);
+});
+
+test('each trade says what its price is and how old', async () => {
+  market.setStock('BRVO', staleQuote(50));
+  await openOnHalves();
+  await press('Record 2 trades');
+  screen.getByText(/^Close of Friday, 10 January 2025 · Market closed · \d+ days old$/);
+  screen.getByText(/^Delayed [12] min$/);
 });
 
 test('an asset quoted in another currency is excluded, and says so', async () => {

@@ -2,6 +2,7 @@ import type { Quote } from '@stock-research/market/schemas';
 import type { MarketResult } from '@/hooks/queries/client';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useSourceInfo } from '@/hooks/queries/source';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import { Decimal } from '@/lib/money';
 import { quoteFill, type Fill } from '@/lib/order/fill';
@@ -29,6 +30,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
   const dismissals = useRecords((records) => records.dismissals);
   const sample = useSourceInfo()?.sample ?? false;
   const date = useToday();
+  const now = useNow();
   const { currency, cash, holdings } = valuation;
 
   const held = new Set(holdings.map((holding) => holding.symbol));
@@ -44,6 +46,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
     const filled = quoteFill(quotes.data.get(symbol), symbolBook({ transactions, dismissals }, symbol), {
       currency,
       date,
+      now,
       sample,
       cached: quotes.error !== null,
       history: histories.data.get(symbol),

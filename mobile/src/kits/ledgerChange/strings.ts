@@ -45,6 +45,8 @@ export const t = defineStrings('ledgerChange', {
     'This falls before a reset. It changes that period’s history, and may change its tax figures.',
   earlierYes: 'Change it',
   'origin.live': 'Live',
+  'origin.delayed': 'Delayed',
+  'origin.stale': 'Old price',
   'origin.lastClose': 'Last close',
   'origin.cached': 'Cached',
   'origin.historical': 'Historical',

@@ -1,10 +1,11 @@
 import { buy, split } from '../ledger/testing/build';
 import { atMarket, bookOf, flatHistory, FOUR_FOR_ONE, quoteOf, SYMBOL } from '../splits/testing/market';
-import { closeFill, type Fill, type FillResult, isStale, quoteFill, roundFill } from './fill';
+import { agedFill, closeFill, type Fill, type FillResult, quoteFill, roundFill } from './fill';
+import { needsRefresh } from './quoteAge';
 import { canStayInTodaysShares, doubtPrice } from './typedPrice';
 
 const empty = bookOf([]);
-const on = (date: string) => ({ currency: 'USD', date, sample: false });
+const on = (date: string) => ({ currency: 'USD', date, sample: false, now: Date.parse(`${date}T20:00:00Z`) });
 const reporting = flatHistory(100, [FOUR_FOR_ONE]);
 const silent = flatHistory(100, null);
 
@@ -69,11 +70,33 @@ describe('dated today', () => {
     });
   });
 
-  test('a quote goes stale after a minute, and only in an open market', () => {
+  test('the label follows the age of the price, whatever the source says of the market', () => {
+    const fill = filled(
+      quoteFill(quoteOf(100, '2024-06-28', { marketState: 'open' }), empty, on('2024-06-28')),
+    );
+    const after = (minutes: number) => agedFill(fill, Date.parse(fill.quote!.asOf) + minutes * 60_000);
+    expect([1, 15, 45, 9 * 1440].map((minutes) => after(minutes).fields.origin.kind)).toEqual([
+      'live',
+      'delayed',
+      'stale',
+      'stale',
+    ]);
+    expect(after(15).standing?.minutesOld).toBe(15);
+  });
+
+  test('a quote is asked for again a minute after it was fetched, or in an open market after it was made', () => {
     const open = quoteOf(100, '2024-06-28', { marketState: 'open' });
     const at = Date.parse(open.asOf);
-    expect([60_000, 60_001].map((age) => isStale(open, at, at + age))).toEqual([false, true]);
-    expect(isStale(quoteOf(100), at, at + 3_600_000)).toBe(false);
+    expect([60_000, 60_001].map((age) => needsRefresh(open, at + age, at + age))).toEqual([false, true]);
+    const later = at + 3_600_000;
+    expect([60_000, 60_001].map((age) => needsRefresh(quoteOf(100), later, later + age))).toEqual([
+      false,
+      true,
+    ]);
+  });
+
+  test("Friday's quote has no age on the Tuesday after a holiday", () => {
+    expect(filled(quoteFill(quoteOf(100, '2024-05-24'), empty, on('2024-05-28'))).ageInDays).toBeUndefined();
   });
 });
 
@@ -86,9 +109,9 @@ describe('dated earlier', () => {
     });
   });
 
-  test('a close is carried five trading days and no further', () => {
-    expect(filled(closeFill(silent, empty, on('2024-07-05'))).day).toBe('2024-06-28');
-    expect(closeFill(silent, empty, on('2024-07-08'))).toMatchObject({
+  test('a close is carried five trading days, the Fourth of July not among them', () => {
+    expect(filled(closeFill(silent, empty, on('2024-07-08'))).day).toBe('2024-06-28');
+    expect(closeFill(silent, empty, on('2024-07-09'))).toMatchObject({
       reason: { code: 'closeTooOld', lastDay: '2024-06-28' },
     });
   });

@@ -1,4 +1,4 @@
-import { addDays, type Day, daysBetween, indexOnOrBefore, weekdaysBetween } from '@stock-research/market/day';
+import { addDays, type Day, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
 import { ratioOfFactor } from '@stock-research/market/splitRatio';
 import { Decimal, minorUnits, QUANTITY_DECIMALS } from '../money';
@@ -8,10 +8,11 @@ import { closeOn } from '../splits/closeOn';
 import { sharesDayOf } from '../splits/reported';
 import type { SymbolBook } from '../splits/symbolBook';
 import { tradeShares } from '../splits/tradeShares';
+import { isWithinTradingDays } from '../tradingDays';
+import { type QuoteStanding, standingOf } from './quoteAge';
 
 const FILL_SIGNIFICANT_DIGITS = 4;
 const FLOAT_DIGITS = 14;
-const FRESH_QUOTE_MS = 60_000;
 
 export interface FillContext {
   /** The portfolio's currency. */
@@ -30,6 +31,9 @@ export interface Fill {
   day: Day;
   /** Set where the price is a quote rather than a past close. */
   quote?: Quote;
+  standing?: QuoteStanding;
+  /** When the quote was asked for, where the fill outlives the cache's copy. */
+  fetchedAt?: number;
   cached: boolean;
   /** Set where a quote is from before the last trading day. */
   ageInDays?: number;
@@ -73,24 +77,30 @@ function unlessZero(fill: Fill, code: 'noQuote' | 'noHistory'): FillResult {
   return Number(fill.fields.price) > 0 ? { ok: true, fill } : { ok: false, reason: { code } };
 }
 
+/** The fill with the label that its quote deserves at `now`. */
+export function agedFill(fill: Fill, now: number): Fill {
+  if (!fill.quote) return fill;
+  const { origin } = fill.fields;
+  const standing = standingOf(fill.quote, now);
+  const kind = origin.kind === 'sample' ? origin.kind : fill.cached ? 'cached' : standing.kind;
+  return { ...fill, standing, fields: { ...fill.fields, origin: { ...origin, kind } } };
+}
+
 /** The fill for a trade dated today. `cached` says that the quote could not be fetched just now. */
 export function quoteFill(
   quote: Quote | undefined,
   book: SymbolBook,
-  context: FillContext & { cached?: boolean; history?: History },
+  context: FillContext & { now: number; cached?: boolean; history?: History },
 ): FillResult {
-  const { currency, date, cached = false, history } = context;
+  const { currency, date, now, cached = false, history } = context;
   if (!quote) return { ok: false, reason: { code: 'noQuote' } };
   if (quote.currency !== currency)
     return { ok: false, reason: { code: 'otherCurrency', currency: quote.currency } };
 
   const day = quote.exchangeDate;
-  const { factor } = tradeShares(book, { quote, history }, day, date);
-  const origin: PriceOrigin = {
-    kind: cached ? 'cached' : quote.marketState === 'open' ? 'live' : 'lastClose',
-    asOf: quote.marketState === 'closed' ? day : quote.asOf,
-  };
-  const missesTradingDay = weekdaysBetween(day, addDays(date, -1)) > 0;
+  const { factor } = tradeShares(book, { quote, history })(day, date);
+  const origin: PriceOrigin = { kind: 'lastClose', asOf: quote.marketState === 'closed' ? day : quote.asOf };
+  const missesTradingDay = !isWithinTradingDays(day, addDays(date, -1), 0, currency);
   const fill: Fill = {
     fields: filledFields(quote.price * factor, origin, day, context),
     day,
@@ -100,7 +110,7 @@ export function quoteFill(
     splitRatio: ratioOfFactor(1 / factor) ?? undefined,
     inTodaysShares: false,
   };
-  return unlessZero(fill, 'noQuote');
+  return unlessZero(agedFill(fill, now), 'noQuote');
 }
 
 function whyNoClose({ dates }: History, date: Day): NoFill {
@@ -109,38 +119,44 @@ function whyNoClose({ dates }: History, date: Day): NoFill {
   return dates[0] ? { code: 'beforeHistory', firstDay: dates[0] } : { code: 'noHistory' };
 }
 
-/** The fill for a trade dated earlier: that day's close, as traded where the splits since are known. */
+type CloseContext = Omit<FillContext, 'date'> & { cached?: boolean; quote?: Quote };
+
+/** The fill for a trade on any earlier date: that day's close, as traded where the splits since are known. */
+export function closeFills(
+  history: History,
+  book: SymbolBook,
+  context: CloseContext,
+): (date: Day) => FillResult {
+  const { currency, cached = false, quote } = context;
+  const sharesOn = tradeShares(book, { quote, history });
+  const sharesDay = sharesDayOf(history);
+  const isUnsplit = history.splits === null && !history.suspectedSplits?.length;
+  return (date) => {
+    if (history.currency !== currency) {
+      return { ok: false, reason: { code: 'otherCurrency', currency: history.currency } };
+    }
+    const found = closeOn(history, date);
+    if (!found) return { ok: false, reason: whyNoClose(history, date) };
+
+    const { factor, skipped } = sharesOn(sharesDay, date);
+    const origin = { kind: 'historical', asOf: found.day } as const;
+    const fill: Fill = {
+      fields: filledFields(found.close * factor, origin, found.day, { ...context, date }),
+      day: found.day,
+      cached,
+      splitRatio: ratioOfFactor(factor) ?? undefined,
+      inTodaysShares: factor === 1 && (skipped !== 1 || isUnsplit),
+      skippedRatio: ratioOfFactor(skipped) ?? undefined,
+      mayLackSplits: sourceOf(history).splits === null,
+    };
+    return unlessZero(fill, 'noHistory');
+  };
+}
+
 export function closeFill(
   history: History,
   book: SymbolBook,
-  context: FillContext & { cached?: boolean; quote?: Quote },
+  context: CloseContext & { date: Day },
 ): FillResult {
-  const { currency, date, cached = false, quote } = context;
-  if (history.currency !== currency) {
-    return { ok: false, reason: { code: 'otherCurrency', currency: history.currency } };
-  }
-  const found = closeOn(history, date);
-  if (!found) return { ok: false, reason: whyNoClose(history, date) };
-
-  const { factor, skipped } = tradeShares(book, { quote, history }, sharesDayOf(history), date);
-  const fill: Fill = {
-    fields: filledFields(found.close * factor, { kind: 'historical', asOf: found.day }, found.day, context),
-    day: found.day,
-    cached,
-    splitRatio: ratioOfFactor(factor) ?? undefined,
-    inTodaysShares:
-      factor === 1 && (skipped !== 1 || (history.splits === null && !history.suspectedSplits?.length)),
-    skippedRatio: ratioOfFactor(skipped) ?? undefined,
-    mayLackSplits: sourceOf(history).splits === null,
-  };
-  return unlessZero(fill, 'noHistory');
-}
-
-export function isOverAMinuteAgo(instant: number, now: number): boolean {
-  return now - instant > FRESH_QUOTE_MS;
-}
-
-/** Over a minute old while its market is open. `fetchedAt` covers a device whose clock is behind. */
-export function isStale(quote: Quote, fetchedAt: number, now: number): boolean {
-  return quote.marketState === 'open' && isOverAMinuteAgo(Math.min(Date.parse(quote.asOf), fetchedAt), now);
+  return closeFills(history, book, context)(context.date);
 }

@@ -16,6 +16,7 @@ export type OrderTerms = Pick<Trade, 'type' | 'symbol' | 'date' | 'qty' | 'price
 
 export interface OrderContext extends JoinContext {
   today: Day;
+  now: number;
   sample: boolean;
 }
 
@@ -58,7 +59,7 @@ export function marketFill(
   const { quote, history } = context.factsOf(symbol);
   const book = symbolBook(context.records, symbol);
   const terms = { currency: context.ledger.currency, date, sample: context.sample, cached };
-  if (date >= context.today) return quote && quoteFill(quote, book, { ...terms, history });
+  if (date >= context.today) return quote && quoteFill(quote, book, { ...terms, history, now: context.now });
   return history && closeFill(history, book, { ...terms, quote });
 }
 
@@ -135,7 +136,8 @@ export function ledgerWithSplits(symbol: string, context: JoinContext): Ledger {
 
 /** The order as it would be saved, and what that would do. */
 export function planOrder(terms: OrderTerms, choices: OrderChoices, context: OrderContext): OrderPlan {
-  const { note, ...figures } = terms;
+  const { type, symbol, date, qty, price, fee, note } = terms;
+  const figures = { type, symbol, date, qty, price, fee };
   const check = checkTypedPrice(terms, choices, context);
   const draft = { id: choices.id, ...figures, ...priceFields(terms, choices, check), ...(note && { note }) };
   const planWith = (...others: RowDraft[]): ChangePlan =>

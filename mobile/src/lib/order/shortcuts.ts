@@ -16,7 +16,7 @@ export interface UnsizedOrder extends Pick<Trade, 'id' | 'seq' | 'type' | 'symbo
 
 export type Sizing =
   | { ok: true; qty: string }
-  | { ok: false; code: 'needsPrice' | 'nothingToSpend' | 'nothingToSell' | 'underOneShare' }
+  | { ok: false; code: 'needsPrice' | 'underFee' | 'nothingToSpend' | 'nothingToSell' | 'underOneShare' }
   | { ok: false; code: 'refused'; refusal: LedgerRefusal };
 
 function roundDown(qty: Decimal, fractional: boolean): Decimal {
@@ -36,7 +36,7 @@ function sizeBuy(ledger: Ledger, order: UnsizedOrder, percent: number, fractiona
   if (order.price === undefined) return { ok: false, code: 'needsPrice' };
   const cash = spendableCash(ledger, order.date, order.id).times(percent).div(100).minus(order.fee);
   if (cash.lessThanOrEqualTo(0)) return { ok: false, code: 'nothingToSpend' };
-  return sized(Decimal.min(sharesFor(cash, order.price, fractional, ledger.currency), MOST_SHARES));
+  return sized(sharesFor(cash, order.price, fractional, ledger.currency));
 }
 
 function sizeSell(ledger: Ledger, order: UnsizedOrder, percent: number, fractional: boolean): Sizing {
@@ -46,7 +46,22 @@ function sizeSell(ledger: Ledger, order: UnsizedOrder, percent: number, fraction
 }
 
 function sized(qty: Decimal): Sizing {
-  return qty.isZero() ? { ok: false, code: 'underOneShare' } : { ok: true, qty: qty.toString() };
+  return qty.isZero()
+    ? { ok: false, code: 'underOneShare' }
+    : { ok: true, qty: Decimal.min(qty, MOST_SHARES).toString() };
+}
+
+/** A buy takes the most shares whose gross plus fee fits `amount`; a sell, the most whose gross does not pass it. */
+export function sizeByAmount(
+  { type, price, fee }: Pick<UnsizedOrder, 'type' | 'price' | 'fee'>,
+  amount: Decimal,
+  fractional: boolean,
+  currency: string,
+): Sizing {
+  if (price === undefined) return { ok: false, code: 'needsPrice' };
+  const gross = type === 'buy' ? amount.minus(fee) : amount;
+  if (gross.lessThanOrEqualTo(0)) return { ok: false, code: 'underFee' };
+  return sized(sharesFor(gross, price, fractional, currency));
 }
 
 /** The quantity for a share of the cash (a buy) or of the holding (a sell). It is never one that replay refuses. */

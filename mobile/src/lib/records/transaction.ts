@@ -11,9 +11,20 @@ import {
 
 const common = { id: idSchema, seq: seqSchema, date: daySchema, note: noteSchema.optional() };
 
+export const ORIGIN_KINDS = [
+  'live',
+  'delayed',
+  'stale',
+  'lastClose',
+  'cached',
+  'historical',
+  'sample',
+  'typed',
+] as const;
+
 /** Where a trade's price came from. `asOf` is an instant for a quote and a day for a close. */
 const priceOriginSchema = z.object({
-  kind: z.enum(['live', 'lastClose', 'cached', 'historical', 'sample', 'typed']),
+  kind: z.enum(ORIGIN_KINDS),
   asOf: z.string().max(40).optional(),
 });
 export type PriceOrigin = z.infer<typeof priceOriginSchema>;

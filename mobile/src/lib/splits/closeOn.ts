@@ -1,7 +1,6 @@
-import { type Day, indexOnOrBefore, weekdaysBetween } from '@stock-research/market/day';
+import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
-
-const MAX_CLOSE_AGE_TRADING_DAYS = 5;
+import { isWithinTradingDays, MAX_CARRIED_DAYS } from '../tradingDays';
 
 export interface DayClose {
   day: Day;
@@ -9,9 +8,9 @@ export interface DayClose {
 }
 
 /** That day's split-adjusted close, or the last one up to five trading days before it. */
-export function closeOn({ dates, close }: History, date: Day): DayClose | undefined {
+export function closeOn({ dates, close, currency }: History, date: Day): DayClose | undefined {
   const index = indexOnOrBefore(dates, date);
   const day = dates[index];
-  if (day === undefined || weekdaysBetween(day, date) > MAX_CLOSE_AGE_TRADING_DAYS) return undefined;
+  if (day === undefined || !isWithinTradingDays(day, date, MAX_CARRIED_DAYS, currency)) return undefined;
   return close[index]! > 0 ? { day, close: close[index]! } : undefined;
 }

@@ -13,13 +13,17 @@ export interface TradeShares {
 }
 
 /** The shares that a new trade on `date` is counted in, once its reported splits have joined it. */
-export function tradeShares(book: SymbolBook, facts: MarketFacts, priceDay: Day, date: Day): TradeShares {
+export function tradeShares(book: SymbolBook, facts: MarketFacts): (priceDay: Day, date: Day) => TradeShares {
   const { leftOut } = judgeSplits(book, facts);
-  const shares = { factor: recordedFactor(book, facts)(priceDay, date), skipped: 1 };
-  for (const split of unrecordedSplits(book, facts)) {
-    const isLeftOut = leftOut.some((other) => other.date === split.date && other.ratio === split.ratio);
-    if (isLeftOut && split.date > date) shares.skipped *= ratioFactor(split.ratio);
-    else shares.factor *= factorAcross(split.ratio, split.date <= priceDay, split.date <= date);
-  }
-  return shares;
+  const recorded = recordedFactor(book, facts);
+  const unrecorded = unrecordedSplits(book, facts);
+  return (priceDay, date) => {
+    const shares = { factor: recorded(priceDay, date), skipped: 1 };
+    for (const split of unrecorded) {
+      const isLeftOut = leftOut.some((other) => other.date === split.date && other.ratio === split.ratio);
+      if (isLeftOut && split.date > date) shares.skipped *= ratioFactor(split.ratio);
+      else shares.factor *= factorAcross(split.ratio, split.date <= priceDay, split.date <= date);
+    }
+    return shares;
+  };
 }

@@ -5,8 +5,10 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
+import { useNow } from '@/hooks/useNow';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
+import { describeMarketState } from '@/kits/quotes/describeFill';
 import { changePctText, decimalsAt, priceText } from '../figures';
 import { WatchSheet } from '../watchlists/WatchSheet';
 import { t } from './strings';
@@ -20,6 +22,7 @@ function dayRange({ dayLow, dayHigh, currency }: Quote): string {
 export function QuoteHeader({ quote, saved }: { quote: Quote; saved: boolean }): ReactElement {
   const { symbol, price, currency, volume } = quote;
   const go = useGo();
+  const now = useNow();
   const base = useRecords((records) => records.settings.baseCurrency);
   const watched = useRecords((records) => records.watchItems.some((item) => item.symbol === symbol));
   const [choosingLists, setChoosingLists] = useState(false);
@@ -36,7 +39,7 @@ export function QuoteHeader({ quote, saved }: { quote: Quote; saved: boolean }):
           text: t('change', { amount, percent: changePctText(quote.changePct) }),
           tone: toneOf(quote.change.toFixed(decimals)),
         }}
-        breakdown={t(saved ? 'savedQuote' : quote.marketState)}
+        breakdown={saved ? t('savedQuote') : describeMarketState(quote, now)}
         actions={[
           {
             label: watched ? t('watched') : t('watch'),

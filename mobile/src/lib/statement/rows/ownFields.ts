@@ -1,11 +1,10 @@
 import type { RowDraft } from '../../records/collections';
-import type { Dividend, PriceOrigin, Trade } from '../../records/transaction';
+import { type Dividend, ORIGIN_KINDS, type PriceOrigin, type Trade } from '../../records/transaction';
 import { unitsText } from '../figures';
 import type { Role } from '../vocabulary/columns';
 import type { RowCells } from './rowCells';
 
 const MAX_ORIGIN_TIME_LENGTH = 40;
-const ORIGIN_KINDS: PriceOrigin['kind'][] = ['live', 'lastClose', 'cached', 'historical', 'sample', 'typed'];
 
 function readOrigin(cells: RowCells): PriceOrigin | undefined {
   const [word = '', asOf] = cells.text('priceOrigin').split(/\s+/);
