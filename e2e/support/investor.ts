@@ -82,4 +82,8 @@ function linkTo(name: PageName) {
   return `/${path}${parts.join('')}`;
 }
 
-export const SCREEN_PATHS = [...TAB_NAMES.map((tab) => `/${tabPath(tab)}`), ...PAGE_NAMES.map(linkTo)];
+/** All but the one that would put the example in place of the records. */
+export const SCREEN_PATHS = [
+  ...TAB_NAMES.map((tab) => `/${tabPath(tab)}`),
+  ...PAGE_NAMES.filter((name) => name !== 'Example').map(linkTo),
+];

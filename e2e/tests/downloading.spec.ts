@@ -34,10 +34,6 @@ test('on an empty folder the portfolio says it is downloading, and fills in by i
     await page.goto(`${server.url}/portfolio`);
     await expect(page.getByText('Downloading prices…')).toBeVisible({ timeout: 15_000 });
     await expectAccessible(page);
-    await page.screenshot({ path: '/tmp/backend/dl-390.png' });
-    await page.setViewportSize({ width: 320, height: 640 });
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await page.waitForTimeout(500);
 
     const closes = page.waitForResponse('**/v1/histories?*');
     release();

@@ -11,7 +11,7 @@ function fold(text: string): string {
     .toLowerCase();
 }
 
-/** Exact symbols first, then symbols and words of a name that start with the text, then any that hold it. */
+/** Exact symbols first, then symbols and words of a name that start with the text, then any that hold it. `-` matches all. */
 export function createSearch(listings: readonly SymbolMatch[]): (text: string) => SymbolMatch[] {
   const entries = listings
     .map((listing) => ({ listing, symbol: fold(listing.symbol), name: ` ${fold(listing.name)}` }))

@@ -50,6 +50,7 @@ export const PAGES = {
   Transaction: page<{ id: string }>('Portfolio', 'history/:id'),
   Dividends: page('Portfolio', 'dividends'),
   LedgerImport: page('Portfolio', 'import'),
+  Example: page('Portfolio', 'example', 'sheet'),
   Order: page<{ symbol?: string; side?: 'buy' | 'sell'; editId?: string } | undefined>(
     'Portfolio',
     'order',

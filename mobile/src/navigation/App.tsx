@@ -8,6 +8,7 @@ import { MONO_FONT } from '@/constants/tokens';
 import { LockGate } from '@/features/lock/LockGate';
 import { RecoveryGate } from '@/features/recovery/RecoveryGate';
 import { MarketProvider } from '@/hooks/queries/MarketProvider';
+import { useInExample } from '@/services/example';
 import { useLaterScreens } from './loadScreens';
 import { Navigation } from './Navigation';
 import { Themed } from './Themed';
@@ -19,6 +20,7 @@ function Watcher(): ReactElement | undefined {
 /** `initialState` opens the app on a given screen, in place of the link that it was started with. */
 export function App({ initialState }: { initialState?: InitialState }): ReactElement | null {
   const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: SpaceMono_700Bold });
+  const inExample = useInExample();
   // A browser swaps the font in when it arrives; a phone keeps the one that text was first drawn with.
   if (!fontLoaded && !fontError && Platform.OS !== 'web') return null;
   return (
@@ -28,7 +30,7 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
           <RecoveryGate>
             <MarketProvider>
               <Navigation initialState={initialState} />
-              <Watcher />
+              <Watcher key={String(inExample)} />
             </MarketProvider>
           </RecoveryGate>
         </LockGate>

@@ -5,6 +5,7 @@ import { SheetScreen } from '@/components/screens/SheetScreen';
 import { Failure, Skeleton } from '@/components/ui/states';
 import { isSheet, type PageName, type TabName } from '@/constants/routes';
 import { PortfolioScreen } from '@/features/portfolio/PortfolioScreen';
+import { useInExample } from '@/services/example';
 import { erasures } from '@/store/preferences';
 import { useLaterScreens } from './loadScreens';
 import { t } from './strings';
@@ -28,10 +29,13 @@ function Content(props: Props): ReactElement {
   return framed(props, failure ?? <Skeleton />);
 }
 
-/** Draws the screen of any route. It starts afresh after "Delete all data", without what was typed in it. */
+/** Draws the screen of any route. It starts afresh after "Delete all data" and with the example, without what was typed in it. */
 export function RouteScreen({ route }: Props): ReactElement {
   return (
-    <CrashBoundary key={erasures.useValue()} frame={(failure) => framed({ route }, failure)}>
+    <CrashBoundary
+      key={`${erasures.useValue()} ${useInExample()}`}
+      frame={(failure) => framed({ route }, failure)}
+    >
       <Content route={route} />
     </CrashBoundary>
   );

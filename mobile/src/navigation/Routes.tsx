@@ -16,6 +16,7 @@ import { RouteScreen } from './RouteScreen';
 import { Sidebar } from './Sidebar';
 import { RootStack } from './stackWithSheets';
 import { TabBar } from './TabBar';
+import { useExampleSwitch } from './useExampleSwitch';
 
 const FIRST_TAB: TabName = 'Portfolio';
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
@@ -46,6 +47,7 @@ function TabScreens(): ReactElement {
 /** On wide screens the tabs stand at the side, and stay there while a page is open. */
 function Shell({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
   const navigation = useNavigation();
+  useExampleSwitch();
   const tabs = state.routes[0]?.state;
   const page = state.routes.findLast(({ name }) => name in PAGES && !isSheet(name));
   const showingTab = (tabs?.routes[tabs.index ?? 0]?.name ?? FIRST_TAB) as TabName;

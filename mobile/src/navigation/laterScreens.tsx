@@ -7,6 +7,7 @@ import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
 import { ChangesScreen } from '@/features/changes/ChangesScreen';
 import { DividendsScreen } from '@/features/dividends/DividendsScreen';
+import { ExampleScreen } from '@/features/example/ExampleScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { LedgerEntryScreen } from '@/features/history/LedgerEntryScreen';
 import { TransactionScreen } from '@/features/history/TransactionScreen';
@@ -64,6 +65,7 @@ export const laterScreens: ScreenTable = {
   Learn: () => <LearnScreen />,
   Article: (props) => <ArticleScreen {...props} />,
   LedgerImport: () => <LedgerImportScreen />,
+  Example: () => <ExampleScreen />,
   More: () => <MoreScreen />,
   Backup: () => <BackupScreen />,
   Changes: () => <ChangesScreen />,

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { markedName, markedText } from './example';
 import {
   safeFileName,
   type FileToShare,
@@ -30,14 +31,14 @@ async function share(
 ): Promise<void> {
   removeSharedFiles();
   sharedFolder().create();
-  const file = new File(sharedFolder(), safeFileName(name));
+  const file = new File(sharedFolder(), safeFileName(markedName(name)));
   await fill(file);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
 /** Opens the share sheet. Rejects if the file cannot be written. */
 export function shareTextFile({ name, mimeType, text }: TextToShare): Promise<void> {
-  return share(name, mimeType, (file) => file.write(text));
+  return share(name, mimeType, (file) => file.write(markedText(text)));
 }
 
 /** Moves the temporary file at `uri` under `name`, and opens the share sheet. */

@@ -1,3 +1,4 @@
+import { markedName, markedText } from './example';
 import {
   safeFileName,
   type FileToShare,
@@ -14,12 +15,12 @@ export function removeCachedFiles(): void {}
 export async function shareFile({ name, uri }: FileToShare): Promise<void> {
   const link = document.createElement('a');
   link.href = uri;
-  link.download = safeFileName(name);
+  link.download = safeFileName(markedName(name));
   link.click();
 }
 
 export async function shareTextFile({ name, mimeType, text }: TextToShare): Promise<void> {
-  const uri = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  const uri = URL.createObjectURL(new Blob([markedText(text)], { type: mimeType }));
   await shareFile({ name, mimeType, uri });
   setTimeout(() => URL.revokeObjectURL(uri), DOWNLOAD_LIFETIME_MS);
 }

@@ -29,6 +29,14 @@ function openCopiedArea(name: AreaName): { area: KeyValueStore; copy: AreaCopy }
 
 const areas = { preferences: openCopiedArea('preferences'), device: openCopiedArea('device') };
 
+/** Takes the place of `preferences` while the example is open. */
+let standIn: KeyValueStore | undefined;
+
+export function switchPreferences(other?: KeyValueStore): void {
+  standIn = other;
+  reloadAll();
+}
+
 /** A choice or draft that is not a record. One that no longer fits `schema` reads as `fallback`. */
 export function definePreference<Value>(
   key: string,
@@ -36,12 +44,13 @@ export function definePreference<Value>(
   fallback: Value,
   areaName: AreaName = 'preferences',
 ): Preference<Value> {
-  const { area, copy } = areas[areaName];
+  const own = areas[areaName];
+  const area = (): KeyValueStore => (areaName === 'preferences' && standIn) || own.area;
   let storedText: string | undefined;
   const useCurrent = create(() => ({ value: fallback }));
 
   function load(): void {
-    storedText = area.getString(key);
+    storedText = area().getString(key);
     const stored = unseal<{ value: unknown }>(storedText);
     const parsed = stored && schema.safeParse(stored.value);
     useCurrent.setState({ value: parsed?.success ? parsed.data : fallback });
@@ -50,19 +59,19 @@ export function definePreference<Value>(
   function set(value: Value): boolean {
     useCurrent.setState({ value });
     const text = seal({ value });
-    if (!trySet(area, key, text)) {
+    if (!trySet(area(), key, text)) {
       quotesArea.clearAll();
-      if (!trySet(area, key, text)) return false;
+      if (!trySet(area(), key, text)) return false;
     }
     storedText = text;
-    void copy.update();
+    if (area() === own.area) void own.copy.update();
     return true;
   }
 
   load();
   reloaders.push(load);
   onOutsideWrite(areaName, () => {
-    if (area.getString(key) !== storedText) load();
+    if (area().getString(key) !== storedText) load();
   });
   const useValue = (): Value => useCurrent((state) => state.value);
   return { useValue, get: () => useCurrent.getState().value, subscribe: useCurrent.subscribe, set };

@@ -14,8 +14,11 @@ export type { Refusal, SaveResult } from '@/services/storage/recordStore';
 /** Long enough for the save that made it due to have been drawn. */
 const CHECKPOINT_DELAY_MS = 2000;
 
-/** Every read and write of records in the app goes through this. */
-export const storage = new RecordStorage(device, publish);
+/** The investor's own records, which alone are backed up, restored and erased. */
+export const ownStorage = new RecordStorage(device, publish);
+
+/** Every other read and write of records goes through this: the investor's own, or the example's. */
+let storage = ownStorage;
 
 export const useStoreState = create<StorageState>(() => storage.read());
 
@@ -33,16 +36,22 @@ export function catchUp(): void {
 
 onOutsideWrite(RECORDS_AREA, catchUp);
 
+export function switchRecords(other: RecordStorage = ownStorage): void {
+  storage = other;
+  catchUp();
+}
+
 let checkpointTimer: ReturnType<typeof setTimeout> | undefined;
 let askedToKeep = false;
 
 function afterSave(): void {
+  if (storage !== ownStorage) return;
   if (!askedToKeep) askToKeepStorage();
   askedToKeep = true;
-  if (!storage.records.journal.checkpointDue) return;
+  if (!ownStorage.records.journal.checkpointDue) return;
   checkpointTimer ??= setTimeout(() => {
     checkpointTimer = undefined;
-    void storage.checkpoint();
+    void ownStorage.checkpoint();
   }, CHECKPOINT_DELAY_MS);
 }
 
@@ -66,9 +75,12 @@ export function commit(change: Proposal): SaveResult {
   return save(() => storage.records.commit(change));
 }
 
-/** `commit` for a change that holds reports. Their bodies are stored first. */
-export async function commitWithBodies(change: ChangeWithBodies): Promise<SaveResult> {
-  return published(await storage.commitWithBodies(change));
+/** `commit` for a change that holds reports, whose bodies are stored first. It goes to the records shown at the call. */
+export async function commitWithBodies(
+  change: ChangeWithBodies | Promise<ChangeWithBodies>,
+): Promise<SaveResult> {
+  const shown = storage;
+  return published(await shown.commitWithBodies(await change));
 }
 
 /** Undoes a change in the log, or does an undone one again. A toast's Undo is this too. */

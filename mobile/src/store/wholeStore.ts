@@ -14,7 +14,7 @@ import {
   replacePreferences,
   storedPreferences,
 } from './preferences';
-import { catchUp, getRecords, loadReportBody, storage } from './records';
+import { ownStorage } from './records';
 
 export type { SetAside };
 
@@ -24,13 +24,13 @@ const occasion = (): Occasion => ({ at: nowIso(), preferences: storedPreferences
 
 /** Everything as it is now. A report whose body is damaged cannot be restored, so it is left out and counted. */
 export async function collectBackup(): Promise<{ backup: Backup; damagedReports: number }> {
-  await storage.opened;
-  catchUp();
-  const records = getRecords();
+  await ownStorage.opened;
+  ownStorage.records.journal.refresh();
+  const { records } = ownStorage.read();
   const bodies = new Map<string, string>();
   for (const { id } of records.reports) {
-    const body = await loadReportBody(id);
-    if (body !== null) bodies.set(id, body);
+    const body = await ownStorage.readBody(id);
+    if (body !== undefined) bodies.set(id, body);
   }
   const reports = records.reports.filter(({ id }) => bodies.has(id));
   const { lastBackupAt: _earlierBackup, ...preferences } = storedPreferences();
@@ -52,27 +52,27 @@ export async function replaceWithBackup({
   reportBodies,
   preferences,
 }: Backup): Promise<boolean> {
-  if (!(await storage.restore(records, reportBodies, occasion()))) return false;
+  if (!(await ownStorage.restore(records, reportBodies, occasion()))) return false;
   await replacePreferences({ ...(preferences ?? storedPreferences()), lastBackupAt: createdAt });
   return true;
 }
 
 export async function bringBack(earlier: SetAside): Promise<boolean> {
-  if (!(await storage.bringBack(earlier, occasion()))) return false;
+  if (!(await ownStorage.bringBack(earlier, occasion()))) return false;
   if (earlier.preferences) await replacePreferences(earlier.preferences);
   return true;
 }
 
 export function letGo(earlier: SetAside): Promise<boolean> {
-  return storage.letGo(earlier);
+  return ownStorage.letGo(earlier);
 }
 
 export function returnToLastGoodCopy(): Promise<boolean> {
-  return storage.recover();
+  return ownStorage.recover();
 }
 
 export async function eraseEverything(): Promise<boolean> {
-  if (!(await storage.erase())) return false;
+  if (!(await ownStorage.erase())) return false;
   await replacePreferences({});
   erasures.set(erasures.get() + 1);
   await Promise.all([copyPreferencesAgain(), cacheStore.erase()]);
@@ -83,9 +83,9 @@ export async function eraseEverything(): Promise<boolean> {
 }
 
 export function lastGoodRecords(): Records | undefined {
-  return storage.records.journal.lastGoodCopy()?.records;
+  return ownStorage.records.journal.lastGoodCopy()?.records;
 }
 
 export async function rawData(): Promise<string> {
-  return JSON.stringify(await storage.rawItems(), null, 1);
+  return JSON.stringify(await ownStorage.rawItems(), null, 1);
 }

@@ -9,6 +9,7 @@ import { t } from '../strings';
 import { AboveKeyboard } from '../ui/AboveKeyboard';
 import { AddButton } from '../ui/AddButton';
 import { IconButton, type Action } from '../ui/Button';
+import { ExampleBar } from '../ui/ExampleMark';
 import type { Glyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { usePalette } from '../ui/theme';
@@ -82,6 +83,7 @@ export function Frame({
         ))}
         {headerAdd && <AddButton inHeader {...headerAdd} />}
       </View>
+      <ExampleBar />
       <View role="main" style={styles.fill}>
         {children}
         <ToastSlot style={{ paddingBottom: space.sm + bottom, ...(add && styles.besideAdd) }} />

@@ -4,6 +4,7 @@ import { Dialog } from 'react-native-paper';
 import { radius, size, space } from '@/constants/tokens';
 import { t } from '../strings';
 import { Button } from './Button';
+import { ExampleBadge } from './ExampleMark';
 import { Inline } from './layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function ConfirmDialog({ question, answer }: Props): ReactElement {
     <Overlay role="alertdialog" label={question.title} onDismiss={decline}>
       <Dialog visible onDismiss={decline} style={[styles.dialog, { backgroundColor: card }]}>
         <ScrollView contentContainerStyle={styles.content}>
+          <ExampleBadge />
           <Text variant="title" role="heading" aria-level={2}>
             {question.title}
           </Text>

@@ -8,6 +8,7 @@ import { useOpenForm } from '@/store/records';
 import { t } from '../strings';
 import { IconButton, type Action } from './Button';
 import { confirmDiscard } from './confirm';
+import { ExampleBadge } from './ExampleMark';
 import type { Glyph } from './Icon';
 import { Inline } from './layout';
 import { ListRow } from './ListRow';
@@ -67,10 +68,11 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps): ReactEle
         {/* Either way the toast takes its room where no control has to move for it. */}
         {!tall && <ToastSlot />}
         <Animated.View style={[styles.panel, wide && styles.floating, tall && styles.tall, surface]}>
-          <Inline spread style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
+          <Inline style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
+            <ExampleBadge />
             <IconButton icon="close" tone="quiet" label={t('close')} onPress={onClose} />
           </Inline>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -135,6 +137,7 @@ const styles = StyleSheet.create({
   floating: { borderRadius: radius.sheet },
   tall: { flexGrow: 1 },
   header: { minHeight: size.header, paddingLeft: space.md, paddingRight: space.xs, paddingTop: space.xs },
+  title: { flex: 1 },
   content: { padding: space.md, paddingTop: space.xs, gap: space.md },
   footer: { padding: space.md, paddingVertical: space.snug, gap: space.sm, borderTopWidth: 1 },
   menu: { marginHorizontal: -space.snug },

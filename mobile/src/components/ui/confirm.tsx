@@ -11,9 +11,11 @@ function answer(agreed: boolean): void {
   question?.resolve(agreed);
 }
 
+export const withdrawQuestion = (): void => answer(false);
+
 /** Resolves to whether the user agreed. A newer question withdraws an open one. */
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => useQuestion.setState({ ...question, resolve }, true));
 }
 

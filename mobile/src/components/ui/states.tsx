@@ -27,10 +27,12 @@ interface BlankProps {
   title: string;
   message?: string;
   action?: Action;
+  /** Quieter ways on, under the action. */
+  others?: readonly Action[];
 }
 
 /** Nothing to show yet, and the one thing to do about it. */
-export function Blank({ icon, tone, title, message, action }: BlankProps): ReactElement {
+export function Blank({ icon, tone, title, message, action, others }: BlankProps): ReactElement {
   return (
     <Stack style={styles.blank}>
       <IconDisc name={icon} tone={tone} size={size.emptyDisc} />
@@ -44,7 +46,14 @@ export function Blank({ icon, tone, title, message, action }: BlankProps): React
           </Text>
         ) : null}
       </Stack>
-      {action && <Button {...action} />}
+      {action && (
+        <Stack gap="sm" style={styles.actions}>
+          <Button {...action} />
+          {others?.map((other) => (
+            <Button key={other.label} variant="outline" {...other} />
+          ))}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -57,6 +66,7 @@ export function Failure(props: { title: string; message?: string; onRetry: () =>
 
 const styles = StyleSheet.create({
   block: { borderRadius: radius.card, opacity: 0.6 },
+  actions: { maxWidth: '100%' },
   blank: {
     alignItems: 'center',
     alignSelf: 'center',

@@ -7,14 +7,17 @@ import { IconDisc, type Glyph } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Blank } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { size } from '@/constants/tokens';
 import { writeBackup, type Backup } from '@/services/backup';
 import { today } from '@/services/clock';
+import { useInExample } from '@/services/example';
 import { shareTextFile } from '@/services/files';
 import { confirmHaptic } from '@/services/haptics';
 import { format } from '@/services/locale';
+import { leaveExample } from '@/store/example';
 import { useStoreState, useRecords } from '@/store/records';
 import { collectBackup, lastBackupAt, replaceWithBackup } from '@/store/wholeStore';
 import { chooseBackup, type BackupChoice } from '@/kits/backup/chooseBackup';
@@ -133,6 +136,14 @@ function RestoreCard(): ReactElement {
 }
 
 export function BackupScreen(): ReactElement {
+  if (useInExample()) {
+    const action = { label: t('toOwnRecords'), onPress: leaveExample };
+    return (
+      <Screen title={t('title')} narrow>
+        <Blank icon="flask" title={t('exampleTitle')} message={t('exampleMessage')} action={action} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('title')} narrow>
       <BackUpCard />

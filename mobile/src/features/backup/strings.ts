@@ -2,6 +2,9 @@ import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('backup', {
   title: 'Backup and restore',
+  exampleTitle: 'The example has no backup',
+  exampleMessage: 'It is never saved. Leave it to back up or restore your own records.',
+  toOwnRecords: 'Go to my records',
   backUpTitle: 'Back up',
   backUpMessage:
     'One file with all your records and settings. Nothing else copies them off this device. The file is not encrypted, so keep it private.',

@@ -11,6 +11,7 @@ import { useConnection } from '@/hooks/queries/connection';
 import { useGo } from '@/hooks/useGo';
 import { isCurrency } from '@/lib/currencies';
 import { settingsSchema } from '@/lib/records/settings';
+import { useInExample } from '@/services/example';
 import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { eraseEverything } from '@/store/wholeStore';
@@ -91,6 +92,7 @@ function PortfolioSection(): ReactElement {
 function DataSection(): ReactElement {
   const go = useGo();
   const lastBackup = useLastBackupText();
+  const inExample = useInExample();
 
   async function erase(): Promise<void> {
     const message = t('eraseMessage', { lastBackup });
@@ -105,7 +107,7 @@ function DataSection(): ReactElement {
           bare
           icon="database"
           title={t('backup')}
-          detail={lastBackup}
+          detail={inExample ? t('notInExample') : lastBackup}
           onPress={() => go.navigate('Backup')}
         />
         <Divider />
@@ -120,10 +122,10 @@ function DataSection(): ReactElement {
         <ListRow
           bare
           icon="trash"
-          iconTone="loss"
+          iconTone={inExample ? 'quiet' : 'loss'}
           title={t('erase')}
-          detail={t('eraseDetail')}
-          onPress={() => void erase()}
+          detail={t(inExample ? 'notInExample' : 'eraseDetail')}
+          onPress={inExample ? undefined : () => void erase()}
         />
       </Card>
     </Section>
@@ -132,6 +134,7 @@ function DataSection(): ReactElement {
 
 export function MoreScreen(): ReactElement {
   const go = useGo();
+  const inExample = useInExample();
   return (
     <Screen title={t('title')} narrow>
       <ThemeSection />
@@ -142,6 +145,18 @@ export function MoreScreen(): ReactElement {
       <PortfolioSection />
       <Section title={t('about')}>
         <Card flush>
+          {!inExample && (
+            <>
+              <ListRow
+                bare
+                icon="flask"
+                title={t('example')}
+                detail={t('exampleDetail')}
+                onPress={() => go.navigate('Example')}
+              />
+              <Divider />
+            </>
+          )}
           <ListRow
             bare
             icon="shield"

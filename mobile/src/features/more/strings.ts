@@ -14,6 +14,9 @@ export const t = defineStrings('more', {
   backup: 'Backup and restore',
   changes: 'Changes',
   changesDetail: 'See and undo what you last added, edited or deleted',
+  example: 'Explore an example',
+  exampleDetail: 'Years of made-up records, kept apart from yours',
+  notInExample: 'For your own records. Leave the example first.',
   version: 'Version',
 
   currency: 'Base currency',

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/screens/Screen';
+import type { Action } from '@/components/ui/Button';
 import { Blank } from '@/components/ui/states';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useGo } from '@/hooks/useGo';
 import type { Ledger } from '@/lib/ledger';
+import { useInExample } from '@/services/example';
 import { format } from '@/services/locale';
 import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { AddressNote } from './AddressNote';
@@ -52,6 +54,11 @@ export function PortfolioScreen(): ReactElement {
 function Start({ ledger }: { ledger: Ledger }): ReactElement {
   const go = useGo();
   const resetOn = ledger.rows.at(-1)?.tx.date;
+  const explore: Action = {
+    label: t('exploreExample'),
+    icon: 'flask',
+    onPress: () => go.navigate('Example'),
+  };
   return (
     <Blank
       icon="briefcase"
@@ -62,6 +69,10 @@ function Start({ ledger }: { ledger: Ledger }): ReactElement {
         icon: 'plus',
         onPress: () => go.navigate('LedgerEntry', { type: 'deposit' }),
       }}
+      others={[
+        { label: t('importStatement'), icon: 'upload', onPress: () => go.navigate('LedgerImport') },
+        ...(useInExample() ? [] : [explore]),
+      ]}
     />
   );
 }

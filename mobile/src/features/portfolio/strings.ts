@@ -6,13 +6,15 @@ export const t = defineStrings('portfolio', {
   refresh: 'Refresh prices',
   emptyTitle: 'Practise with simulated money',
   emptyMessage:
-    'Deposit any amount, then record buys and sells. No real money moves, and every record stays on this device.',
+    'Deposit any amount and record buys and sells, or bring in your history. No real money moves, and every record stays on this device.',
   afterResetTitle: 'A new period',
   afterResetMessage:
     'The portfolio was reset on {{date}}. Its earlier transactions are still in the history.',
   recordsAddress:
     'This browser keeps your records for {{address}} alone. Missing some? Open the address and port that you used before, or restore a backup under More.',
   depositStarting: 'Deposit starting cash',
+  importStatement: 'Import a statement',
+  exploreExample: 'Explore an example',
 
   add: 'Add a transaction',
   buy: 'Buy',

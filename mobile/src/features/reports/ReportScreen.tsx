@@ -15,6 +15,7 @@ import type { Reportables } from '@/kits/analysis/analysis';
 import type { ReportSection } from '@/kits/results/sections';
 import type { Report } from '@/lib/records/analysis';
 import { shareImage } from '@/services/capture';
+import { t as tExample, useInExample } from '@/services/example';
 import { format } from '@/services/locale';
 import { sharePdf } from '@/services/print';
 import { useRecords } from '@/store/records';
@@ -60,10 +61,11 @@ export function ReportScreen({
 function FrozenReport({ report, opened }: { report: Report; opened: OpenedReport }): ReactElement {
   const view = useRef<View>(null);
   const [painting, setPainting] = useState<{ picture: Picture; onLayout: () => void } | null>(null);
+  const marks = [useInExample() && tExample('madeUp'), opened.sample && t('sample')];
   const heading: ReportHeading = {
     title: report.name,
     subtitle: t('subtitle', { kind: opened.label, time: format.moment(report.createdAt) }),
-    mark: opened.sample ? t('sample') : null,
+    mark: marks.filter(Boolean).join(' · ') || null,
   };
   const sections = (): ReportSection[] => [
     { label: t('inputs'), facts: opened.inputs },

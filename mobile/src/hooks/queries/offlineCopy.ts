@@ -3,7 +3,7 @@ import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persist
 import { hydrate, type DataTag, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave, type PersistedClient } from '@tanstack/react-query-persist-client';
 import { cacheStore, quotesArea } from '@/services/storage';
-import { getLedger } from '@/store/records';
+import { ownStorage } from '@/store/records';
 import { queryClient } from './client';
 
 /*
@@ -48,7 +48,7 @@ let writing = false;
 let owner = '';
 
 const currentOrigin = (): string => `${owner} ${queryClient.getQueryData(sourceKey)?.dataset}`;
-const isHeld = (symbol: string): boolean => getLedger().current.positions.has(symbol);
+const isHeld = (symbol: string): boolean => ownStorage.read().ledger.current.positions.has(symbol);
 const isOfHolding = (name: string): boolean => name.startsWith('history ') && isHeld(name.split(' ')[1]!);
 
 function unlessDamaged<Value>(read: () => Value): Value | undefined {

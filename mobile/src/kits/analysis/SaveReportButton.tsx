@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useSourceInfo } from '@/hooks/queries/source';
 import type { Setup } from '@/lib/records/analysis';
+import type { ChangeWithBodies } from '@/lib/records/collections';
 import { nowIso, today } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
@@ -31,12 +32,13 @@ export function SaveReportButton(props: Props): ReactElement {
   const source = useSourceInfo();
   const sample = props.sample ?? source?.sample ?? false;
 
-  async function save(name: string): Promise<SaveResult> {
+  function save(name: string): Promise<SaveResult> {
     const report = { id: newId(), setupId: setup?.id ?? null, kind, name, createdAt: nowIso() };
-    return commitWithBodies({
+    const withBody = async (): Promise<ChangeWithBodies> => ({
       put: { reports: [report] },
       reportBodies: { [report.id]: writeBody({ sample, frozen: await freeze() }) },
     });
+    return commitWithBodies(withBody());
   }
 
   return (

@@ -82,6 +82,8 @@ export function LedgerWatcher(): null {
     if (behind) behind.split(' ').forEach(refreshHistory);
   }, [behind]);
 
+  useEffect(() => () => useDueDividends.setState({ waiting: 0 }), []);
+
   const lastLook = useRef<Looks>(new Map());
   // Only a history shows whether the shares already count a split, so nothing is recorded while one is due.
   useEffect(() => {

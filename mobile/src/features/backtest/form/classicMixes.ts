@@ -1,17 +1,8 @@
 import { useQuotes } from '@/hooks/queries/quotes';
+import { type Part, PARTS } from '@/lib/commonFunds';
 import { t } from '../strings';
 import type { TypedMix } from './draft';
 import { useCurrency } from './useDraftForm';
-
-/** Funds that can play each part, the usual one first. The last is the sample market's. */
-const PARTS = {
-  stocks: ['SPY', 'VTI', 'VOO', 'WIDE.ZZ'],
-  abroad: ['EFA', 'VXUS', 'INTL.ZZ'],
-  bonds: ['AGG', 'BND', 'BOND.ZZ'],
-  gold: ['GLD', 'IAU', 'GOLD.ZZ'],
-  bills: ['SHY', 'BIL', 'BILL.ZZ'],
-};
-type Part = keyof typeof PARTS;
 
 const CLASSICS = {
   sixtyForty: { stocks: 60, bonds: 40 },
