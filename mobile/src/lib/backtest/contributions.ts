@@ -25,7 +25,10 @@ export function tradesOf(
   };
   const { quantity, fill, amount, fee, slippage, invested } = columns;
   const closes = prices[asset]!;
-  let [sharesBefore, net, turned, slipped] = [0, 0, 0, 0];
+  let sharesBefore = 0;
+  let net = 0;
+  let turned = 0;
+  let slipped = 0;
   for (let step = 0; step < length; step++) {
     const sharesAfter = shares[step]![asset]!;
     const traded = (quantity[step] = sharesAfter - sharesBefore);

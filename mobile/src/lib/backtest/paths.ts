@@ -17,7 +17,8 @@ export interface Path {
 
 function pathOf(simulation: Simulation, days: readonly Day[], values: Float64Array, scratch?: Growth): Path {
   const { ranOut, steps } = simulation;
-  const growth = growthOf(values, steps, scratch?.index, scratch?.drawdown);
+  const flows = steps.filter(({ cashIn, cashOut }) => cashIn !== cashOut);
+  const growth = growthOf(values, flows, scratch?.index, scratch?.drawdown);
   return { simulation, values, growth, days: ranOut === null ? days : days.slice(0, ranOut + 1) };
 }
 
@@ -57,15 +58,14 @@ export function periodsOf(
   { portfolio, buyAndHold }: Record<Track, Path>,
 ): PeriodRow[] {
   const values = new Float64Array(stretch.days.length);
-  const scratch = { index: values.slice(), drawdown: values.slice(), maxDrawdown: 0 };
+  const scratch = { index: new Float64Array(values.length), drawdown: new Float64Array(values.length), maxDrawdown: 0 };
   function pathUnder(period: RebalancePeriod): Path {
     const simulation = simulate(basket, scheduleOf(stretch, plan, period), costRatesOf(plan));
-    if (period === 'none' && !plan.withdrawal) {
-      // Costs then take the same share of every purchase, so the path is buy-and-hold scaled down.
-      const kept = simulation.finalValue / buyAndHold.simulation.finalValue;
-      for (let day = 0; day < values.length; day++) values[day] = buyAndHold.values[day]! * kept;
-    } else dailyValues(basket.prices, simulation, values);
-    return pathOf(simulation, stretch.days, values, scratch);
+    if (period !== 'none' || plan.withdrawal) return pathOf(simulation, stretch.days, dailyValues(basket.prices, simulation, values), scratch);
+    // Costs take the same share of every purchase, so this grows as buy-and-hold would if its purchases cost more.
+    const markup = buyAndHold.simulation.finalValue / simulation.finalValue;
+    const steps = simulation.steps.map(({ day, cashIn, cashOut, rebalances }) => ({ day, cashIn: cashIn * markup, cashOut, rebalances }));
+    return pathOf({ ...simulation, steps }, stretch.days, buyAndHold.values, scratch);
   }
   return REBALANCE_PERIODS.flatMap((period) => {
     if (period === plan.rebalancePeriod) return periodRow(period, portfolio);

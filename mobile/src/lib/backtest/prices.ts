@@ -46,7 +46,9 @@ function tradesOnExactly(days: readonly Day[], dates: readonly Day[], range: Day
   const [from, until] = boundsWithin(dates, range);
   const { length } = days;
   if (until - from !== length) return false;
-  for (let index = 0; index < length; index++) if (days[index] !== dates[from + index]) return false;
+  // From both ends at once, which halves the turns of the loop.
+  for (let low = 0, high = length - 1; low <= high; low++, high--)
+    if (days[low] !== dates[from + low] || days[high] !== dates[from + high]) return false;
   return true;
 }
 

@@ -40,11 +40,12 @@ export function growthOf(
   let peak = 1;
   let maxDrawdown = 0;
   let previous = 0;
-  for (let day = 0, next = 0, flowDay = flows[0]?.day ?? -1; day < length; day++) {
+  let flowDay = flows.length > 0 ? flows[0]!.day : -1;
+  for (let day = 0, next = 0; day < length; day++) {
     const value = values[day]!;
     if (day === flowDay) {
       level *= growthAcross(flows[next]!, previous, value);
-      flowDay = flows[++next]?.day ?? -1;
+      flowDay = ++next < flows.length ? flows[next]!.day : -1;
     } else if (previous > 0) level *= value / previous;
     previous = value;
     index[day] = level;
