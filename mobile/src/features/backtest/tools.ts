@@ -11,7 +11,7 @@ import { runBacktest } from '@/lib/backtest/run';
 import { backtestParamsSchema, type Mix, mixedPlanSchema } from '@/lib/records/backtestParams';
 import type { Sliced } from '@/lib/slices';
 import { definePreference, type Preference } from '@/store/preferences';
-import { blankDraft, type Draft, draftSchema, type Inputs, inputsOf, paramsOf, UNNAMED } from './form/draft';
+import { type Draft, type Inputs, inputsOf, paramsOf, storedDraftSchema, UNNAMED } from './form/draft';
 
 export interface Run {
   /** A backtest is a comparison of one. */
@@ -36,12 +36,6 @@ export interface Tool {
   run(inputs: Inputs, histories: Histories, currency: string): Sliced<ComparisonOutcome>;
 }
 
-/** Version 1 kept a draft's assets without a mix around them, and had fewer fields. */
-function fromVersion1(stored: unknown): unknown {
-  if (!(stored instanceof Object && 'assets' in stored)) return stored;
-  return { ...blankDraft([]), ...stored, preset: null, mixes: [{ name: UNNAMED, assets: stored.assets }] };
-}
-
 function* runAlone(inputs: Inputs, histories: Histories, currency: string): Sliced<ComparisonOutcome> {
   yield 0;
   const outcome = runBacktest(paramsOf(inputs), histories, currency);
@@ -57,7 +51,7 @@ export const BACKTEST: Tool = {
   page: 'Backtest',
   leastMixes: 1,
   firstMixes: [{ name: UNNAMED, assets: [] }],
-  draft: definePreference('backtestDraft', z.preprocess(fromVersion1, draftSchema.nullable()), null),
+  draft: definePreference('backtestDraft', storedDraftSchema, null),
   lastInputs: definePreference(
     'backtestLastRun',
     z.union([backtestParamsSchema.transform(inputsOf), mixedPlanSchema]).nullable(),
@@ -70,7 +64,7 @@ export const COMPARISON: Tool = {
   page: 'Comparison',
   leastMixes: 2,
   firstMixes: [],
-  draft: definePreference('comparisonDraft', draftSchema.nullable(), null),
+  draft: definePreference('comparisonDraft', storedDraftSchema, null),
   lastInputs: definePreference('comparisonLastRun', mixedPlanSchema.nullable(), null),
   run: runComparison,
 };

@@ -58,13 +58,23 @@ export function periodsOf(
   { portfolio, buyAndHold }: Record<Track, Path>,
 ): PeriodRow[] {
   const values = new Float64Array(stretch.days.length);
-  const scratch = { index: new Float64Array(values.length), drawdown: new Float64Array(values.length), maxDrawdown: 0 };
+  const scratch = {
+    index: new Float64Array(values.length),
+    drawdown: new Float64Array(values.length),
+    maxDrawdown: 0,
+  };
   function pathUnder(period: RebalancePeriod): Path {
     const simulation = simulate(basket, scheduleOf(stretch, plan, period), costRatesOf(plan));
-    if (period !== 'none' || plan.withdrawal) return pathOf(simulation, stretch.days, dailyValues(basket.prices, simulation, values), scratch);
+    if (period !== 'none' || plan.withdrawal)
+      return pathOf(simulation, stretch.days, dailyValues(basket.prices, simulation, values), scratch);
     // Costs take the same share of every purchase, so this grows as buy-and-hold would if its purchases cost more.
     const markup = buyAndHold.simulation.finalValue / simulation.finalValue;
-    const steps = simulation.steps.map(({ day, cashIn, cashOut, rebalances }) => ({ day, cashIn: cashIn * markup, cashOut, rebalances }));
+    const steps = simulation.steps.map(({ day, cashIn, cashOut, rebalances }) => ({
+      day,
+      cashIn: cashIn * markup,
+      cashOut,
+      rebalances,
+    }));
     return pathOf({ ...simulation, steps }, stretch.days, buyAndHold.values, scratch);
   }
   return REBALANCE_PERIODS.flatMap((period) => {

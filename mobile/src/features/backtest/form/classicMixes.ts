@@ -1,4 +1,5 @@
 import { useQuotes } from '@/hooks/queries/quotes';
+import { useSourceInfo } from '@/hooks/queries/source';
 import { type Part, PARTS } from '@/lib/commonFunds';
 import { t } from '../strings';
 import type { TypedMix } from './draft';
@@ -15,7 +16,12 @@ const CLASSICS = {
 /** Those for which the source has every fund, in the base currency. */
 export function useClassicMixes(): TypedMix[] {
   const currency = useCurrency();
-  const { data: quotes } = useQuotes(Object.values(PARTS).flat());
+  const source = useSourceInfo();
+  // A source with a feed downloads what it is asked for, so it is not asked for the sample's funds.
+  const asked = Object.values(PARTS).flatMap((funds) =>
+    source?.sample ? funds.slice(-1) : funds.slice(0, -1),
+  );
+  const { data: quotes } = useQuotes(source ? asked : []);
   return Object.entries(CLASSICS).flatMap(([key, weights]) => {
     const assets = Object.entries(weights).flatMap(([part, weight]) => {
       const symbol = PARTS[part as Part].find((fund) => quotes.get(fund)?.currency === currency);

@@ -108,6 +108,14 @@ export function blankDraft(mixes: Mix[]): Draft {
   return { ...usual, preset: USUAL_PRESET };
 }
 
+/** Version 1 kept a draft's assets without a mix around them, and had fewer fields. */
+function fromVersion1(stored: unknown): unknown {
+  if (!(stored instanceof Object && 'assets' in stored)) return stored;
+  return { ...blankDraft([]), ...stored, preset: null, mixes: [{ name: UNNAMED, assets: stored.assets }] };
+}
+
+export const storedDraftSchema = z.preprocess(fromVersion1, draftSchema.nullable());
+
 export function sameDraft(one: Draft, other: Draft): boolean {
   return JSON.stringify(draftSchema.parse(one)) === JSON.stringify(draftSchema.parse(other));
 }
