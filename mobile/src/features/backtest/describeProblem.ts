@@ -6,7 +6,7 @@ import { format } from '@/services/locale';
 import { t } from './strings';
 
 /** A symbol that is only there to be compared with is called the benchmark. */
-export function symbolName(symbol: string, { assets, benchmark }: Lineup): string {
+function symbolName(symbol: string, { assets, benchmark }: Lineup): string {
   const held = assets.some((asset) => asset.symbol === symbol && Number(asset.weightPct) > 0);
   return symbol === benchmark && !held ? t('theBenchmark', { symbol }) : symbol;
 }

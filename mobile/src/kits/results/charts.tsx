@@ -15,9 +15,7 @@ const MOST_DAYS_WITH_DATES = 260;
 /** Lines that run close together get hues far apart: violet, green, orange, pink, cyan, blue. */
 export const TRACK_HUES = [1, 4, 3, 2, 5, 0];
 
-export function chartDates(
-  days: readonly Day[],
-): Record<'titleAt' | 'formatPosition', (day: number) => string> {
+function chartDates(days: readonly Day[]): Record<'titleAt' | 'formatPosition', (day: number) => string> {
   const style = days.length > MOST_DAYS_WITH_DATES ? 'monthYear' : 'medium';
   return { titleAt: (day) => format.day(days[day]!), formatPosition: (day) => format.day(days[day]!, style) };
 }

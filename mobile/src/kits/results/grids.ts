@@ -90,6 +90,10 @@ export function totalLine(...cells: Cell[]): Line {
 const MOST_BESIDE_BARS = 3;
 
 export function yearGrid(outcomes: readonly Outcome[]): Grid {
+  // Years after every outcome ran out have nothing to show.
+  const lastOf = ({ years, ranOutOn }: Outcome): number =>
+    ranOutOn ? years.findLastIndex(({ change }) => change !== null) + 1 : years.length;
+  const ended = Math.max(...outcomes.map(lastOf));
   const lines = outcomes[0]!.years.map((year, at) => ({
     cells: [yearText(year), ...outcomes.map(({ years }) => percentChange(years[at]?.change ?? null))],
     bar: outcomes.length > MOST_BESIDE_BARS ? undefined : (year.change ?? 0),
@@ -98,7 +102,7 @@ export function yearGrid(outcomes: readonly Outcome[]): Grid {
     label: t('yearlyReturns'),
     columns: [t('year'), ...outcomes.map(({ label }) => label)],
     lines: [
-      ...lines,
+      ...lines.slice(0, ended),
       totalLine(...outcomes.map(({ figures }) => percentChange(figures.totalReturn ?? null))),
     ],
   };

@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import type { Fact } from '@/components/ui/Facts';
 import type { Grid } from '@/components/ui/Table';
 
-export interface FactList {
+interface FactList {
   label: string;
   facts: readonly Fact[];
 }

@@ -11,7 +11,7 @@ import { useRecords } from '@/store/records';
 import { t } from './strings';
 import { proportionalWeights, type TypedWeight, typedWeights } from './typedWeights';
 
-export function describeHoldings(holdings: readonly Holding[]): string {
+function describeHoldings(holdings: readonly Holding[]): string {
   if (holdings.length > MAX_ASSETS) return t('fromLargest', { max: MAX_ASSETS });
   const atCost = holdings.filter(({ pricing }) => pricing.status !== 'priced').map(({ symbol }) => symbol);
   return atCost.length > 0

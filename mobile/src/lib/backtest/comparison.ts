@@ -17,7 +17,7 @@ export const rangeLimitSchema = z.object({
   edge: z.enum(['start', 'end']),
   day: daySchema,
 });
-export type RangeLimit = z.infer<typeof rangeLimitSchema>;
+type RangeLimit = z.infer<typeof rangeLimitSchema>;
 
 export interface Comparison {
   params: ComparisonParams;

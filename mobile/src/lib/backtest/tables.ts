@@ -97,8 +97,9 @@ function changeBetween(from: Standing | undefined, to: Standing, decimals: numbe
 export function contributionsByYear(result: BacktestResult): (YearOutcome & Standing)[] {
   const money = minorUnits(result.currency);
   const atEnd = { profit: profitOf(result), contributions: contributionsOn(result, result.days.length - 1) };
-  const running = [...result.years.slice(0, -1).map((year) => rounded(year.atEnd, money)), atEnd];
-  return result.years.map((year, at) => ({
+  const funded = result.years.filter(({ returns }) => returns.portfolio !== null);
+  const running = [...funded.slice(0, -1).map((year) => rounded(year.atEnd, money)), atEnd];
+  return funded.map((year, at) => ({
     ...year,
     ...changeBetween(running[at - 1], running[at]!, money),
   }));

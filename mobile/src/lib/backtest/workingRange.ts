@@ -1,7 +1,15 @@
 import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { DAYS_PER_YEAR } from '../returns/irr';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
-import { datesWithin, firstPricedDay, type PriceSeries, pricesOn, spanOf, tradingDays } from './prices';
+import {
+  assetPricesOn,
+  datesWithin,
+  firstPricedDay,
+  type PriceSeries,
+  pricesOn,
+  spanOf,
+  tradingDays,
+} from './prices';
 import type { DayRange } from './types';
 
 export function commonSpan(all: readonly PriceSeries[]): DayRange {
@@ -23,7 +31,9 @@ function unbrokenStretches(assets: readonly PriceSeries[], benchmark: PriceSerie
   const all = [...assets, benchmark];
   const days = tradingDays(assets, commonSpan(all));
   if (days.length === 0) return [];
-  const gaps = all.flatMap((series) => pricesOn(days, series).gaps).sort((a, b) => a.from - b.from);
+  const gaps = [...assets.map((asset) => assetPricesOn(days, asset)), pricesOn(days, benchmark)]
+    .flatMap(({ gaps }) => gaps)
+    .sort((a, b) => a.from - b.from);
   const stretches: Day[][] = [];
   let from = 0;
   for (const gap of gaps) {

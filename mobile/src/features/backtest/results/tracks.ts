@@ -44,9 +44,14 @@ export function outcomesOf(result: BacktestResult): FiguresProps & ReturnsProps 
         ...((deposit || withdrawal) && { moneyWeightedReturn }),
         ...(withdrawal && { withdrawn, profit: profitOf(result, result.metrics[track]) }),
       },
-      years: result.years.map((year) => ({ ...year, change: year.returns[track] })),
+      years: result.years.map((year) => ({
+        ...year,
+        partial: year.partial || Number(ranOutOn?.slice(0, 4)) === year.year,
+        change: year.returns[track],
+      })),
     };
   });
   const notes = riskFreePct ? { sharpe: t('sharpeNote', { percent: format.quantity(riskFreePct) }) } : {};
-  return { ...result, outcomes, notes, days: fundedDays(result) };
+  const years = result.years.filter(({ returns }) => returns.portfolio !== null);
+  return { ...result, outcomes, notes, years, days: fundedDays(result) };
 }
