@@ -43,7 +43,7 @@ export class Diary {
   get context(): OrderContext {
     const { records, ledger, newId, market } = this;
     const factsOf: OrderContext['factsOf'] = (symbol) => ({ history: market.histories.get(symbol) });
-    return { ...market, records, ledger, newId, factsOf };
+    return { ...market, now: Date.parse(market.today), records, ledger, newId, factsOf };
   }
 
   save(change: Change): void {
