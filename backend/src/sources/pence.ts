@@ -1,5 +1,5 @@
 import { PENCE, type History } from '@stock-research/market/schemas';
-import { rescaled } from '../prices/repair/penceRuns';
+import { rescaled } from '../prices/numbers';
 import type { Source } from './source';
 
 const pounds = (pence: number): number => rescaled(pence, 0.01);

@@ -1,5 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { relativeGap } from '@stock-research/market/splitRatio';
+import { rescaled } from '../numbers';
 
 const PENCE_PER_POUND = 100;
 /** Leaves room for the day's own move. */
@@ -57,9 +58,6 @@ export function findPenceRuns(
   }
   return runs.sort((a, b) => a.start - b.start);
 }
-
-/** Rounded to 15 digits, so that 7.07 pence is 0.0707 and not 0.07070000000000001. */
-export const rescaled = (price: number, factor: number): number => Number((price * factor).toPrecision(15));
 
 /** For a figure beside a rescaled close, which may or may not share its mistake. */
 export function rescaledIfNearer(value: number, factor: number, expected: number): number {

@@ -1,5 +1,6 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { relativeGap } from '@stock-research/market/splitRatio';
+import { median } from '../numbers';
 
 const ALWAYS_SUSPECT = 3;
 const SUSPECT_WHEN_QUIET = 1.75;
@@ -14,12 +15,6 @@ interface Closes {
   times: readonly string[];
   close: readonly number[];
   volume?: readonly number[];
-}
-
-export function median(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2;
 }
 
 /** Null without volumes. */

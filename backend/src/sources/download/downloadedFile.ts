@@ -3,14 +3,14 @@ import { createHash } from 'node:crypto';
 import type { PriceRow } from '../folder/priceRows';
 import type { WrittenPrices } from '../folder/writtenPrices';
 
-function sealed(body: string): string {
-  const checksum = createHash('sha256').update(body).digest('hex').slice(0, 16);
+function sealed(name: string, body: string): string {
+  const checksum = createHash('sha256').update(name).update(body).digest('hex').slice(0, 16);
   return `# Downloaded by Stock Research. It is refreshed until you change it. ${checksum}\n${body}`;
 }
 
-/** True for a file that the backend wrote and nobody has changed since. Any other is the operator's. */
-export function isDownloaded(text: string): boolean {
-  return text === sealed(text.slice(text.indexOf('\n') + 1));
+/** True for a file that the backend wrote under this name, and that nobody has changed since. Any other is the operator's. */
+export function isDownloaded(name: string, text: string): boolean {
+  return text === sealed(name, text.slice(text.indexOf('\n') + 1));
 }
 
 type Column = [heading: string, cell: (row: PriceRow) => string | number | null | undefined];
@@ -19,7 +19,7 @@ const splitFactor = ({ splitRatio }: PriceRow, none: number): number =>
   splitRatio ? ratioFactor(splitRatio) : none;
 
 /** Only the figures are written, so nothing else of a reply, such as the key, can reach the disk. */
-export function writeDownloaded({ layout, rows }: WrittenPrices): string {
+export function writeDownloaded(name: string, { layout, rows }: WrittenPrices): string {
   const { adjClose, dividends, closeCountsDividends, splitColumn } = layout;
   const isAutoAdjusted = closeCountsDividends && dividends && splitColumn === 'stockSplits';
   const columns: (Column | false)[] = [
@@ -39,5 +39,5 @@ export function writeDownloaded({ layout, rows }: WrittenPrices): string {
     written.map(([heading]) => heading),
     ...rows.map((row) => written.map(([, cell]) => cell(row))),
   ];
-  return sealed(`${lines.join('\n')}\n`);
+  return sealed(name, `${lines.join('\n')}\n`);
 }

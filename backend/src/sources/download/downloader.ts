@@ -76,14 +76,14 @@ export function createDownloader({ feed, store, now, warn }: DownloaderOptions):
   async function download(symbol: string, isFirst: boolean): Promise<void> {
     try {
       if (pausedBy(symbol)) return;
+      if (store.lacksRoomFor(symbol))
+        throw new DownloadError('unusable', 'the data folder is full; delete the files of unused symbols');
       store.save(symbol, await fetchFromFeed(feed, symbol));
       failuresInARow = 0;
     } catch (error) {
       const failure =
         error instanceof DownloadError ? error : new DownloadError('unusable', 'the reply could not be read');
       noteFailure(symbol, failure, isFirst);
-    } finally {
-      underWay.delete(symbol);
     }
   }
 
@@ -93,7 +93,9 @@ export function createDownloader({ feed, store, now, warn }: DownloaderOptions):
     if (!need || pausedBy(symbol) || queue.size >= MAX_WAITING) return undefined;
     const isFirst = need === 'missing';
     const priority = 2 * Number(isUrgent) + Number(isFirst);
-    const done = queue.add(() => download(symbol, isFirst), { priority });
+    const done = queue
+      .add(() => download(symbol, isFirst), { priority })
+      .finally(() => underWay.delete(symbol));
     underWay.set(symbol, { done, askedAt: now(), isFirst });
     return underWay.get(symbol);
   }

@@ -1,7 +1,7 @@
 import { addDays } from '@stock-research/market/day';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { appendFileSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
+import { appendFileSync, readdirSync, readFileSync, symlinkSync, utimesSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
@@ -199,6 +199,26 @@ test('a reply with fewer years adds its days, and puts the older ones on its sca
   );
 });
 
+test('a reply that pads its missing years with empty rows does not blank the file’s', async (t) => {
+  const { history, refreshWith } = await downloading(t);
+  await history();
+  const { close } = await refreshWith(csv('Close', ['null', 'null', 102.25, 103.25, 104.25]));
+  assert.deepEqual(close, [100.25, 101.25, 102.25, 103.25, 104.25]);
+});
+
+test('a reply may drop a few bad days, but not a month', async (t) => {
+  const { feed, history, refreshWith } = await downloading(t);
+  const without = (days: number) =>
+    csv(
+      'Close',
+      Array.from({ length: 300 }, (_, row) => (row >= 100 && row < 100 + days ? 'null' : 50)),
+    );
+  feed.reply = sends(without(0));
+  await history();
+  assert.equal((await refreshWith(without(3))).dates.length, 297);
+  assert.equal((await refreshWith(without(28))).dates.length, 297);
+});
+
 test('joined closes that count dividends keep the prices that were traded', async (t) => {
   const { feed, history, refreshWith } = await downloading(t);
   const header = 'Close,Dividends,Stock Splits';
@@ -262,6 +282,26 @@ test('a file that the operator put there, changed, or adds during a download is 
   };
   const quotes = await client.quote({ symbols: ['ABC', 'OWN', 'LATE', 'SYMBOLS', 'SPLITS', 'A.5M'] });
   assert.deepEqual([quotes.map(({ price }) => price), file(), feed.requests.length], [[7, 8, 9], changed, 2]);
+});
+
+test('a downloaded file that the operator copies or links to another name is theirs', async (t) => {
+  const { feed, path, client, age, file, history } = await downloading(t);
+  await history();
+  const saved = file();
+  writeFileSync(join(path, 'COPY.csv'), saved);
+  symlinkSync('ABC.csv', join(path, 'LINK.csv'));
+  for (const name of ['ABC.csv', 'COPY.csv']) age(name);
+  feed.reply = sends(csv('Close', [1, 2, 3, 4]));
+  const quotes = await client.quote({ symbols: ['COPY', 'LINK'] });
+  assert.deepEqual([quotes.map(({ price }) => price), file()], [[103.25, 103.25], saved]);
+});
+
+test('a full folder takes no new symbol, and still refreshes those that it has', async (t) => {
+  const { feed, client, history, refreshWith } = await downloading(t, { maxSymbols: 1 });
+  await history();
+  await assert.rejects(client.history({ symbol: 'NEW' }), { code: 'downloadFailed', message: /is full/ });
+  assert.equal(feed.requests.length, 1);
+  assert.equal((await refreshWith(`${PRICES}${day(4)},104.25\n`)).close.length, 5);
 });
 
 test('intraday bars make the quote current, and are fetched again after five minutes', async (t) => {

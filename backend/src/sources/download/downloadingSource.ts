@@ -14,6 +14,8 @@ const PATIENCE_MS = 6000;
 const LIST_REFRESH_SHARE = 1 / 3;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const RETRY_SECONDS = 1;
+/** Any client can ask for any symbol, so the disk needs a bound. */
+const MAX_SYMBOLS = 10_000;
 
 interface DownloadOptions {
   /** The address of each interval's feed. */
@@ -23,6 +25,7 @@ interface DownloadOptions {
   /** How long a request waits for a download. */
   patienceMs?: number;
   timeoutMs?: number;
+  maxSymbols?: number;
 }
 
 const stillDownloading = (): MarketError =>
@@ -36,6 +39,7 @@ export function createDownloadingSource(folder: DataFolder, options: DownloadOpt
     warn = () => {},
     patienceMs = PATIENCE_MS,
     timeoutMs = DOWNLOAD_TIMEOUT_MS,
+    maxSymbols = MAX_SYMBOLS,
   } = options;
   const { now } = folder;
   const files = createFolderSource(folder);
@@ -44,7 +48,7 @@ export function createDownloadingSource(folder: DataFolder, options: DownloadOpt
     if (!template) return undefined;
     return createDownloader({
       feed: { template, key, timeoutMs },
-      store: openPriceStore(folder, interval),
+      store: openPriceStore(folder, interval, maxSymbols),
       now,
       warn,
     });

@@ -10,6 +10,7 @@ import {
   MAX_FILE_BYTES,
   readText,
   unlessUnreadable,
+  upToFiles,
 } from '../folder/fileCache';
 import { FileError } from '../folder/fileError';
 import { interpretPrices } from '../folder/priceFile';
@@ -29,6 +30,8 @@ const FILES = {
 export interface PriceStore {
   /** Null where the file is fresh, or is not ours to write. */
   need(symbol: string): 'missing' | 'due' | null;
+  /** The symbol is new, and the folder has as many as it may. */
+  lacksRoomFor(symbol: string): boolean;
   /** Throws a `DownloadError`, and leaves the file as it was, unless the reply reads as its prices. */
   save(symbol: string, reply: string): void;
 }
@@ -46,9 +49,13 @@ function isSameSymbol(asked: string, named: string): boolean {
   return spellings(asked).some((spelling) => spellings(named).includes(spelling));
 }
 
-export function openPriceStore(folder: DataFolder, interval: Interval): PriceStore {
+export function openPriceStore(folder: DataFolder, interval: Interval, maxSymbols: number): PriceStore {
   const { kind, ending, freshForMs } = FILES[interval];
-  const isOurs = cachedReader(folder.path, isDownloaded, { maxSize: 100_000, sizeOf: () => 1 });
+  const isOurs = cachedReader(
+    folder.path,
+    (text, _, name?: string) => isDownloaded(name!, text),
+    upToFiles(100_000),
+  );
   const namesOf = (symbol: string): string[] | undefined => folder.directory().bySymbol.get(symbol)?.[kind];
   const read = (text: string): WrittenPrices => readWrittenPrices(text, interval, folder.today());
 
@@ -57,7 +64,7 @@ export function openPriceStore(folder: DataFolder, interval: Interval): PriceSto
     const names = namesOf(symbol);
     // SYMBOLS.csv and A.5M.csv would be read as something else.
     if (!names) return meaningOfName(name)?.symbol === symbol ? 'missing' : null;
-    if (names[0] !== name || !unlessUnreadable(() => isOurs(names), false)) return null;
+    if (names[0] !== name || !unlessUnreadable(() => isOurs(names, name), false)) return null;
     return Math.abs(folder.now() - lookAt(join(folder.path, name)).stats.mtimeMs) > freshForMs ? 'due' : null;
   }
 
@@ -70,7 +77,7 @@ export function openPriceStore(folder: DataFolder, interval: Interval): PriceSto
     if (!/[\r\n]$/.test(replyText)) refuseCutRow(reply, old);
     const prices = old ? refreshedPrices(old, reply, interval) : reply;
     interpretPrices(prices, interval);
-    const text = writeDownloaded(prices);
+    const text = writeDownloaded(symbol + ending, prices);
     if (text.length > MAX_FILE_BYTES) throw new DownloadError('unusable', 'the file would grow too large');
     return text;
   }
@@ -94,5 +101,10 @@ export function openPriceStore(folder: DataFolder, interval: Interval): PriceSto
     }
   }
 
-  return { need, save };
+  function lacksRoomFor(symbol: string): boolean {
+    const { bySymbol } = folder.directory();
+    return bySymbol.size >= maxSymbols && !bySymbol.has(symbol);
+  }
+
+  return { need, lacksRoomFor, save };
 }

@@ -1,14 +1,14 @@
 import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
 import { isDeepStrictEqual } from 'node:util';
-import { rescaled } from '../../prices/repair/penceRuns';
-import { median } from '../../prices/repair/suspectedSplits';
+import { median, rescaled } from '../../prices/numbers';
 import type { Interval, PriceRow } from '../folder/priceRows';
 import type { WrittenPrices } from '../folder/writtenPrices';
 import { DownloadError } from './feed';
 
 const DAYS_COMPARED = 21;
 /** A feed may drop a few bad days of its own. */
-const LEAST_SHARE_OF_DAYS = 0.9;
+const MOST_SHARE_DROPPED = 0.1;
+const MOST_DAYS_DROPPED_IN_A_ROW = 10;
 const SAME_SCALE = 1e-7;
 /** A price that lost a whole digit is a tenth of itself. */
 const CUT_PRICE_RATIO = 5;
@@ -29,10 +29,8 @@ export function refuseCutRow(reply: WrittenPrices, old?: WrittenPrices): void {
   if (isCut((row) => row?.bar?.c) || isCut((row) => row?.adjClose)) throw unusable('the reply was cut short');
 }
 
-/** The days before the reply starts, put on its scale: a split or a dividend since then has moved all of its prices. */
-function earlierRows(old: WrittenPrices, reply: WrittenPrices): PriceRow[] {
-  const earlier = old.rows.filter(({ time }) => time < reply.rows[0]!.time);
-  if (earlier.length === 0) return [];
+/** The `earlier` rows of the file, put on the reply's scale: a split or a dividend since has moved all of its prices. */
+function onScaleOf(reply: WrittenPrices, old: WrittenPrices, earlier: PriceRow[]): PriceRow[] {
   // The file's last day may have been written while it was trading.
   const settled = new Map(
     priced(old)
@@ -80,16 +78,27 @@ function earlierRows(old: WrittenPrices, reply: WrittenPrices): PriceRow[] {
   }));
 }
 
+function lacksManyDays(covered: PriceRow[], newRows: PriceRow[]): boolean {
+  const times = new Set(newRows.map(({ time }) => time));
+  const dropped = covered.flatMap(({ time }, index) => (times.has(time) ? [] : index));
+  const run = MOST_DAYS_DROPPED_IN_A_ROW;
+  return (
+    dropped.length > covered.length * MOST_SHARE_DROPPED ||
+    dropped.some((index, at) => dropped[at + run] === index + run)
+  );
+}
+
 /** What the file is to hold after a reply. Throws rather than let it lose days; intraday bars only have to be newer. */
 export function refreshedPrices(old: WrittenPrices, reply: WrittenPrices, interval: Interval): WrittenPrices {
   const [oldRows, newRows] = [priced(old), priced(reply)];
   if (newRows.at(-1)!.time < oldRows.at(-1)!.time) throw unusable('the reply ends before the file does');
   if (interval === 'intraday') return reply;
 
-  const times = new Set(newRows.map(({ time }) => time));
-  const covered = oldRows.filter(({ time }) => time >= newRows[0]!.time);
-  if (covered.filter(({ time }) => times.has(time)).length < covered.length * LEAST_SHARE_OF_DAYS) {
+  // A feed may pad the years that it lacks with empty rows, so the reply starts at its first price.
+  const isCovered = ({ time }: PriceRow): boolean => time >= newRows[0]!.time;
+  if (lacksManyDays(oldRows.filter(isCovered), newRows))
     throw unusable('the reply lacks many days that the file has');
-  }
-  return { ...reply, rows: [...earlierRows(old, reply), ...reply.rows] };
+  if (isCovered(oldRows[0]!)) return reply;
+  const earlier = old.rows.filter((row) => !isCovered(row));
+  return { ...reply, rows: [...onScaleOf(reply, old, earlier), ...reply.rows.filter(isCovered)] };
 }

@@ -2,7 +2,15 @@ import type { Day } from '@stock-research/market/day';
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { realpathSync } from 'node:fs';
 import { listDirectory, type Directory } from './directory';
-import { asFileError, cachedReader, unreadable, lookAt, type CacheLimit, type FileReader } from './fileCache';
+import {
+  asFileError,
+  cachedReader,
+  unreadable,
+  lookAt,
+  upToFiles,
+  type CacheLimit,
+  type FileReader,
+} from './fileCache';
 import { JSON_READERS } from './jsonFiles';
 import { lastCloseOf, type LastClose } from './lastClose';
 import { readPriceFile, type FilePrices } from './priceFile';
@@ -27,7 +35,6 @@ const pricesUpTo = (megabytes: number, interval: Interval): CacheLimit<FilePrice
       (prices?.times.length ?? 0) * BYTES_PER_BAR[interval] + ENTRY_OVERHEAD_BYTES,
     ),
 });
-const upToFiles = (files: number): CacheLimit => ({ maxSize: files, sizeOf: () => 1 });
 
 type PriceReader<Value> = FileReader<Value, ReportedSplit[]>;
 

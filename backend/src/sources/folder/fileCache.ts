@@ -77,6 +77,8 @@ export interface CacheLimit<Value = unknown> {
   sizeOf(fileBytes: number, value?: Value): number;
 }
 
+export const upToFiles = (files: number): CacheLimit => ({ maxSize: files, sizeOf: () => 1 });
+
 /**
  * Reads the one file of `names`, again only when it has changed or the `given` facts that bear on it have.
  * Throws a `MarketError` that names the file.

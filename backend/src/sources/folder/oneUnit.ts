@@ -1,5 +1,6 @@
 import type { ReportedDividend, ReportedSplit } from '@stock-research/market/schemas';
-import { findPenceRuns, rescaled, rescaledIfNearer, type PenceRun } from '../../prices/repair/penceRuns';
+import { rescaled } from '../../prices/numbers';
+import { findPenceRuns, rescaledIfNearer, type PenceRun } from '../../prices/repair/penceRuns';
 import { appendBar, emptySeries, type PriceSeries } from '../../prices/series';
 import type { PriceRow } from './priceRows';
 
