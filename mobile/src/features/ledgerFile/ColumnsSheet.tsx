@@ -19,6 +19,12 @@ const headingOf = ({ table }: Layout, column: number): string =>
 const examplesOf = ({ table }: Layout, column: number): string =>
   listed([...new Set(sampleOf(table, column))].slice(0, EXAMPLES)) || t('emptyColumn');
 
+function roleOf({ roles, columns }: Layout, column: number): string {
+  const role = roles[column];
+  if (!role) return t('notRead');
+  return role === 'date' && columns.date![0] !== column ? t('spareDate') : tRole(role);
+}
+
 export function ColumnsSheet({ state, onClose }: { state: Import; onClose: () => void }): ReactElement {
   const { statement, corrections, correct } = state;
   const [open, setOpen] = useState<{ layout: Layout; column: number }>();
@@ -44,7 +50,7 @@ export function ColumnsSheet({ state, onClose }: { state: Import; onClose: () =>
                     title={headingOf(layout, column)}
                     detail={examplesOf(layout, column)}
                     detailLines={1}
-                    value={role ? tRole(role) : t('notRead')}
+                    value={roleOf(layout, column)}
                     valueTone={role ? 'accent' : 'quiet'}
                     onPress={() => setOpen({ layout, column })}
                   />

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { toDecimal } from '@/lib/ledger/units';
-import type { CashGap, ShareGap } from '@/lib/statement/plan/gaps';
+import type { CashGap, Opening, ShareGap } from '@/lib/statement/plan/gaps';
 import type { ImportPlan } from '@/lib/statement/plan/planImport';
 import { format } from '@/services/locale';
 import { t } from './strings';
@@ -32,15 +32,15 @@ export function HistoryGaps({ state, plan, currency, onOpening }: Props): ReactE
   const { cashGaps } = plan;
   const open = shareGaps.filter(({ symbol }) => !openings.some((opening) => opening.symbol === symbol));
   if (shareGaps.length + openings.length + unknownCosts.length + cashGaps.length === 0) return null;
-  const forget = (symbol: string): ReactElement => (
+  const forget = (symbol: string, given?: Opening): ReactElement => (
     <IconButton
       icon="close"
       tone="quiet"
       label={t('forgetAnswer', { symbol })}
       onPress={() =>
         answer({
-          openings: openings.filter((opening) => opening.symbol !== symbol),
-          unknownCosts: unknownCosts.filter((other) => other !== symbol),
+          openings: openings.filter((opening) => opening !== given),
+          unknownCosts: unknownCosts.filter((other) => given || other !== symbol),
         })
       }
     />
@@ -70,7 +70,7 @@ export function HistoryGaps({ state, plan, currency, onOpening }: Props): ReactE
         };
         return (
           <ListRow
-            key={symbol}
+            key={opening.rowId ?? symbol}
             symbol
             icon={lacking ? 'question' : 'check'}
             iconTone={lacking ? 'warning' : 'gain'}
@@ -80,7 +80,7 @@ export function HistoryGaps({ state, plan, currency, onOpening }: Props): ReactE
             }
             detailLines={3}
             onPress={() => onOpening(opening)}
-            trailing={forget(symbol)}
+            trailing={forget(symbol, opening)}
           />
         );
       })}

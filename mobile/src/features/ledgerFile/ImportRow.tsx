@@ -6,7 +6,7 @@ import { TRANSACTION_LOOK } from '@/kits/transactions/looks';
 import { toDecimal } from '@/lib/ledger/units';
 import { unitsText } from '@/lib/statement/figures';
 import type { ShareGap } from '@/lib/statement/plan/gaps';
-import { isUnreadable, type PlannedRow } from '@/lib/statement/plan/plannedRow';
+import { isUnreadable, type PlannedRow, wordsOf } from '@/lib/statement/plan/plannedRow';
 import { format } from '@/services/locale';
 import { t, tReason } from './strings';
 import type { Import } from './useImport';
@@ -53,7 +53,7 @@ export function ImportRow({ row, state, onOpening, onMeaning }: Props): ReactEle
   if (reason) {
     const arrives =
       shares > 0n && symbol !== '' && reason !== 'derivative' && reason !== 'bond' && reason !== 'exchange';
-    const isAdded = arrives && state.answers.openings.some((opening) => opening.symbol === symbol);
+    const isAdded = arrives && state.answers.openings.some((opening) => opening.rowId === row.id);
     const moved = shares !== 0n && t('sharesOf', { qty: format.quantity(toDecimal(shares)), symbol });
     const advice = arrives
       ? t(isAdded ? 'costGiven' : 'tapForCost')
@@ -64,14 +64,11 @@ export function ImportRow({ row, state, onOpening, onMeaning }: Props): ReactEle
         icon={isUnreadable(row) ? 'question' : 'minus'}
         iconTone={isUnreadable(row) ? 'loss' : 'quiet'}
         title={tReason(reason)}
-        detail={lines(
-          shortened([label, row.description].find((text) => text.length >= row.description.length) ?? '', 80),
-          moved,
-          place,
-          advice,
-        )}
+        detail={lines(shortened(wordsOf(row), 80), moved, place, advice)}
         onPress={() =>
-          arrives ? onOpening({ symbol, qty: unitsText(shares), asOf: date }) : onMeaning(label)
+          arrives
+            ? onOpening({ symbol, qty: unitsText(shares), asOf: date, rowId: row.id })
+            : onMeaning(label)
         }
       />
     );

@@ -3,19 +3,20 @@ import { Toggle } from '@/components/form/Toggle';
 import { Card, Section } from '@/components/ui/Card';
 import { Facts, type Fact } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { nameOfType } from '@/kits/transactions/describeTransaction';
 import { toDecimal } from '@/lib/ledger/units';
 import type { ShareGap } from '@/lib/statement/plan/gaps';
-import type { PlannedRow } from '@/lib/statement/plan/plannedRow';
+import { isUnreadable, type PlannedRow } from '@/lib/statement/plan/plannedRow';
 import { totalsByType } from '@/lib/statement/plan/totals';
 import { format } from '@/services/locale';
 import { HistoryGaps } from './HistoryGaps';
 import { ImportResult } from './ImportResult';
 import { LayoutRows } from './LayoutRows';
 import { KeepCash } from './LeftOutCash';
-import { t } from './strings';
+import { t, tReason } from './strings';
 import type { Import } from './useImport';
 import { counted } from './wording';
 
@@ -72,6 +73,7 @@ export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Prop
   const repeatCount = useMemo(() => rows?.filter(({ isRepeat }) => isRepeat).length ?? 0, [rows]);
   const held = statement?.contents?.securities.map(({ symbol }) => symbol);
   const { questions } = useSplitQuestions({ held, change: state.reviewed.plan?.change });
+  const reasons = new Set(leftOut.filter((row) => !isUnreadable(row)).map(({ reason }) => reason!));
   const unholdableCount = leftOut.length - unreadableCount;
 
   return (
@@ -94,7 +96,10 @@ export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Prop
           }
         >
           <Card>
-            {unholdableCount > 0 && <KeepCash state={state} leftOut={leftOut} />}
+            {reasons.size > 0 && (
+              <Text variant="small">{[...reasons].map((reason) => tReason(reason)).join(' · ')}</Text>
+            )}
+            <KeepCash state={state} leftOut={leftOut} />
             {repeatCount > 0 && (
               <Toggle
                 checkbox

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { toDecimal } from '@/lib/ledger/units';
 import { hasLooseCash, isUnreadable, type PlannedRow } from '@/lib/statement/plan/plannedRow';
 import { format } from '@/services/locale';
-import { t, tReason } from './strings';
+import { t } from './strings';
 import type { Import } from './useImport';
 import { counted, listed } from './wording';
 
@@ -14,25 +14,20 @@ interface Props {
   leftOut: readonly PlannedRow[];
 }
 
-/** Why rows are left out, and the offer to keep their cash. */
-export function KeepCash({ state: { answers, answer, statement }, leftOut }: Props): ReactElement {
+/** The offer to keep the cash of rows that are left out. */
+export function KeepCash({ state: { answers, answer, statement }, leftOut }: Props): ReactElement | null {
   const withCash = leftOut.filter(hasLooseCash);
   const total = toDecimal(withCash.reduce((sum, { cash }) => sum + cash, 0n));
   const amount = format.money(total, statement!.contents!.currency, { signed: true });
-  const reasons = new Set(leftOut.flatMap((row) => (isUnreadable(row) ? [] : tReason(row.reason!))));
+  if (withCash.length === 0) return null;
   return (
-    <>
-      {reasons.size > 0 && <Text variant="small">{[...reasons].join(' · ')}</Text>}
-      {withCash.length > 0 && (
-        <Toggle
-          checkbox
-          label={t('keepCash')}
-          detail={t('keepCashDetail', { ...counted(withCash.length), amount })}
-          value={answers.keepCash}
-          onChange={(keepCash) => answer({ keepCash })}
-        />
-      )}
-    </>
+    <Toggle
+      checkbox
+      label={t('keepCash')}
+      detail={t('keepCashDetail', { ...counted(withCash.length), amount })}
+      value={answers.keepCash}
+      onChange={(keepCash) => answer({ keepCash })}
+    />
   );
 }
 
@@ -41,7 +36,7 @@ export function LeftOutCash({ state, leftOut }: Props): ReactElement {
   const { skippedLines } = state.file;
   return (
     <Card>
-      {leftOut.length === 0 && <Text variant="small">{t('nothingLeftOut')}</Text>}
+      <Text variant="small">{t(leftOut.length === 0 ? 'nothingLeftOut' : 'leftOutIntro')}</Text>
       <KeepCash state={state} leftOut={leftOut} />
       {skippedLines.length > 0 && (
         <Text variant="caption" tone="quiet">

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { toDecimal } from '@/lib/ledger/units';
 import { Decimal, minorUnits } from '@/lib/money';
-import type { ShareGap } from '@/lib/statement/plan/gaps';
+import { arrivalOf, type ShareGap } from '@/lib/statement/plan/gaps';
 import { format } from '@/services/locale';
 import { t } from './strings';
 import type { Import } from './useImport';
@@ -28,12 +28,10 @@ interface Props {
 export function OpeningSheet({ gap, state, currency, onClose }: Props): ReactElement {
   const { symbol, asOf } = gap;
   const { answers, answer, plan, shareGaps } = state;
-  const given = answers.openings.find((opening) => opening.symbol === symbol);
+  const given = answers.openings.find((opening) => opening.symbol === symbol && opening.rowId === gap.rowId);
   const isSold = shareGaps.some((other) => other.symbol === symbol);
-  const arrival = plan?.rows.find(
-    (row) =>
-      row.symbol === symbol && row.reason === 'sharesMoved' && row.date <= asOf && (row.shares ?? 0n) > 0n,
-  );
+  const arrival = given ? undefined : arrivalOf(gap, plan?.rows ?? []);
+  const rowId = gap.rowId ?? arrival?.id;
   const arrived = arrival && toDecimal(arrival.shares!);
   const schema = z
     .object({
@@ -49,7 +47,7 @@ export function OpeningSheet({ gap, state, currency, onClose }: Props): ReactEle
     resolver: zodResolver(schema),
     defaultValues: {
       qty: format.editable(given?.qty ?? (arrived?.gte(gap.qty) ? arrived : gap.qty)),
-      date: given?.date ?? arrival?.date ?? '',
+      date: given?.date ?? (arrival?.reason === 'sharesMoved' ? arrival.date : ''),
       cost: given ? format.editable(given.cost) : '',
     },
   });
@@ -58,7 +56,7 @@ export function OpeningSheet({ gap, state, currency, onClose }: Props): ReactEle
 
   const others = answers.openings.filter((opening) => opening !== given);
   const save = handleSubmit((values) => {
-    answer({ openings: [...others, { symbol, asOf, ...values }] });
+    answer({ openings: [...others, { symbol, asOf, rowId, ...values }] });
     onClose();
   });
   function leaveOut(): void {

@@ -7,7 +7,7 @@ export const t = defineStrings('ledgerFile', {
   title: 'Import',
   startTitle: 'Import a statement',
   startMessage:
-    'Choose the CSV file of transactions from your broker, another tracker or this app. It is read on this device, and you see the result before anything is saved.',
+    'Choose a CSV of transactions from your broker, another tracker or this app. It stays on this device, and nothing is saved until you confirm.',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   ownSheet: 'A sheet of your own',
@@ -113,6 +113,7 @@ export const t = defineStrings('ledgerFile', {
   columns: 'Columns',
   columnsRead: '{{read}} of {{all}} are read',
   readAs: 'Tap one to change it',
+  spareDate: 'Date, if no other',
   notRead: 'Not read',
   unnamedColumn: 'Column {{number}}',
   emptyColumn: 'Empty',
@@ -138,12 +139,13 @@ export const t = defineStrings('ledgerFile', {
   showRows_one: 'Show 1 row',
   showRows_other: 'Show {{number}} rows',
   nothingLeftOut: 'No transaction is left out.',
+  leftOutIntro: 'These rows do not become transactions. Tap one that was misread.',
   keepCash: 'Keep their cash',
   keepCashDetail_one:
     '1 row moves {{amount}}. As a deposit or withdrawal, it keeps the balance equal to your broker’s.',
   keepCashDetail_other:
     '{{number}} rows move {{amount}}. As deposits and withdrawals, they keep the balance equal to your broker’s.',
-  skippedRows: 'Taken for totals, remarks or other tables: rows {{lines}}.',
+  skippedRows: 'Rows taken for totals, remarks or other tables: {{lines}}.',
   keepRepeats: 'Import repeats too',
   repeats_one: '1 row matches a transaction that you already have.',
   repeats_other: '{{number}} rows match transactions that you already have.',

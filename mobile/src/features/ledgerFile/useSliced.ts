@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 import type { Sliced } from '@/lib/slices';
 import { inSlices } from '@/services/inSlices';
 
-export interface SlicedResult<Result> {
+/** Drawing progress takes time from the work. */
+const SMALLEST_STEP = 0.15;
+
+interface SlicedResult<Result> {
   /** That of the work before, while `isWorking`. */
   value: Result | undefined;
   isWorking: boolean;
@@ -16,7 +19,10 @@ export function useSliced<Result>(start: (() => Sliced<Result>) | null): SlicedR
   useEffect(() => {
     if (!start) return;
     const job = new AbortController();
-    const onProgress = (fraction: number): void => setProgress({ start, fraction });
+    let shown = 0;
+    function onProgress(fraction: number): void {
+      if (fraction - shown >= SMALLEST_STEP) setProgress({ start, fraction: (shown = fraction) });
+    }
     inSlices(start(), { signal: job.signal, onProgress }).then(
       (value) => value !== null && setDone({ start, value }),
       (error: unknown) => setDone({ error }),

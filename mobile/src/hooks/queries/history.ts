@@ -101,14 +101,16 @@ export function useHistories(symbols: readonly string[], from?: Day): Histories 
   const { kept, failures, isLoading, isFetching, asOf } = useQueries({ queries, combine }, queryClient);
   const statements = useStatements();
   const start = ledgerStart(useLedger());
+  // As text, so that the failure of a symbol with no saved copy leaves `data` the same object.
+  const standIns = kept.map((history, index) => (history && failures[index] ? 1 : 0)).join('');
   const data = useMemo(() => {
     const usable = kept.map((history, index) =>
-      history && (reachesBack(history, from) || (failures[index] && reachesBack(history, start)))
+      history && (reachesBack(history, from) || (standIns[index] === '1' && reachesBack(history, start)))
         ? answeredHistory(history, statements)
         : undefined,
     );
     return bySymbol(list, usable);
-  }, [list, kept, failures, from, start, statements]);
+  }, [list, kept, standIns, from, start, statements]);
   const errors = useMemo(() => bySymbol(list, failures), [list, failures]);
 
   const tooShort = distinct

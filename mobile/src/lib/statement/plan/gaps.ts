@@ -70,6 +70,8 @@ export interface ShareGap {
   symbol: string;
   qty: string;
   asOf: Day;
+  /** The row by which they arrive without a trade, if the statement has one. */
+  rowId?: string;
 }
 
 export interface Opening extends ShareGap {
@@ -121,4 +123,14 @@ export function openingRows(
     { ...common, id: common.id + ADDED_DEPOSIT, date, type: 'deposit', amount: cost },
     { ...common, date, type: 'buy', symbol, ...figures },
   ];
+}
+
+/** The row by which the shares of a gap came in without a trade, if there is one. */
+export function arrivalOf(
+  { symbol, asOf, rowId }: ShareGap,
+  rows: readonly PlannedRow[],
+): PlannedRow | undefined {
+  const brings = (row: PlannedRow): boolean =>
+    row.reason === 'sharesMoved' && row.symbol === symbol && row.date <= asOf && (row.shares ?? 0n) > 0n;
+  return rows.find((row) => (rowId ? row.id === rowId : brings(row)));
 }

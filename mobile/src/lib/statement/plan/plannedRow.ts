@@ -23,3 +23,9 @@ export const isUnreadable = ({ reason }: Reading): boolean =>
 /** A row that cannot be held, but moved money in the portfolio's currency. */
 export const hasLooseCash = ({ reason, cash }: Reading): boolean =>
   reason !== undefined && reason !== 'otherCurrency' && cash !== 0n;
+
+/** The statement's own words for a row that is left out. */
+export function wordsOf({ label, description }: Reading): string {
+  const [action = ''] = label.split(' · ');
+  return description.includes(action) ? description : [action, description].filter(Boolean).join(': ');
+}

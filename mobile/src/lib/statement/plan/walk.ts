@@ -5,7 +5,7 @@ import { termsFor } from '../rows/pricing';
 import type { Opening } from './gaps';
 import { Holdings } from './holdings';
 import { moneyInFirst } from './order';
-import { hasLooseCash, leaveOut, type PlannedRow } from './plannedRow';
+import { hasLooseCash, leaveOut, type PlannedRow, wordsOf } from './plannedRow';
 import { type KnownShares, resolveShareEvents, splitNear } from './shareEvents';
 
 /** A sale may pass its holding by this much, where a statement shows fewer decimals than the broker keeps. */
@@ -25,9 +25,8 @@ export interface WalkRules extends Omit<KnownShares, 'held'> {
 }
 
 function keepCashOf(row: PlannedRow): void {
-  const { id, date, cash, label, description } = row;
-  const words = description.includes(label) ? description : `${label} ${description}`;
-  const note = words.trim().slice(0, MAX_KEPT_NOTE_LENGTH);
+  const { id, date, cash } = row;
+  const note = wordsOf(row).slice(0, MAX_KEPT_NOTE_LENGTH);
   row.entries = [
     { id, date, type: cash > 0n ? 'deposit' : 'withdraw', amount: unitsText(magnitude(cash)), note },
   ];
@@ -50,11 +49,11 @@ export class Walk {
   readonly entered: PlannedRow[] = [];
   private readonly held: Holdings;
   /** What is left of each opening position. It is kept apart, since it says nothing of a split's ratio. */
-  private readonly opened: Map<string, Units>;
+  private readonly opened = new Map<string, Units>();
 
   constructor(private readonly rules: WalkRules) {
     this.held = new Holdings(rules.known);
-    this.opened = new Map(rules.openings.map(({ symbol, qty }) => [symbol, toUnits(qty)]));
+    for (const { symbol, qty } of rules.openings) this.opened.set(symbol, this.heldOf(symbol) + toUnits(qty));
   }
 
   take(day: readonly PlannedRow[]): void {
