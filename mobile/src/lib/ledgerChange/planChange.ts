@@ -27,7 +27,8 @@ function numbered(
   const ids = new Set(rows.map((row) => row.id));
   const kept = new Map(recorded.filter((tx) => ids.has(tx.id)).map((tx) => [tx.id, tx.seq]));
   let next = nextSeq(recorded);
-  return rows.map((row) => ({ ...row, seq: kept.get(row.id) ?? newSeq ?? next++ }));
+  // A spread that adds a field gives each row a shape of its own in V8, which slows every later pass over them.
+  return rows.map((row) => Object.assign({}, row, { seq: kept.get(row.id) ?? newSeq ?? next++ }));
 }
 
 function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {
