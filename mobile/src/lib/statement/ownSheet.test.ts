@@ -137,3 +137,11 @@ test.each([
 ])('refuses a whole file, case %#', (text, code) => {
   expect(open(text)).toMatchObject({ code });
 });
+
+test("a fee's minus is a refund, unless the sheet gives its withdrawals a minus too", () => {
+  const cashWith = (withdrawn: number) =>
+    importText(
+      sheet('2024-01-02,deposit,,,,,10', `2024-01-03,withdraw,,,,,${withdrawn}`, '2024-01-04,fee,,,,,-4'),
+    ).current.cash;
+  expect([cashWith(1), cashWith(-1)].map(String)).toEqual(['13', '5']);
+});

@@ -209,3 +209,13 @@ describe('shapes of other brokers', () => {
     ).toEqual(['ACM', 'ACM', 'DE000BETA001', 'GAMMA-AG'].map((symbol) => `-5 buy ${symbol} 1 5 0`));
   });
 });
+
+test('a fund of bonds can be held, and a bond cannot', () => {
+  expect(
+    told([
+      'Date,Action,Symbol,Asset Class,Quantity,Amount',
+      '2024-01-15,Buy,BND,Fixed Income,1,-70',
+      '2024-01-15,Buy,912828ZZ9,Fixed Income,1000,-980',
+    ]),
+  ).toEqual(['-70 buy BND 1 70 0', '-980 bond']);
+});

@@ -2,7 +2,8 @@ import type { DecimalMark } from '@stock-research/market/numberText';
 import { isNoValue, markProvenBy, readNumberCell } from '@stock-research/market/table/numbers';
 import { currencyWithin } from '../vocabulary/currencies';
 
-const MAX_FIGURE_LENGTH = 64;
+/** No figure or date is longer, and it keeps the patterns' work small. */
+const MAX_CELL_LENGTH = 100;
 const PLAIN_NUMBER = /^-?[\d.,]+$/;
 const DOLLARS = /^[-(]?\$[\d.,]+\)?$/;
 const CURRENCY_TEXT = /(?:US|CA|C|A|R|HK)?\$|[€£¥₹₩]|zł|kr\.?|^@/g;
@@ -24,7 +25,7 @@ export function isBlank(text: string): boolean {
 
 /** A figure without its currency, and with its sign in front: `USD 12.50-` is `-12.50`. */
 export function bareNumber(text: string): string {
-  if (text.length > MAX_FIGURE_LENGTH || PLAIN_NUMBER.test(text)) return text;
+  if (text.length > MAX_CELL_LENGTH || PLAIN_NUMBER.test(text)) return text;
   if (DOLLARS.test(text)) return text.replace('$', '');
   const code = currencyWithin(text);
   const bare = (code ? text.replace(code, '') : text).replace(CURRENCY_TEXT, '').trim();
@@ -46,5 +47,7 @@ export function isFigure(text: string): boolean {
 
 /** A date without its time. A row booked on one day "as of" another happened on the second. */
 export function bareDate(text: string): string {
-  return text.length <= 10 ? text : text.replace(AS_OF, '').replace(TIME_ONWARD, '');
+  return text.length <= 10 || text.length > MAX_CELL_LENGTH
+    ? text
+    : text.replace(AS_OF, '').replace(TIME_ONWARD, '');
 }

@@ -33,7 +33,7 @@ export interface Layout {
 }
 
 export const FIGURE_ROLES: readonly Role[] = [
-  ...['qty', 'price', 'amount', 'gross', 'moneyIn', 'moneyOut', 'fee', 'tax', 'rate'],
+  ...['amount', 'price', 'qty', 'gross', 'moneyIn', 'moneyOut', 'fee', 'tax', 'rate'],
   ...['marketPrice', 'dividendShares', 'perShare'],
 ] as Role[];
 const MANY_COLUMNS: readonly Role[] = ['date', 'action', 'fee', 'tax', 'kind', 'status', 'account'];

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { buy, deposit, ledgerOf, reset, split } from '../../ledger/testing/build';
+import { planChange } from '../../ledgerChange/planChange';
+import { contextOf, flatHistory, SYMBOL } from '../../splits/testing/market';
+import { accepted, buy, deposit, ledgerOf, reset, split } from '../../ledger/testing/build';
 import { unitsText } from '../figures';
 import { importText, type Options, planOf } from '../testing/importText';
 import { shareGaps } from './gaps';
@@ -209,4 +211,22 @@ describe('repeats', () => {
       { seed: 7, numRuns: 60 },
     );
   });
+});
+
+test('dividends that both the statement and the market report count once', () => {
+  const dividends = [
+    { date: '2024-02-01', amount: 0.5 },
+    { date: '2024-05-01', amount: 0.5 },
+  ];
+  const history = { ...flatHistory(10, []), dividends };
+  const text = statement(
+    '2024-01-02,Deposit,,,100',
+    `2024-01-15,Buy,${SYMBOL},10,-100`,
+    `2024-02-15,Dividend,${SYMBOL},,4.25`,
+  );
+  const { preview } = planChange(planOf(text).draft, contextOf([], { history }));
+  const paid = accepted(preview).rows.flatMap(({ tx }) =>
+    tx.type === 'dividend' ? `${tx.date} ${tx.amount}` : [],
+  );
+  expect(paid).toEqual(['2024-02-15 4.25', '2024-05-01 5']);
 });

@@ -13,6 +13,8 @@ export interface Habits {
   /** Money that leaves has a minus. */
   signsBuys: boolean;
   signsCosts: boolean;
+  /** As its buys and withdrawals alone show. */
+  signsOutflows: boolean;
   /** Any amount has a minus, so one without is money coming in. */
   signsAmounts: boolean;
   signsShares: boolean;
@@ -93,6 +95,7 @@ export function habitsOf(lines: readonly Line[]): Habits {
   return {
     signsBuys: buys > 0 || isInverted,
     signsCosts: buys > 0 || isInverted || (signsAmounts && costs >= 0),
+    signsOutflows: minusLead(lines, ['buy', 'withdraw']) > 0,
     signsAmounts,
     signsShares: lines.some((line) => isTrade(line) && line.qty && line.qty < 0n),
     isInverted,

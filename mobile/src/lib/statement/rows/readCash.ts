@@ -27,8 +27,9 @@ function cashOf(meaning: CashMeaning, line: Line, { habits, minorUnit, currency 
   const stated = amount || (price ? worth(qty || ONE, price, 1n) : isCashCounted ? qty : 0n);
   if (!stated) return -roundTo(minorUnit, fee + tax);
 
-  const isSigned = amount && !cells.layout.isOwn && habits.signsCosts;
-  const isRefund = isCost && stated < 0n && cells.layout.isOwn;
+  // In the app's own columns a cost with a minus is a refund, unless the sheet gives all that leaves a minus.
+  const isSigned = amount && (cells.layout.isOwn ? isCost && habits.signsOutflows : habits.signsCosts);
+  const isRefund = isCost && stated < 0n && cells.layout.isOwn && !isSigned;
   const leaves = (isCost || meaning === 'withdraw') && !isSigned && !isRefund;
   const signed = isRefund ? -stated : leaves ? -magnitude(stated) : stated;
   const isBeforeCharges = !isCost && (!amount || line.isGross || habits.amountsAreGross);

@@ -138,7 +138,8 @@ function noteOf({ cells, meaning, security }: Line): string {
       : note;
   const speaksForItself =
     security.symbol && ['buy', 'sell', 'trade', 'dividend', 'reinvest'].includes(meaning ?? '');
-  return (note.trim() || (speaksForItself ? '' : descriptionOf(cells))).slice(0, MAX_NOTE_LENGTH);
+  const words = note.trim() || speaksForItself ? '' : descriptionOf(cells);
+  return (words.includes(' ') ? words : note.trim()).slice(0, MAX_NOTE_LENGTH);
 }
 
 function descriptionOf(cells: RowCells): string {

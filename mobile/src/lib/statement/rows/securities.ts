@@ -11,6 +11,8 @@ const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
 const SYMBOL_AND_ISIN = /^([A-Z][A-Z0-9. ]{0,11}?) ?\(([A-Z]{2}[A-Z0-9]{9}\d|[A-Z0-9]{9})\)/;
 const ISIN_WITHIN = /(?:[ /]+ISIN:? )?\b([A-Z]{2}[A-Z0-9]{9}\d)\b/;
+/** A fund of bonds has a ticker, and a bond has none. */
+const FUND_TICKER = /^[A-Z]{1,5}(\.[A-Z]+)?$/;
 const TICKER_IN_BRACKETS = /\(([A-Z][A-Z0-9.]{1,7})\)$/;
 /** As in `Bought 10 Acme Fund` and `Acme Fund 10 @ 12.50`. */
 const NAME_IN_TRADE = /^(?:[^\d\s]+ \.?\d[\d.,]* ([A-Za-z][^@]*)|([A-Za-z][^@]* \S+) [\d.,]+ @)/;
@@ -80,8 +82,9 @@ function identify(
 
   const words = `${name} ${description}`.trim();
   const kinds = kind ? kind.split('\n').map(plainWords) : [];
+  const stated = UNHOLDABLE_KINDS.find(([, pattern]) => kinds.some((text) => pattern.test(text)))?.[0];
   const unholdable =
-    UNHOLDABLE_KINDS.find(([, pattern]) => kinds.some((text) => pattern.test(text)))?.[0] ??
+    (stated === 'bond' && FUND_TICKER.test(ticker) ? undefined : stated) ??
     (OPTION_SYMBOL.test(written) || OPTION_NAME.test(words) ? 'derivative' : undefined) ??
     ((isStandIn || !symbol) && COUPON_AND_MATURITY.test(words) ? 'bond' : undefined);
   return { symbol, inFile: symbol, isin, name, isStandIn, unholdable: isOwn ? undefined : unholdable };
