@@ -6,6 +6,7 @@ import {
   type Total,
   TOTALS,
   TRANSACTION_TYPES,
+  valuesOf,
 } from '../records/transactionTypes';
 import { LedgerRow, type Position, Sale } from './rows';
 import { Shares } from './shares';
@@ -48,6 +49,23 @@ export class Book {
     if (tx.type === 'buy' || tx.type === 'sell') return this.trade(tx);
     if (movesShares(tx)) return this.moveShares(tx, 0n, 0n, 0n, 0n);
     return tx.type === 'reset' ? this.reset(tx) : this.moveCash(tx);
+  }
+
+  /** Takes over a row that the change at hand leaves as it was, but for the cash after it. */
+  carry(row: LedgerRow): LedgerRefusal | undefined {
+    if (this.cash + row.cashChangeUnits !== row.cashUnits)
+      return this.addRow(row.tx, row.cashChangeUnits, row.position, row.sale);
+    this.cash = row.cashUnits;
+    this.rows.push(row);
+    return undefined;
+  }
+
+  /** Takes out of the period's totals what a row had added to them. */
+  takeBack({ tx, sale, cashChangeUnits }: LedgerRow): void {
+    const { total } = TRANSACTION_TYPES[tx.type];
+    const { amount, fee } = valuesOf(tx);
+    if (total) this.added[total] -= toUnits(amount ?? fee!);
+    if (sale) this.added.realizedPnL -= cashChangeUnits - sale.costUnits;
   }
 
   toLedger(): Ledger {

@@ -133,6 +133,24 @@ it('gives the same after appending as after a full replay, and leaves the earlie
   fc.assert(property, SETTINGS);
 });
 
+it('gives the same after any backdated adds, edits and deletes as after a full replay', () => {
+  const edit = fc.tuple(fc.nat(), fc.option(transaction));
+  const changes = [fc.array(transaction, { maxLength: 2 }), fc.array(edit, { maxLength: 2 })] as const;
+  const property = fc.property(anyLedger, ...changes, (ledger, added, edits) => {
+    const all = transactionsOf(ledger);
+    fc.pre(all.length > 0);
+    const edited = new Map(edits.map(([index, other]) => [all[index % all.length]!, other]));
+    const put = [
+      ...added,
+      ...[...edited].flatMap(([{ id, seq }, other]) => (other ? { ...other, id, seq } : [])),
+    ];
+    const remove = [...edited].flatMap(([{ id }, other]) => (other ? [] : id));
+    const full = replay([...all.filter((tx) => !edited.has(tx)), ...put], 'USD');
+    expect(plain(applyChange(ledger, { put, remove }))).toEqual(plain(full));
+  });
+  fc.assert(property, { ...SETTINGS, numRuns: 300 });
+});
+
 it('is restored by undoing any edit or delete', () => {
   const property = fc.property(
     anyLedger,
