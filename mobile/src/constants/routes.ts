@@ -21,6 +21,8 @@ function page<Params = undefined>(tab: TabName, path: string, kind: 'page' | 'sh
   return { tab, path, kind };
 }
 
+type RepeatParams = Partial<Record<'id' | 'side' | 'symbol' | 'amount' | 'qty' | 'fee' | 'from', string>>;
+
 interface EntryParams {
   type: Exclude<TransactionType, 'buy' | 'sell'>;
   editId?: string;
@@ -56,6 +58,8 @@ export const PAGES = {
     'order',
     'sheet',
   ),
+  /** With `id`, the dates since that repeat stopped. The rest prefills a new one. */
+  Repeat: page<RepeatParams | undefined>('Portfolio', 'repeat'),
   LedgerEntry: page<EntryParams>('Portfolio', `entry/:type(${ENTRY_TYPES.join('|')})`, 'sheet'),
   /** `price` is what a share cost on `date`. Without it, `date` is a jump in the closes that was a split. */
   Splits: page<{ symbol: string; date?: Day; price?: string }>('Portfolio', 'splits/:symbol', 'sheet'),

@@ -21,6 +21,7 @@ import { PerformanceScreen } from '@/features/performance/PerformanceScreen';
 import { PositionScreen } from '@/features/portfolio/PositionScreen';
 import { PositionsScreen } from '@/features/portfolio/PositionsScreen';
 import { RebalanceScreen } from '@/features/rebalance/RebalanceScreen';
+import { RepeatScreen } from '@/features/repeat/RepeatScreen';
 import { ReportScreen } from '@/features/reports/ReportScreen';
 import { ReportsScreen } from '@/features/reports/ReportsScreen';
 import { ResearchScreen } from '@/features/research/ResearchScreen';
@@ -71,6 +72,7 @@ export const laterScreens: ScreenTable = {
   Changes: () => <ChangesScreen />,
   Privacy: () => <PrivacyScreen />,
   Order: (props) => <OrderScreen {...props} />,
+  Repeat: (props) => <RepeatScreen {...props} />,
   Splits: (props) => <SplitsScreen {...props} />,
   Performance: () => <PerformanceScreen />,
   Holdings: () => <PositionsScreen />,

@@ -12,7 +12,7 @@ import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { filterRows, NO_FILTER } from './filterRows';
 import { HistoryFilters } from './HistoryFilters';
 import { t } from './strings';
-import { TransactionRow } from './TransactionRow';
+import { TransactionRow } from '@/kits/transactions/TransactionRow';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
   const go = useGo();

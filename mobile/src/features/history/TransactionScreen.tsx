@@ -20,7 +20,7 @@ import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SaleWorking } from './SaleWorking';
 import { t } from './strings';
 import { cashFacts, detailFacts } from './transactionFacts';
-import { TransactionRow } from './TransactionRow';
+import { TransactionRow } from '@/kits/transactions/TransactionRow';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactElement {

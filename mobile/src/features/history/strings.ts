@@ -23,8 +23,6 @@ export const t = defineStrings('history', {
   startingCash: 'Deposit starting cash',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'No transaction fits these filters.',
-  cashAfterRow: 'Cash {{cash}}',
-  earlierPeriod: 'Earlier period',
 
   edit: 'Edit',
   delete: 'Delete',

@@ -3,9 +3,11 @@ import { useFormState } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { SheetScreen } from '@/components/screens/SheetScreen';
+import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
+import { useGo } from '@/hooks/useGo';
 import type { Trade } from '@/lib/records/transaction';
 import { isTrade } from '@/lib/records/transactionTypes';
 import { getRecords } from '@/store/records';
@@ -15,7 +17,7 @@ import { describeNoFill } from '@/kits/quotes/describeFill';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SymbolField } from '@/kits/symbols/SymbolField';
-import { FieldPair } from './FieldPair';
+import { FieldPair } from '@/components/form/FieldPair';
 import { OrderFooter } from './OrderFooter';
 import { OrderRefusal } from './OrderRefusal';
 import { OrderReview } from './OrderReview';
@@ -52,6 +54,7 @@ function OrderSheet({
   params: RouteParams['Order'];
   editing: Trade | undefined;
 }): ReactElement {
+  const go = useGo();
   const order = useOrder(params, editing);
   const { form, typed, context, foreignCurrency, quoteFill, shortcut, confirmation } = order;
   const { control } = form;
@@ -70,6 +73,12 @@ function OrderSheet({
     // Half of the cash is not half of the holding.
     if (shortcut.percent) order.setQuantity('');
     form.setValue('type', side, { shouldDirty: true });
+  }
+
+  function repeat(): void {
+    const { type: side, symbol, date = context.today, amount, qty, fee } = typed;
+    const from = date < context.today ? date : undefined;
+    go.navigate('Repeat', { side, symbol, fee, from, ...(amount ? { amount } : { qty }) });
   }
 
   return (
@@ -144,6 +153,7 @@ function OrderSheet({
       </FieldPair>
       <OrderRefusal order={order} />
       <OrderReview order={order} />
+      {!editing && <Button variant="plain" icon="repeat" label={t('repeat')} onPress={repeat} />}
     </SheetScreen>
   );
 }

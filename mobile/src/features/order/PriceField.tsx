@@ -9,7 +9,7 @@ import { usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/tokens';
 import { format } from '@/services/locale';
-import { FieldPair } from './FieldPair';
+import { FieldPair } from '@/components/form/FieldPair';
 import { FillNotice } from './FillNotice';
 import { PriceDoubtNotice } from './PriceDoubtNotice';
 import { PriceSource } from './PriceSource';

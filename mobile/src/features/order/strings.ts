@@ -16,6 +16,7 @@ export const t = defineStrings('order', {
   optional: 'Optional',
   confirm: 'Confirm',
   addAnother: 'Save and add another',
+  repeat: 'Repeat over past dates',
   amount: 'Amount',
   'amount.buy': 'To spend',
   'amount.sell': 'To sell',

@@ -3,9 +3,12 @@ import { Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
 import { type Ledger, paidInOf, type LedgerPeriod } from '@/lib/ledger';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
+import { useRecords } from '@/store/records';
+import { describeRepeat } from '@/kits/transactions/describeRepeat';
 import { ExplanationSheet, type Explanation } from '@/components/ui/Explanation';
 import { addUp, gainFact, moneyFact, otherResults } from './explainTotals';
 import { t } from './strings';
@@ -46,9 +49,11 @@ function explainPeriod(ledger: Ledger, period: LedgerPeriod): Explanation {
   };
 }
 
-/** The way into the history, and the periods that resets have ended, latest first. */
+/** The way into the history, the repeats that can be taken further, and the periods that resets have ended, latest first. */
 export function RecordLinks({ ledger }: { ledger: Ledger }): ReactElement {
   const go = useGo();
+  const today = useToday();
+  const repeats = useRecords((records) => records.repeats);
   const [shown, setShown] = useState(PERIODS_SHOWN);
   const [openIndex, setOpenIndex] = useState<number>();
   const earlier = ledger.periods
@@ -66,6 +71,14 @@ export function RecordLinks({ ledger }: { ledger: Ledger }): ReactElement {
         detail={t('transactionCount', { count, number: format.quantity(count) })}
         onPress={() => go.navigate('History')}
       />
+      {repeats.map((repeat) => (
+        <ListRow
+          key={repeat.id}
+          icon="repeat"
+          {...describeRepeat(repeat, ledger.currency, today)}
+          onPress={() => go.navigate('Repeat', { id: repeat.id })}
+        />
+      ))}
       {earlier.slice(0, shown).map((period) => (
         <ListRow
           key={period.index}

@@ -55,6 +55,7 @@ export const t = defineStrings('ledgerChange', {
   closeOf: 'Close of {{day}}',
   quotedAt: 'Quoted {{time}}',
   add: 'Add a transaction',
+  repeat: 'Repeat an order',
   import: 'Import a statement',
   resetAction: 'Reset the portfolio',
   resetDetail: 'Start again from nothing. The history stays.',

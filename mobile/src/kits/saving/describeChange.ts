@@ -25,6 +25,7 @@ const t = defineStrings('changeWords', {
   watchlists: 'the watchlist {{name}}',
   dismissals: 'the refusal of the {{symbol}} {{kind}} of {{date}}',
   splitAnswers: 'the answer about a split of {{symbol}} on {{date}}',
+  repeats: 'a {{period}} repeat',
   targets: 'the strategy {{name}}',
   trackerEntries: 'the tracker’s {{type}} entry of {{date}}',
   setups: 'the setup {{name}}',

@@ -31,6 +31,7 @@ export const t = defineStrings('saving', {
   transactions: 'Transaction',
   dismissals: 'Declined split or dividend',
   splitAnswers: 'Answer about a split',
+  repeats: 'Repeat',
   targets: 'Strategy',
   trackerEntries: 'Tracker entry',
   setups: 'Setup',

@@ -11,6 +11,7 @@ const NO_COLLECTIONS: Collections = {
   transactions: [],
   dismissals: [],
   splitAnswers: [],
+  repeats: [],
   targets: [],
   trackerEntries: [],
   setups: [],

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { reportSchema, setupSchema } from './analysis';
+import { repeatSchema } from './repeat';
 import type { Settings } from './settings';
 import { splitAnswerSchema } from './splitAnswer';
 import { targetSchema } from './target';
@@ -13,6 +14,7 @@ export const COLLECTION_SCHEMAS = {
   transactions: transactionSchema,
   dismissals: dismissalSchema,
   splitAnswers: splitAnswerSchema,
+  repeats: repeatSchema,
   targets: targetSchema,
   trackerEntries: trackerEntrySchema,
   setups: setupSchema,

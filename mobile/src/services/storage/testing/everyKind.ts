@@ -86,6 +86,21 @@ export const EVERY_KIND: Records = {
     { id: 'no-dividend', kind: 'dividend', symbol: 'ALFA', date: '2024-07-01', period: 1 },
     { id: 'statement', kind: 'statement', date: '2024-08-01', until: '2024-08-31', period: 1 },
   ],
+  repeats: [
+    {
+      id: 'monthly',
+      type: 'buy',
+      items: weights,
+      sizedBy: 'amount',
+      size: '500',
+      fee: '1',
+      fractional: true,
+      deposits: true,
+      period: 'monthly',
+      anchor: '2024-01-31',
+      next: '2024-04-30',
+    },
+  ],
   targets: [
     {
       id: 'core',

@@ -4,9 +4,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Ledger, LedgerRow } from '@/lib/ledger';
 import { symbolOf } from '@/lib/records/transactionTypes';
 import { format } from '@/services/locale';
-import { describeTransaction } from '@/kits/transactions/describeTransaction';
-import { TRANSACTION_LOOK } from '@/kits/transactions/looks';
-import { t } from './strings';
+import { defineStrings } from '@/services/strings';
+import { describeTransaction } from './describeTransaction';
+import { TRANSACTION_LOOK } from './looks';
+
+const t = defineStrings('transactionRow', { cashAfterRow: 'Cash {{cash}}', earlierPeriod: 'Earlier period' });
 
 interface Props {
   row: LedgerRow;

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Inline } from '@/components/ui/layout';
+import { Inline } from '../ui/layout';
 import { size } from '@/constants/tokens';
 
 const NARROWEST_FIELD = size.touch * 3.4;
