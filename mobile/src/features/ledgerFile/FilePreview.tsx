@@ -16,14 +16,17 @@ import { MeaningSheet } from './MeaningSheets';
 import { OpeningSheet } from './OpeningSheet';
 import { OPENING_SHARE, Reading, ReadingProgress } from './Reading';
 import { t } from './strings';
-import { type Import, useImport } from './useImport';
+import { type Import, mayHaveSplit, useImport } from './useImport';
 import { counted } from './wording';
 
 type Part = 'summary' | 'rows' | 'leftOut';
 
 /** What stands between the preview and a save. */
-function obstacleOf({ plan, answers, shareGaps, unreadableCount }: Import): string | undefined {
+function obstacleOf(state: Import): string | undefined {
+  const { plan, answers, shareGaps, unreadableCount } = state;
   if (unreadableCount > 0 && !answers.skipUnreadable) return t('firstUnreadable');
+  const inDoubt = shareGaps.find((gap) => mayHaveSplit(state, gap));
+  if (inDoubt) return t('firstSplit', { symbol: inDoubt.symbol });
   if (shareGaps.length > 0) return t('firstOpenings');
   return plan?.cashGaps.length && !answers.addDeposits ? t('firstDeposits') : undefined;
 }

@@ -8,7 +8,7 @@ import type { CashGap, Opening, ShareGap } from '@/lib/statement/plan/gaps';
 import type { ImportPlan } from '@/lib/statement/plan/planImport';
 import { format } from '@/services/locale';
 import { t } from './strings';
-import type { Import } from './useImport';
+import { type Import, mayHaveSplit } from './useImport';
 import { counted } from './wording';
 
 const MAX_GAPS_SHOWN = 20;
@@ -55,8 +55,10 @@ export function HistoryGaps({ state, plan, currency, onOpening }: Props): ReactE
           icon="question"
           iconTone="warning"
           title={gap.symbol}
-          detail={t('soldUnbought', { qty: format.quantity(gap.qty) })}
-          detailLines={3}
+          detail={t(mayHaveSplit(state, gap) ? 'soldAfterSplit' : 'soldUnbought', {
+            qty: format.quantity(gap.qty),
+          })}
+          detailLines={4}
           onPress={() => onOpening(gap)}
         />
       ))}

@@ -5,7 +5,6 @@ import { Facts, type Fact } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
-import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { nameOfType } from '@/kits/transactions/describeTransaction';
 import { toDecimal } from '@/lib/ledger/units';
 import type { ShareGap } from '@/lib/statement/plan/gaps';
@@ -71,8 +70,6 @@ export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Prop
   const currency = statement?.contents?.currency ?? '';
   const rows = plan?.rows;
   const repeatCount = useMemo(() => rows?.filter(({ isRepeat }) => isRepeat).length ?? 0, [rows]);
-  const held = statement?.contents?.securities.map(({ symbol }) => symbol);
-  const { questions } = useSplitQuestions({ held, change: state.reviewed.plan?.change });
   const reasons = new Set(leftOut.filter((row) => !isUnreadable(row)).map(({ reason }) => reason!));
   const unholdableCount = leftOut.length - unreadableCount;
 
@@ -80,7 +77,7 @@ export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Prop
     <>
       {unreadableCount > 0 && <Unreadable state={state} onShowLeftOut={onShowLeftOut} />}
       {file.hasLostLetters && <Notice kind="warning" message={t('lostLetters')} />}
-      <SplitQuestions questions={questions} />
+      <SplitQuestions questions={state.splitQuestions} />
       {plan && <HistoryGaps state={state} plan={plan} currency={currency} onOpening={onOpening} />}
       <Section title={t('understood')}>
         {rows && <Totals rows={rows} currency={currency} />}

@@ -81,6 +81,8 @@ export const t = defineStrings('ledgerFile', {
   amountDisagrees: '“{{text}}” under “{{heading}}” is not quantity × price, with or without the fee.',
 
   gaps: 'Before this statement',
+  soldAfterSplit:
+    'It sells {{qty}} more than it bought. If no split explains that, say when you bought them.',
   soldUnbought: 'It sells {{qty}} that it never bought. Say when you bought them, and at what cost.',
   stillShort: 'It still sells {{qty}} more than you held. Raise the shares, or give an earlier date.',
   openingGiven: '{{qty}} bought on {{date}} for {{cost}}',
@@ -171,7 +173,7 @@ export const t = defineStrings('ledgerFile', {
   noPrices: 'No prices in {{currency}}, so counted at cost: {{symbols}}.',
   splitsUnchecked: 'Reported splits could not be checked. They are recorded once prices can be fetched.',
   result: 'After the import',
-  resultWaits: 'Your cash and holdings show here once you have answered under “Before this statement”.',
+  resultWaits: 'Your cash and holdings show here once you have answered above.',
   cash: 'Cash',
   shares_one: '{{number}} share',
   shares_other: '{{number}} shares',
@@ -184,6 +186,7 @@ export const t = defineStrings('ledgerFile', {
   nothingImported: 'Nothing is imported.',
 
   firstUnreadable: 'First settle the rows that cannot be read.',
+  firstSplit: 'First say whether {{symbol}} split.',
   firstOpenings: 'First answer for the shares that it never bought.',
   firstDeposits: 'Cash runs short without the deposits offered above.',
   checkingSplits: 'Checking for reported splits…',

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useHistories } from '@/hooks/queries/history';
 import { useToday } from '@/hooks/useToday';
 import { type ReviewedChange, useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import type { Spelling } from '@/lib/statement/layout/spelling';
 import { type ShareGap, shareGaps } from '@/lib/statement/plan/gaps';
 import {
@@ -18,6 +19,7 @@ import {
   type Statement,
   type StatementFile,
 } from '@/lib/statement/readStatement';
+import type { SplitQuestion } from '@/lib/splits/questions';
 import { reportedSplits } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 import { useCorrections } from './corrections';
@@ -43,6 +45,7 @@ export interface Import {
   histories: ReturnType<typeof useHistories>;
   /** The shares that the file sells and never bought. */
   shareGaps: ShareGap[];
+  splitQuestions: SplitQuestion[];
   unreadableCount: number;
   /** The file has no row in the portfolio's currency. */
   hasCurrencyClash: boolean;
@@ -53,6 +56,10 @@ export interface Import {
   corrections: Corrections;
   correct: (next: Corrections) => void;
 }
+
+/** A split would explain why the file sells more than it bought. */
+export const mayHaveSplit = ({ splitQuestions }: Import, gap: ShareGap): boolean =>
+  splitQuestions.some(({ symbol }) => symbol === gap.symbol);
 
 /** Keeps a file read and planned under the user's answers, against the ledger and the market as they are. */
 export function useImport(file: StatementFile): Import {
@@ -137,6 +144,7 @@ export function useImport(file: StatementFile): Import {
         : [],
     [joined, loading, ledger],
   );
+  const { questions: splitQuestions } = useSplitQuestions({ held: symbols, change: joined?.change });
   const unreadableCount = useMemo(() => plan?.rows.filter(isUnreadable).length ?? 0, [plan]);
   const planned = planning.isWorking ? READING_SHARE + planning.fraction * (1 - READING_SHARE) : null;
 
@@ -147,6 +155,7 @@ export function useImport(file: StatementFile): Import {
     reviewed,
     histories,
     shareGaps: gaps,
+    splitQuestions,
     unreadableCount,
     hasCurrencyClash,
     progress: reading.isWorking ? reading.fraction * READING_SHARE : planned,
