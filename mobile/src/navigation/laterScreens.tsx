@@ -66,7 +66,7 @@ export const laterScreens: ScreenTable = {
   Learn: () => <LearnScreen />,
   Article: (props) => <ArticleScreen {...props} />,
   LedgerImport: () => <LedgerImportScreen />,
-  Example: () => <ExampleScreen />,
+  Example: () => <ExampleScreen analyses={ANALYSES} />,
   More: () => <MoreScreen />,
   Backup: () => <BackupScreen />,
   Changes: () => <ChangesScreen />,

@@ -10,6 +10,7 @@ import type { Histories, PreparedRun } from '@/lib/backtest/prepare';
 import { runBacktest } from '@/lib/backtest/run';
 import { backtestParamsSchema, type Mix, mixedPlanSchema } from '@/lib/records/backtestParams';
 import type { Sliced } from '@/lib/slices';
+import { useInExample } from '@/services/example';
 import { definePreference, type Preference } from '@/store/preferences';
 import { type Draft, type Inputs, inputsOf, paramsOf, storedDraftSchema, UNNAMED } from './form/draft';
 
@@ -70,6 +71,7 @@ export const COMPARISON: Tool = {
 };
 
 const useRuns = create<Partial<Record<Tool['page'], Run>>>(() => ({}));
+useInExample.subscribe(() => useRuns.setState({}, true));
 
 export function keepRun(tool: Tool, run: Pick<Run, 'result' | 'prepared' | 'error'>): void {
   const sample = getSourceInfo()?.sample ?? false;

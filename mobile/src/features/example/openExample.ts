@@ -1,5 +1,7 @@
 import { useConnection } from '@/hooks/queries/connection';
 import { getSourceInfo } from '@/hooks/queries/source';
+import type { Analyses } from '@/kits/analysis/analysis';
+import { rememberOpen } from '@/kits/analysis/openSetups';
 import { makeExample } from '@/lib/example/makeExample';
 import { nowIso, today } from '@/services/clock';
 import { useInExample } from '@/services/example';
@@ -20,6 +22,7 @@ function leaveWithItsPrices(): void {
 
 /** Resolves to false where the source has too little. Rejects with a `MarketError`. */
 export async function openExample(
+  analyses: Analyses,
   signal: AbortSignal,
   onProgress: (fraction: number) => void,
 ): Promise<boolean> {
@@ -32,6 +35,10 @@ export async function openExample(
   const example = await openScratch(records, publish);
   if (signal.aborted) return false;
   enterExample(example);
+  for (const setup of records.setups) {
+    analyses[setup.kind].loadDraft(setup.params);
+    rememberOpen(setup);
+  }
   leaveWithItsPrices();
   return true;
 }

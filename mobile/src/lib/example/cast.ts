@@ -14,6 +14,8 @@ export interface Cast {
   end: Day;
 }
 
+export const castOf = ({ core, outsider }: Cast): History[] => (outsider ? [...core, outsider] : core);
+
 export const MOST_YEARS = 5;
 const MOST_IN_CORE = 5;
 const LEAST_IN_CORE = 2;

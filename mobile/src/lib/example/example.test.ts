@@ -97,7 +97,7 @@ describe('the example', () => {
     const kinds = (rows) => [...new Set(rows.map(({ type }) => type))].sort();
     expect(kinds(records.transactions)).toEqual(['buy', 'deposit', 'dividend', 'sell', 'split']);
     expect(kinds(records.trackerEntries)).toEqual(['drift', 'observation', 'pause', 'resume', 'trade']);
-    expect([records.watchItems.length, records.targets.length, records.setups.length]).toEqual([6, 1, 1]);
+    expect([records.watchItems.length, records.targets.length, records.setups.length]).toEqual([6, 1, 4]);
     const ledger = expectSettled(records, six);
     expect([...ledger.current.positions.keys()].sort()).toEqual([...'ABCDE']);
     const rebalanced = records.trackerEntries.filter(({ text }) => text === 'afterRebalancing');

@@ -1,51 +1,19 @@
 import type { Day } from '@stock-research/market/day';
-import type { History } from '@stock-research/market/schemas';
 import { shiftMonths } from '../calendar';
 import { sizeOrder } from '../order/shortcuts';
 import { planRebalance } from '../rebalance/plan';
-import type { Change, Records } from '../records/collections';
+import type { Records } from '../records/collections';
 import { nextSeq } from '../records/fields';
-import type { Settings } from '../records/settings';
 import type { Target } from '../records/target';
 import type { Trade } from '../records/transaction';
 import type { Sliced } from '../slices';
 import { closeOn } from '../splits/closeOn';
 import { portfolioOn } from '../tracker/prices';
 import { copyTrade } from '../tracker/source';
-import type { Cast } from './cast';
+import { type Cast, castOf } from './cast';
 import { Diary } from './diary';
-
-export type Phrase =
-  | 'strategy'
-  | 'watchlist'
-  | 'setup'
-  | 'opening'
-  | 'saving'
-  | 'rebalancing'
-  | 'outsider'
-  | 'plan'
-  | 'beforeRebalancing'
-  | 'afterRebalancing'
-  | 'checkUp'
-  | 'pause'
-  | 'resume';
-
-interface Given {
-  today: Day;
-  now: string;
-  sample: boolean;
-  /** The investor's theme and tax rates carry over. */
-  settings: Settings;
-  say: (phrase: Phrase) => string;
-}
-
-interface Story extends Given {
-  cast: Cast;
-  diary: Diary;
-  target: Target;
-  /** What is saved each month. */
-  saving: number;
-}
+import { researchRecords } from './research';
+import { FEE, type Given, OPENING_MONTHS, type Story } from './story';
 
 /** By the number of assets. */
 const WEIGHTS: Record<number, number[]> = {
@@ -54,15 +22,11 @@ const WEIGHTS: Record<number, number[]> = {
   4: [45, 25, 20, 10],
   5: [45, 20, 15, 10, 10],
 };
-const FEE = '1';
 const LEAST_SAVING = 500;
-const OPENING_MONTHS = 50;
 const OUTSIDER_MONTHS = 6;
 /** Counted in months from the start. */
 const PAUSE = { from: 28, until: 32 };
 const OUTSIDER = { bought: 38, sold: 45 };
-
-const castOf = ({ core, outsider }: Cast): History[] => (outsider ? [...core, outsider] : core);
 
 /** For each month, its first day on which every symbol has a price, if there is one. */
 function monthlyDays(cast: Cast): (Day | undefined)[] {
@@ -142,36 +106,6 @@ function liveMonth(story: Story, month: number, date: Day, isLastYear: boolean):
   if (month % 6 === 0) diary.logDrift(target, date, say('checkUp'));
 }
 
-function otherRecords({ cast, target, saving, now, say }: Story): Change {
-  const watchlist = { id: 'example-watchlist', name: say('watchlist'), order: 0, createdAt: now };
-  const watchItems = castOf(cast).map(({ symbol }, order) => ({
-    id: `example-${symbol}`,
-    watchlistId: watchlist.id,
-    symbol,
-    order,
-    favorite: order === 0,
-  }));
-  const params = {
-    assets: target.items,
-    startDate: target.startDate,
-    endDate: cast.end,
-    capital: String(OPENING_MONTHS * saving),
-    benchmark: target.items[0]!.symbol,
-    feePct: '0.1',
-    slippageBps: '5',
-    rebalancePeriod: 'yearly',
-    deposit: { amount: String(saving), period: 'monthly' },
-  } as const;
-  const setup = {
-    id: 'example-setup',
-    kind: 'backtest',
-    name: say('setup'),
-    updatedAt: now,
-    params,
-  } as const;
-  return { put: { watchlists: [watchlist], watchItems, targets: [target], setups: [setup] } };
-}
-
 /** An investor who saves every month and rebalances every year. Undefined where the cast has no day in common. */
 export function* makeExample(cast: Cast, given: Given): Sliced<Records | undefined> {
   const { today, sample, now, settings, say } = given;
@@ -193,7 +127,7 @@ export function* makeExample(cast: Cast, given: Given): Sliced<Records | undefin
     earlierVersions: [],
   };
   const story = { ...given, cast, diary, target, saving: monthlySaving(diary, startDate) };
-  diary.save(otherRecords(story));
+  diary.save(researchRecords(story));
 
   for (const [month, date] of days.entries()) {
     if (date === startDate) open(story, date);
