@@ -35,7 +35,7 @@ export function firstLines(text: string, count: number): Line[] {
   return lines;
 }
 
-export function cutLine({ text }: Line, separator: string): string[] {
+export function cutLine({ text }: Pick<Line, 'text'>, separator: string): string[] {
   return Papa.parse<string[]>(text, { delimiter: separator }).data[0]!;
 }
 

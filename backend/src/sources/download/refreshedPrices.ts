@@ -1,6 +1,7 @@
 import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
 import { isDeepStrictEqual } from 'node:util';
 import { median, rescaled } from '../../prices/numbers';
+import { CUT_PRICE_RATIO } from '../folder/cutOff';
 import type { Interval, PriceRow } from '../folder/priceRows';
 import type { WrittenPrices } from '../folder/writtenPrices';
 import { DownloadError } from './feed';
@@ -10,8 +11,6 @@ const DAYS_COMPARED = 21;
 const MOST_SHARE_DROPPED = 0.1;
 const MOST_DAYS_DROPPED_IN_A_ROW = 10;
 const SAME_SCALE = 1e-7;
-/** A price that lost a whole digit is a tenth of itself. */
-const CUT_PRICE_RATIO = 5;
 
 const unusable = (cause: string): DownloadError => new DownloadError('unusable', cause);
 const priced = ({ rows }: WrittenPrices): PriceRow[] => rows.filter(({ bar }) => bar);

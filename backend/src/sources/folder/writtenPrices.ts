@@ -1,5 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { cellsOf, datedRowsOnly, readTable } from '@stock-research/market/table/table';
+import { refuseCutLine } from './cutOff';
 import { FileError, tableError } from './fileError';
 import { readPlainRows } from './plainRows';
 import { layoutOf, PRICE_COLUMNS, type Layout, type PriceTable } from './priceColumns';
@@ -27,6 +28,7 @@ export function readAnyRows(
 export function readWrittenPrices(text: string, interval: Interval, today: Day): WrittenPrices {
   const { table, rows } = (interval === 'daily' && readPlainRows(text)) || readAnyRows(text, interval, today);
   if (!rows.some(({ bar }) => bar)) throw new FileError('no row has a price');
+  refuseCutLine(text, table, rows);
   const [symbol] = cellsOf(table, ['symbol']);
   return { layout: layoutOf(table), rows: inOrder(rows), symbol: symbol?.text };
 }
