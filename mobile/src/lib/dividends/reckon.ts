@@ -6,10 +6,19 @@ import type { Units } from '../ledger/units';
 import type { RowDraft } from '../records/collections';
 import type { Settings } from '../records/settings';
 import type { Dismissal, Trade, Transaction } from '../records/transaction';
-import { movesShares } from '../records/transactionTypes';
+import { isTrade, movesShares } from '../records/transactionTypes';
 import { type Dated, matchPayouts, PAID_WITHIN, SAME_EX_DATE } from './matching';
 import type { Payout } from './payouts';
-import { earnedBy, type Following, isAnswer, isFollowing, payoutKey, reinvestment } from './rows';
+import {
+  type Answer,
+  earnedBy,
+  type Following,
+  isAnswer,
+  isFollowing,
+  isReinvestment,
+  payoutKey,
+  reinvestment,
+} from './rows';
 
 export interface DividendBook {
   /** One period's rows of the symbols concerned, in replay order. */
@@ -36,8 +45,8 @@ export interface Reckoning {
   due: DueDividend[];
 }
 
-/** A recorded rate stands against a source's rounding, but not against a split that has come to light. */
-const SAME_RATE = 0.1;
+/** A recorded rate or price stands against a source's rounding, but not against a split that has come to light. */
+const SAME_FIGURE = 0.1;
 
 /** Calls `onExDate` with the shares held the day before each payout. A buy that it gives back counts from then on. */
 function followShares(
@@ -99,9 +108,9 @@ function settledByUser(
   return { answered, declined: matchPayouts(refused, earned, SAME_EX_DATE, nameOf) };
 }
 
-function rateOf(recorded: Following | undefined, { perShare }: Payout): string | undefined {
-  if (!recorded || !perShare) return recorded?.perShare ?? perShare;
-  return relativeGap(Number(recorded.perShare), Number(perShare)) < SAME_RATE ? recorded.perShare : perShare;
+function figureOf(recorded: string | undefined, reported: string | null | undefined): string | undefined {
+  if (!recorded || !reported) return recorded ?? reported ?? undefined;
+  return relativeGap(Number(recorded), Number(reported)) < SAME_FIGURE ? recorded : reported;
 }
 
 /** Works out which reported dividends the rows have earned, and how the recorded ones and their reinvestments must change. */
@@ -109,9 +118,8 @@ export function reckonDividends(book: DividendBook): Reckoning {
   const { rows, dismissals, setting, currency } = book;
   const result: Reckoning = { added: [], changed: [], removed: [], due: [] };
   const following = new Map(rows.filter(isFollowing).map((tx) => [payoutKey(tx.symbol, tx.exDate), tx]));
-  const isReinvestment = (tx: Transaction): tx is Trade => tx.type === 'buy' && tx.reinvests !== undefined;
   const reinvested = new Map(
-    rows.filter(isReinvestment).map((tx) => [payoutKey(tx.symbol, tx.reinvests!), tx]),
+    rows.filter(isReinvestment).map((tx) => [payoutKey(tx.symbol, tx.reinvests), tx]),
   );
   const payouts = withRecorded(book.payouts, following);
   const { answered, declined } = settledByUser(book, payouts);
@@ -125,10 +133,18 @@ export function reckonDividends(book: DividendBook): Reckoning {
       result.changed.push(next);
     return next;
   }
-  function reinvestAgain(dividend: Parameters<typeof reinvestment>[0]): Trade | undefined {
-    const buy = reinvested.get(payoutKey(dividend.symbol, dividend.exDate));
-    const next = buy && !kept.has(buy) && reinvestment(dividend, buy.price);
-    return next ? update(buy, { qty: next.qty, date: next.date, marketDay: next.marketDay }) : undefined;
+  const events = rows.filter((tx) => movesShares(tx) && !isTrade(tx));
+  const closes = new Map(
+    reinvested.size > 0 ? payouts.map(({ symbol, date, close }) => [payoutKey(symbol, date), close]) : [],
+  );
+  function reinvestAgain(dividend: RowDraft<Answer>): Trade | undefined {
+    const key = payoutKey(dividend.symbol, dividend.exDate);
+    const buy = reinvested.get(key);
+    const next =
+      buy && !kept.has(buy) && reinvestment(dividend, figureOf(buy.price, closes.get(key))!, events);
+    if (!next) return undefined;
+    const { qty, date, price, marketPrice, marketDay } = next;
+    return update(buy, { qty, date, price, marketPrice, marketDay });
   }
 
   // The buy that reinvests a dividend which the user has edited takes its place right after it.
@@ -140,7 +156,7 @@ export function reckonDividends(book: DividendBook): Reckoning {
     const { symbol, date, close } = payout;
     if (held === 0n || answered.has(payout)) return;
     const recorded = following.get(payoutKey(symbol, date));
-    const rate = rateOf(recorded, payout);
+    const rate = figureOf(recorded?.perShare, payout.perShare);
     const row = rate && earnedBy(held, symbol, date, rate, currency);
     if (!row) return;
     if (recorded)
@@ -151,7 +167,7 @@ export function reckonDividends(book: DividendBook): Reckoning {
     const isRecorded = setting === 'cash' || (setting === 'reinvest' && close !== undefined);
     if (!isRecorded || declined.has(payout))
       return void result.due.push({ row, declined: declined.has(payout) });
-    const buy = setting === 'reinvest' && close ? reinvestment(row, close) : undefined;
+    const buy = setting === 'reinvest' && close ? reinvestment(row, close, events) : undefined;
     result.added.push(row, ...(buy ? [buy] : []));
     return buy;
   });

@@ -3,6 +3,7 @@ import { ONE, proportion, toDecimal, toUnits, type Units } from '../ledger/units
 import { minorUnits } from '../money';
 import type { RowDraft } from '../records/collections';
 import type { Dividend, Trade, Transaction } from '../records/transaction';
+import { symbolOf } from '../records/transactionTypes';
 
 /** A dividend that knows which reported one it is. */
 export type Answer = Dividend & { symbol: string; exDate: Day };
@@ -12,6 +13,8 @@ export type Following = Answer & { shares: string; perShare: string };
 export const isAnswer = (tx: Transaction): tx is Answer =>
   tx.type === 'dividend' && Boolean(tx.symbol && tx.exDate);
 export const isFollowing = (tx: Transaction): tx is Following => isAnswer(tx) && tx.perShare !== undefined;
+export const isReinvestment = (tx: Transaction): tx is Trade & { reinvests: Day } =>
+  tx.type === 'buy' && tx.reinvests !== undefined;
 
 /** Also the id of the row that records it, the same everywhere, so that two browser tabs record it once. */
 export const payoutKey = (symbol: string, exDate: Day): string => `dividend:${symbol}:${exDate}`;
@@ -30,11 +33,20 @@ export function earnedBy(
   return { id: payoutKey(symbol, exDate), type: 'dividend', symbol, date: exDate, exDate, ...figures };
 }
 
-/** The buy that spends a dividend at `price`, without a fee. Undefined where that buys nothing. */
+/**
+ * The buy that spends a dividend at `price`, without a fee. Undefined where that buys nothing, or where one of the
+ * splits, renames and write-offs in `events` has done away with the shares that the price is for.
+ */
 export function reinvestment(
   { id, symbol, date, exDate, amount }: RowDraft<Answer>,
   price: string,
+  events: readonly Transaction[],
 ): RowDraft<Trade> | undefined {
+  const comesBetween = (tx: Transaction): boolean =>
+    symbolOf(tx) === symbol &&
+    tx.date <= date &&
+    (tx.type === 'split' ? tx.date > exDate : tx.date >= exDate);
+  if (events.some(comesBetween)) return undefined;
   const qty = toUnits(price) > 0n ? (toUnits(amount) * ONE) / toUnits(price) : 0n;
   if (qty === 0n) return undefined;
   const figures = { qty: toDecimal(qty).toFixed(), price, fee: '0', marketPrice: price };

@@ -1,3 +1,4 @@
+import { isFollowing, isReinvestment } from '../dividends/rows';
 import { linkedNames, renamesOf } from '../ledger/renames';
 import { rowsOf } from '../ledger/replayOrder';
 import { symbolOf } from '../records/transactionTypes';
@@ -16,7 +17,9 @@ export function lookAt(
     const { history, quote } = factsOf(symbol);
     looks.set(symbol, [history, quote?.exchangeDate, quote?.splits?.length, dismissals, settings.dividends]);
   }
-  for (const { tx } of rowsOf(ledger)) looks.get(symbolOf(tx) ?? '')?.push(tx);
+  // Two tabs that hold different rates would correct each other for ever, if they looked at the figures that follow.
+  for (const { tx } of rowsOf(ledger))
+    looks.get(symbolOf(tx) ?? '')?.push(isFollowing(tx) || isReinvestment(tx) ? tx.id : tx);
   return looks;
 }
 

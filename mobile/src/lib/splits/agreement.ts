@@ -1,7 +1,8 @@
 import { type Day, weekdaysBetween } from '@stock-research/market/day';
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { nearestSplitRatio, ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
-import type { Trade } from '../records/transaction';
+import type { Trade, Transaction } from '../records/transaction';
+import { isTrade } from '../records/transactionTypes';
 import { sourceOf } from './answers';
 import { closeOn } from './closeOn';
 import { recordedFactor } from './recordedFactor';
@@ -49,6 +50,9 @@ export interface Agreement extends Reading {
 export function productOf(splits: readonly ReportedSplit[]): number {
   return splits.reduce((product, split) => product * ratioFactor(split.ratio), 1);
 }
+
+/** A buy that reinvests a dividend is priced to fit the investor's own trades, so it is no evidence about splits. */
+export const isOwnTrade = (tx: Transaction): tx is Trade => isTrade(tx) && tx.reinvests === undefined;
 
 export function keptPriceOf(trade: Trade): number {
   return Number(trade.marketPrice ?? trade.price);

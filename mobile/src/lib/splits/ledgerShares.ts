@@ -1,7 +1,6 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
-import type { Trade } from '../records/transaction';
-import { agreementOf } from './agreement';
+import { agreementOf, isOwnTrade } from './agreement';
 import { closeOn, type DayClose } from './closeOn';
 import { recordedFactor } from './recordedFactor';
 import { sharesDayOf } from './reported';
@@ -37,7 +36,7 @@ export function closeFactors(history: History, book: SymbolBook): (day: Day) => 
   const sharesDay = sharesDayOf(history);
   const recorded = recordedFactor(book, { history });
   const agreement = agreementOf(book, { history });
-  const buys = book.rows.filter((row): row is Trade => row.type === 'buy');
+  const buys = book.rows.filter(isOwnTrade).filter(({ type }) => type === 'buy');
   const buyDays = buys.map((buy) => buy.date);
   const unrecordedByBuy: number[] = [];
   return (day) => {

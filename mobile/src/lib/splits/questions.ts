@@ -3,8 +3,7 @@ import type { History, ReportedSplit } from '@stock-research/market/schemas';
 import { relativeGap } from '@stock-research/market/splitRatio';
 import { Shares } from '../ledger/shares';
 import type { Trade } from '../records/transaction';
-import { isTrade } from '../records/transactionTypes';
-import { type Agreement, agreementOf, DAY_RANGE, productOf } from './agreement';
+import { type Agreement, agreementOf, DAY_RANGE, isOwnTrade, productOf } from './agreement';
 import { judgeSplits, namesHeld } from './followShares';
 import type { MarketFacts } from './reported';
 import type { SymbolBook } from './symbolBook';
@@ -70,7 +69,7 @@ function examine(book: SymbolBook, checked: CheckedTrade[], suspects: ReportedSp
   let next = 0;
   for (const row of book.rows) {
     pass(row.date);
-    if (isTrade(row)) {
+    if (isOwnTrade(row)) {
       const entry = checked[next++]!;
       if (row.type === 'buy' && !found.witness && !isHeld()) [found.holding, extremeBuys] = [[], undefined];
       found.holding.push(entry);
@@ -105,7 +104,7 @@ function doubtAbout(witness: CheckedTrade, holding: CheckedTrade[]): Doubt {
 
 function findQuestion(book: SymbolBook, facts: MarketFacts): SplitQuestion | null {
   const agreement = agreementOf(book, facts);
-  const checked = book.rows.filter(isTrade).map((trade) => ({ trade, ...agreement(trade) }));
+  const checked = book.rows.filter(isOwnTrade).map((trade) => ({ trade, ...agreement(trade) }));
   const suspects = [...((facts.history ?? facts.quote)?.suspectedSplits ?? [])];
   const [missing] = judgeSplits(book, facts).toRecord;
   if (!missing && suspects.length === 0 && !checked.some(isOff)) return null;
