@@ -3,11 +3,11 @@ import { trackerEntrySchema } from '../records/trackerEntry';
 import { checkTracker } from '../tracker/check';
 import { entry, strategy, weights } from '../tracker/testing/builders';
 import { versionsOf } from '../tracker/versions';
-import { toVersion2 } from './toVersion2';
+import { migrate } from './migrate';
 
 const replaced = (replacedOn) => [{ items: weights({ ALFA: 100 }), replacedOn, beforeSeq: 0 }];
 const upgrade = (targets, trackerEntries = []) =>
-  toVersion2(withDefaults({ targets, trackerEntries, settings: { baseCurrency: 'EUR' } }));
+  migrate(withDefaults({ targets, trackerEntries, settings: { baseCurrency: 'EUR' } }), 1);
 
 test('the one band of version 1 holds for every version', () => {
   const { targets } = upgrade([strategy({ tolerancePct: '5', earlierVersions: replaced('2024-03-01') })]);

@@ -1,18 +1,19 @@
 import { Decimal, minorUnits, QUANTITY_DECIMALS, ZERO } from '../money';
 import type { Records } from '../records/collections';
 import type { Trade, Transaction } from '../records/transaction';
+import { isTrade, rulesOf } from '../records/transactionTypes';
 
 /** Those that some versions of `Intl` gave no decimals, where ISO 4217 gives them two or three. */
 const ONCE_WHOLE = `AFN ALL AMD COP GYD HUF IDR IQD IRR KPW LAK LBP MGA MMK MNT MUR PKR RSD SLL SOS SYP TZS UZS YER
   ADP ESP ITL LUF MGF MRO STD TMM TRL ZMK ZWD`;
 
-const isTrade = (tx: Transaction): tx is Trade => tx.type === 'buy' || tx.type === 'sell';
 const grossTo = (decimals: number, { qty, price }: Trade): Decimal =>
   Decimal.mul(qty, price).toDecimalPlaces(decimals);
 
 function cashAfter(cash: Decimal, tx: Transaction, decimals: number): Decimal {
-  if (isTrade(tx)) return cash.minus(tx.fee)[tx.type === 'buy' ? 'minus' : 'plus'](grossTo(decimals, tx));
-  if ('amount' in tx) return tx.type === 'withdraw' ? cash.minus(tx.amount) : cash.plus(tx.amount);
+  const { cashSign } = rulesOf(tx.type);
+  if (isTrade(tx)) return cash.minus(tx.fee).plus(grossTo(decimals, tx).mul(cashSign));
+  if ('amount' in tx) return cash.plus(Decimal.mul(tx.amount, cashSign));
   return tx.type === 'reset' ? ZERO : cash;
 }
 
