@@ -127,6 +127,7 @@ export function bodyKey(id: string, body: string): string {
 }
 
 export const isBodyKey = (key: string): boolean => key.startsWith('report.');
+export const isCommitKey = (key: string): boolean => key.startsWith('commit.');
 export const isJournalKey = (key: string): boolean => /^(pointer$|checkpoint\.|commit\.)/.test(key);
 
 export function sizeOfBodies(keys: Iterable<string>): number {

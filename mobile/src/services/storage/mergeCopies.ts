@@ -1,5 +1,5 @@
 import { readerOf } from './keyValue';
-import { keysSetAside, positionOf, readPointer, type Pointer } from './layout';
+import { isCommitKey, keysSetAside, positionOf, readPointer, type Pointer } from './layout';
 import { isSealed } from './seal';
 
 export type Items = ReadonlyMap<string, string>;
@@ -18,9 +18,7 @@ function neededBy(pointer: Pointer): (key: string) => boolean {
   const checkpoint = positionOf(pointer.current);
   return (key) => {
     const { line, number } = positionOf(key);
-    return (
-      named.has(key) || (key.startsWith('commit.') && line === checkpoint.line && number > checkpoint.number)
-    );
+    return named.has(key) || (isCommitKey(key) && line === checkpoint.line && number > checkpoint.number);
   };
 }
 

@@ -33,6 +33,21 @@ describe('the second copy', () => {
     expect(cashOf(await new MemoryDevice(new MemoryDisk(), device.second).open())).toBe('7');
   });
 
+  test('a save made before it is heard is kept though it has a later checkpoint', async () => {
+    const { device, storage } = await lived((first) => pay(first, 1));
+    const killed = new MemoryDevice(new MemoryDisk(new Map(device.disk.items)), device.second);
+    pay(storage, 2);
+    fold(storage);
+    await storage.flush();
+
+    const relaunched = killed.start();
+    pay(relaunched, 4);
+    await relaunched.flush();
+    expect(cashOf(relaunched)).toBe('7');
+    expect(cashOf(await killed.open())).toBe('7');
+    expect(cashOf(await new MemoryDevice(new MemoryDisk(), device.second).open())).toBe('7');
+  });
+
   test('however far either copy lags, and wherever it stopped, the later one opens', async () => {
     const device = new MemoryDevice();
     const storage = await device.open();

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
+import type { Journal } from './journal';
 import { itemsOf, readerOf, type KeyValueStore, type StoreReader } from './keyValue';
-import { isJournalKey, POINTER_KEY, readPointer, type Pointer } from './layout';
+import { isCommitKey, isJournalKey, POINTER_KEY, readPointer, type Pointer } from './layout';
 import { isLater, mergeCopies, type Items } from './mergeCopies';
 import { unseal } from './seal';
 import { succeeds, writeToShelf, type Shelf } from './shelf';
-import { writeMakingRoom } from './space';
+import { writeMakingRoom, type Write } from './space';
 
 interface Options {
   area: KeyValueStore;
@@ -15,20 +16,13 @@ interface Options {
   onCopied(copied: boolean): void;
 }
 
-/** What the second copy has to know of the journal. */
-interface Judge {
-  copy: object | undefined;
-  wouldOpen(store: StoreReader): boolean;
-  release(upToDate: boolean): void;
-}
-
 const journalItems = (area: StoreReader): Map<string, string> =>
   new Map([...itemsOf(area)].filter(([key]) => isJournalKey(key)));
 
-/** What `items` have and `other` lacks. The pointer comes last, after the keys that it names. */
-function newsFor(other: Items, items: Items): [key: string, value: string][] {
-  const news = [...items].filter(([key, value]) => other.get(key) !== value);
-  return news.sort(([a], [b]) => Number(a === POINTER_KEY) - Number(b === POINTER_KEY));
+/** The writes that give `target` all of `items`. The pointer comes last, after the keys that it names. */
+function writesToGive(target: Items, items: Items): Write[] {
+  const writes = [...items].filter(([key, value]) => target.get(key) !== value);
+  return writes.sort(([a], [b]) => Number(a === POINTER_KEY) - Number(b === POINTER_KEY));
 }
 
 /**
@@ -43,7 +37,7 @@ export class SecondCopy {
   /** Nothing is written to a shelf that has not been read: it may hold the only copy. */
   private joined = false;
   private flushWaiting = false;
-  private judge: Judge | undefined;
+  private journal: Journal | undefined;
 
   constructor(private readonly options: Options) {
     const { area } = options;
@@ -61,9 +55,9 @@ export class SecondCopy {
   }
 
   /** Brings each copy up to the other, then lets the journal open. It never rejects. */
-  join(judge: Judge): Promise<void> {
-    this.judge = judge;
-    return this.inTurn(() => this.merge(judge));
+  join(journal: Journal): Promise<void> {
+    this.journal = journal;
+    return this.inTurn(() => this.merge(journal));
   }
 
   /** Resolves to whether the shelf has everything that was written before the call. */
@@ -72,7 +66,7 @@ export class SecondCopy {
     return this.inTurn(async () => {
       this.flushWaiting = false;
       if (this.unwritten.size === 0) return true;
-      if (!this.joined && this.judge) await this.merge(this.judge);
+      if (!this.joined && this.journal) await this.merge(this.journal);
       const copied = this.joined && (await this.writeOut());
       this.options.onCopied(copied);
       return copied;
@@ -83,7 +77,7 @@ export class SecondCopy {
   async scrub(): Promise<boolean> {
     await this.flush();
     const scrubbed = await this.inTurn(() => succeeds(this.options.shelf.erase()));
-    for (const [key, value] of newsFor(new Map(), journalItems(this.options.area))) this.repeat(key, value);
+    this.give(journalItems(this.options.area));
     await this.flush();
     return scrubbed || !this.joined;
   }
@@ -93,6 +87,10 @@ export class SecondCopy {
     this.unwritten.delete(key);
     this.unwritten.set(key, value);
     if (!this.flushWaiting) void this.flush();
+  }
+
+  private give(items: Items, shelved: Items = new Map()): void {
+    for (const [key, value] of writesToGive(shelved, items)) this.repeat(key, value);
   }
 
   private async writeOut(): Promise<boolean> {
@@ -105,44 +103,45 @@ export class SecondCopy {
     return true;
   }
 
-  private async merge(judge: Judge): Promise<void> {
-    const upToDate = await this.compare(judge).catch(() => undefined);
+  private async merge(journal: Journal): Promise<void> {
+    const upToDate = await this.compare(journal).catch(() => undefined);
     this.joined ||= upToDate !== undefined;
-    judge.release(upToDate ?? true);
+    journal.release(upToDate ?? true);
   }
 
   /** Usually the shelf has nothing new, and its list of keys shows that. Resolves to false when the area has no room. */
-  private async compare(judge: Judge): Promise<boolean> {
+  private async compare(journal: Journal): Promise<boolean> {
     const { area, shelf } = this.options;
     const [allKeys, [pointerText]] = await Promise.all([shelf.keys(), shelf.read([POINTER_KEY])]);
     const keys = allKeys.filter(isJournalKey);
     const own = new Set(area.getAllKeys().filter(isJournalKey));
     const later = isLater(unseal<Pointer>(pointerText), readPointer(area));
-    if (keys.length > 0 && (later || !judge.copy || keys.some((key) => !own.has(key)))) {
+    if (keys.length > 0 && (later || !journal.copy || keys.some((key) => !own.has(key)))) {
       const values = await shelf.read(keys);
       const found = keys.flatMap((key, index) =>
         values[index] === undefined ? [] : [[key, values[index]] as const],
       );
-      return this.takeIn(new Map(found), judge);
+      return this.takeIn(new Map(found), journal);
     }
     for (const key of keys) if (key !== POINTER_KEY || pointerText === area.getString(key)) own.delete(key);
-    const missing = new Map([...own].map((key) => [key, area.getString(key)!]));
-    for (const [key, value] of newsFor(new Map(), missing)) this.repeat(key, value);
+    this.give(new Map([...own].map((key) => [key, area.getString(key)!])));
     return true;
   }
 
   /** Where even the two together are not whole, neither loses a key: the recovery screen needs them all. */
-  private takeIn(shelved: Items, judge: Judge): boolean {
+  private takeIn(shelved: Items, journal: Journal): boolean {
     const { area, dropQuotes } = this.options;
     const own = journalItems(area);
     const merged = mergeCopies(own, shelved);
-    const whole = judge.wouldOpen(readerOf(merged));
+    // No checkpoint on the shelf can hold a commit that has not reached it, whatever its number.
+    for (const [key, value] of this.unwritten) if (value && isCommitKey(key)) merged.set(key, value);
+    const whole = journal.wouldOpen(readerOf(merged));
     if (whole) {
       for (const key of own.keys()) if (!merged.has(key)) area.remove(key);
       this.unwritten.clear();
-      for (const [key, value] of newsFor(shelved, merged)) this.repeat(key, value);
+      this.give(merged, shelved);
       for (const key of shelved.keys()) if (!merged.has(key)) this.repeat(key, undefined);
     }
-    return writeMakingRoom(area, newsFor(own, merged), [dropQuotes]);
+    return writeMakingRoom(area, writesToGive(own, merged), [dropQuotes]);
   }
 }
