@@ -61,6 +61,11 @@ test.each([
   expect(readBackup(text)).toMatchObject({ ok: false, fault });
 });
 
+test('preferences that cannot be taken do not keep the records out', () => {
+  const result = readBackup(writeBackup({ ...BACKUP, preferences: { draft: 'x'.repeat(600_000) } }));
+  expect(result).toEqual({ ok: true, backup: { ...BACKUP, preferences: undefined } });
+});
+
 test('a backup that an editor indented and saved with a byte order mark still restores', () => {
   expect(readBackup(`\uFEFF${JSON.stringify(JSON.parse(FILE), null, 2)}`)).toEqual({
     ok: true,

@@ -51,7 +51,8 @@ const sectionsSchema = z.looseObject({
   preferences: z
     .record(z.string().regex(/^\w{1,64}$/), z.unknown())
     .refine((values) => JSON.stringify(values).length <= MAX_PREFERENCES_LENGTH)
-    .optional(),
+    .optional()
+    .catch(undefined),
   reportBodies: z.array(z.object({ reportId: z.string(), checksum: z.string(), text: z.string() })),
 });
 
