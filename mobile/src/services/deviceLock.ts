@@ -1,4 +1,4 @@
-import { requireNativeModule } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
@@ -32,7 +32,10 @@ export function hideFromAppSwitcher(): (() => void) | undefined {
   return () => void allowScreenCaptureAsync();
 }
 
-/** Nobody can set this clock, and unlike `performance.now` it runs on while the phone sleeps. See modules/phone-system. */
-export function millisSinceBoot(): number {
-  return requireNativeModule<{ millisSinceBoot(): number }>('PhoneSystem').millisSinceBoot();
+/**
+ * Nobody can set this clock, and unlike `performance.now` it runs on while the phone sleeps.
+ * Null in a build without modules/phone-system.
+ */
+export function millisSinceBoot(): number | null {
+  return requireOptionalNativeModule<{ millisSinceBoot(): number }>('PhoneSystem')?.millisSinceBoot() ?? null;
 }

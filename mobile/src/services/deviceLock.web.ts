@@ -7,4 +7,4 @@ export async function checkOwner(): Promise<'noPasscode'> {
 
 export function hideFromAppSwitcher(): undefined {}
 
-export const millisSinceBoot = (): number => performance.now();
+export const millisSinceBoot = (): null => null;

@@ -5,29 +5,45 @@ import { checkOwner, DEVICE_CAN_LOCK, millisSinceBoot, type OwnerCheck } from '@
 import { definePreference } from './preferences';
 
 const LOCK_AFTER_MS = 60_000;
+/** Without a clock, any time away is too long. */
+const LONG_AGO = -Infinity;
 
 interface LockState {
   locked: boolean;
   /** The app is not in front, so the app switcher may be showing it. */
   away: boolean;
   asking: boolean;
+  /** Since launch. */
+  ownerSeen: boolean;
   leftAt: number | null;
 }
 
 export const appLock = definePreference('appLock', z.boolean(), false, 'device');
 
 export function launchState(): LockState {
-  return { locked: DEVICE_CAN_LOCK && appLock.get(), away: false, asking: false, leftAt: null };
+  return {
+    locked: DEVICE_CAN_LOCK && appLock.get(),
+    away: false,
+    asking: false,
+    ownerSeen: false,
+    leftAt: null,
+  };
 }
 
 export const useLock = create<LockState>(launchState);
+
+// A switch that MMKV lost comes back from the second copy, just after launch.
+appLock.subscribe(() => {
+  if (!useLock.getState().ownerSeen) useLock.setState({ locked: launchState().locked });
+});
 
 async function ask(prompt: string): Promise<OwnerCheck> {
   if (useLock.getState().asking) return 'failed';
   useLock.setState({ asking: true });
   const check = await checkOwner(prompt);
-  useLock.setState(({ locked, leftAt }) => ({
+  useLock.setState(({ locked, ownerSeen, leftAt }) => ({
     asking: false,
+    ownerSeen: ownerSeen || check !== 'failed',
     locked: locked && check === 'failed',
     // Android's passcode screen puts the app in the background. Time spent there is not time away.
     leftAt: leftAt !== null && (locked || check === 'passed') ? millisSinceBoot() : leftAt,
@@ -45,10 +61,10 @@ export function followAppState(status: AppStateStatus, prompt: string): void {
   if (status !== 'active') {
     return useLock.setState({
       away: true,
-      leftAt: leftAt ?? (status === 'background' ? millisSinceBoot() : null),
+      leftAt: leftAt ?? (status === 'background' ? (millisSinceBoot() ?? LONG_AGO) : null),
     });
   }
-  const due = appLock.get() && leftAt !== null && millisSinceBoot() - leftAt >= LOCK_AFTER_MS;
+  const due = appLock.get() && leftAt !== null && (millisSinceBoot() ?? 0) - leftAt >= LOCK_AFTER_MS;
   useLock.setState(({ locked }) => ({ away: false, leftAt: null, locked: locked || due }));
   if (due) void unlock(prompt);
 }

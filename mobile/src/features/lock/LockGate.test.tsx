@@ -157,6 +157,24 @@ test.each([
   expect(screen.getByText(LOCKED)).toBeOnTheScreen();
 });
 
+test('in a build without the clock, any time away locks, and the prompt itself does not', async () => {
+  globalThis.expo.modules.PhoneSystem = undefined;
+  await launchAndUnlock();
+  expect(screen.getByText(A_RECORD)).toBeOnTheScreen();
+  await leaveFor(1);
+  expect(screen.getByText(LOCKED)).toBeOnTheScreen();
+  await answer(true, { returnsFirst: true });
+  expect(screen.getByText(A_RECORD)).toBeOnTheScreen();
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a switch that MMKV lost locks as soon as the second copy brings it back', async () => {
+  await launch({ lock: false });
+  await act(async () => appLock.set(true));
+  expect(screen.getByText(LOCKED)).toBeOnTheScreen();
+  expect(screen.queryByText(A_RECORD)).toBeNull();
+});
+
 test('with the lock off, nothing is covered or asked', async () => {
   await launch({ lock: false });
   await leaveFor(600);
