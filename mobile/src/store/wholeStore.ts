@@ -45,7 +45,7 @@ export async function collectBackup(): Promise<{ backup: Backup; damagedReports:
   };
 }
 
-/** This and those below resolve to false when there was no room, and have then changed nothing. */
+/** This and the three below resolve to false when there was no room, and have then changed nothing. */
 export async function replaceWithBackup({
   createdAt,
   records,
@@ -71,15 +71,16 @@ export function returnToLastGoodCopy(): Promise<boolean> {
   return ownStorage.recover();
 }
 
+/** Removes all that it can, and resolves to whether every copy of the records is gone. */
 export async function eraseEverything(): Promise<boolean> {
-  if (!(await ownStorage.erase())) return false;
+  const erased = await ownStorage.erase();
   await replacePreferences({});
   erasures.set(erasures.get() + 1);
   await Promise.all([copyPreferencesAgain(), cacheStore.erase()]);
   quotesArea.clearAll();
   quotesArea.scrub();
   removeCachedFiles();
-  return true;
+  return erased;
 }
 
 export function lastGoodRecords(): Records | undefined {

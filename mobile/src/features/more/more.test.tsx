@@ -7,7 +7,7 @@ import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { deposit } from '@/lib/ledger/testing/build';
 import { pass, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { marketAt } from '@/services/marketAddress';
-import { cacheStore, quotesArea } from '@/services/storage';
+import { cacheStore, device, quotesArea } from '@/services/storage';
 import { backendAddress } from '@/store/preferences';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -51,6 +51,17 @@ describe('Delete all data', () => {
     expect(saved.join()).not.toContain('ALFA');
     expect([cachedQuote('ALFA'), cachedHistory('ALFA')]).toEqual([undefined, undefined]);
     expect(await cacheStore.read('history ALFA ')).toBeFalsy();
+  });
+
+  test('does the rest, and says so, when one copy cannot be removed', async () => {
+    resetStore({ put: { transactions: [deposit('2024-01-02', 100)] } });
+    await fetchQuotes(['ALFA']);
+    await renderApp('More');
+    jest.spyOn(device.secondShelf, 'erase').mockRejectedValueOnce(new Error('Refused'));
+    await press(/Delete all data/);
+    await press('Delete everything');
+    await screen.findByText(/Not everything could be deleted/);
+    expect([getRecords().transactions, cachedQuote('ALFA')]).toEqual([[], undefined]);
   });
 
   test('removes what Android’s HTTP cache holds', async () => {

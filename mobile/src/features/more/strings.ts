@@ -61,7 +61,7 @@ export const t = defineStrings('more', {
     'Every watchlist, transaction, strategy, setup and report on this device is deleted. This cannot be undone, except from a backup. {{lastBackup}}.',
   eraseYes: 'Delete everything',
   erased: 'All data deleted',
-  notErased: 'Nothing was deleted, because storage is full or blocked.',
+  notErased: 'Not everything could be deleted, because storage is full or blocked. Try again.',
 
   privacy: 'Privacy policy',
   privacyDetail: 'The app collects no data about you.',
