@@ -92,6 +92,12 @@ describe('for the ledger', () => {
     expect((await loading).histories.get('ALFA').dates).toEqual(DATES);
   });
 
+  test('a backtest gets every day after the clock was set back', async () => {
+    await loadHistories(['ALFA'], undefined, '2024-01-01');
+    jest.setSystemTime(Date.now() - 60_000);
+    expect((await loadHistories(['ALFA'])).histories.get('ALFA').dates).toEqual(DATES);
+  });
+
   test('offline its years serve an order, but not a backtest', async () => {
     renderHook(() => useLedgerHistories(['ALFA']));
     await pass();

@@ -10,6 +10,9 @@ import { queryClient, type MarketResult } from './client';
 import { askMarket, useConnection } from './connection';
 import { readSavedReply, saveReply } from './offlineCopy';
 
+/** With 0, a reply would be fresh while the clock stands behind its time. */
+const NEVER_FRESH = -Infinity;
+
 /** One reply of the market that is cached in memory and on the device. */
 interface Resource<Data> {
   /** Unique to the route and its arguments. */
@@ -40,7 +43,7 @@ export function resourceOptions<Data>(resource: Resource<Data>, sourceEpoch: num
       return data;
     },
     // A copy read from the device is shown at once, but never counts as fresh.
-    staleTime: ({ state }) => (state.dataUpdateCount > 0 && suffices(state.data!) ? freshForMs : 0),
+    staleTime: ({ state }) => (state.dataUpdateCount > 0 && suffices(state.data!) ? freshForMs : NEVER_FRESH),
   };
 }
 
