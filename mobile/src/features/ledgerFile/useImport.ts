@@ -29,7 +29,7 @@ import { useSliced } from './useSliced';
 /** Reading takes about this share of the time, and planning the rest. */
 const READING_SHARE = 0.65;
 
-export interface Answers extends Spelling, ImportChoices {
+interface Answers extends Spelling, ImportChoices {
   omittedAccounts: readonly string[];
   /** For an empty portfolio, in place of the file's own. */
   currency?: string;

@@ -50,7 +50,7 @@ export interface ReadChoices extends Spelling {
   today: Day;
 }
 
-export interface Tally<Value> {
+interface Tally<Value> {
   value: Value;
   count: number;
 }

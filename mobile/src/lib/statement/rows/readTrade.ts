@@ -12,7 +12,7 @@ const CONTRACT_SIZE = 100n;
 const HALF_A_CENT = ONE / 200n;
 
 /** Whether a row's charges come on top of its amount. */
-export function isBeforeCharges(line: Line, { habits, minorUnit }: RowContext): boolean {
+function isBeforeCharges(line: Line, { habits, minorUnit }: RowContext): boolean {
   if (line.isGross || !line.qty || !line.price) return line.isGross;
   const { gross, net } = amountGaps(line);
   if (gross > minorUnit || net <= gross) return habits.amountsAreGross && net > minorUnit;
