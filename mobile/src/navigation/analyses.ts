@@ -2,6 +2,7 @@ import { backtestAnalysis, comparisonAnalysis } from '@/features/backtest/analys
 import { performanceReport } from '@/features/performance/report';
 import { rebalanceAnalysis } from '@/features/rebalance/analysis';
 import { scenarioAnalysis } from '@/features/scenario/analysis';
+import { strategyReport } from '@/features/tracker/results/report';
 import type { Analyses, Reportables } from '@/kits/analysis/analysis';
 
 export const ANALYSES: Analyses = {
@@ -11,4 +12,8 @@ export const ANALYSES: Analyses = {
   scenario: scenarioAnalysis,
 };
 
-export const REPORTABLES: Reportables = { ...ANALYSES, performance: performanceReport };
+export const REPORTABLES: Reportables = {
+  ...ANALYSES,
+  performance: performanceReport,
+  strategy: strategyReport,
+};

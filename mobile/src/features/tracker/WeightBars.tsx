@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/components/ui/theme';
 import { tint } from '@/constants/palette';
 import { Decimal } from '@/lib/money';
-import type { MeasuredAsset, Measurement } from '@/lib/records/trackerEntry';
+import type { MeasuredAsset } from '@/lib/records/trackerEntry';
+import type { ShownWeights } from '@/lib/tracker/measure';
 import { format } from '@/services/locale';
 import { t } from './strings';
 import { joinParts, percentText, weightText } from './wording';
@@ -20,7 +21,7 @@ export interface WeightPair {
   note?: string;
 }
 
-export function pairsOf(measurement: Measurement, noteOf?: (asset: MeasuredAsset) => string): WeightPair[] {
+export function pairsOf(measurement: ShownWeights, noteOf?: (asset: MeasuredAsset) => string): WeightPair[] {
   const assets = measurement.assets.map((asset) => ({ ...asset, note: noteOf?.(asset) }));
   return [...assets, { targetPct: '0', currentPct: measurement.cashPct }];
 }

@@ -1,3 +1,4 @@
+import type { History } from '@stock-research/market/schemas';
 import { useMemo } from 'react';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useToday } from '@/hooks/useToday';
@@ -15,6 +16,15 @@ export interface AccountDays extends Omit<HeldCloses, 'inputs'> {
   daily: DailyValues | null | undefined;
   /** Holdings and compared symbols for which the source has no dividends. */
   priceOnly: string[];
+}
+
+export function priceOnlyAmong(
+  histories: ReadonlyMap<string, History>,
+  compare: readonly string[],
+): string[] {
+  return [...histories.values()]
+    .filter(({ symbol, adjClose, dividends }) => (compare.includes(symbol) ? !adjClose : !dividends))
+    .map(({ symbol }) => symbol);
 }
 
 /** The current period day by day, up to the live total. `compare` lists the symbols of benchmarks and targets. */
@@ -56,12 +66,7 @@ export function useDailyValues(portfolio: ValuedPortfolio, compare: readonly str
   }, [ready, inputs, due, compareList, histories, quotes.data, ledger, today]);
 
   const priceOnly = useMemo(
-    () =>
-      [...histories.values()]
-        .filter(({ symbol, adjClose, dividends }) =>
-          compareList.split(',').includes(symbol) ? !adjClose : !dividends,
-        )
-        .map(({ symbol }) => symbol),
+    () => priceOnlyAmong(histories, compareList.split(',')),
     [histories, compareList],
   );
   return { ...held, daily, priceOnly };

@@ -13,24 +13,24 @@ const DAYS = { decimals: 0, level: true };
 const RATIOS = { decimals: RATIO_DECIMALS, level: true };
 const moneyIn = (currency: string): typeof DAYS => ({ decimals: minorUnits(currency), level: true });
 
-const packedDaysSchema = z.object({ count: z.int().min(1).max(MAX_POINTS), text: z.string() });
+export const packedDaysSchema = z.object({ count: z.int().min(1).max(MAX_POINTS), text: z.string() });
 type PackedDays = z.infer<typeof packedDaysSchema>;
 
-function packDays(days: readonly Day[]): PackedDays {
+export function packDays(days: readonly Day[]): PackedDays {
   return { count: days.length, text: packColumn(days.map(dayNumber), DAYS) };
 }
 
-function unpackDays({ count, text }: PackedDays): Day[] {
+export function unpackDays({ count, text }: PackedDays): Day[] {
   return Array.from(unpackColumn(text, count, DAYS), dayFromNumber);
 }
 
-const packedFiguresSchema = figuresSchema.extend({
+export const packedFiguresSchema = figuresSchema.extend({
   values: z.string().nullable(),
   drawdown: z.string().nullable(),
 });
 type PackedFigures = z.infer<typeof packedFiguresSchema>;
 
-function packFigures({ values, drawdown, ...rest }: Figures, currency: string): PackedFigures {
+export function packFigures({ values, drawdown, ...rest }: Figures, currency: string): PackedFigures {
   return {
     ...rest,
     values: values && packColumn(values, moneyIn(currency)),
@@ -39,7 +39,7 @@ function packFigures({ values, drawdown, ...rest }: Figures, currency: string): 
 }
 
 /** Throws on damaged text. */
-function unpackFigures(
+export function unpackFigures(
   { values, drawdown, ...rest }: PackedFigures,
   count: number,
   currency: string,

@@ -12,11 +12,11 @@ type Maybe = number | null | undefined;
 
 const CASH = 'Cash';
 
-function fixed(decimals: number): (value: Maybe) => string {
+export function fixed(decimals: number): (value: Maybe) => string {
   return (value) => (Number.isFinite(value) ? roundTo(value!, decimals).toFixed(decimals) : '');
 }
 
-const ratio = fixed(RATIO_DECIMALS);
+export const ratio = fixed(RATIO_DECIMALS);
 const moneyOf = ({ currency }: Summary): ReturnType<typeof fixed> => fixed(minorUnits(currency));
 
 function columnsOf({ portfolio, benchmark }: Summary): [name: string, figures: Figures][] {

@@ -37,7 +37,7 @@ export interface Summary extends Span {
 }
 
 /** Those of `symbols` that were held in the period. */
-function heldAmong({ daily, window }: Review, symbols: readonly string[]): string[] {
+export function heldAmong({ daily, window }: Review, symbols: readonly string[]): string[] {
   const span = { from: window.days[0]!, to: window.to };
   return daily.holdings
     .filter(({ symbol, held }) => symbols.includes(symbol) && clipSpans(held, span).length > 0)

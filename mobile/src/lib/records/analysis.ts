@@ -56,7 +56,7 @@ export type AnalysisKind = Setup['kind'];
 export const reportSchema = z.object({
   id: idSchema,
   setupId: idSchema.nullable(),
-  kind: z.enum(['rebalance', 'backtest', 'comparison', 'scenario', 'performance']),
+  kind: z.enum(['rebalance', 'backtest', 'comparison', 'scenario', 'performance', 'strategy']),
   name: nameSchema,
   createdAt: instantSchema,
 });

@@ -1,8 +1,12 @@
 import { writeCsv } from '@stock-research/market/csv';
 import { Decimal, minorUnits } from '../money';
+import type { Figures } from '../performance/figures';
+import { fixed } from '../performance/sheets';
 import type { Target, TargetTerms } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
+import { PERCENT_DECIMALS } from './drift';
 import type { LogEvent, StrategyPeriod } from './log';
+import type { StrategyResult } from './result';
 import { versionAt } from './versions';
 
 const COLUMNS = [
@@ -22,6 +26,19 @@ const COLUMNS = [
   'prices',
   'text',
   'band_pct',
+  'from',
+  'gain',
+  'return_pct',
+  'target_gain',
+  'target_return_pct',
+  'straying',
+  'benchmark',
+  'benchmark_gain',
+  'benchmark_return_pct',
+  'average_drift_pct',
+  'largest_drift_pct',
+  'days_outside',
+  'longest_outside',
 ] as const;
 
 type Cells = Partial<Record<(typeof COLUMNS)[number], string>>;
@@ -75,8 +92,42 @@ function cellsOf(event: LogEvent, target: Target): Cells {
   }
 }
 
-/** The whole log, oldest first, after one row with the weights that the strategy started with. */
-export function logToCsv(target: Target, periods: readonly StrategyPeriod[]): string {
+function resultCells(result: StrategyResult): Cells {
+  const { currency, portfolio, onTarget, inBenchmark, drift } = result;
+  const [money, percent] = [fixed(minorUnits(currency)), fixed(PERCENT_DECIMALS)];
+  const returnOf = (figures: Figures | null): string =>
+    percent(figures?.returns && figures.returns.totalReturn * 100);
+  return {
+    date: result.to,
+    type: 'review',
+    currency,
+    from: result.from,
+    gain: money(portfolio.gain),
+    return_pct: returnOf(portfolio),
+    target_gain: money(onTarget.gain),
+    target_return_pct: returnOf(onTarget),
+    straying: money(result.lead),
+    benchmark: result.benchmark?.symbol,
+    benchmark_gain: money(inBenchmark?.gain),
+    benchmark_return_pct: returnOf(inBenchmark),
+    average_drift_pct: percent(drift.averagePct),
+    largest_drift_pct: percent(drift.largestPct),
+    ...(drift.daysWithBand > 0 && {
+      days_outside: String(drift.daysOutside),
+      longest_outside: String(drift.longestOutside?.days ?? 0),
+    }),
+  };
+}
+
+/**
+ * The whole log, oldest first, after one row with the weights that the strategy started with. Then a review of each
+ * period, and where there are several, one of the whole strategy.
+ */
+export function logToCsv(
+  target: Target,
+  periods: readonly StrategyPeriod[],
+  resultOf?: (periods: readonly StrategyPeriod[]) => StrategyResult | null,
+): string {
   const { start } = periods[0]!;
   const opening: Cells = {
     date: start,
@@ -92,6 +143,11 @@ export function logToCsv(target: Target, periods: readonly StrategyPeriod[]): st
       ...cellsOf(event, target),
     })),
   );
-  const rows = [opening, ...logged].map((cells) => COLUMNS.map((column) => cells[column] ?? ''));
+  const spans = [...periods.map((period) => [period]), ...(periods.length > 1 ? [periods] : [])];
+  const reviews = spans.flatMap((span): Cells[] => {
+    const result = resultOf?.(span);
+    return result ? [{ ...resultCells(result), period: span.length > 1 ? '' : String(span[0]!.number) }] : [];
+  });
+  const rows = [opening, ...logged, ...reviews].map((cells) => COLUMNS.map((column) => cells[column] ?? ''));
   return writeCsv([COLUMNS, ...rows]);
 }

@@ -1,4 +1,5 @@
-import type { Day } from '@stock-research/market/day';
+import { addDays, type Day } from '@stock-research/market/day';
+import type { Span } from '../performance/prices';
 import type { Target } from '../records/target';
 import type { TrackerEntry } from '../records/trackerEntry';
 import { byLogOrder, entriesOf } from './sequence';
@@ -37,6 +38,12 @@ export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Str
 export function lastDayOf(period: StrategyPeriod, today: Day): Day {
   const lastDate = period.events.at(-1)?.date ?? period.start;
   return lastDate > today ? lastDate : today;
+}
+
+/** The days of these consecutive periods. The day of a reset is the next period's. */
+export function spanOf(periods: readonly StrategyPeriod[], today: Day): Span {
+  const last = periods.at(-1)!;
+  return { from: periods[0]!.start, to: last.end === null ? lastDayOf(last, today) : addDays(last.end, -1) };
 }
 
 interface Pause {

@@ -1,7 +1,7 @@
 import { type Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
 import type { Weight } from '../records/target';
 import type { MeasuredAsset, Measurement } from '../records/trackerEntry';
-import { compareWeights, PERCENT_DECIMALS, shownWeights } from './drift';
+import { compareWeights, PERCENT_DECIMALS, shownWeights, type WeightComparison } from './drift';
 
 export interface Price {
   price: Decimal;
@@ -22,6 +22,18 @@ export type MeasureResult =
   | { status: 'missingPrices'; symbols: string[] }
   | { status: 'emptyPortfolio' };
 
+export type ShownWeights = Pick<Measurement, 'assets' | 'cashPct'>;
+
+export function showWeights(comparison: WeightComparison): ShownWeights {
+  const shown = shownWeights(comparison).map(String);
+  const assets = comparison.assets.map(({ symbol, targetPct }, index) => ({
+    symbol,
+    targetPct: targetPct.toString(),
+    currentPct: shown[index]!,
+  }));
+  return { assets, cashPct: shown.at(-1)! };
+}
+
 /** A holding without a price is named and nothing is measured: any stand-in value would move every weight. */
 export function measureDrift(
   portfolio: PortfolioOnDay,
@@ -41,12 +53,10 @@ export function measureDrift(
   const comparison = compareWeights(values, portfolio.cash, target);
   if (!comparison) return { status: 'emptyPortfolio' };
 
-  const shown = shownWeights(comparison).map(String);
-  const assets = comparison.assets.map(({ symbol, targetPct }, index) => ({
-    symbol,
-    targetPct: targetPct.toString(),
-    currentPct: shown[index]!,
-    ...(held.has(symbol) && { holding: held.get(symbol) }),
+  const shown = showWeights(comparison);
+  const assets = shown.assets.map((asset) => ({
+    ...asset,
+    ...(held.has(asset.symbol) && { holding: held.get(asset.symbol) }),
   }));
   return {
     status: 'measured',
@@ -55,7 +65,7 @@ export function measureDrift(
       assets,
       currency: portfolio.currency,
       cash: portfolio.cash.toString(),
-      cashPct: shown.at(-1)!,
+      cashPct: shown.cashPct,
     },
   };
 }
@@ -66,8 +76,8 @@ export function oldestPriceTime(measurement: Measurement): string | undefined {
   return times.sort((a, b) => new Date(a).getTime() - new Date(b).getTime())[0];
 }
 
-/** The `count` assets that were furthest from their target, in their own order. */
-export function furthestFromTarget({ assets }: Measurement, count: number): MeasuredAsset[] {
+/** The `count` assets that are furthest from their target, in their own order. */
+export function furthestFromTarget({ assets }: ShownWeights, count: number): MeasuredAsset[] {
   const gap = (asset: MeasuredAsset): number => Math.abs(Number(asset.currentPct) - Number(asset.targetPct));
   const furthest = new Set([...assets].sort((a, b) => gap(b) - gap(a)).slice(0, count));
   return assets.filter((asset) => furthest.has(asset));

@@ -1,11 +1,14 @@
 import type { Day } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { type Ledger, positionsOn, type Pricing } from '../ledger';
+import { latestName, renamesOf } from '../ledger/renames';
 import { Decimal } from '../money';
+import type { Target, Weight } from '../records/target';
 import { ledgerQuestion } from '../splits/questions';
 import { closeInLedgerShares } from '../splits/ledgerShares';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { PortfolioOnDay, Price } from './measure';
+import { underNames, versionAt } from './versions';
 
 type MissingPrice = Exclude<Pricing, { status: 'priced' }>;
 export type DayPricing = ({ status: 'priced' } & Price) | MissingPrice;
@@ -15,6 +18,12 @@ export function portfolioOn(ledger: Ledger, date?: Day): PortfolioOnDay {
   const { cash, positions, period } =
     date === undefined ? { ...ledger.current, period: -1 } : positionsOn(ledger, date);
   return { period, cash, holdings: [...positions.values()], currency: ledger.currency };
+}
+
+/** The target's weights on `date`, under the names that the ledger had for them then. */
+export function targetOn(ledger: Ledger, target: Target, date: Day, period = -1): Weight[] {
+  const renames = renamesOf(ledger, ledger.periods.at(period)).filter((rename) => rename.date <= date);
+  return underNames(versionAt(target, { date }), (symbol, since) => latestName(renames, symbol, since));
 }
 
 /** Each holding's close on `date`, in the shares that the ledger held then. */

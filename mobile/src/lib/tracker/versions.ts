@@ -9,15 +9,15 @@ export interface TargetVersion extends TargetTerms {
   seq: number;
 }
 
+function versionOf(target: Target, index: number): TargetVersion {
+  const { items, tolerancePct } = target.earlierVersions[index] ?? target;
+  const before = target.earlierVersions[index - 1];
+  return { items, tolerancePct, since: before?.replacedOn ?? target.startDate, seq: before?.beforeSeq ?? 0 };
+}
+
 /** Oldest first. The first is dated at the strategy's start. */
 export function versionsOf(target: Target): TargetVersion[] {
-  const { earlierVersions, startDate } = target;
-  return [...earlierVersions, target].map(({ items, tolerancePct }, index) => ({
-    items,
-    tolerancePct,
-    since: earlierVersions[index - 1]?.replacedOn ?? startDate,
-    seq: earlierVersions[index - 1]?.beforeSeq ?? 0,
-  }));
+  return [...target.earlierVersions, target].map((_, index) => versionOf(target, index));
 }
 
 function withVersions(target: Target, versions: readonly TargetVersion[]): Target {
@@ -58,7 +58,21 @@ export function versionAt(
   const next = target.earlierVersions.findIndex(
     ({ replacedOn, beforeSeq }) => date < replacedOn || (date === replacedOn && seq < beforeSeq),
   );
-  return versionsOf(target).at(next)!;
+  return versionOf(target, next < 0 ? target.earlierVersions.length : next);
+}
+
+/** A version's weights under the names that its symbols have since been given. */
+export function underNames(
+  { items, since }: TargetVersion,
+  nameOf: (symbol: string, day: Day) => string,
+): Weight[] {
+  const weights = new Map<string, string>();
+  for (const { symbol, weightPct } of items) {
+    const name = nameOf(symbol, since);
+    const merged = weights.get(name);
+    weights.set(name, merged === undefined ? weightPct : Decimal.add(merged, weightPct).toString());
+  }
+  return [...weights].map(([symbol, weightPct]) => ({ symbol, weightPct }));
 }
 
 /** A side is null where the asset was not in that version. */

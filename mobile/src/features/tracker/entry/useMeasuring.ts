@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import type { Target } from '@/lib/records/target';
 import type { Measurement } from '@/lib/records/trackerEntry';
 import { measureDrift, type MeasureResult, type Price } from '@/lib/tracker/measure';
-import { usablePrices } from '@/lib/tracker/prices';
-import { versionAt } from '@/lib/tracker/versions';
+import { targetOn, usablePrices } from '@/lib/tracker/prices';
+import { getLedger } from '@/store/records';
 import { priceDay, type PricedDay } from './priceDay';
 
 interface Measuring {
@@ -27,7 +27,11 @@ export function useMeasuring(
 
   function settle(day: PricedDay, typed: ReadonlyMap<string, Price>): void {
     const prices = new Map([...usablePrices(day.pricings), ...typed]);
-    const result = measureDrift(day.portfolio, prices, versionAt(target, day).items);
+    const result = measureDrift(
+      day.portfolio,
+      prices,
+      targetOn(getLedger(), target, day.date, day.portfolio.period),
+    );
     setLast({ day, result });
     if (result.status !== 'measured') return;
     const onSample = day.sample && prices.size > typed.size;

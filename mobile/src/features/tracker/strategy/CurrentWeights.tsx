@@ -5,24 +5,18 @@ import { Divider } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/states';
 import type { Target } from '@/lib/records/target';
-import { measureDrift, type MeasureResult, oldestPriceTime } from '@/lib/tracker/measure';
-import { portfolioOn, usablePrices } from '@/lib/tracker/prices';
+import { type MeasureResult, oldestPriceTime } from '@/lib/tracker/measure';
 import { format } from '@/services/locale';
-import { MarketNotice } from '@/kits/market/MarketNotice';
-import { useValuation } from '@/kits/valuation/useValuation';
+import { driftNow } from '../driftNow';
+import { t as tracker } from '../strings';
 import { pairsOf, WeightBars } from '../WeightBars';
 import { bandVerdict, joinParts, percentText } from '../wording';
 import { t } from './strings';
+import type { ViewProps } from './view';
 
-export function CurrentWeights({ target }: { target: Target }): ReactElement {
-  const { ledger, pricings, quotes, isLoading } = useValuation();
-  const result = measureDrift(portfolioOn(ledger), usablePrices(pricings), target.items);
-  return (
-    <>
-      {ledger.current.positions.size > 0 && <MarketNotice results={[quotes]} />}
-      {isLoading ? <Skeleton rows={2} /> : <Comparison result={result} target={target} />}
-    </>
-  );
+export function CurrentWeights({ target, days, today }: ViewProps): ReactElement {
+  const { result } = driftNow(days.portfolio, target, today);
+  return result ? <Comparison result={result} target={target} /> : <Skeleton rows={2} />;
 }
 
 function Comparison({ result, target }: { result: MeasureResult; target: Target }): ReactElement {
@@ -46,7 +40,7 @@ function Comparison({ result, target }: { result: MeasureResult; target: Target 
       <Facts
         facts={[
           {
-            label: t('driftNow'),
+            label: tracker('driftNow'),
             value: percentText(result.driftPct),
             tone: verdict?.tone,
             note,

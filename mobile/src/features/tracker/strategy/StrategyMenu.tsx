@@ -3,10 +3,10 @@ import { confirm } from '@/components/ui/confirm';
 import { Menu } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import { useGo } from '@/hooks/useGo';
-import type { Target } from '@/lib/records/target';
 import { copyStrategy, putStrategy, removeStrategy } from '@/lib/tracker/changes';
 import { logToCsv } from '@/lib/tracker/csv';
-import type { StrategyPeriod } from '@/lib/tracker/log';
+import { spanOf } from '@/lib/tracker/log';
+import { strategyResult } from '@/lib/tracker/result';
 import { standingOf } from '@/lib/tracker/state';
 import { nowIso, today } from '@/services/clock';
 import { shareTextFile } from '@/services/files';
@@ -15,14 +15,14 @@ import { getRecords } from '@/store/records';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { t } from '../strings';
 import { counted } from '../wording';
+import type { ViewProps } from './view';
 
-interface Props {
-  target: Target;
-  periods: readonly StrategyPeriod[];
-  onClose: () => void;
-}
-
-export function StrategyMenu({ target, periods, onClose }: Props): ReactElement {
+export function StrategyMenu({
+  target,
+  periods,
+  days: { inputs },
+  onClose,
+}: ViewProps & { onClose: () => void }): ReactElement {
   const go = useGo();
 
   function duplicate(): void {
@@ -34,7 +34,11 @@ export function StrategyMenu({ target, periods, onClose }: Props): ReactElement 
   }
 
   function exportLog(): void {
-    const text = logToCsv(target, periods);
+    const text = logToCsv(
+      target,
+      periods,
+      inputs && ((some) => strategyResult(inputs, spanOf(some, today()))),
+    );
     shareTextFile({ name: `${target.name} log ${today()}.csv`, mimeType: 'text/csv', text }).catch(() =>
       showToast({ message: t('exportFailed'), important: true }),
     );
@@ -62,7 +66,12 @@ export function StrategyMenu({ target, periods, onClose }: Props): ReactElement 
       onClose={onClose}
       items={[
         { icon: 'copy', label: t('duplicate'), detail: t('duplicateDetail'), onPress: duplicate },
-        { icon: 'share-square-o', label: t('export'), detail: t('exportDetail'), onPress: exportLog },
+        {
+          icon: 'share-square-o',
+          label: t('export'),
+          detail: t(inputs ? 'exportDetail' : 'exportLoading'),
+          onPress: exportLog,
+        },
         { icon: 'trash-o', label: t('deleteStrategy'), danger: true, onPress: remove },
       ]}
     />

@@ -4,23 +4,28 @@ import { Segments } from '@/components/ui/Chips';
 import { Blank } from '@/components/ui/states';
 import type { ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
+import { MarketNotice } from '@/kits/market/MarketNotice';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import type { Target } from '@/lib/records/target';
 import { periodsOf } from '@/lib/tracker/log';
 import { buildTimeline, NO_FILTER } from '@/lib/tracker/timeline';
-import type { Revision } from '@/lib/tracker/versions';
 import { useRecords } from '@/store/records';
 import { StrategyGone } from '../StrategyGone';
 import { t as tracker } from '../strings';
 import { useTarget } from '../useTarget';
+import { DriftView } from './DriftView';
 import { Overview } from './Overview';
 import { PeriodReviews } from './PeriodReviews';
 import { StrategyMenu } from './StrategyMenu';
 import { t } from './strings';
 import { TimelineFilters } from './TimelineFilters';
-import { type RowContext, TimelineItem } from './TimelineItem';
+import { TimelineItem } from './TimelineItem';
+import { useStrategyDays } from './useStrategyDays';
 import { VersionSheet } from './VersionSheet';
+import type { ViewProps } from './view';
 
-const VIEWS = ['overview', 'timeline', 'review'] as const;
+const VIEWS = ['overview', 'drift', 'timeline', 'review'] as const;
 
 export function StrategyScreen({ route: { params } }: ScreenProps<'Strategy'>): ReactElement {
   const target = useTarget(params.id);
@@ -30,11 +35,12 @@ export function StrategyScreen({ route: { params } }: ScreenProps<'Strategy'>): 
 function StrategyPage({ target }: { target: Target }): ReactElement {
   const go = useGo();
   const entries = useRecords((records) => records.trackerEntries);
-  const currency = useRecords((records) => records.settings.baseCurrency);
+  const today = useToday();
+  const days = useStrategyDays(target);
   const [view, setView] = useState<(typeof VIEWS)[number]>('overview');
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuOpen, setMenuOpen] = useState(false);
-  const [revision, setRevision] = useState<Revision | null>(null);
+  const [version, setVersion] = useState<{ index?: number } | null>(null);
 
   const periods = useMemo(() => periodsOf(target, entries), [target, entries]);
   const onTimeline = view === 'timeline';
@@ -44,11 +50,14 @@ function StrategyPage({ target }: { target: Target }): ReactElement {
   );
   const hasEvents = periods.some((period) => period.events.length > 0);
 
-  const context: RowContext = {
+  const context: ViewProps = {
     target,
-    currency,
+    periods,
+    days,
+    today,
+    onEditVersion: (index) => setVersion({ index }),
     onOpen(event) {
-      if (event.type === 'weights') setRevision(event);
+      if (event.type === 'weights') setVersion(event);
       else go.navigate('TrackerEntry', { targetId: target.id, editId: event.id });
     },
   };
@@ -62,11 +71,14 @@ function StrategyPage({ target }: { target: Target }): ReactElement {
         value={view}
         onChange={setView}
       />
-      {view === 'overview' && <Overview periods={periods} context={context} />}
+      {!onTimeline && days.portfolio.ledger.rows.length > 0 && <MarketNotice results={days.results} />}
+      {!onTimeline && <SplitQuestions questions={days.questions} />}
+      {view === 'overview' && <Overview {...context} />}
+      {view === 'drift' && <DriftView {...context} />}
       {onTimeline && hasEvents && (
         <TimelineFilters filter={filter} matches={timeline.shown} onChange={setFilter} />
       )}
-      {view === 'review' && <PeriodReviews target={target} periods={periods} currency={currency} />}
+      {view === 'review' && <PeriodReviews {...context} />}
     </>
   );
   const emptyTimeline = hasEvents ? (
@@ -105,8 +117,8 @@ function StrategyPage({ target }: { target: Target }): ReactElement {
         renderItem={(row) => <TimelineItem row={row} context={context} />}
         empty={onTimeline ? emptyTimeline : undefined}
       />
-      {menuOpen && <StrategyMenu target={target} periods={periods} onClose={() => setMenuOpen(false)} />}
-      {revision && <VersionSheet target={target} index={revision.index} onClose={() => setRevision(null)} />}
+      {menuOpen && <StrategyMenu {...context} onClose={() => setMenuOpen(false)} />}
+      {version && <VersionSheet target={target} index={version.index} onClose={() => setVersion(null)} />}
     </>
   );
 }

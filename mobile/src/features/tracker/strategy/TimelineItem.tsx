@@ -27,7 +27,6 @@ import { t } from './strings';
 
 export interface RowContext {
   target: Target;
-  currency: string;
   onOpen: (event: LogEvent) => void;
 }
 

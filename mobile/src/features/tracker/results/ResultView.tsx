@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Divider, Inline, Stack } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Table } from '@/components/ui/Table';
+import { Footnote, Text } from '@/components/ui/Text';
+import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
+import { ValueChart } from '@/kits/results/charts';
+import { exportAction } from '@/kits/results/exportAction';
+import { SideBySide } from '@/kits/results/SideBySide';
+import type { StrategyResult } from '@/lib/tracker/result';
+import { assetSheet, valueSheet } from '@/lib/tracker/sheets';
+import { t } from './strings';
+import {
+  againstBacktest,
+  assetGrid,
+  benchmarkSentence,
+  changeOf,
+  driftFacts,
+  figuresOf,
+  footnoteOf,
+  resetNote,
+  returnOf,
+  spanText,
+  timelineOf,
+  verdictOf,
+} from './words';
+
+/** The answer to "did it work?", and what keeps it from being given. */
+export function Verdict({ result, causeOf }: { result: StrategyResult; causeOf?: CauseOf }): ReactElement {
+  const { portfolio, onTarget, inBenchmark, benchmark } = result;
+  const returns = t('returns', { own: returnOf(portfolio).text, there: returnOf(onTarget).text });
+  const [againstBenchmark, reset] = [benchmarkSentence(result), resetNote(result)];
+  return (
+    <>
+      <HeroCard
+        label={t('againstTarget')}
+        value={changeOf(result.lead, result).text}
+        breakdown={`${returns}\n${spanText(result)}`}
+      >
+        <Divider />
+        <Stack gap="xs">
+          <Text variant="strong" align="center">
+            {verdictOf(result)}
+          </Text>
+          {againstBenchmark && (
+            <Text variant="small" tone="quiet" align="center">
+              {againstBenchmark}
+            </Text>
+          )}
+        </Stack>
+      </HeroCard>
+      {reset && <Notice message={reset} />}
+      <GapNotice gaps={[...portfolio.gaps, ...onTarget.gaps]} causeOf={causeOf} />
+      {benchmark && inBenchmark && (
+        <GapNotice
+          title={t('noComparison', { symbol: benchmark.symbol })}
+          gaps={inBenchmark.gaps}
+          causeOf={causeOf}
+        />
+      )}
+    </>
+  );
+}
+
+/** The figures behind the verdict, live or from a saved report. */
+export function ResultDetail({
+  result,
+  benchmarkChoice,
+}: {
+  result: StrategyResult;
+  benchmarkChoice?: ReactNode;
+}): ReactElement {
+  const [timeline, assets, backtest] = [timelineOf(result), assetGrid(result), againstBacktest(result)];
+  const fileName = (sheet: string): string => `strategy-${sheet}-${result.from}-${result.to}`;
+  return (
+    <>
+      <Section
+        title={t('sameMoney')}
+        action={timeline ? exportAction(fileName('daily'), () => valueSheet(result)) : undefined}
+      >
+        {timeline && <ValueChart {...timeline} currency={result.currency} />}
+        <Footnote>{footnoteOf(result)}</Footnote>
+        {benchmarkChoice && <Inline>{benchmarkChoice}</Inline>}
+      </Section>
+      {assets && (
+        <Section title={assets.label} action={exportAction(fileName('assets'), () => assetSheet(result))}>
+          <Table {...assets} />
+        </Section>
+      )}
+      {backtest && (
+        <Section title={backtest.grid.label}>
+          <Table {...backtest.grid} />
+          <Footnote>{backtest.note}</Footnote>
+        </Section>
+      )}
+      <SideBySide {...figuresOf(result)} />
+      <Section title={t('drift')}>
+        <Card>
+          <Facts facts={Object.values(driftFacts(result.drift))} />
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { defineStrings } from '@/services/strings';
+
+export const t = defineStrings('strategyResult', {
+  title: 'Strategy review',
+  strategy: 'Strategy',
+  covers: 'Covers',
+  benchmark: 'Benchmark',
+  noBenchmark: 'None',
+  span: '{{from}} to {{to}}',
+  unknown: '–',
+
+  againstTarget: 'Against staying on target',
+  returns: 'You {{own}} · on target {{there}}',
+  gained: 'Straying from the target gained you {{amount}}.',
+  cost: 'Straying from the target cost you {{amount}}.',
+  level: 'Straying from the target has made no difference.',
+  withheld: 'What straying gained or cost cannot be worked out without the prices named below.',
+  cutByReset: 'The portfolio was reset along the way, so these figures cover only {{span}}.',
+  noComparison: 'No comparison with {{symbol}}',
+
+  you: 'You',
+  youWithDue: 'You, with dividends due',
+  onTarget: 'On target',
+  sameMoney: 'The same money',
+  valueChart: 'The portfolio beside the same money on target, {{span}}',
+  sameMoneyNote: 'On target is your deposits and withdrawals, kept at each day’s target weights for no cost.',
+
+  byAsset: 'Gain by asset',
+  asset: 'Asset',
+  straying: 'Straying',
+  cash: 'Cash',
+
+  againstBacktest: 'Against its backtest',
+  backtest: 'Backtest',
+  yearlyReturn: 'Yearly return',
+  volatility: 'Volatility',
+  deepestDrawdown: 'Deepest drawdown',
+  backtestNote: 'The backtest ran from {{span}}. A yearly return needs a year or more.',
+
+  drift: 'Daily drift',
+  daysOutside: 'Outside the band',
+  ofDays: 'Of {{days}} measured',
+  noBand: 'No band is set',
+  noDrift: 'No day could be measured',
+  longest: 'Longest stretch',
+  neverOutside: 'Never outside the band',
+  average: 'Average drift',
+  largest: 'Largest drift',
+  end: 'Drift at the end',
+  log: 'The log',
+});
