@@ -5,7 +5,14 @@ import { Facts } from '@/components/ui/Facts';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { FitText, Text } from '@/components/ui/Text';
-import { cashFacts, outcomeFacts, planFootnote, planWarnings, type RebalanceRun } from './planTables';
+import {
+  cashFacts,
+  outcomeFacts,
+  planFootnote,
+  planWarnings,
+  type RebalanceRun,
+  taxFacts,
+} from './planTables';
 import { ProposalTable } from './ProposalTable';
 import { t } from './strings';
 
@@ -56,6 +63,13 @@ export function PlanView({ run, editing }: Props): ReactElement {
           <Facts facts={cashFacts(run)} />
         </Card>
       </Section>
+      {run.tax && (
+        <Section title={t('gainsAndTax')}>
+          <Card>
+            <Facts facts={taxFacts(run)} />
+          </Card>
+        </Section>
+      )}
     </>
   );
 }

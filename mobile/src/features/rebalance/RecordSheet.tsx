@@ -1,5 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Toggle } from '@/components/form/Toggle';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { Divider, Stack } from '@/components/ui/layout';
@@ -18,8 +19,9 @@ import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { FillLabel } from '@/kits/quotes/PriceLabel';
 import { useSecondConfirm } from '@/kits/quotes/useSecondConfirm';
 import { dropTypedQuantities } from './draft';
-import { cashFacts, isUnfunded, planWarnings, type RebalanceRun } from './planTables';
+import { cashFacts, isUnfunded, planWarnings, type RebalanceRun, taxFacts } from './planTables';
 import { t } from './strings';
+import { describeLog, useRebalanceLog } from './useRebalanceLog';
 
 interface Props {
   run: RebalanceRun;
@@ -69,9 +71,12 @@ export function RecordSheet({ run, fills: polled, onClose }: Props): ReactElemen
   }, [polled, unrefreshed]);
   const { trades } = run.plan;
   const date = useToday();
+  const [logs, setLogs] = useState(true);
+  const transactions = useMemo(() => transactionsOf(run, fills, date), [run, fills, date]);
+  const entries = useRebalanceLog(run, fills, transactions, date);
   const change = useMemo(
-    () => ({ put: { transactions: transactionsOf(run, fills, date) } }),
-    [run, fills, date],
+    () => ({ put: { transactions, trackerEntries: logs ? entries : [] } }),
+    [transactions, entries, logs],
   );
   const { plan, busy, blocked, save } = useReviewedChange(change);
   const joined = plan ? joinedFacts(plan, run.currency) : [];
@@ -111,8 +116,21 @@ export function RecordSheet({ run, fills: polled, onClose }: Props): ReactElemen
       </Text>
       {joined.length > 0 && <Facts facts={joined} />}
       <Trades run={run} fills={fills} />
+      <Toggle
+        checkbox
+        label={t('logIn', { target: run.targetName ?? '' })}
+        detail={describeLog(entries)}
+        value={logs}
+        onChange={setLogs}
+      />
       <Divider />
       <Facts facts={cashFacts(run, { depositsGap: true })} />
+      {run.tax && (
+        <>
+          <Divider />
+          <Facts facts={taxFacts(run).slice(-2)} />
+        </>
+      )}
       {planWarnings(run, { depositsGap: true }).map((message) => (
         <Notice key={message} kind="warning" message={message} />
       ))}

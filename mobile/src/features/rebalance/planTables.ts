@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Fact } from '@/components/ui/Facts';
+import { toneOf } from '@/components/ui/theme';
 import { Decimal } from '@/lib/money';
-import { planSchema, type Plan, type PlanRow } from '@/lib/rebalance/types';
+import { planSchema, saleTaxSchema, type Plan, type PlanRow } from '@/lib/rebalance/types';
 import { rebalanceParamsSchema } from '@/lib/records/analysis';
-import { roundToTotal } from '@/lib/rounding';
+import { shownWeights } from '@/lib/tracker/drift';
 import { format } from '@/services/locale';
 import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
 import type { ReportSection } from '@/kits/results/sections';
@@ -12,6 +13,8 @@ import { t } from './strings';
 export const rebalanceRunSchema = runContextSchema.extend({
   params: rebalanceParamsSchema,
   plan: planSchema,
+  /** Absent in reports of version 1. */
+  tax: saleTaxSchema.nullish(),
 });
 export type RebalanceRun = z.infer<typeof rebalanceRunSchema>;
 
@@ -41,11 +44,15 @@ function describeQty(qty: string): string {
 }
 
 export function proposalLines({ plan, currency }: RebalanceRun): ProposalLine[] {
-  const currentPcts = roundToTotal(
-    [...plan.rows.map((row) => Number(row.currentPct)), Number(plan.cashPct)],
-    2,
-    100,
-  );
+  const currentPcts = shownWeights({
+    assets: plan.rows.map(({ symbol, currentPct, targetPct }) => ({
+      symbol,
+      currentPct: new Decimal(currentPct),
+      targetPct: new Decimal(targetPct),
+    })),
+    cashPct: new Decimal(plan.cashPct),
+    driftPct: new Decimal(plan.driftPct),
+  });
   return currentPcts.map((currentPct, index) => {
     const row = plan.rows[index];
     const targetPct = new Decimal(row?.targetPct ?? 0).toDecimalPlaces(2);
@@ -99,6 +106,22 @@ export function cashFacts({ plan, currency }: RebalanceRun, { depositsGap = fals
   ];
 }
 
+/** None where nothing is sold. */
+export function taxFacts({ tax, currency }: RebalanceRun): Fact[] {
+  if (!tax) return [];
+  const gain = (label: string, amount: Decimal | string): Fact => ({
+    label,
+    value: format.money(amount, currency, { signed: true }),
+    tone: toneOf(Number(amount)),
+  });
+  return [
+    gain(t('shortGain'), tax.short),
+    gain(t('longGain'), tax.long),
+    { ...gain(t('realized'), Decimal.add(tax.short, tax.long)), total: true },
+    { label: t('estimatedTax'), value: format.money(tax.estimate, currency), note: t('estimatedTaxNote') },
+  ];
+}
+
 export function planWarnings({ plan, currency }: RebalanceRun, { depositsGap = false } = {}): string[] {
   const naming = (
     key: 'unpriced' | 'inDoubt' | 'unaffordable',
@@ -141,5 +164,6 @@ export function planSections(run: RebalanceRun): ReportSection[] {
     },
     planFootnote(run),
     { label: t('cashAfter'), facts: cashFacts(run) },
+    ...(run.tax ? [{ label: t('gainsAndTax'), facts: taxFacts(run) }] : []),
   ];
 }

@@ -44,6 +44,28 @@ test('records the trades after a confirm, sells first, and one undo takes them a
   expect(getRecords().transactions).toHaveLength(2);
 });
 
+test('the trades are logged between two readings, under the same undo, unless that is declined', async () => {
+  await openOnHalves();
+  expect(screen.getByLabelText(/^Estimated tax, /)).toBeTruthy();
+  await press('Record 2 trades');
+  expect(screen.getByText(/before and after: 50.00% → 0.00%/)).toBeTruthy();
+  await confirm();
+  const [sold, bought] = getRecords().transactions.slice(2);
+  expect(getRecords().trackerEntries).toMatchObject([
+    { type: 'drift', driftPct: '50' },
+    { side: 'sell', transactionId: sold.id },
+    { side: 'buy', transactionId: bought.id },
+    { type: 'drift', driftPct: '0', measurement: { cash: '0' } },
+  ]);
+  await press('Undo');
+  expect(getRecords().trackerEntries).toEqual([]);
+
+  await press('Record 2 trades');
+  await press('Log them in Halves', 'checkbox');
+  await confirm();
+  expect([recorded().length, getRecords().trackerEntries]).toEqual([2, []]);
+});
+
 test('no selling shows the gap and records its very trades with a deposit of it, under one undo', async () => {
   await openOnHalves();
   await press('No selling', 'radio');

@@ -4,9 +4,10 @@ import { useQuotes } from '@/hooks/queries/quotes';
 import { useSourceInfo } from '@/hooks/queries/source';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
-import { Decimal } from '@/lib/money';
+import { Decimal, roundMoney } from '@/lib/money';
 import { quoteFill, type Fill } from '@/lib/order/fill';
 import { planRebalance } from '@/lib/rebalance/plan';
+import { saleTax } from '@/lib/rebalance/saleTax';
 import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { symbolBook } from '@/lib/splits/symbolBook';
@@ -25,9 +26,10 @@ interface LiveRebalance {
 }
 
 export function useRebalanceRun(params: RebalanceParams, target: Target | undefined): LiveRebalance {
-  const { valuation, quotes: heldQuotes, histories, isLoading: valuing } = useValuation();
+  const { ledger, valuation, quotes: heldQuotes, histories, isLoading: valuing } = useValuation();
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
+  const settings = useRecords((records) => records.settings);
   const sample = useSourceInfo()?.sample ?? false;
   const date = useToday();
   const now = useNow();
@@ -63,11 +65,21 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
     target &&
     !isLoading &&
     planRebalance({ currency, cash, holdings, prices, inDoubt }, target.items, params);
+  const fee = roundMoney(new Decimal(params.fee), currency).toString();
   const times = [heldQuotes.asOf, newQuotes.asOf].filter((time) => time !== undefined);
   const asOf = times.length > 0 ? Math.min(...times) : null;
 
   return {
-    run: plan ? { currency, targetName: target.name, asOf, params, plan } : null,
+    run: plan
+      ? {
+          currency,
+          targetName: target.name,
+          asOf,
+          params,
+          plan,
+          tax: saleTax(ledger, plan, fee, date, settings),
+        }
+      : null,
     fills,
     isEmpty: valuation.value.isZero(),
     isLoading,

@@ -46,3 +46,7 @@ export const planSchema = z.object({
   remainingDriftPct: figureSchema,
 });
 export type Plan = z.infer<typeof planSchema>;
+
+/** The gains that a plan's sells realize, and how they change the year's estimate, which a loss can lower. */
+export const saleTaxSchema = z.object({ short: figureSchema, long: figureSchema, estimate: figureSchema });
+export type SaleTax = z.infer<typeof saleTaxSchema>;
