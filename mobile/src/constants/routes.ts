@@ -77,11 +77,13 @@ export const PAGES = {
   Report: page<{ id: string }>('Analytics', 'reports/:id'),
 
   Strategy: page<{ id: string }>('Tracker', 'strategy/:id'),
-  /** `weights` prefills a new strategy, as `SPY:60,AGG:40`. Once saved, it is chosen on the page `returnTo`. */
-  StrategyEditor: page<{ id?: string; weights?: string; returnTo?: TargetUser } | undefined>(
-    'Tracker',
-    'strategy-editor',
-  ),
+  /**
+   * `weights` prefills a new strategy, as `SPY:60,AGG:40`, and `backtest` has its run's figures as JSON.
+   * Once saved, it is chosen on the page `returnTo`.
+   */
+  StrategyEditor: page<
+    { id?: string; weights?: string; backtest?: string; returnTo?: TargetUser } | undefined
+  >('Tracker', 'strategy-editor'),
   TrackerEntry: page<{ targetId: string; type?: TrackerEntry['type']; editId?: string }>(
     'Tracker',
     'strategy/:targetId/entry',

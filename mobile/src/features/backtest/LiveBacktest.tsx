@@ -10,6 +10,7 @@ import type { PreparedRun } from '@/lib/backtest/prepare';
 import { withSideStudies } from '@/lib/backtest/sideStudies';
 import type { BacktestResult, DayRange } from '@/lib/backtest/types';
 import type { Sliced } from '@/lib/slices';
+import type { BacktestFigures } from '@/lib/records/target';
 import { inSlices } from '@/services/inSlices';
 import { format } from '@/services/locale';
 import { backtestAnalysis } from './analysis';
@@ -53,6 +54,14 @@ export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElemen
   const [opened, setOpened] = useState<LiveRun | null>(null);
   const { params } = result;
   const weights = params.assets.map(({ symbol, weightPct }) => `${symbol}:${weightPct}`).join(',');
+  const { cagr, volatility, maxDrawdown } = result.metrics.portfolio;
+  const figures: BacktestFigures = {
+    from: result.days[0]!,
+    to: result.days.at(-1)!,
+    cagr,
+    volatility,
+    maxDrawdown,
+  };
 
   function open(range: DayRange): void {
     const outcome = runStart(params, prepared, range);
@@ -66,7 +75,7 @@ export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElemen
         variant="outline"
         icon="bullseye"
         label={t('trackAsStrategy')}
-        onPress={() => go.navigate('StrategyEditor', { weights })}
+        onPress={() => go.navigate('StrategyEditor', { weights, backtest: JSON.stringify(figures) })}
       />
       {opened && (
         <RunSheet

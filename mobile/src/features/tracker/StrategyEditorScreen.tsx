@@ -42,7 +42,7 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
       key={params?.id ?? params?.weights}
       target={target}
       linked={params?.weights ?? ''}
-      backtest={linkedBacktest(undefined)}
+      backtest={linkedBacktest(params?.backtest)}
       returnTo={TARGET_USERS.find((name) => name === params?.returnTo)}
     />
   );
