@@ -24,7 +24,13 @@ async function fundLedger(count: number, scale: number) {
 }
 
 /** A well-used app on the sample market, as one change to seed. `scale` multiplies every amount. */
-export async function investorRecords({ transactions = 50, entries = 50, scale = 1, name = 'Core' } = {}) {
+export async function investorRecords({
+  transactions = 50,
+  entries = 50,
+  scale = 1,
+  strategies = 1,
+  name = 'Core',
+} = {}) {
   const items = weights({ 'WIDE.ZZ': 50, 'BOND.ZZ': 25, 'INTL.ZZ': 15, 'GOLD.ZZ': 10 });
   const params = {
     assets: items,
@@ -50,7 +56,14 @@ export async function investorRecords({ transactions = 50, entries = 50, scale =
         order,
         favorite: order === 0,
       })),
-      targets: [strategy({ name, items, startDate: '2014-01-01', tolerancePct: '5' })],
+      targets: Array.from({ length: strategies }, (_, index) =>
+        strategy({
+          ...(index === 0 ? { name } : { id: `mix-${index}`, name: `Mix ${index}` }),
+          items,
+          startDate: '2014-01-01',
+          tolerancePct: '5',
+        }),
+      ),
       trackerEntries: longLog(entries),
       setups: [{ id: 'setup', kind: 'backtest', name, updatedAt: createdAt, params }],
     },

@@ -122,6 +122,49 @@ test('an entry from before the start moves it only once that is agreed, and one 
   expect(getRecords()).toMatchObject({ targets: [{ startDate: '2024-01-01' }], trackerEntries: [] });
 });
 
+test('a change of weights is redated, and then deleted', async () => {
+  seed({ targets: [revised(strategy(), '2024-12-01', { ALFA: 70, BRVO: 30 })] });
+  await renderApp('Strategy', { id: 'core' });
+  await press('Drift', 'radio');
+  await press(/From 1 Dec 2024/);
+  await pickDate('The change applies from', '2024-10-01');
+  await press('Save');
+  expect(getRecords().targets[0].earlierVersions).toMatchObject([{ replacedOn: '2024-10-01' }]);
+  await press(/From 1 Oct 2024/);
+  await press('Delete');
+  expect(getRecords().targets).toEqual([strategy()]);
+});
+
+test('the trades since the start are logged in one go', async () => {
+  seed();
+  await openForm({ type: 'trade' });
+  await press('Choose all 2 since the start');
+  await press('Log 2 trades');
+  expect(getRecords().trackerEntries.map(({ symbol }) => symbol)).toEqual(['ALFA', 'BRVO']);
+});
+
+test('the list names a missing price in place of a drift', async () => {
+  seed({ transactions: [deposit('2025-01-10', 1000), buy('2025-01-10', 'CHRL', 1, 500)] });
+  await renderApp('Tabs', { screen: 'Tracker' });
+  expect(await screen.findByText('No price for CHRL')).toBeTruthy();
+});
+
+test('a strategy started from a backtest keeps its figures, and shows them', async () => {
+  seed({ targets: [] });
+  const backtest = {
+    from: '2014-01-02',
+    to: '2023-12-29',
+    cagr: 0.0712,
+    volatility: 0.11,
+    maxDrawdown: -0.2,
+  };
+  await renderApp('StrategyEditor', { weights: 'ALFA:60,BRVO:40', backtest: JSON.stringify(backtest) });
+  await type('Name', 'Tested');
+  await press('Save');
+  expect(getRecords().targets).toMatchObject([{ backtest }]);
+  expect(await screen.findByText('+7.12%')).toBeTruthy();
+});
+
 test('the start cannot be set after the first entry', async () => {
   seed({ trackerEntries: [entry('fee', '2024-02-01')] });
   await renderApp('StrategyEditor', { id: 'core' });
