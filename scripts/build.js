@@ -12,6 +12,7 @@ const SHARED = ['package-lock.json', 'market/src', 'scripts/build.js'];
 const APP = [
   'src',
   'assets',
+  'bundling',
   'public',
   'index.ts',
   'serviceWorker.js',

@@ -1,0 +1,22 @@
+/*
+ * Parts that a library hangs on an object, or loads at once, so that `trimBundle` cannot tell that they go unused.
+ * A production bundle has an empty module in place of each.
+ */
+const NEVER_USED = [
+  // `Sortable.Flex`. The watchlist editor is a `Sortable.Grid`.
+  /react-native-sortables\/.*\/components\/SortableFlex\./,
+  // `FAB.Group`.
+  /react-native-paper\/.*\/FAB\/FABGroup\./,
+  // `Animated.FlatList` and `Animated.SectionList`. Long lists are FlashLists.
+  /react-native(-web)?\/.*\/Animated\/components\/Animated(Flat|Section)List\./,
+  // Routes.tsx hides every header, and each screen draws its own.
+  /@react-navigation\/elements\/.*\/Header\/Header\./,
+  // Every language but English, which zod loads by itself. It only saves reading them.
+  /zod\/v4\/locales\/index\./,
+  // Called only under `__DEV__`.
+  /react-native-reanimated\/.*\/workletsVersion\./,
+];
+
+const isNeverUsed = (file) => NEVER_USED.some((pattern) => pattern.test(file.replaceAll('\\', '/')));
+
+module.exports = { isNeverUsed };
