@@ -34,7 +34,7 @@ const layerRules = LAYERS.map((layer, depth) => {
   const above = LAYERS.slice(0, depth).flatMap((name) => [`@/${name}`, `**/../${name}`]);
   const patterns = [ban([...above, '@stock-research/backend'], 'Imports point down the layers only.')];
   if (layer === 'lib') {
-    const effects = ['react', 'react-native*', 'expo*', 'zustand', '@tanstack/*', 'axios', 'i18next'];
+    const effects = ['react', 'react-native*', 'expo*', 'zustand', '@tanstack/*', 'i18next'];
     patterns.push(ban(effects, 'lib/ is pure: no React, storage, network or clock.'));
   }
   return { files: [`mobile/src/${layer}/**`], ignores: TESTS, rules: restrictImports(...patterns) };

@@ -9,7 +9,6 @@ const untranspiledPackages = [
   'd3-',
   'internmap',
   'uuid',
-  'axios',
 ];
 
 const babel = ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }];

@@ -5,11 +5,15 @@ import { test, type TestContext } from 'node:test';
 import { createHttpClient } from './httpClient';
 import { createStandIn } from './standIn';
 
-async function clientOf(context: TestContext, listener: RequestListener, timeoutMs?: number) {
+async function clientOf(context: TestContext, listener: RequestListener, options = {}) {
   const server = createServer(listener).listen(0, '127.0.0.1');
   await once(server, 'listening');
   context.after(() => server.close().closeAllConnections());
-  return createHttpClient({ address: `http://127.0.0.1:${server.address().port}/`, timeoutMs });
+  return createHttpClient({
+    address: `http://127.0.0.1:${server.address().port}/`,
+    redirect: 'manual',
+    ...options,
+  });
 }
 
 const replyWith =
@@ -50,12 +54,20 @@ for (const [name, listener, expected] of [
   });
 }
 
+test('a body that is never handed over times out', async (context) => {
+  const client = await clientOf(context, replyWith(200, {}), {
+    timeoutMs: 50,
+    textOf: () => new Promise(() => {}),
+  });
+  await assert.rejects(client.info({}), { code: 'timeout' });
+});
+
 test('a reply that drips for ever times out', async (context) => {
   const drip: RequestListener = (_request, response) => {
     const timer = setInterval(() => response.write(' '), 5);
     response.on('close', () => clearInterval(timer));
   };
-  const client = await clientOf(context, drip, 50);
+  const client = await clientOf(context, drip, { timeoutMs: 50 });
   await assert.rejects(client.info({}), { code: 'timeout' });
 });
 

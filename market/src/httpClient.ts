@@ -1,4 +1,3 @@
-import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { gatherHistories } from './gatherHistories';
 import { DATASET_HEADER, MarketError, type MarketData, type MarketErrorCode } from './marketData';
@@ -6,7 +5,6 @@ import { ROUTES } from './routes';
 import { normalizeSymbol, type History, type HistoryBatch } from './schemas';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
-const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 
 const CODE_BY_STATUS: Record<number, MarketErrorCode> = {
   400: 'badRequest',
@@ -33,12 +31,23 @@ function isConsistent({ dates, close, adjClose }: History): boolean {
   return parallel && positive && dates.every((date, index) => index === 0 || dates[index - 1]! < date);
 }
 
-function toMarketError(failure: unknown): MarketError {
-  const response = isAxiosError(failure) ? failure.response : undefined;
-  if (!response?.status) return new MarketError('unreachable', 'The market server cannot be reached.');
+interface Answer {
+  status: number;
+  headers: Headers;
+  /** Undefined where the body is not JSON. */
+  data: unknown;
+}
 
-  const { status, headers, data } = response;
-  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function toMarketError({ status, headers, data }: Answer): MarketError {
+  const retryAfterSeconds = Number(headers.get('retry-after')) || undefined;
   const error = errorBodySchema.safeParse(data).data?.error;
   const explained = EXPLAINED_FAILURES.find((code) => code === error?.code);
   if (error && explained) return new MarketError(explained, error.message, retryAfterSeconds);
@@ -60,10 +69,12 @@ function answersFor({ histories, failures }: HistoryBatch, { symbols }: { symbol
   );
 }
 
-const joinLists = (query: object): object =>
-  Object.fromEntries(
-    Object.entries(query).map(([name, value]) => [name, Array.isArray(value) ? value.join(',') : value]),
-  );
+/** A list is one value, with commas. Those and colons need no escaping, which keeps a long batch's address short. */
+function queryText(query: object): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const text = String(new URLSearchParams(given.map(([name, value]) => [name, String(value)])));
+  return text && `?${text.replace(/%2C|%3A/g, decodeURIComponent)}`;
+}
 
 interface HttpClientOptions {
   /** Where the API is served, without `/v1`. */
@@ -71,31 +82,40 @@ interface HttpClientOptions {
   /** Covers the whole call, body included. */
   timeoutMs?: number;
   headers?: Record<string, string>;
+  /** With 'manual', a redirect is a bad reply. */
+  redirect?: 'manual';
+  textOf?(response: Response): Promise<string>;
 }
 
 export function createHttpClient(options: HttpClientOptions): MarketData {
-  const { address, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  const http = axios.create({
-    baseURL: `${address.replace(/\/+$/, '')}/v1/`,
-    headers: options.headers,
-    maxContentLength: MAX_REPLY_BYTES,
-    maxRedirects: 0,
-    proxy: false,
-  });
+  const {
+    address,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    redirect,
+    textOf = (response) => response.text(),
+  } = options;
+  const base = `${address.replace(/\/+$/, '')}/v1/`;
+  const headers = { Accept: 'application/json', ...options.headers };
 
-  // The timeout of axios restarts with every byte under Node, so a dripping reply would never end.
-  async function download(path: string, params: object, signal?: AbortSignal): Promise<AxiosResponse> {
+  async function answerTo(url: string, signal: AbortSignal): Promise<Answer> {
+    const response = await fetch(url, { headers, redirect, signal });
+    return { status: response.status, headers: response.headers, data: jsonIn(await textOf(response)) };
+  }
+
+  async function download(path: string, query: object, signal?: AbortSignal): Promise<Answer> {
     const controller = new AbortController();
+    // On a phone, Expo's `text()` never settles once a reply has broken off, aborted or not.
+    const aborted = new Promise<never>((_, reject) => controller.signal.addEventListener('abort', reject));
     const abort = (): void => controller.abort();
     const deadline = setTimeout(abort, timeoutMs);
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
-      return await http.get(path, { params, signal: controller.signal });
-    } catch (failure) {
+      return await Promise.race([answerTo(base + path + queryText(query), controller.signal), aborted]);
+    } catch {
       if (controller.signal.aborted)
         throw new MarketError('timeout', 'The market server did not reply in time.');
-      throw toMarketError(failure);
+      throw new MarketError('unreachable', 'The market server cannot be reached.');
     } finally {
       clearTimeout(deadline);
       signal?.removeEventListener('abort', abort);
@@ -108,11 +128,13 @@ export function createHttpClient(options: HttpClientOptions): MarketData {
     isAnswerTo: (reply: Reply, query: Query) => boolean = () => true,
   ) {
     return async (query: Query, signal?: AbortSignal): Promise<Reply> => {
-      const { data, headers } = await download(path, joinLists(query), signal);
-      const reply = schema.safeParse(data).data;
+      const answer = await download(path, query, signal);
+      if (answer.status >= 300) throw toMarketError(answer);
+      const reply = schema.safeParse(answer.data).data;
       if (!reply || !isAnswerTo(reply, query))
         throw new MarketError('badReply', `The reply to "${path}" does not follow the market contract.`);
-      if (headers[DATASET_HEADER]) datasets.set(reply, headers[DATASET_HEADER]);
+      const dataset = answer.headers.get(DATASET_HEADER);
+      if (dataset) datasets.set(reply, dataset);
       return reply;
     };
   }

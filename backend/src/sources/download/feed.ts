@@ -1,4 +1,5 @@
 import { MAX_FILE_BYTES } from '../folder/fileCache';
+import { textUpTo } from '../replyText';
 
 const UNKNOWN_SYMBOL_STATUSES = [400, 404, 410, 422];
 
@@ -39,18 +40,6 @@ function statusError({ status, headers }: Response): DownloadError {
   );
 }
 
-async function textOf(response: Response): Promise<string> {
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > MAX_FILE_BYTES)
-      throw new DownloadError('unusable', 'the reply is larger than a price file may be');
-    chunks.push(chunk);
-  }
-  return new TextDecoder().decode(Buffer.concat(chunks));
-}
-
 /** Calls the operator's address and no other, so a redirect is not followed. */
 export async function fetchFromFeed({ template, key, timeoutMs }: Feed, symbol: string): Promise<string> {
   const address = template.replace(/\{(symbol|key)\}/g, (_, name) =>
@@ -59,7 +48,8 @@ export async function fetchFromFeed({ template, key, timeoutMs }: Feed, symbol: 
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     const response = await fetch(address, { signal, redirect: 'manual' });
-    if (response.status === 200) return await textOf(response);
+    const tooLarge = new DownloadError('unusable', 'the reply is larger than a price file may be');
+    if (response.status === 200) return await textUpTo(response, MAX_FILE_BYTES, tooLarge);
     await response.body?.cancel();
     throw statusError(response);
   } catch (error) {

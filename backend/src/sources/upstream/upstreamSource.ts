@@ -10,7 +10,9 @@ import { findSuspectedSplits } from '../../prices/repair/suspectedSplits';
 import { datasetName } from '../dataset';
 import { inPounds } from '../pence';
 import { withHistories, type Source } from '../source';
+import { textUpTo } from '../replyText';
 
+const MAX_REPLY_BYTES = 32 * 1024 * 1024;
 /** Short of the app's 10 s, so that the app hears why. */
 const TIMEOUT_MS = 8000;
 const CACHE_CHARACTERS = 48 * 1024 * 1024;
@@ -42,7 +44,12 @@ function withSuspects(history: History): History {
  */
 export function createUpstreamSource(options: UpstreamOptions): MarketData {
   const { address, timeoutMs = TIMEOUT_MS, cacheCharacters = CACHE_CHARACTERS, now = Date.now } = options;
-  const upstream = createHttpClient({ address, timeoutMs });
+  const upstream = createHttpClient({
+    address,
+    timeoutMs,
+    redirect: 'manual',
+    textOf: (response) => textUpTo(response, MAX_REPLY_BYTES, new Error('The reply is too large.')),
+  });
   const replies = new LRUCache<string, { reply: unknown; freshUntil: number }>({
     maxSize: cacheCharacters,
     sizeCalculation: ({ reply }, key) => JSON.stringify(reply).length + key.length + ENTRY_OVERHEAD,
