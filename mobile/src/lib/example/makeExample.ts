@@ -4,8 +4,10 @@ import { sizeOrder } from '../order/shortcuts';
 import { planRebalance } from '../rebalance/plan';
 import type { Records } from '../records/collections';
 import { nextSeq } from '../records/fields';
+import type { Repeat } from '../records/repeat';
 import type { Target } from '../records/target';
 import type { Trade } from '../records/transaction';
+import { repeatRows } from '../repeat/repeatRows';
 import type { Sliced } from '../slices';
 import { closeOn } from '../splits/closeOn';
 import { portfolioOn } from '../tracker/prices';
@@ -54,6 +56,21 @@ function buyWithCash({ diary }: Story, symbol: string, date: Day, note: string):
   if (sizing.ok) diary.trade({ ...terms, qty: sizing.qty, note });
 }
 
+/** A repeated order for as many shares of the largest holding as the saving bought at the start. */
+function saveMonthly({ diary, target, saving, say }: Story, date: Day): void {
+  const { symbol } = target.items[0]!;
+  const shares = Math.round(saving / Number(diary.priceOn(symbol, target.startDate)!.price));
+  const repeat: Repeat = {
+    ...{ id: 'example-repeat', type: 'buy', items: [{ symbol, weightPct: '100' }], period: 'monthly' },
+    ...{ sizedBy: 'qty', size: String(Math.max(1, shares)), fee: FEE, fractional: false, deposits: true },
+    ...{ anchor: date, next: date },
+  };
+  const result = repeatRows(repeat, date, diary.context);
+  if (!result.ok) return;
+  diary.record(...result.rows.map((row) => ({ ...row, note: say('saving') })));
+  diary.save({ put: { repeats: [{ ...repeat, next: result.next }] } });
+}
+
 function rebalance({ diary, target }: Story, date: Day, note: string): void {
   const params = { constraint: 'none' as const, fee: FEE, adjustments: [] };
   for (const { type, symbol, qty } of planRebalance(diary.pricedOn(date), target.items, params)!.trades) {
@@ -87,21 +104,21 @@ function tradeOutsider(story: Story, month: number, date: Day): void {
   }
 }
 
-function liveMonth(story: Story, month: number, date: Day, isLastYear: boolean): void {
-  const { diary, target, saving, say } = story;
+function liveMonth(story: Story, month: number, date: Day, isEnding: boolean): void {
+  const { diary, target, say } = story;
   const isPaused = diary.records.trackerEntries.at(-1)?.type === 'pause';
   if (month >= PAUSE.from && month < PAUSE.until) {
     return isPaused ? undefined : diary.log(target, { type: 'pause', date, text: say('pause') });
   }
   if (isPaused) diary.log(target, { type: 'resume', date, text: say('resume') });
-  diary.record({ type: 'deposit', date, amount: String(saving), note: say('saving') });
   // The last year is left to drift, so that there is something to rebalance.
-  if (month % 12 === 0 && !isLastYear) {
+  if (month % 12 === 0 && !isEnding) {
     diary.logDrift(target, date, say('beforeRebalancing'));
+    diary.record({ type: 'deposit', date, amount: String(story.saving), note: say('saving') });
     rebalance(story, date, say('rebalancing'));
     return diary.logDrift(target, date, say('afterRebalancing'));
   }
-  buyWithCash(story, target.items[0]!.symbol, date, say('saving'));
+  saveMonthly(story, date);
   tradeOutsider(story, month, date);
   if (month % 6 === 0) diary.logDrift(target, date, say('checkUp'));
 }
