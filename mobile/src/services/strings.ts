@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { format } from './locale';
 
 const i18n = createInstance();
 void i18n.init({ lng: 'en', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
@@ -12,5 +13,9 @@ export function defineStrings<Key extends string>(
   english: Record<Key, string>,
 ): Translate<Singular<Key>> {
   i18n.addResourceBundle('en', namespace, english);
-  return (key, values) => i18n.t(key, { ns: namespace, count: values?.count as number, replace: values });
+  return (key, values) => {
+    const count = values?.count as number;
+    const replace = typeof count === 'number' ? { ...values, count: format.quantity(count) } : values;
+    return i18n.t(key, { ns: namespace, count, replace });
+  };
 }
