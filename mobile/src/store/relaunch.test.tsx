@@ -62,6 +62,18 @@ test('an instance that is emptied while the app is open fills again', async () =
   expect(app.useStoreState.getState()).toMatchObject({ fault: null, records: EVERY_KIND });
 });
 
+test('a backup made just after an instance was emptied is whole, or with the files lost too is not made', async () => {
+  const app = launch();
+  await settle();
+  mockInstances.get('records').clearAll();
+  expect((await app.collectBackup()).backup.records).toEqual(EVERY_KIND);
+
+  mockInstances.get('records').clearAll();
+  new Directory(Paths.document, 'records').delete();
+  await expect(app.collectBackup()).rejects.toThrow();
+  expect(app.useStoreState.getState().fault).toBe('vanished');
+});
+
 test('with the files lost too, the app says so and does not open empty', async () => {
   mockInstances.clear();
   new Directory(Paths.document, 'records').delete();

@@ -24,9 +24,10 @@ const occasion = (): Occasion => ({ at: nowIso(), preferences: storedPreferences
 
 /** Everything as it is now. A report whose body is damaged cannot be restored, so it is left out and counted. */
 export async function collectBackup(): Promise<{ backup: Backup; damagedReports: number }> {
-  await ownStorage.opened;
   ownStorage.records.journal.refresh();
-  const { records } = ownStorage.read();
+  await ownStorage.mend();
+  const { records, fault } = ownStorage.read();
+  if (fault) throw new Error('Records that cannot be read would be backed up as none.');
   const bodies = new Map<string, string>();
   for (const { id } of records.reports) {
     const body = await ownStorage.readBody(id);

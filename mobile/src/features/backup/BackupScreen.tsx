@@ -52,11 +52,7 @@ function ActionCard(props: {
 async function shareBackup(): Promise<string | null> {
   const { backup, damagedReports } = await collectBackup();
   const name = `stock-research-backup-${today()}.json`;
-  try {
-    await shareTextFile({ name, mimeType: 'application/json', text: writeBackup(backup) });
-  } catch {
-    return t('backupFailed');
-  }
+  await shareTextFile({ name, mimeType: 'application/json', text: writeBackup(backup) });
   lastBackupAt.set(backup.createdAt);
   showToast({ message: t('backedUp') });
   return damagedReports > 0 ? t('damagedLeftOut', { count: damagedReports }) : null;
@@ -68,7 +64,7 @@ function BackUpCard(): ReactElement {
   const uncopied = useStoreState((state) => state.uncopied);
   async function backUp(): Promise<void> {
     setBusy(true);
-    setWarning(await shareBackup());
+    setWarning(await shareBackup().catch(() => t('backupFailed')));
     setBusy(false);
   }
   return (
