@@ -7,7 +7,8 @@ export const t = defineStrings('saving', {
   notUndone: 'Not undone. {{reason}}',
   clash: 'Not saved. Another tab made a conflicting change at the same moment.',
 
-  noRoom: 'Storage is full or blocked. To make room, back up and delete some reports.',
+  noRoom:
+    'Storage is full or blocked. To make room, back up, then delete reports or old transactions, or let go of records that a restore set aside.',
   unavailable: 'Your stored records cannot be read.',
   changedElsewhere:
     'Another tab changed or deleted this while it was open here. Close it and open it again to see what it is now.',
