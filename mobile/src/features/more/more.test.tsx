@@ -50,7 +50,7 @@ describe('Delete all data', () => {
     const saved = quotesArea.getAllKeys().map((key) => quotesArea.getString(key));
     expect(saved.join()).not.toContain('ALFA');
     expect([cachedQuote('ALFA'), cachedHistory('ALFA')]).toEqual([undefined, undefined]);
-    expect(await cacheStore.read('history ALFA ')).toBeFalsy();
+    expect(await cacheStore.read('history ALFA')).toBeFalsy();
   });
 
   test('does the rest, and says so, when one copy cannot be removed', async () => {

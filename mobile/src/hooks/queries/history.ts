@@ -43,7 +43,7 @@ function historyOptions(
 ): UseQueryOptions<KeptHistory> {
   return resourceOptions<KeptHistory>(
     {
-      name: `history ${symbol} `,
+      name: `history ${symbol}`,
       load: (known) => fetchHistory(symbol, known && reachesBack(known, from) ? known.from : from, known),
       freshForMs: 10 * MINUTE,
       suffices: (history) => reachesBack(history, from),

@@ -179,7 +179,7 @@ describe('the offline copy', () => {
     await settle();
     expect(quotesArea.getString('item.quotes')).toContain('BRVO');
     expect(quotesArea.getString('item.quotes')).not.toContain('dates');
-    expect(await cacheStore.read('history ALFA ')).toBeUndefined();
+    expect(await cacheStore.read('history ALFA')).toBeUndefined();
   });
 
   test('keeps the last good price of a symbol that a reply lacks, with its time', async () => {
