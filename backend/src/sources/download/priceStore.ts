@@ -3,16 +3,8 @@ import { join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import type { DataFolder } from '../folder/dataFolder';
 import { meaningOfName } from '../folder/directory';
-import {
-  cachedReader,
-  lookAgain,
-  lookAt,
-  MAX_FILE_BYTES,
-  readText,
-  unlessUnreadable,
-  upToFiles,
-} from '../folder/fileCache';
-import { FileError } from '../folder/fileError';
+import { cachedReader, lookAgain, lookAt, MAX_FILE_BYTES, readText, upToFiles } from '../folder/fileCache';
+import { FileError, unlessUnreadable } from '../folder/fileError';
 import { interpretPrices } from '../folder/priceFile';
 import type { Interval } from '../folder/priceRows';
 import { readWrittenPrices, type WrittenPrices } from '../folder/writtenPrices';

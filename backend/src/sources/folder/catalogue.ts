@@ -2,8 +2,7 @@ import type { Quote, ReportedSplit, SymbolMatch } from '@stock-research/market/s
 import { createSearch } from '../../prices/search';
 import type { DataFolder } from './dataFolder';
 import type { Directory, FileNames } from './directory';
-import { unlessUnreadable, unreadable } from './fileCache';
-import { FileError } from './fileError';
+import { FileError, unlessUnreadable, unreadable } from './fileError';
 import type { GivenQuote } from './jsonFiles';
 import type { LastClose } from './lastClose';
 import { newestQuote } from './newestQuote';

@@ -4,8 +4,7 @@ import { performance } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 import type { DataFolder } from './dataFolder';
 import type { FileKind } from './directory';
-import { unlessUnreadable, unreadable } from './fileCache';
-import { FileError } from './fileError';
+import { FileError, unlessUnreadable, unreadable } from './fileError';
 
 const BUSY_MS = 20;
 const MAX_RESTS = 50;

@@ -2,15 +2,8 @@ import type { Day } from '@stock-research/market/day';
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { realpathSync } from 'node:fs';
 import { listDirectory, type Directory } from './directory';
-import {
-  asFileError,
-  cachedReader,
-  unreadable,
-  lookAt,
-  upToFiles,
-  type CacheLimit,
-  type FileReader,
-} from './fileCache';
+import { cachedReader, lookAt, upToFiles, type CacheLimit, type FileReader } from './fileCache';
+import { asFileError, unreadable } from './fileError';
 import { JSON_READERS } from './jsonFiles';
 import { lastCloseOf, type LastClose } from './lastClose';
 import { readPriceFile, type FilePrices } from './priceFile';

@@ -1,9 +1,8 @@
-import { MarketError } from '@stock-research/market/marketData';
 import { LRUCache } from 'lru-cache';
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, realpathSync, statSync, type Stats } from 'node:fs';
 import { join, sep } from 'node:path';
-import { FileError } from './fileError';
+import { asFileError, FileError, unreadable } from './fileError';
 
 export const MAX_FILE_BYTES = 16 * 1024 * 1024;
 /** File times are coarse, so a second write this soon after the first could leave them as they were. */
@@ -29,27 +28,6 @@ export function lookAt(path: string): { stats: Stats; version: string } {
 
 /** For after a write, which the rest of this turn must see. */
 export const lookAgain = (): void => seenThisTurn.clear();
-
-export function unreadable(name: string, { message, line }: FileError): MarketError {
-  return new MarketError('unreadableFile', `${name}${line ? `, line ${line}` : ''}: ${message}.`);
-}
-
-export function unlessUnreadable<Value>(read: () => Value, otherwise: Value): Value {
-  try {
-    return read();
-  } catch (error) {
-    if (error instanceof MarketError) return otherwise;
-    throw error;
-  }
-}
-
-/** Says what the system refused without the path, which is not for clients to know. */
-export function asFileError(error: unknown): FileError {
-  if (error instanceof FileError) return error;
-  const { code } = error as NodeJS.ErrnoException;
-  if (!code) throw error;
-  return new FileError(`it cannot be opened (${code})`);
-}
 
 const UTF_8 = new TextDecoder();
 const NOT_UTF_8 =

@@ -1,3 +1,4 @@
+import { MarketError } from '@stock-research/market/marketData';
 import type { Cell, TableProblem } from '@stock-research/market/table/table';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -11,6 +12,27 @@ export class FileError extends Error {
   ) {
     super(cause);
   }
+}
+
+export function unreadable(name: string, { message, line }: FileError): MarketError {
+  return new MarketError('unreadableFile', `${name}${line ? `, line ${line}` : ''}: ${message}.`);
+}
+
+export function unlessUnreadable<Value>(read: () => Value, otherwise: Value): Value {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof MarketError) return otherwise;
+    throw error;
+  }
+}
+
+/** Says what the system refused without the path, which is not for clients to know. */
+export function asFileError(error: unknown): FileError {
+  if (error instanceof FileError) return error;
+  const { code } = error as NodeJS.ErrnoException;
+  if (!code) throw error;
+  return new FileError(`it cannot be opened (${code})`);
 }
 
 export function quoted(text: string): string {
