@@ -11,6 +11,8 @@ const CURRENCY_TEXT = /(?:US|CA|C|A|R|HK)?\$|[€£¥₹₩]|zł|kr\.?|^@/g;
 const TRAILING_SIGN = /^(.*\d)\s?([-−+S]|CR|DR)$/;
 const NO_FIGURE = /^(not available|free|\$?-+|\.)$/i;
 const QUOTED_FOR_EXCEL = /^="(.*)"$/;
+/** What a spreadsheet makes of 20240115. */
+const DATE_AS_NUMBER = /^(?:19|20)(?:\d{6}[.,]0{1,2}|[.,\s]\d{3}[.,\s]\d{3})$/;
 const AS_OF = /^.* as of /i;
 const TIME_ONWARD = /(?:T|[,;-]? +(?:um |at |à )?|[;_-])(?:\d\d?:\d\d.*|\d{6}|\d\d\.\d\d\.\d\d)$/;
 
@@ -47,6 +49,7 @@ export function isFigure(text: string): boolean {
 
 /** A date without its time. A row booked on one day "as of" another happened on the second. */
 export function bareDate(text: string): string {
+  if (DATE_AS_NUMBER.test(text)) return text.replace(/[.,]0{1,2}$|\D/g, '');
   return text.length <= 10 || text.length > MAX_CELL_LENGTH
     ? text
     : text.replace(AS_OF, '').replace(TIME_ONWARD, '');

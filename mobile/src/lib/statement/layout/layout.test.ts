@@ -153,3 +153,22 @@ describe('spelling', () => {
     expect(told(['Date;Activity;Amount', ...rows])).toEqual(['1.5 deposit', '2.25 deposit', '0 badCells']);
   });
 });
+
+test("a lot never takes its quote's date, though a dividend may take that of its settlement", () => {
+  const lots = (...dates: string[]) =>
+    planOf(
+      ['Symbol,Date,Trade Date,Price,Quantity', ...dates.map((date) => `A,2024/06/03,${date},5,1`)].join(
+        '\n',
+      ),
+    ).rows.map(({ date, reason }) => reason ?? date);
+  expect(lots('20240115', '20240116.0', '"20,240,117"', '')).toEqual([
+    '2024-01-15',
+    '2024-01-16',
+    '2024-01-17',
+    'badCells',
+  ]);
+  expect(lots('', 'soon')).toEqual(['badCells', 'badCells']);
+  expect(planOf('Trade Date,Settle Date,Action,Amount\n-,2024-01-15,Dividend,5').rows[0].date).toBe(
+    '2024-01-15',
+  );
+});

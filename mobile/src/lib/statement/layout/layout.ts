@@ -83,6 +83,10 @@ function suits(role: Role, sample: string[]): boolean {
   }
 }
 
+/** Damaged cells under such a heading are faults, not a reason to take another column's dates. */
+const isSurelyDates = (role: Role, heading: string): boolean =>
+  role === 'date' && /^(trade|transaction|purchase)date$/.test(plainHeading(heading));
+
 interface Claim {
   role: Role;
   column: number;
@@ -128,7 +132,11 @@ function claimsByCells(headings: string[], samples: string[][]): Claim[] {
 function claimsOn(headings: string[], samples: string[][], isOwn: boolean): Claim[] {
   const claims = headings.flatMap((heading, column) =>
     candidatesFor(heading)
-      .filter(({ role }) => isOwn || (!OWN_ROLES.includes(role) && suits(role, samples[column]!)))
+      .filter(
+        ({ role }) =>
+          isOwn ||
+          (!OWN_ROLES.includes(role) && (suits(role, samples[column]!) || isSurelyDates(role, heading))),
+      )
       .map((candidate) => ({ ...candidate, column })),
   );
   if (!isOwn) claims.push(...claimsByCells(headings, samples));

@@ -78,9 +78,10 @@ function statedCurrency(cells: RowCells): string | undefined {
 export function readLine(cells: RowCells, securities: Securities, actions: RowActions): Line {
   const overflows = cells.overflows();
   if (overflows) cells.refuse('date', 'tooManyCells');
-  const date = overflows ? undefined : cells.day('date');
   let qty = cells.figure('qty');
   let price = cells.figure('price');
+  // A lot's date decides its tax, so no other stands in for it.
+  const date = overflows ? undefined : cells.day('date', !(qty && price));
   const action = actions.of(cells, Boolean(qty && price));
   const isTrade = action.meaning === 'buy' || action.meaning === 'sell' || action.meaning === 'trade';
   if (qty === undefined && isTrade && !cells.layout.isOwn) [qty, price = price] = describedFigures(cells);

@@ -112,9 +112,10 @@ export class RowCells {
     });
   }
 
-  day(role: Role): Day | undefined {
+  /** With `orSpare`, an empty cell gives way to the role's next column, such as the day of settlement. */
+  day(role: Role, orSpare = false): Day | undefined {
     const { dateOrder, today, days } = this.spelling;
-    const column = this.layout.columns[role]?.find((each) => !isBlank(this.text(role, each)));
+    const column = this.layout.columns[role]?.find((each) => !orSpare || !isBlank(this.text(role, each)));
     const text = bareDate(this.text(role, column));
     let day = days.get(text);
     if (day === undefined) days.set(text, (day = readDay(text, dateOrder, today)));
