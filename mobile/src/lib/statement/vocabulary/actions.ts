@@ -62,7 +62,7 @@ const RULES: [Meaning, string][] = [
   [
     'exchange',
     `forex, fx, currency exchange, currency conversion, devisen*, währungswechsel, valuta creditering,
-    valuta debitering, *växling, *veksling, cambio de divisa, opération de change, cambio valuta`,
+    valuta debitering, *växling, *veksling, de divisa, opération de change, cambio valuta`,
   ],
   ['reinvest', '*reinvest*, rei, drip, drp, wiederanlage, herbeleg*, herinvest*, reinversión'],
   ['split', '*split, splits, spl, spr, splitsing, frazionamento, desdobramento, grupamento, regroupement'],
@@ -118,7 +118,7 @@ const RULES: [Meaning, string][] = [
   ],
   [
     'other',
-    `adjustment, adj, other, misc, miscellaneous, correction*, convert, credit, debit, rebate, refund, bonus, promotion*, reward*,
+    `adjustment, adj, other, misc, miscellaneous, correction*, convert, credit, debit, rebate, refund, bonus, promotion*, courtesy, reward*,
     cashback, gift, staking, storno, korrektur, sonstige*, övrigt`,
   ],
 ];
