@@ -4,7 +4,8 @@ import { type Fact, Facts } from '@/components/ui/Facts';
 import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { toneOf } from '@/components/ui/theme';
-import type { ChangePreview } from '@/lib/ledger';
+import { type ChangePreview, rowsOf } from '@/lib/ledger';
+import { linkedNames, renamesOf } from '@/lib/ledger/renames';
 import { priceSymbols } from '@/lib/valuation/pricing';
 import { roundFill } from '@/lib/order/fill';
 import type { OrderContext, OrderPlan } from '@/lib/order/plan';
@@ -47,7 +48,9 @@ function useOutcome(trade: Trade, { ledger }: ChangePreview, context: OrderConte
       histories: new Map(history && [[symbol, history]]),
     };
     // Priced as the ledger will be, since the splits that join the order change what a share is.
-    const records = { ...context.records, transactions: ledger.rows.map((row) => row.tx) };
+    const names = linkedNames(renamesOf(ledger), [symbol]);
+    const moves = rowsOf(ledger).filter(({ position }) => position && names.has(position.symbol));
+    const records = { ...context.records, transactions: moves.map((row) => row.tx) };
     const own = priceSymbols([symbol], records, ledger.currency, market);
     return outcomeOf(trade, ledger, new Map([...pricings, ...own]), longTermDays);
   }, [trade, ledger, context, pricings, longTermDays]);

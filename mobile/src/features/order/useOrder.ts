@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { RouteParams } from '@/constants/routes';
 import {
@@ -77,9 +77,15 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
     () => ({ id, editing, fill, answer, movesDeposit, moneyFirst }),
     [id, editing, fill, answer, movesDeposit, moneyFirst],
   );
+  // On a long ledger the plan takes a moment, which the keystroke must not wait for. Confirm plans afresh.
+  const asked = useDeferredValue(useMemo(() => ({ typed, choices }), [typed, choices]));
   const plan = useMemo(
-    () => (isComplete(typed) ? planOrder(typed, choices, context) : undefined),
-    [typed, choices, context],
+    () => (isComplete(asked.typed) ? planOrder(asked.typed, asked.choices, context) : undefined),
+    [asked, context],
+  );
+  const priceCheck = useMemo(
+    () => (symbol && date && price ? checkTypedPrice({ symbol, date, price }, choices, context) : undefined),
+    [symbol, date, price, choices, context],
   );
   const shortcut = useShortcut(form, typed, { id, editing, isRefused: plan?.preview.ok === false }, context);
   const confirmation = useConfirmOrder({
@@ -104,8 +110,7 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
     choices,
     context,
     plan,
-    priceCheck:
-      symbol && date && price ? checkTypedPrice({ symbol, date, price }, choices, context) : undefined,
+    priceCheck,
     foreignCurrency: symbol && foreignCurrencyOf(symbol, editing, context),
     splitsUnchecked: historyFailed && date !== undefined && date < context.today,
     quoteFill,

@@ -27,7 +27,7 @@ export function joinDividends(
   context: JoinContext,
   symbols: readonly string[],
 ): { change: Change; dividends: JoinedDividends } {
-  const { records, newId, earlier } = context;
+  const { records, ledger, newId, earlier } = context;
   const given = change.put?.transactions ?? [];
   const remove = new Set(change.remove?.transactions);
   const replaced = new Set([...remove, ...given.map((tx) => tx.id)]);
@@ -49,7 +49,7 @@ export function joinDividends(
   const setting = change.settings?.dividends ?? records.settings.dividends;
   const { added, changed, removed } = reckonDividends(dividendBook(symbols, after, setting, context));
 
-  const recorded = new Set(added.length + removed.length > 0 ? records.transactions.map((tx) => tx.id) : []);
+  const recorded = new Set(added.length + removed.length > 0 ? ledger.rows.map(({ tx }) => tx.id) : []);
   const firstSeq = added.length > 0 ? nextSeq(transactions) : 0;
   const numbered = added.map((row, index) => ({
     ...row,

@@ -5,8 +5,9 @@ import type { Ledger, LedgerChange } from '../ledger/types';
 import type { ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import { type JoinContext, type JoinedChange, joinSplits, symbolsTouched } from '../splits/joinSplits';
+import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
 import { withMoneyFirst } from './moneyFirst';
+import { scopeOf } from './scope';
 import { withoutHolding } from './unheld';
 
 export interface ChangePlan extends JoinedChange {
@@ -42,17 +43,19 @@ export function planChange(
   given: JoinContext,
   { moneyFirst = false } = {},
 ): ChangePlan {
-  const { records, ledger } = given;
+  const { ledger } = given;
+  const { symbols, ...scope } = scopeOf(given.records.transactions, { ...draft, recheck });
+  const records = { ...given.records, transactions: scope.transactions };
   const currency = draft.settings?.baseCurrency;
   const newSeq = earlierPeriod(ledger, period ?? ledger.current.index)?.seq;
   const transactions = numbered(draft.put?.transactions ?? [], records.transactions, newSeq);
   const touched = { put: transactions, remove: draft.remove?.transactions };
   const context: JoinContext = {
     ...given,
+    records,
     ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
     earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
-  const symbols = [...new Set([...symbolsTouched(records.transactions, draft), ...(recheck ?? [])])];
   const { factsOf, ...joined } = joinSplits(
     { ...draft, put: { ...draft.put, transactions } },
     context,

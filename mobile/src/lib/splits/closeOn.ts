@@ -11,6 +11,7 @@ export interface DayClose {
 export function closeOn({ dates, close, currency }: History, date: Day): DayClose | undefined {
   const index = indexOnOrBefore(dates, date);
   const day = dates[index];
-  if (day === undefined || !isWithinTradingDays(day, date, MAX_CARRIED_DAYS, currency)) return undefined;
+  if (day === undefined) return undefined;
+  if (day !== date && !isWithinTradingDays(day, date, MAX_CARRIED_DAYS, currency)) return undefined;
   return close[index]! > 0 ? { day, close: close[index]! } : undefined;
 }

@@ -33,7 +33,7 @@ export interface JoinedChange {
   repeats: Split[];
 }
 
-function replacedIds(change: ChangeDraft): Set<string> {
+export function replacedIds(change: ChangeDraft): Set<string> {
   const put = change.put?.transactions ?? [];
   return new Set([...(change.remove?.transactions ?? []), ...put.map((tx) => tx.id)]);
 }

@@ -33,8 +33,11 @@ function group(transactions: readonly Transaction[]): BySymbol {
 }
 
 function rowsLeadingTo(symbol: string, bySymbol: BySymbol): { names: string[]; rows: ShareMove[] } {
+  const own = bySymbol.get(symbol) ?? [];
+  if (!own.some((row) => row.type === 'rename'))
+    return { names: [symbol], rows: own.sort(compareReplayOrder) };
   const names = new Set([symbol]);
-  const rows = new Set(bySymbol.get(symbol));
+  const rows = new Set(own);
   for (const row of rows) {
     if (row.type !== 'rename' || !names.has(row.newSymbol)) continue;
     names.add(row.symbol);
