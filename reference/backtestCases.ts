@@ -94,7 +94,7 @@ async function check({ inputs, expected }: Case): Promise<void> {
   const params = paramsOf(inputs);
   const loaded = await Promise.all(symbolsNeeded(params).map((symbol) => market.history({ symbol })));
   const histories = new Map(loaded.map((history) => [history.symbol, history]));
-  const outcome = runBacktest(params, histories, loaded[0]!.currency);
+  const outcome = finish(runBacktest(params, histories, loaded[0]!.currency));
   if (!outcome.ok) assert.fail(`Refused: ${JSON.stringify(outcome.problem)}`);
   const years = inputs.everyStartYears;
   const everyStart = years ? finish(everyStartOf(params, outcome.prepared, years)) : undefined;

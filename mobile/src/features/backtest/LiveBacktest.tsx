@@ -9,7 +9,7 @@ import { freezeBacktest, type FrozenBacktest } from '@/lib/backtest/frozen';
 import type { PreparedRun } from '@/lib/backtest/prepare';
 import { withSideStudies } from '@/lib/backtest/sideStudies';
 import type { BacktestResult, DayRange } from '@/lib/backtest/types';
-import type { Sliced } from '@/lib/slices';
+import { finish, type Sliced } from '@/lib/slices';
 import type { BacktestFigures } from '@/lib/records/target';
 import { inSlices } from '@/services/inSlices';
 import { format } from '@/services/locale';
@@ -64,7 +64,7 @@ export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElemen
   };
 
   function open(range: DayRange): void {
-    const outcome = runStart(params, prepared, range);
+    const outcome = finish(runStart(params, prepared, range));
     if (outcome.ok) setOpened({ ...outcome, sample });
     else showToast({ message: describeProblem(outcome.problem, params, currency), important: true });
   }

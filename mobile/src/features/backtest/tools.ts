@@ -38,8 +38,7 @@ export interface Tool {
 }
 
 function* runAlone(inputs: Inputs, histories: Histories, currency: string): Sliced<ComparisonOutcome> {
-  yield 0;
-  const outcome = runBacktest(paramsOf(inputs), histories, currency);
+  const outcome = yield* runBacktest(paramsOf(inputs), histories, currency);
   if (!outcome.ok) return outcome;
   return {
     ok: true,

@@ -2,7 +2,7 @@ import { type Day, daysBetween, indexOnOrBefore } from '@stock-research/market/d
 import { daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { ComparisonParams, Mix } from '../records/backtestParams';
-import type { Sliced } from '../slices';
+import { type Sliced, within } from '../slices';
 import { EDGE_DAYS } from './limits';
 import { type Histories, type Lineup, type PreparedRun, seriesFor } from './prepare';
 import { type PriceSeries, tradingDays } from './prices';
@@ -71,7 +71,8 @@ export function* runComparison(
   const results: BacktestResult[] = [];
   const prepared: PreparedRun[] = [];
   for (const { assets } of mixes) {
-    const outcome = runBacktest({ ...plan, assets }, histories, currency);
+    const [from, to] = [results.length / mixes.length, (results.length + 1) / mixes.length];
+    const outcome = yield* within(from, to, runBacktest({ ...plan, assets }, histories, currency));
     if (!outcome.ok) {
       const offer = 'workingRange' in outcome.problem && {
         workingRange: workingRange(series.assets, series.benchmark, params),
@@ -79,7 +80,7 @@ export function* runComparison(
       return { ok: false, problem: { ...outcome.problem, ...offer } };
     }
     prepared.push(outcome.prepared);
-    yield results.push(outcome.result) / mixes.length;
+    results.push(outcome.result);
   }
   return { ok: true, result: { params, limits: limitsOf(all, params), results }, prepared };
 }

@@ -85,7 +85,7 @@ export function runStart(
   params: BacktestParams,
   prepared: PreparedRun,
   { startDate, endDate }: DayRange,
-): BacktestOutcome {
+): Sliced<BacktestOutcome> {
   const from = indexOnOrBefore(prepared.days, startDate);
   const until = indexOnOrBefore(prepared.days, endDate) + 1;
   return runPrepared(

@@ -1,10 +1,10 @@
 import type { Day } from '@stock-research/market/day';
-import { type BacktestPlan, REBALANCE_PERIODS, type RebalancePeriod } from '../records/backtestParams';
+import type { BacktestPlan, RebalancePeriod } from '../records/backtestParams';
 import { type Growth, growthOf } from '../returns/growth';
 import { returnsOf } from '../returns/measures';
 import { scheduleOf, type Stretch } from './schedule';
 import { type Basket, type CostRates, costRatesOf, endingOf, simulate, type Simulation } from './simulate';
-import type { BacktestResult, Track } from './types';
+import type { BacktestResult, Step } from './types';
 import { dailyValues } from './valuation';
 
 export interface Path {
@@ -15,12 +15,18 @@ export interface Path {
   days: readonly Day[];
 }
 
-function pathOf(simulation: Simulation, days: readonly Day[], values: Float64Array, scratch?: Growth): Path {
-  const { ranOut, steps } = simulation;
-  const flows = steps.filter(({ cashIn, cashOut }) => cashIn !== cashOut);
-  const growth = growthOf(values, flows, scratch?.index, scratch?.drawdown);
-  return { simulation, values, growth, days: ranOut === null ? days : days.slice(0, ranOut + 1) };
+/** What a path is written into. Fresh memory costs more than filling it, so a path that is not kept lends its own. */
+type Room = Record<'values' | 'index' | 'drawdown', Float64Array>;
+
+export function roomFor({ length }: readonly Day[]): Room {
+  return {
+    values: new Float64Array(length),
+    index: new Float64Array(length),
+    drawdown: new Float64Array(length),
+  };
 }
+
+const flowsOf = ({ steps }: Simulation): Step[] => steps.filter(({ cashIn, cashOut }) => cashIn !== cashOut);
 
 export function follow(
   basket: Basket,
@@ -28,13 +34,17 @@ export function follow(
   plan: BacktestPlan,
   rule: RebalancePeriod,
   rates: CostRates,
+  { values, index, drawdown } = roomFor(stretch.days),
 ): Path {
   const simulation = simulate(basket, scheduleOf(stretch, plan, rule), rates);
-  return pathOf(
-    simulation,
-    stretch.days,
-    dailyValues(basket.prices, simulation, new Float64Array(stretch.days.length)),
+  const growth = growthOf(
+    dailyValues(basket.prices, simulation, values),
+    flowsOf(simulation),
+    index,
+    drawdown,
   );
+  const days = simulation.ranOut === null ? stretch.days : stretch.days.slice(0, simulation.ranOut + 1);
+  return { simulation, values, growth, days };
 }
 
 type PeriodRow = BacktestResult['periods'][number];
@@ -50,35 +60,22 @@ export function periodRow(period: RebalancePeriod, { simulation, growth, days }:
   };
 }
 
-/** The same plan under each calendar period, and under its own band. Only figures are kept, so each path overwrites the last. */
-export function periodsOf(
+/** The figures of the same plan under another rule. */
+export function rowUnder(
+  rule: RebalancePeriod,
   basket: Basket,
   stretch: Stretch,
   plan: BacktestPlan,
-  { portfolio, buyAndHold }: Record<Track, Path>,
-): PeriodRow[] {
-  const values = new Float64Array(stretch.days.length);
-  const scratch = {
-    index: new Float64Array(values.length),
-    drawdown: new Float64Array(values.length),
-    maxDrawdown: 0,
-  };
-  function pathUnder(period: RebalancePeriod): Path {
-    const simulation = simulate(basket, scheduleOf(stretch, plan, period), costRatesOf(plan));
-    if (period !== 'none' || plan.withdrawal)
-      return pathOf(simulation, stretch.days, dailyValues(basket.prices, simulation, values), scratch);
-    // Costs take the same share of every purchase, so this grows as buy-and-hold would if its purchases cost more.
-    const markup = buyAndHold.simulation.finalValue / simulation.finalValue;
-    const steps = simulation.steps.map(({ day, cashIn, cashOut, rebalances }) => ({
-      day,
-      cashIn: cashIn * markup,
-      cashOut,
-      rebalances,
-    }));
-    return pathOf({ ...simulation, steps }, stretch.days, buyAndHold.values, scratch);
-  }
-  return REBALANCE_PERIODS.flatMap((period) => {
-    if (period === plan.rebalancePeriod) return periodRow(period, portfolio);
-    return period === 'band' ? [] : periodRow(period, pathUnder(period));
-  });
+  buyAndHold: Path,
+  room: Room,
+): PeriodRow {
+  const rates = costRatesOf(plan);
+  if (rule !== 'none' || plan.withdrawal)
+    return periodRow(rule, follow(basket, stretch, plan, rule, rates, room));
+  // Costs take the same share of every purchase, so this grows as buy-and-hold would if its purchases cost more.
+  const simulation = simulate(basket, scheduleOf(stretch, plan, rule), rates);
+  const markup = buyAndHold.simulation.finalValue / simulation.finalValue;
+  const flows = flowsOf(simulation).map((step) => ({ ...step, cashIn: step.cashIn * markup }));
+  const growth = growthOf(buyAndHold.values, flows, room.index, room.drawdown);
+  return periodRow(rule, { ...buyAndHold, simulation, growth });
 }

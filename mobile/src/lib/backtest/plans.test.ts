@@ -85,7 +85,7 @@ test('correlation is 1 with a copy, and unknown for a price that never moves', (
 
 test('starts begin with the first new month, and end in the same month years later', () => {
   const params = paramsFor([flat], { withdrawal: monthly('50') });
-  const { result, prepared } = runBacktest(params, bySymbol([flat]), 'USD');
+  const { result, prepared } = finish(runBacktest(params, bySymbol([flat]), 'USD'));
   const everyStart = finish(everyStartOf(params, prepared, mostStartYears(DAYS)));
   expect(summariseStarts(everyStart, 'USD')).toMatchObject({ ranOut: 12, beatBenchmark: 0, median: 0 });
   expect(startSheet({ ...result, everyStart })[1]!.join()).toBe(

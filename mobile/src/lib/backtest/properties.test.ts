@@ -186,14 +186,16 @@ test(
 test(
   'a start ends as a backtest of its own range does',
   always(({ histories, params }) => {
-    const { prepared } = runBacktest(params, bySymbol(histories), 'USD');
+    const { prepared } = finish(runBacktest(params, bySymbol(histories), 'USD'));
     const { starts } = finish(everyStartOf(params, prepared, 1));
     for (const { startDate, endDate, profit, benchmarkProfit, ...ending } of starts.filter(
       (_, at) => at % 7 === 0,
     )) {
       const alone = resultOf(histories, { ...params, startDate, endDate });
       expect(alone.metrics.portfolio).toMatchObject(ending);
-      expect(runStart(params, prepared, { startDate, endDate }).result.metrics).toEqual(alone.metrics);
+      expect(finish(runStart(params, prepared, { startDate, endDate })).result.metrics).toEqual(
+        alone.metrics,
+      );
       expect(Math.abs(profitOf(alone, alone.metrics.benchmark) - benchmarkProfit)).toBeLessThan(0.02);
       expect(Math.abs(profitOf(alone) - profit)).toBeLessThan(0.02);
     }

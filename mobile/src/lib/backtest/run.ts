@@ -1,10 +1,11 @@
-import type { BacktestParams } from '../records/backtestParams';
+import { type BacktestParams, REBALANCE_PERIODS } from '../records/backtestParams';
 import { returnsByYear, tradingMonths } from '../returns/calendarReturns';
 import { datedFall, deepestFalls, returnOver } from '../returns/growth';
 import { moneyWeightedReturn, periodsPerYear, returnsOf, riskOf } from '../returns/measures';
+import { eachSliced, type Sliced, within } from '../slices';
 import { standingOn, totalTurnover, tradesOf } from './contributions';
 import { MAX_VALUE } from './limits';
-import { follow, type Path, periodsOf } from './paths';
+import { follow, type Path, periodRow, roomFor, rowUnder } from './paths';
 import { type Histories, type PreparedRun, prepareRun } from './prepare';
 import { monthNumber, scheduleOf } from './schedule';
 import { costRatesOf, endingOf, NO_COSTS, simulate } from './simulate';
@@ -27,7 +28,7 @@ function metricsOf({ simulation, growth, days }: Path, periods: number, riskFree
   };
 }
 
-function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestResult {
+function* buildResult(params: BacktestParams, prepared: PreparedRun): Sliced<BacktestResult> {
   const { days, assets: prices, benchmark, symbols, weights, carried, currency, priceOnly } = prepared;
   const months = tradingMonths(days);
   const lastDay = days.length - 1;
@@ -36,15 +37,31 @@ function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestRes
   const rates = costRatesOf(params);
   const stretch = { days, months, lastDay };
   const portfolio = follow(basket, stretch, params, params.rebalancePeriod, rates);
+  yield 0.2;
+  const buyAndHold = follow(basket, stretch, params, 'none', NO_COSTS);
+  yield 0.4;
+  const room = roomFor(days);
+  const periodRows = yield* within(
+    0.4,
+    0.7,
+    eachSliced(
+      REBALANCE_PERIODS.filter((rule) => rule !== 'band' || rule === params.rebalancePeriod),
+      (rule) =>
+        rule === params.rebalancePeriod
+          ? periodRow(rule, portfolio)
+          : rowUnder(rule, basket, stretch, params, buyAndHold, room),
+    ),
+  );
   const paths = {
     portfolio,
-    buyAndHold: follow(basket, stretch, params, 'none', NO_COSTS),
-    benchmark: follow({ prices: [benchmark], weights: [1] }, stretch, params, 'none', NO_COSTS),
+    buyAndHold,
+    benchmark: follow({ prices: [benchmark], weights: [1] }, stretch, params, 'none', NO_COSTS, room),
   };
   const costFree = simulate(basket, scheduleOf(stretch, params, params.rebalancePeriod), NO_COSTS);
   const { steps, shares, paidIn } = portfolio.simulation;
-
   const heldWeights = averageWeights(prices, portfolio.simulation, portfolio.values);
+  yield 0.85;
+
   const traded = prices.map((_, asset) => tradesOf(asset, prices, portfolio.simulation, rates));
   const trades = traded.map(({ columns }) => columns);
   const daily = {
@@ -93,12 +110,12 @@ function buildResult(params: BacktestParams, prepared: PreparedRun): BacktestRes
     worstDrawdown: episodes[0]
       ? { atPeak: standing(episodes[0].peak), atTrough: standing(episodes[0].trough) }
       : null,
-    periods: periodsOf(basket, stretch, params, paths),
+    periods: periodRows,
   };
 }
 
-export function runPrepared(params: BacktestParams, prepared: PreparedRun): BacktestOutcome {
-  const result = buildResult(params, prepared);
+export function* runPrepared(params: BacktestParams, prepared: PreparedRun): Sliced<BacktestOutcome> {
+  const result = yield* buildResult(params, prepared);
   if (
     Object.values(result.metrics).some(({ finalValue, withdrawn }) => !(finalValue + withdrawn < MAX_VALUE))
   ) {
@@ -112,7 +129,13 @@ export function runPrepared(params: BacktestParams, prepared: PreparedRun): Back
 }
 
 /** The whole backtest, from full price histories. `currency` is the one that every symbol must be quoted in. */
-export function runBacktest(params: BacktestParams, histories: Histories, currency: string): BacktestOutcome {
+export function* runBacktest(
+  params: BacktestParams,
+  histories: Histories,
+  currency: string,
+): Sliced<BacktestOutcome> {
   const prepared = prepareRun(params, histories, currency);
-  return 'code' in prepared ? { ok: false, problem: prepared } : runPrepared(params, prepared);
+  if ('code' in prepared) return { ok: false, problem: prepared };
+  yield 0;
+  return yield* runPrepared(params, prepared);
 }

@@ -27,16 +27,24 @@ const YEAR_CLOSES_FROM = '12-28';
 
 /** Where the search for a month's end starts. */
 const USUAL_MONTH_DAYS = 21;
+const ZERO_CODE = '0'.charCodeAt(0);
+
+/** The number that two digits of a day make. Cutting them out as text would take many times as long. */
+export function digitsAt(day: Day, at: number): number {
+  return (day.charCodeAt(at) - ZERO_CODE) * 10 + day.charCodeAt(at + 1) - ZERO_CODE;
+}
+
+const monthsSinceYear0 = (day: Day): number =>
+  (digitsAt(day, 0) * 100 + digitsAt(day, 2)) * 12 + digitsAt(day, 5) - 1;
 
 export function tradingMonths(days: readonly Day[], start = 0): TradingMonth[] {
   const months: TradingMonth[] = [];
   for (let first = start; first < days.length;) {
-    const day = days[first]!;
-    const monthEnd = `${day.slice(0, 8)}31`;
+    const month = monthsSinceYear0(days[first]!);
     let last = Math.min(first + USUAL_MONTH_DAYS, days.length) - 1;
-    while (days[last]! > monthEnd) last--;
-    while (last + 1 < days.length && days[last + 1]! <= monthEnd) last++;
-    months.push({ year: Number(day.slice(0, 4)), month: Number(day.slice(5, 7)) - 1, first, last });
+    while (monthsSinceYear0(days[last]!) > month) last--;
+    while (last + 1 < days.length && monthsSinceYear0(days[last + 1]!) === month) last++;
+    months.push({ year: Math.floor(month / 12), month: month % 12, first, last });
     first = last + 1;
   }
   return months;

@@ -28,32 +28,45 @@ function growthAcross({ cashIn, cashOut = 0, carried }: Flow, previous: number, 
   return ratio(carried, previous) * ratio(value + cashOut, carried + cashIn);
 }
 
-/** Chains each day's growth in one pass. `flows` are in order, at most one a day. An empty account stands still. */
+function fillIndex(values: Float64Array, flows: readonly Flow[], index: Float64Array): void {
+  const { length } = values;
+  for (let day = 0, next = 0; day < length;) {
+    const flow = next < flows.length && flows[next]!.day === day ? flows[next++] : null;
+    const before = day > 0 ? index[day - 1]! : 1;
+    index[day] = flow ? before * growthAcross(flow, day > 0 ? values[day - 1]! : 0, values[day]!) : before;
+    // Until the next flow, or until it is empty, growth is in proportion to the value.
+    const scale = index[day]! / values[day]!;
+    const until = next < flows.length ? Math.min(flows[next]!.day, length) : length;
+    for (day++; day < until && values[day - 1]! > 0; day++) index[day] = values[day]! * scale;
+  }
+}
+
+/** Writes each day's fall from the peak, which starts at 1, and returns the deepest. */
+function fillDrawdown(index: Float64Array, drawdown: Float64Array): number {
+  let peak = 1;
+  let deepest = 0;
+  for (let day = 0; day < index.length; day++) {
+    const level = index[day]!;
+    if (level > peak) peak = level;
+    const fall = level < peak * (1 - NOISE) ? level / peak - 1 : 0;
+    if (fall < deepest) deepest = fall;
+    drawdown[day] = fall;
+  }
+  return deepest;
+}
+
+/**
+ * Chains each day's growth. `flows` are in order, at most one a day. An empty account stands still.
+ * `index` and `drawdown` are written over.
+ */
 export function growthOf(
-  values: ArrayLike<number>,
+  values: Float64Array,
   flows: readonly Flow[],
   index: Float64Array = new Float64Array(values.length),
   drawdown: Float64Array = new Float64Array(values.length),
 ): Growth {
-  const { length } = values;
-  let level = 1;
-  let peak = 1;
-  let maxDrawdown = 0;
-  let previous = 0;
-  let flowDay = flows.length > 0 ? flows[0]!.day : -1;
-  for (let day = 0, next = 0; day < length; day++) {
-    const value = values[day]!;
-    if (day === flowDay) {
-      level *= growthAcross(flows[next]!, previous, value);
-      flowDay = ++next < flows.length ? flows[next]!.day : -1;
-    } else if (previous > 0) level *= value / previous;
-    previous = value;
-    index[day] = level;
-    if (level > peak) peak = level;
-    const fall = (drawdown[day] = level < peak * (1 - NOISE) ? level / peak - 1 : 0);
-    if (fall < maxDrawdown) maxDrawdown = fall;
-  }
-  return { index, drawdown, maxDrawdown };
+  fillIndex(values, flows, index);
+  return { index, drawdown, maxDrawdown: fillDrawdown(index, drawdown) };
 }
 
 /** The return from the close before `first` to the close of `last`. */

@@ -1,6 +1,6 @@
 import { type Day, dayNumber, daysBetween } from '@stock-research/market/day';
 import { annualIrr, type CashFlow, DAYS_PER_YEAR } from './irr';
-import { type TradingMonth, tradingMonths } from './calendarReturns';
+import { digitsAt, type TradingMonth, tradingMonths } from './calendarReturns';
 import type { Flow, Growth } from './growth';
 
 /** A yearly risk that shows as 0.00% is the rounding of the prices, and a ratio to it would mean nothing. */
@@ -9,7 +9,6 @@ const WEEKLY_FROM_DAYS = 5;
 const MONTHLY_FROM_DAYS = 20;
 const SAMPLED_MONTHS = 24;
 const FIRST_SATURDAY = dayNumber('1970-01-03');
-const ZERO_CODE = '0'.charCodeAt(0);
 
 export function yearsSpanned(days: readonly Day[]): number {
   return daysBetween(days[0]!, days[days.length - 1]!) / DAYS_PER_YEAR;
@@ -26,8 +25,7 @@ export function returnsOf(
 }
 
 function weekendCount(days: readonly Day[], months: readonly TradingMonth[]): number {
-  const dayOfMonth = (day: Day): number =>
-    (day.charCodeAt(8) - ZERO_CODE) * 10 + day.charCodeAt(9) - ZERO_CODE;
+  const dayOfMonth = (day: Day): number => digitsAt(day, 8);
   let count = 0;
   for (const { first, last } of months) {
     // Parsing one date a month is enough. Saturday comes out as 0 and Sunday as 1.

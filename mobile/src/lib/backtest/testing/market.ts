@@ -1,6 +1,7 @@
 import { addDays, type Day, weekdaysBetween } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import type { BacktestParams } from '../../records/backtestParams';
+import { finish } from '../../slices';
 import { runBacktest } from '../run';
 import { withSideStudies } from '../sideStudies';
 import type { BacktestProblem, BacktestResult } from '../types';
@@ -53,12 +54,12 @@ export const bySymbol = (histories: History[]) =>
   new Map(histories.map((history) => [history.symbol, history]));
 
 export function resultOf(histories: History[], overrides?: Partial<BacktestParams>): BacktestResult {
-  const outcome = runBacktest(paramsFor(histories, overrides), bySymbol(histories), 'USD');
+  const outcome = finish(runBacktest(paramsFor(histories, overrides), bySymbol(histories), 'USD'));
   if (!outcome.ok) throw new Error(JSON.stringify(outcome.problem));
   return withSideStudies(outcome.result, outcome.prepared);
 }
 
 export function problemOf(histories: History[], overrides?: Partial<BacktestParams>): BacktestProblem | null {
-  const outcome = runBacktest(paramsFor(histories, overrides), bySymbol(histories), 'USD');
+  const outcome = finish(runBacktest(paramsFor(histories, overrides), bySymbol(histories), 'USD'));
   return outcome.ok ? null : outcome.problem;
 }
