@@ -39,6 +39,14 @@ test('identical requests share one call', async (t) => {
   assert.equal(feed.calls.length, 1);
 });
 
+test('a name and password in the feed’s address sign the relay in', async (t) => {
+  const { upstream } = await relayed(t);
+  const sent = [];
+  upstream.server.server.on('request', ({ headers }) => sent.push(headers.authorization));
+  await createUpstreamSource({ address: upstream.address.replace('//', '//me:p%40ss@') }).info({});
+  assert.deepEqual(sent, [`Basic ${btoa('me:p@ss')}`]);
+});
+
 test('a slow feed is a 504, a dead one a 502, and neither is cached', async (t) => {
   const { feed, upstream, server } = await relayed(t, { timeoutMs: 50 });
   feed.search = () => new Promise(() => {});

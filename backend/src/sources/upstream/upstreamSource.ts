@@ -3,6 +3,7 @@ import { MarketError, type MarketData } from '@stock-research/market/marketData'
 import type { RouteName } from '@stock-research/market/routes';
 import type { History } from '@stock-research/market/schemas';
 import { LRUCache } from 'lru-cache';
+import { unescape } from 'node:querystring';
 import { FRESH_SECONDS } from '../../freshness';
 import { paidByRow } from '../../prices/repair/dividends';
 import { quoteWithoutNoise } from '../../prices/repair/floatNoise';
@@ -28,6 +29,14 @@ interface UpstreamOptions {
   now?: () => number;
 }
 
+/** `fetch` refuses an address that holds a name or password. */
+function withPasswordAsHeader(address: string): { address: string; headers?: Record<string, string> } {
+  const { origin, pathname, username, password } = new URL(address);
+  if (!username && !password) return { address };
+  const credentials = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
+  return { address: origin + pathname, headers: { Authorization: `Basic ${credentials}` } };
+}
+
 /** For a feed that says nothing of splits. */
 function withSuspects(history: History): History {
   if (history.splits || history.suspectedSplits) return history;
@@ -45,7 +54,7 @@ function withSuspects(history: History): History {
 export function createUpstreamSource(options: UpstreamOptions): MarketData {
   const { address, timeoutMs = TIMEOUT_MS, cacheCharacters = CACHE_CHARACTERS, now = Date.now } = options;
   const upstream = createHttpClient({
-    address,
+    ...withPasswordAsHeader(address),
     timeoutMs,
     redirect: 'manual',
     textOf: (response) => textUpTo(response, MAX_REPLY_BYTES, new Error('The reply is too large.')),
