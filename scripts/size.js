@@ -1,13 +1,12 @@
 // Exports the iOS and Android bundles, and fails if Android's or the first web page is over its budget.
-// With --plain it also measures a plain export, which is how other apps' sizes are given.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { ROOT, run, TO_STDERR } from './run.js';
 import { filesUnder } from './stale.js';
 
-const FIRST_PAGE_BUDGET_KB = 585;
-const RELEASE_BYTECODE_BUDGET_KB = 6200;
+const FIRST_PAGE_BUDGET_KB = 480;
+const BYTECODE_BUDGET_KB = 6200;
 
 // On Linux the Hermes compiler ships for x64 only.
 const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
@@ -16,30 +15,17 @@ const read = (file) => readFileSync(path.join(ROOT, file));
 const kilobytes = (buffers) => Math.round(buffers.reduce((total, { length }) => total + length, 0) / 1000);
 const gzipped = (files) => kilobytes(files.map((file) => gzipSync(read(file))));
 
-function exportedSizes(platforms, ...options) {
-  const folder = '.cache/phone';
-  const args = [...platforms.flatMap((name) => ['--platform', name]), '--output-dir', `../${folder}`];
-  run('npx', ['expo', 'export', ...args, ...options], { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR });
-  const bundles = (name) =>
-    filesUnder(`${folder}/_expo/static/js/${name}`).filter((file) => !file.endsWith('.map'));
-  return platforms.map((name) => kilobytes(bundles(name).map(read)));
-}
-
 function phoneSizes() {
-  // Like Android's release build, source maps take the debug tables out of the bytecode.
-  const [android, ios] = exportedSizes(['android', 'ios'], hasHermes ? '--source-maps' : '--no-bytecode');
-  if (!hasHermes)
-    return [
-      ['Android, as JavaScript', android],
-      ['iOS, as JavaScript', ios],
-    ];
-  const sizes = [
-    ['Android bytecode, as released', android, RELEASE_BYTECODE_BUDGET_KB],
-    ['iOS bytecode, without debug tables', ios],
+  const folder = '.cache/phone';
+  const args = ['--platform', 'android', '--platform', 'ios', '--output-dir', `../${folder}`];
+  if (!hasHermes) args.push('--no-bytecode');
+  run('npx', ['expo', 'export', ...args], { cwd: path.join(ROOT, 'mobile'), ...TO_STDERR });
+  const sizeOf = (platform) => kilobytes(filesUnder(`${folder}/_expo/static/js/${platform}`).map(read));
+  const form = hasHermes ? 'bytecode of a plain export' : 'as JavaScript';
+  return [
+    [`Android, ${form}`, sizeOf('android'), hasHermes ? BYTECODE_BUDGET_KB : undefined],
+    [`iOS, ${form}`, sizeOf('ios')],
   ];
-  if (process.argv.includes('--plain'))
-    sizes.push(['Android bytecode, with debug tables', ...exportedSizes(['android'])]);
-  return sizes;
 }
 
 const firstPage = read('dist/web/index.html').toString();

@@ -3,8 +3,12 @@ import { spawn } from 'node:child_process';
 const COMMAND = 'scripts/stock-research.js';
 
 /** The built app and API on a free loopback port. `options` are those of `npm start`. */
-export function startServer(options: string[] = []): Promise<{ url: string; stop: () => void }> {
+export function startServer(
+  options: string[] = [],
+  checkout = '.',
+): Promise<{ url: string; stop: () => void }> {
   const server = spawn(process.execPath, [COMMAND, '--port', '0', ...options], {
+    cwd: checkout,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   return new Promise((resolve, reject) => {

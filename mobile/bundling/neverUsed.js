@@ -4,7 +4,9 @@
  */
 const NEVER_USED = [
   // `Sortable.Flex`. The watchlist editor is a `Sortable.Grid`.
-  /react-native-sortables\/.*\/components\/SortableFlex\./,
+  /react-native-sortables\/.*\/(components\/SortableFlex\.|providers\/flex\/)/,
+  // SVG filters, which only its index and its XML reader import.
+  /react-native-svg\/.*\/(elements\/filters\/|fabric\/(Fe[A-Z]|Filter))/,
   // `FAB.Group`.
   /react-native-paper\/.*\/FAB\/FABGroup\./,
   // `Animated.FlatList` and `Animated.SectionList`. Long lists are FlashLists.

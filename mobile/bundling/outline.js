@@ -106,6 +106,23 @@ function outline(code) {
     return isOwn ? { declares: [owner.root], reads: readsOf(expression.right) } : undefined;
   }
 
+  /** React Native's index is `module.exports = { get View() {…}, … }`. Each member counts as a statement. */
+  function gettersIn({ expression, start, end }) {
+    const target = expression?.operator === '=' && chainOf(expression.left);
+    const members =
+      target?.root === module && target.path.join() === 'exports' && expression.right.properties;
+    const isPlain = ({ kind, method, computed }) => (kind === 'get' || method) && !computed;
+    if (!members?.length || !members.every(isPlain) || /\bthis\b/.test(code.slice(start, end)))
+      return undefined;
+    return members.map((member, at) => ({
+      start: member.start,
+      end: members[at + 1]?.start ?? member.end,
+      exports: nameOf(member.key),
+      declares: [],
+      reads: readsOf(member.value),
+    }));
+  }
+
   function describe(node) {
     if (STAR_EXPORT.test(code.slice(node.start, node.end)))
       return { star: chainOf(node.expression.callee.object.arguments[0]).root };
@@ -126,8 +143,12 @@ function outline(code) {
   survey(factory.body);
   const statements = factory.body.body
     .filter(({ directive }) => !directive)
-    .map((node) => ({ start: node.start, end: node.end, declares: [], reads: [], ...describe(node) }));
+    .flatMap(
+      (node) =>
+        gettersIn(node) ?? { start: node.start, end: node.end, declares: [], reads: [], ...describe(node) },
+    );
   const roots = new Set(statements.flatMap(({ reads, alias }) => [alias, ...reads.map(({ root }) => root)]));
+  const isEsModule = statements.some((statement) => statement.exports === '__esModule');
   return {
     statements,
     slots,
@@ -135,11 +156,10 @@ function outline(code) {
     exports,
     dependencyMap,
     isConstant: (name) => writes.get(name) === 1,
-    /** An ES module, all of whose exports were found. Any other is kept whole. */
+    /** All of its exports were found. Any other module is kept whole. */
     isUnderstood:
-      statements.some((statement) => statement.exports === '__esModule') &&
-      !roots.has(exports) &&
-      !roots.has(module),
+      (isEsModule || factory.body.body.some(gettersIn)) && !roots.has(exports) && !roots.has(module),
+    isEsModule,
   };
 }
 

@@ -40,7 +40,8 @@ function mayExport(module, name, seen = new Set()) {
 
 /** Expo's import helpers hand an ES module back as it is, and only copy any other for `import * as`. */
 function needsHelper(module, { helper, alias, declares: [name] }) {
-  if (moduleAt(module, alias)?.isUnderstood) return false;
+  const target = moduleAt(module, alias);
+  if (target?.isEsModule && target.isUnderstood) return false;
   const isPlainRead = ({ root, path }) => root !== name || (path.length > 0 && path[0] !== 'default');
   return (
     helper.name === '_interopDefault' ||

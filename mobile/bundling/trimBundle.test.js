@@ -162,3 +162,13 @@ test('CommonJS is kept whole, and imported as before', () =>
     },
     [2, 2],
   ));
+
+test("an index of getters, as React Native's is, keeps those that are read", () =>
+  check(
+    {
+      main: `import * as all from './index'; import { b } from './index'; say(all.a); say(b());`,
+      index: `module.exports = { get a() { return 1; }, get c() { return require('./c'); }, b() { return 2; } };`,
+      c: `module.exports = 'UNREAD';`,
+    },
+    [1, 2],
+  ));
