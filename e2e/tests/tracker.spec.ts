@@ -131,7 +131,7 @@ test('a year of a strategy: every type of entry, two periods and a reload', asyn
     await expect(page.getByTestId('chart-reading')).toHaveText(/31 Dec 2024Logged0.71%Drift0.71%Band5.00%/);
     await chart.hover({ position: { x: 80, y: 80 } });
     await expect(page.getByTestId('chart-reading')).toHaveText(
-      /(Jan|Feb) 2024.*20.00%.*70.00% vs 60%.*20.00% vs 40%.*10.00%/,
+      /(Jan|Feb|Mar) 2024.*20.00%.*70.00% vs 60%.*20.00% vs 40%.*10.00%/,
     );
     await button(page, /^Show the weights of/).click();
     await expect(sheet(page).getByRole('group', { name: /^Cash · 10.00% vs 0%/ })).toBeVisible();

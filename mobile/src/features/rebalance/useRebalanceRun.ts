@@ -11,6 +11,7 @@ import { saleTax } from '@/lib/rebalance/saleTax';
 import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { symbolBook } from '@/lib/splits/symbolBook';
+import { targetOn } from '@/lib/tracker/prices';
 import { useRecords } from '@/store/records';
 import { useValuation } from '@/kits/valuation/useValuation';
 import type { RebalanceRun } from './planTables';
@@ -36,7 +37,8 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
   const { currency, cash, holdings } = valuation;
 
   const held = new Set(holdings.map((holding) => holding.symbol));
-  const newSymbols = (target?.items ?? []).map((item) => item.symbol).filter((symbol) => !held.has(symbol));
+  const weights = target ? targetOn(ledger, target, date) : [];
+  const newSymbols = weights.map((item) => item.symbol).filter((symbol) => !held.has(symbol));
   const newQuotes = useQuotes(newSymbols);
   const priced = holdings
     .filter((holding) => holding.pricing.status === 'priced')
@@ -62,9 +64,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
     .filter(({ pricing }) => pricing.status === 'checkSplit')
     .map(({ symbol }) => symbol);
   const plan =
-    target &&
-    !isLoading &&
-    planRebalance({ currency, cash, holdings, prices, inDoubt }, target.items, params);
+    target && !isLoading && planRebalance({ currency, cash, holdings, prices, inDoubt }, weights, params);
   const fee = roundMoney(new Decimal(params.fee), currency).toString();
   const times = [heldQuotes.asOf, newQuotes.asOf].filter((time) => time !== undefined);
   const asOf = times.length > 0 ? Math.min(...times) : null;

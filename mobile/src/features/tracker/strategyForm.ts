@@ -15,7 +15,7 @@ import {
 import { isNameTaken } from '@/lib/tracker/changes';
 import { PERCENT_DECIMALS } from '@/lib/tracker/drift';
 import { entriesOf, firstLoggedDay } from '@/lib/tracker/sequence';
-import { putVersion, sameTerms, startingBy, type TargetVersion } from '@/lib/tracker/versions';
+import { putVersion, sameTerms, startingBy, type TargetVersion, versionsOf } from '@/lib/tracker/versions';
 import { nowIso } from '@/services/clock';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
@@ -120,6 +120,16 @@ export function strategyFrom(draft: StrategyDraft, edited: Target | undefined): 
   if (!edited)
     return { ...fields, id: newId(), createdAt: nowIso(), items, tolerancePct, earlierVersions: [] };
   if (sameTerms(edited, draft)) return { ...edited, ...fields, items };
-  const seq = nextSeq(getRecords().trackerEntries);
-  return putVersion(startingBy({ ...edited, ...fields }, since), { items, tolerancePct, since, seq });
+  const { trackerEntries } = getRecords();
+  const target = startingBy({ ...edited, ...fields }, since);
+  // A version of that very day, under which nothing was logged, would be left with no days: it is corrected instead.
+  const sameDay = versionsOf(target).findLastIndex((version) => version.since === since);
+  const corrects = sameDay >= 0 && !entriesOf(target.id, trackerEntries).some(({ date }) => date === since);
+  const version = {
+    items,
+    tolerancePct,
+    since,
+    seq: corrects ? versionsOf(target)[sameDay]!.seq : nextSeq(trackerEntries),
+  };
+  return putVersion(target, version, corrects ? sameDay : undefined);
 }

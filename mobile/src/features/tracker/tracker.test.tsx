@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
 import { buy, deposit, split } from '@/lib/ledger/testing/build';
-import { entry, revised, strategy } from '@/lib/tracker/testing/builders';
+import { entry, revised, strategy, weights } from '@/lib/tracker/testing/builders';
 import { pass, pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -133,6 +133,44 @@ test('a change of weights is redated, and then deleted', async () => {
   await press(/From 1 Oct 2024/);
   await press('Delete');
   expect(getRecords().targets).toEqual([strategy()]);
+});
+
+test('a new band is a version from today', async () => {
+  seed({ targets: [strategy({ tolerancePct: '5' })] });
+  await renderApp('StrategyEditor', { id: 'core' });
+  await type('Tolerance band (optional)', '15');
+  await press('Save');
+  expect(getRecords().targets).toMatchObject([
+    { tolerancePct: '15', earlierVersions: [{ tolerancePct: '5' }] },
+  ]);
+});
+
+test('a new band from before the start moves that once agreed, and corrects the first version', async () => {
+  seed({ targets: [strategy({ tolerancePct: '5' })] });
+  await renderApp('StrategyEditor', { id: 'core' });
+  await type('Tolerance band (optional)', '15');
+  await pickDate('The change applies from', '2023-06-01');
+  await press('Save');
+  await press('Move the start');
+  expect(getRecords().targets).toEqual([strategy({ tolerancePct: '15', startDate: '2023-06-01' })]);
+});
+
+test('a target follows a renamed holding', async () => {
+  const renamed = {
+    id: 'rename',
+    seq: 1e6,
+    date: '2025-01-10',
+    type: 'rename',
+    symbol: 'OLD',
+    newSymbol: 'ALFA',
+  };
+  seed({
+    targets: [strategy({ items: weights({ OLD: 100 }) })],
+    transactions: [deposit('2025-01-09', 1000), buy('2025-01-09', 'OLD', 9, 100), renamed],
+  });
+  await renderApp('Strategy', { id: 'core' });
+  expect(await screen.findByLabelText('Drift now, 10.00%')).toBeTruthy();
+  expect(await screen.findByLabelText('Drift at the end, 10.00%')).toBeTruthy();
 });
 
 test('the trades since the start are logged in one go', async () => {

@@ -16,7 +16,7 @@ export function fixed(decimals: number): (value: Maybe) => string {
   return (value) => (Number.isFinite(value) ? roundTo(value!, decimals).toFixed(decimals) : '');
 }
 
-export const ratio = fixed(RATIO_DECIMALS);
+const ratio = fixed(RATIO_DECIMALS);
 const moneyOf = ({ currency }: Summary): ReturnType<typeof fixed> => fixed(minorUnits(currency));
 
 function columnsOf({ portfolio, benchmark }: Summary): [name: string, figures: Figures][] {

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card, Section } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Divider, Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Table } from '@/components/ui/Table';
+import { type Grid, Table, textOf } from '@/components/ui/Table';
 import { Footnote, Text } from '@/components/ui/Text';
 import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
 import { ValueChart } from '@/kits/results/charts';
@@ -27,6 +28,28 @@ import {
   timelineOf,
   verdictOf,
 } from './words';
+
+const LEAST_WIDTH_FOR_FOUR_COLUMNS = 380;
+
+/** On a narrow phone, the last column stands under the one before it. */
+function FoldingTable(grid: Grid): ReactElement {
+  if (useWindowDimensions().width >= LEAST_WIDTH_FOR_FOUR_COLUMNS) return <Table {...grid} />;
+  const lines = grid.lines.map(({ cells, ...line }) => {
+    const below = (
+      <Text variant="caption" tone="quiet" align="right">
+        {textOf(cells.at(-1))}
+      </Text>
+    );
+    return { ...line, cells: [...cells.slice(0, -2), { text: textOf(cells.at(-2)), below }] };
+  });
+  return (
+    <Table
+      {...grid}
+      columns={[...grid.columns.slice(0, -2), grid.columns.slice(-2).join(' / ')]}
+      lines={lines}
+    />
+  );
+}
 
 /** The answer to "did it work?", and what keeps it from being given. */
 export function Verdict({ result, causeOf }: { result: StrategyResult; causeOf?: CauseOf }): ReactElement {
@@ -87,12 +110,12 @@ export function ResultDetail({
       </Section>
       {assets && (
         <Section title={assets.label} action={exportAction(fileName('assets'), () => assetSheet(result))}>
-          <Table {...assets} />
+          <FoldingTable {...assets} />
         </Section>
       )}
       {backtest && (
         <Section title={backtest.grid.label}>
-          <Table {...backtest.grid} />
+          <FoldingTable {...backtest.grid} />
           <Footnote>{backtest.note}</Footnote>
         </Section>
       )}

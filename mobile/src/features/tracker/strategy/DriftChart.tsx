@@ -45,8 +45,8 @@ export function DriftChart({
   }, [target, periods, drift, rows, today]);
   const { dayNumbers, driftPct, bandPct, readings, span, pauses, marks } = history;
 
-  const [blue, violet, pink, , , cyan] = palette.series;
-  const colors = { trade: blue, weights: cyan, reset: palette.loss };
+  const [blue, violet, pink, , green] = palette.series;
+  const colors = { trade: blue, weights: palette.quiet, reset: palette.loss };
   const all: ChartSeries[] = [
     {
       label: t('logged'),
@@ -55,7 +55,7 @@ export function DriftChart({
       values: readings.map((one) => Number(one?.driftPct)),
     },
     { label: tracker('drift'), color: violet, values: driftPct },
-    { label: t('band'), shape: 'step', color: palette.gain, values: bandPct },
+    { label: t('band'), shape: 'step', color: green, values: bandPct },
   ];
   const series = all.filter(({ values }) => Array.from(values).some(Number.isFinite));
   if (!series.some(({ shape }) => shape !== 'step')) {
@@ -68,9 +68,7 @@ export function DriftChart({
   const panel: ChartPanel = {
     series,
     include: [0],
-    band: bandPct.every((pct) => pct === bandPct[0])
-      ? { from: 0, to: bandPct[0]!, color: palette.gain }
-      : undefined,
+    band: bandPct.every((pct) => pct === bandPct[0]) ? { from: 0, to: bandPct[0]!, color: green } : undefined,
     formatValue: (pct) => percentText(pct),
     formatAxis: weightText,
   };

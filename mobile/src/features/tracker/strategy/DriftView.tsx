@@ -15,7 +15,7 @@ import { driftSheet } from '@/lib/tracker/sheets';
 import { versionsOf } from '@/lib/tracker/versions';
 import { format } from '@/services/locale';
 import { driftFacts } from '../results/words';
-import { bandLine, EVENT_LOOK, joinParts, weightsLine } from '../wording';
+import { bandLine, EVENT_LOOK, weightsLine } from '../wording';
 import { CurrentWeights } from './CurrentWeights';
 import { DriftChart } from './DriftChart';
 import { RebalanceOffer } from './Standing';
@@ -73,7 +73,8 @@ function Versions({ target, onEditVersion }: ViewProps): ReactElement {
           icon={EVENT_LOOK.weights.icon}
           iconTone={EVENT_LOOK.weights.tone}
           title={t('versionFrom', { date: format.day(version.since) })}
-          detail={joinParts(weightsLine(version), bandLine(version))}
+          detail={`${weightsLine(version)}\n${bandLine(version)}`}
+          detailLines={3}
           onPress={() => onEditVersion(index)}
         />
       ))}

@@ -51,6 +51,7 @@ export function PeriodReviews(props: ViewProps): ReactElement {
       {whole !== null && (
         <Section title={t('results')}>
           {inputs ? <Table {...resultGrid(shown, inputs)} /> : <Skeleton />}
+          {periods.length > 1 && <Footnote>{t('periodsNote')}</Footnote>}
         </Section>
       )}
       <Section title={log.label}>

@@ -41,7 +41,7 @@ export const t = defineStrings('strategy', {
   openWeights: 'Show the weights of {{date}}',
   weightsOn: 'Weights on {{date}}',
   noWeights: 'On that day the portfolio was empty, or a holding had no price.',
-  versions: 'The target over time',
+  versions: 'Versions',
   addVersion: 'Add a change',
   versionFrom: 'From {{date}}',
   moreVersions: 'The timeline has the changes in between.',
@@ -82,6 +82,8 @@ export const t = defineStrings('strategy', {
   weightRemoved: '{{symbol}} removed, was {{from}}',
 
   results: 'Results',
+  periodsNote:
+    'Each period starts on target from the portfolio’s own value, so their straying does not add up to the whole strategy’s.',
   figure: 'Figure',
   yourGain: 'Your gain',
   targetGain: 'Gain on target',
