@@ -8,6 +8,7 @@ import {
   openDurableShelf,
   openMarker,
   openReportShelves,
+  reportTurns,
 } from './platform';
 import type { Device } from './storage';
 
@@ -25,6 +26,7 @@ export const device: Device = {
   marker: openMarker(),
   secondShelf: openDurableShelf('records'),
   openReportShelves,
+  reportTurns,
   capacity: CAPACITY,
   writer: newId().slice(0, 8),
   dropQuotes: quotesArea.clearAll,

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { createMMKV } from 'react-native-mmkv';
 import type { KeyValueStore, Marker } from './keyValue';
-import { shelfIn, type Shelf } from './shelf';
+import { shelfIn, type Shelf, type Turns } from './shelf';
 import { PHONE_CAPACITY } from './space';
 
 export const CAPACITY = PHONE_CAPACITY;
@@ -70,3 +70,6 @@ export function askToKeepStorage(): void {}
 
 /** A phone runs one instance of the app, so nothing else writes. */
 export function onOutsideWrite(_area: string, _listener: () => void): void {}
+
+/** A phone runs the app once, so there is nobody to take turns with. */
+export const reportTurns: Turns | undefined = undefined;

@@ -1,7 +1,7 @@
 import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 import { createMMKV } from 'react-native-mmkv';
 import { markerIn, type KeyValueStore, type Marker } from './keyValue';
-import type { Shelf } from './shelf';
+import type { Shelf, Turns } from './shelf';
 import { BROWSER_CAPACITY } from './space';
 
 export const CAPACITY = BROWSER_CAPACITY;
@@ -74,6 +74,10 @@ export function openCacheShelf(): Shelf {
 export function openReportShelves(): Shelf[] {
   return [openDurableShelf('reports')];
 }
+
+/** Only a secure page has locks. */
+export const reportTurns: Turns | undefined =
+  navigator.locks && (async (work) => navigator.locks.request('reports', work));
 
 /** Otherwise a browser that runs short of space may clear the site. Only a secure page can ask. */
 export function askToKeepStorage(): void {

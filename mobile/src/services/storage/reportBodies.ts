@@ -1,11 +1,11 @@
-import pLimit from 'p-limit';
 import type { KeyValueStore } from './keyValue';
 import { bodyKey, isBodyKey, type BodyKeys } from './layout';
-import { removalOf, succeeds, writeToShelf, type Shelf } from './shelf';
+import { removalOf, succeeds, writeToShelf, type Shelf, type Turns } from './shelf';
 
 interface Options {
   /** Each holds every body. They are opened when first needed. */
   openShelves(): readonly Shelf[];
+  inTurn: Turns;
   /** Where version 1 kept them. */
   recordsArea: KeyValueStore;
   /** The keys that stored records refer to. Undefined while the records cannot be read. */
@@ -16,7 +16,6 @@ interface Options {
 
 /** The bodies of reports, apart from the records. One is stored before the record that refers to it. */
 export class ReportBodies {
-  private readonly inTurn = pLimit(1);
   private opened: readonly Shelf[] | undefined;
 
   constructor(private readonly options: Options) {}
@@ -26,7 +25,7 @@ export class ReportBodies {
     bodies: Record<string, string>,
     refer: (keys: BodyKeys) => Result,
   ): Promise<Result | undefined> {
-    return this.inTurn(async () => {
+    return this.options.inTurn(async () => {
       const keys = new Map<string, string>();
       for (const [id, body] of Object.entries(bodies)) {
         keys.set(id, bodyKey(id, body));
@@ -51,7 +50,7 @@ export class ReportBodies {
   /** Moves to the shelves whatever version 1 left among the records. One that finds no room there stays. */
   moveIn(): Promise<void> {
     const { recordsArea, needed } = this.options;
-    return this.inTurn(async () => {
+    return this.options.inTurn(async () => {
       for (const key of recordsArea.getAllKeys().filter(isBodyKey)) {
         const wanted = needed();
         const body = recordsArea.getString(key);
@@ -63,11 +62,11 @@ export class ReportBodies {
 
   /** Removes the bodies that nothing refers to any more. */
   sweep(): Promise<unknown> {
-    return this.inTurn(() => succeeds(this.removeExcept([])));
+    return this.options.inTurn(() => succeeds(this.removeExcept([])));
   }
 
   erase(): Promise<boolean> {
-    return this.inTurn(() => succeeds(Promise.all(this.shelves.map((shelf) => shelf.erase()))));
+    return this.options.inTurn(() => succeeds(Promise.all(this.shelves.map((shelf) => shelf.erase()))));
   }
 
   private get shelves(): readonly Shelf[] {

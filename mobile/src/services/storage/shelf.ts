@@ -51,3 +51,6 @@ export async function writeToShelf(
   await succeeds(sacrifice());
   return writeToShelf(shelf, writes, rest);
 }
+
+/** Runs one piece of work at a time. */
+export type Turns = <Result>(work: () => Promise<Result>) => Promise<Result>;

@@ -17,6 +17,24 @@ describe('reports', () => {
     expect([device.reports.items.size, device.disk.used < 2_000_000]).toEqual([100, true]);
   });
 
+  test('another tab’s tidying spares the bodies of a restore that is under way', async () => {
+    const { device, storage } = await lived((first) =>
+      first.records.commit({ put: { transactions: fullSizeLedger(2) } }),
+    );
+    const { records } = storage.read();
+    const otherTab = await device.open();
+    const write = device.reports.write.bind(device.reports);
+    device.reports.write = async (writes) => {
+      await write(writes);
+      void otherTab.checkpoint();
+      await new Promise((resolve) => setTimeout(resolve));
+    };
+    const reports = ['a', 'b'].flatMap((id) => saveReport(id, 10).put.reports);
+    const bodies = { a: 'first', b: 'second' };
+    expect(await storage.restore({ ...records, reports }, bodies, { at: NOW })).toBe(true);
+    expect((await contentsOf(storage)).reportBodies).toEqual(bodies);
+  });
+
   test('one whose body finds no room is not saved, until a deleted one gives up its undo', async () => {
     const { device, storage } = await lived((first) => first.commitWithBodies(saveReport('old', 900)));
     device.reports.quota = 1000;

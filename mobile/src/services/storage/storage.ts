@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { ChangeWithBodies, Records } from '@/lib/records/collections';
 import { keysOf } from './copy';
 import type { JournalOptions } from './journal';
@@ -7,7 +8,7 @@ import { RecordStore, type SaveResult, type StoreState } from './recordStore';
 import { ReportBodies } from './reportBodies';
 import { SecondCopy } from './secondCopy';
 import type { Occasion } from './setAside';
-import type { Shelf } from './shelf';
+import type { Shelf, Turns } from './shelf';
 
 /** In characters, of up to three bytes each, so that the backup of the fullest store can be restored. */
 const REPORTS_CAPACITY = 50_000_000;
@@ -17,6 +18,8 @@ export interface Device extends Pick<JournalOptions, 'marker' | 'capacity' | 'wr
   area: KeyValueStore;
   secondShelf: Shelf;
   openReportShelves(): readonly Shelf[];
+  /** Shared by a browser's tabs, so that none sweeps away a body that another is about to refer to. */
+  reportTurns?: Turns;
   dropQuotes(): void;
   dropReplies(): Promise<unknown>;
   now(): string;
@@ -55,6 +58,7 @@ export class RecordStorage {
     });
     this.bodies = new ReportBodies({
       openShelves: device.openReportShelves,
+      inTurn: device.reportTurns ?? pLimit(1),
       recordsArea: device.area,
       needed: () => this.neededKeys(),
       sacrifices: [device.dropReplies, async () => this.forgetDeletedReports()],

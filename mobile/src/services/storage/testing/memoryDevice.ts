@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { markerIn, readerOf } from '../keyValue';
 import type { Shelf, ShelfWrite } from '../shelf';
 import { BROWSER_CAPACITY } from '../space';
@@ -43,6 +44,8 @@ export class MemoryShelf implements Shelf {
 }
 
 export class MemoryDevice {
+  private readonly reportTurns = pLimit(1);
+
   constructor(
     readonly disk = new MemoryDisk(),
     readonly second = new MemoryShelf(),
@@ -56,6 +59,7 @@ export class MemoryDevice {
       marker: markerIn(this.disk.area('marker')),
       secondShelf: this.second,
       openReportShelves: () => [this.reports],
+      reportTurns: this.reportTurns,
       capacity: BROWSER_CAPACITY,
       writer: nextWriter(),
       dropQuotes: this.disk.area('cache').clearAll,
