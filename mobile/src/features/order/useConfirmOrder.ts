@@ -109,7 +109,7 @@ export function useConfirmOrder({
     const context = currentOrderContext();
     const plan = planOrder(terms, { ...choices, fill: fill && agedFill(fill, context.now) }, context);
     if (!plan.preview.ok || plan.obstacle) return refuseHaptic();
-    if (plan.splits.length !== shown?.splits.length) return pause(t('splitsJoined'), terms.price);
+    if (plan.splits.length !== (shown?.splits.length ?? 0)) return pause(t('splitsJoined'), terms.price);
     return { plan, message: savedMessage(plan.trade, choices.editing !== undefined) };
   }
 

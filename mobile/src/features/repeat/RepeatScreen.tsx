@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ListScreen } from '@/components/screens/ListScreen';
 import { Screen } from '@/components/screens/Screen';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
@@ -14,7 +14,7 @@ import type { LedgerRow } from '@/lib/ledger';
 import type { ChangePlan } from '@/lib/ledgerChange/planChange';
 import type { Repeat } from '@/lib/records/repeat';
 import { refuseHaptic } from '@/services/haptics';
-import { getRecords, useLedger, useOpenForm } from '@/store/records';
+import { useLedger, useOpenForm, useRecords } from '@/store/records';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { describeRepeat } from '@/kits/transactions/describeRepeat';
@@ -30,8 +30,17 @@ export function RepeatScreen({ route: { params } }: ScreenProps<'Repeat'>): Reac
 
 function RepeatRoute({ params }: { params: RouteParams['Repeat'] }): ReactElement {
   const go = useGo();
-  const [saved] = useState(() => getRecords().repeats.find(({ id }) => id === params?.id));
-  if (params?.id === undefined || saved) return <RepeatPage params={params} saved={saved} />;
+  const saved = useRecords((records) => records.repeats.find(({ id }) => id === params?.id));
+  const [isDone, setDone] = useState(false);
+  // Leaves a render after the save, once the page's guard has stood down.
+  useEffect(() => {
+    if (isDone) go.popTo('Tabs', { screen: 'Portfolio' });
+  }, [isDone, go]);
+
+  if (params?.id === undefined || saved) {
+    // An undo, or another tab, moves where the repeat stands, and the dates on the page with it.
+    return <RepeatPage key={saved?.next} {...{ params, saved, isDone }} onDone={() => setDone(true)} />;
+  }
   const action = { label: t('startNew'), onPress: () => go.replace('Repeat') };
   return (
     <Screen title={t('continueTitle')}>
@@ -47,29 +56,25 @@ function rowsWritten(plan: ChangePlan | null): LedgerRow[] {
   return plan.preview.ledger.rows.filter((row) => written.has(row.tx));
 }
 
-function RepeatPage({
-  params,
-  saved,
-}: {
+interface PageProps {
   params: RouteParams['Repeat'];
   saved: Repeat | undefined;
-}): ReactElement {
+  isDone: boolean;
+  onDone: () => void;
+}
+
+function RepeatPage({ params, saved, isDone, onDone }: PageProps): ReactElement {
   useOpenForm();
   const go = useGo();
   const draft = useRepeat(params, saved);
   const { form, fields, result, change, currency } = draft;
   const { plan } = change;
   const [showsInputs, setShowsInputs] = useState(!saved);
-  const [isDone, setDone] = useState(false);
   const { dirtyFields } = useFormState({ control: form.control });
   const hasTypedText = Boolean(dirtyFields.amount || dirtyFields.qty || dirtyFields.fee || dirtyFields.items);
   usePreventRemove(hasTypedText && !isDone, async ({ data }) => {
     if (await confirmDiscard()) go.dispatch(data.action);
   });
-  // Leaves a render after the save, once the guard above has stood down.
-  useEffect(() => {
-    if (isDone) go.popTo('Tabs', { screen: 'Portfolio' });
-  }, [isDone, go]);
 
   const ledger = useLedger();
   const rows = useMemo(() => rowsWritten(plan), [plan]);
@@ -78,11 +83,11 @@ function RepeatPage({
   const isReadable = draft.terms !== undefined;
 
   async function record(): Promise<void> {
-    if (!draft.isBehind && (await change.save(t('saved', { trades })))) setDone(true);
+    if (!draft.isBehind && (await change.save(t('saved', { trades })))) onDone();
   }
 
   function remove(id: string): void {
-    if (saveWithUndo({ remove: { repeats: [id] } }, t('removed')).ok) setDone(true);
+    if (saveWithUndo({ remove: { repeats: [id] } }, t('removed')).ok) onDone();
   }
 
   const summary = saved && describeRepeat(saved, currency);
@@ -95,7 +100,14 @@ function RepeatPage({
         <ListRow
           icon="repeat"
           {...summary}
-          trailing={<Button variant="plain" label={t('change')} onPress={() => setShowsInputs(true)} />}
+          trailing={
+            <IconButton
+              icon="pencil"
+              tone="accent"
+              label={t('change')}
+              onPress={() => setShowsInputs(true)}
+            />
+          }
         />
       )}
       <RepeatOutcome draft={draft} />

@@ -34,7 +34,7 @@ export const t = defineStrings('repeat', {
   fractions: 'Fractions of a share',
   deposits: 'Deposit the money each time',
   depositsOff: 'The buys use the cash that you had on each date.',
-  change: 'Change',
+  change: 'Change the terms',
   remove: 'Remove this repeat',
   removed: 'Removed the repeat. Its transactions stay.',
 

@@ -27,7 +27,7 @@ export function describeRepeat(
       ? t('shares', { count: Number(size) === 1 ? 1 : 2, qty: format.quantity(size) })
       : format.money(size, currency);
   const assets = items.map(({ symbol, weightPct }) =>
-    items.length > 1 ? `${symbol} ${format.quantity(weightPct)}%` : symbol,
+    items.length > 1 ? `${symbol}\u00a0${format.quantity(weightPct)}%` : symbol,
   );
   const standing = today ? [t(next < today ? 'due' : 'next', { day: format.day(next) })] : [];
   return { title: t(type, { size: each, period: t(period) }), detail: [...standing, ...assets].join(' · ') };

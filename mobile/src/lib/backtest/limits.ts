@@ -1,9 +1,6 @@
 export const MIN_TRADING_DAYS = 30;
 export const MAX_YEARS = 100;
 
-/** Trading days over which a missing price is carried. */
-export const MAX_CARRIED_DAYS = 5;
-
 /** Calendar days by which history may start or end inside the range. */
 export const EDGE_DAYS = 7;
 export const MONTHLY_EDGE_DAYS = 31;

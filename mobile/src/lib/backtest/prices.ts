@@ -1,6 +1,7 @@
 import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
-import { EDGE_DAYS, MAX_CARRIED_DAYS } from './limits';
+import { MAX_CARRIED_DAYS } from '../tradingDays';
+import { EDGE_DAYS } from './limits';
 import type { DayRange } from './types';
 
 /** A plain array: copying into a typed one took as long as valuing the portfolio three times. */

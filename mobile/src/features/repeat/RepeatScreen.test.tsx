@@ -1,0 +1,48 @@
+import { act, screen } from '@testing-library/react-native';
+import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
+import { press, renderApp, type } from '@/navigation/testing/renderApp';
+import { commit, getRecords } from '@/store/records';
+import { resetStore } from '@/store/testing/resetStore';
+
+const STOPPED = {
+  ...{
+    id: 'plan',
+    type: 'buy',
+    items: [{ symbol: 'ALFA', weightPct: '100' }],
+    sizedBy: 'amount',
+    size: '500',
+  },
+  ...{
+    fee: '0',
+    fractional: true,
+    deposits: true,
+    period: 'monthly',
+    anchor: '2024-06-03',
+    next: '2024-12-03',
+  },
+} as const;
+
+beforeEach(() => {
+  resetStore({ put: { repeats: [STOPPED] } });
+  plugInStandIn().setStock('ALFA', { history: { close: Array.from({ length: 300 }, () => 100) } });
+});
+
+test('it says what is missing, and without deposits names the first buy that lacks cash', async () => {
+  await renderApp('Repeat', { symbol: 'ALFA' });
+  await press('Record');
+  await screen.findByText('Enter an amount or a quantity');
+  await type('Quantity', '2');
+  await screen.findByLabelText('12 deposits, $2,400.00');
+  await press('Deposit the money each time', 'switch');
+  await screen.findByText(/^Not enough cash.*1 Feb 2024/);
+  expect(screen.getByRole('button', { name: 'Record 12 buys' })).toBeDisabled();
+});
+
+test('a continued repeat follows its record, so that an undo skips no date', async () => {
+  await renderApp('Repeat', { id: 'plan' });
+  await screen.findByRole('button', { name: 'Record 2 buys' });
+  act(() => void commit({ put: { repeats: [{ ...STOPPED, next: '2024-11-03' }] } }));
+  await press('Record 3 buys');
+  await screen.findByText('Recorded 3 buys');
+  expect(getRecords().repeats).toMatchObject([{ anchor: '2024-06-03', next: '2025-02-03' }]);
+});
