@@ -49,3 +49,12 @@ export function indexOnOrBefore(days: ArrayLike<Day>, day: Day): number {
   }
   return low - 1;
 }
+
+/** Index of the first of the ascending `days` that is on or after `day`, or their length. */
+export function indexOnOrAfter(days: ArrayLike<Day>, day: Day): number {
+  const index = indexOnOrBefore(days, day);
+  return days[index] === day ? index : index + 1;
+}
+
+export const earliest = (...days: Day[]): Day => days.reduce((a, b) => (b < a ? b : a));
+export const latest = (...days: Day[]): Day => days.reduce((a, b) => (b > a ? b : a));

@@ -1,5 +1,6 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
+import { countWhile } from '@/lib/countWhile';
 import type { ChartAxis, ChartPanel, ChartSeries } from './types';
 
 const TICK_COUNT = 4;
@@ -25,14 +26,7 @@ export function horizontalScale(count: number, axis: ChartAxis, left: number, ri
     xOf: scale,
     indexAt(x) {
       const position = scale.invert(x);
-      let low = 0;
-      let high = count - 1;
-      while (low < high) {
-        const middle = (low + high) >>> 1;
-        if ((positionAt(middle) + positionAt(middle + 1)) / 2 <= position) low = middle + 1;
-        else high = middle;
-      }
-      return low;
+      return countWhile(count - 1, (at) => (positionAt(at) + positionAt(at + 1)) / 2 <= position);
     },
   };
 }

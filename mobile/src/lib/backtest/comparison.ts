@@ -1,4 +1,4 @@
-import { type Day, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
+import { type Day, daysBetween, earliest, indexOnOrBefore, latest } from '@stock-research/market/day';
 import { daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { ComparisonParams, Mix } from '../records/backtestParams';
@@ -59,11 +59,11 @@ export function* runComparison(
   currency: string,
 ): Sliced<ComparisonOutcome> {
   const series = seriesFor(lineupOf(params), histories, currency);
-  if ('code' in series) return { ok: false, problem: { ...series, workingRange: null } };
+  if ('code' in series) return { ok: false, problem: series };
   const all = [...series.assets, series.benchmark];
   const common = commonSpan(all);
-  const startDate = common.startDate > params.startDate ? common.startDate : params.startDate;
-  const endDate = common.endDate < params.endDate ? common.endDate : params.endDate;
+  const startDate = latest(common.startDate, params.startDate);
+  const endDate = earliest(common.endDate, params.endDate);
   const { mixes, ...wanted } = params;
   // With nothing left of the range, the refusal should be about the one that was asked for.
   const plan = startDate < endDate ? { ...wanted, startDate, endDate } : wanted;

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
+import { addDays, daysBetween, earliest, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { shiftMonths } from '../calendar';
 import type { BacktestParams } from '../records/backtestParams';
@@ -7,7 +7,7 @@ import { DAYS_PER_YEAR } from '../returns/irr';
 import { type AlignedPrices, alignPrices } from './align';
 import { MAX_YEARS } from './limits';
 import { priceSeries, type PriceSeries } from './prices';
-import type { BacktestProblem, DayRange, HistoryProblem } from './types';
+import type { BacktestProblem, DayRange } from './types';
 import { commonSpan, workingRange } from './workingRange';
 
 export type Histories = ReadonlyMap<string, History>;
@@ -36,15 +36,18 @@ export function seriesFor(
   lineup: Lineup,
   histories: Histories,
   currency: string,
-): { assets: PriceSeries[]; benchmark: PriceSeries } | HistoryProblem {
+): { assets: PriceSeries[]; benchmark: PriceSeries } | BacktestProblem {
+  const held = heldAssets(lineup.assets);
+  if (held.length === 0) return { code: 'noAssets' };
   const found = new Map<string, PriceSeries>();
   for (const symbol of symbolsNeeded(lineup)) {
     const history = histories.get(symbol);
-    if (!history?.dates.length) return { code: 'noHistory', symbol };
-    if (history.currency !== currency) return { code: 'otherCurrency', symbol, currency: history.currency };
+    if (!history?.dates.length) return { code: 'noHistory', symbol, workingRange: null };
+    if (history.currency !== currency)
+      return { code: 'otherCurrency', symbol, currency: history.currency, workingRange: null };
     found.set(symbol, priceSeries(history));
   }
-  const assets = heldAssets(lineup.assets).map(({ symbol }) => found.get(symbol)!);
+  const assets = held.map(({ symbol }) => found.get(symbol)!);
   return { assets, benchmark: found.get(lineup.benchmark)! };
 }
 
@@ -55,17 +58,13 @@ export function lastYearsRange(
   histories: Histories,
   currency: string,
 ): DayRange | BacktestProblem {
-  if (heldAssets(lineup.assets).length === 0) return { code: 'noAssets' };
   const series = seriesFor(lineup, histories, currency);
-  if ('code' in series) return { ...series, workingRange: null };
+  if ('code' in series) return series;
   const { endDate } = commonSpan([...series.assets, series.benchmark]);
   const { dates } = series.assets[0]!;
   const lastClose = dates[indexOnOrBefore(dates, endDate)] ?? endDate;
   // Returns are annualised from 365.25 days between two closes, which a calendar year can fall short of.
-  const wanted = [
-    shiftMonths(endDate, -12 * years),
-    addDays(lastClose, -Math.ceil(DAYS_PER_YEAR)),
-  ].sort()[0]!;
+  const wanted = earliest(shiftMonths(endDate, -12 * years), addDays(lastClose, -Math.ceil(DAYS_PER_YEAR)));
   return { startDate: dates[indexOnOrBefore(dates, wanted)] ?? wanted, endDate };
 }
 
@@ -74,9 +73,8 @@ export function longestCommonRange(
   histories: Histories,
   currency: string,
 ): DayRange | BacktestProblem {
-  if (heldAssets(lineup.assets).length === 0) return { code: 'noAssets' };
   const series = seriesFor(lineup, histories, currency);
-  if ('code' in series) return { ...series, workingRange: null };
+  if ('code' in series) return series;
   return workingRange(series.assets, series.benchmark) ?? { code: 'nothingInCommon' };
 }
 
@@ -86,12 +84,11 @@ export function prepareRun(
   currency: string,
 ): PreparedRun | BacktestProblem {
   const held = heldAssets(params.assets);
-  if (held.length === 0) return { code: 'noAssets' };
   if (held.length > MAX_ASSETS) return { code: 'tooManyAssets' };
   if (daysBetween(params.startDate, params.endDate) > MAX_YEARS * DAYS_PER_YEAR) return { code: 'tooLong' };
 
   const series = seriesFor(params, histories, currency);
-  if ('code' in series) return { ...series, workingRange: null };
+  if ('code' in series) return series;
   const aligned = alignPrices(series.assets, series.benchmark, params);
   if ('code' in aligned)
     return { ...aligned, workingRange: workingRange(series.assets, series.benchmark, params) };

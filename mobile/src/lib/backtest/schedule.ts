@@ -1,4 +1,5 @@
 import type { Day } from '@stock-research/market/day';
+import { countWhile } from '../countWhile';
 import {
   type BacktestPlan,
   type CalendarPeriod,
@@ -84,11 +85,5 @@ export function monthNumber({ year, month }: TradingMonth): number {
 
 /** The index of the last step on or before a trading day. */
 export function stepOn(steps: readonly Step[], day: number): number {
-  let [low, high] = [0, steps.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (steps[middle]!.day <= day) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
+  return countWhile(steps.length, (step) => steps[step]!.day <= day) - 1;
 }

@@ -3,6 +3,7 @@ import { currencySchema, daySchema, symbolSchema } from '@stock-research/market/
 import { z } from 'zod';
 import { backtestParamsSchema, REBALANCE_PERIODS } from '../records/backtestParams';
 import { MAX_ASSETS } from '../records/target';
+import { drawdownSchema } from '../returns/growth';
 
 // Ratios are fractions, money is an unrounded float, and lists by asset follow the order of `assets`.
 
@@ -58,13 +59,6 @@ const yearSchema = z.object({
   atEnd: standingSchema,
 });
 export type YearOutcome = z.infer<typeof yearSchema>;
-
-const drawdownSchema = z.object({
-  depth: z.number(),
-  peak: daySchema,
-  trough: daySchema,
-  recovery: daySchema.nullable(),
-});
 
 const periodSchema = endingSchema.extend({
   period: z.enum(REBALANCE_PERIODS),

@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { addDays, type Day, earliest, indexOnOrBefore, latest } from '@stock-research/market/day';
 import { DAYS_PER_YEAR } from '../returns/irr';
 import { MAX_YEARS, MIN_TRADING_DAYS } from './limits';
 import {
@@ -13,10 +13,9 @@ import {
 import type { DayRange } from './types';
 
 export function commonSpan(all: readonly PriceSeries[]): DayRange {
-  const endDate = all.map(({ dates }) => dates[dates.length - 1]!).sort()[0]!;
+  const endDate = earliest(...all.map(({ dates }) => dates.at(-1)!));
   const earliestAllowed = addDays(endDate, -Math.floor(MAX_YEARS * DAYS_PER_YEAR));
-  const starts = [earliestAllowed, ...all.map(({ dates }) => dates[0]!)].sort();
-  return { startDate: starts[starts.length - 1]!, endDate };
+  return { startDate: latest(earliestAllowed, ...all.map(({ dates }) => dates[0]!)), endDate };
 }
 
 function canStartOn(day: Day, all: readonly PriceSeries[]): boolean {

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { addDays, type Day, latest } from '@stock-research/market/day';
 import type { History, ReportedSplit } from '@stock-research/market/schemas';
 import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
 import { priceSymbolOn } from '../ledger/renames';
@@ -32,13 +32,12 @@ export interface PayoutSource {
 const CLOSE_DIGITS = 7;
 const FLOAT_NOISE = 1e-9;
 
-const storable = (figure: Decimal): string => figure.toDecimalPlaces(QUANTITY_DECIMALS).toFixed();
+const storable = (figure: number): string => new Decimal(figure).toDecimalPlaces(QUANTITY_DECIMALS).toFixed();
 
 /** A regular and a special dividend can share an ex-date. */
-function totalsByDate(history: History): Map<Day, Decimal> {
-  const totals = new Map<Day, Decimal>();
-  for (const { date, amount } of history.dividends ?? [])
-    totals.set(date, Decimal.add(totals.get(date) ?? 0, amount));
+function totalsByDate(history: History): Map<Day, number> {
+  const totals = new Map<Day, number>();
+  for (const { date, amount } of history.dividends ?? []) totals.set(date, (totals.get(date) ?? 0) + amount);
   return totals;
 }
 
@@ -58,9 +57,9 @@ function payoutsIn(
 ): Omit<Payout, 'symbol'>[] {
   const facts = factsOf(history.symbol);
   const lastDay = lastDayOf(history) ?? '';
-  const pricedUpTo = [lastDay, facts.quote?.exchangeDate ?? ''].sort()[1]!;
+  const pricedUpTo = latest(lastDay, facts.quote?.exchangeDate ?? '');
   const totals = [...totalsByDate(history)].filter(
-    ([date, amount]) => date > after && date <= pricedUpTo && amount.gt(0),
+    ([date, amount]) => date > after && date <= pricedUpTo && amount > 0,
   );
   if (totals.length === 0) return [];
   const book = symbolBook(records, history.symbol);
@@ -81,7 +80,7 @@ function payoutsIn(
     );
     // A dividend that was worked out from prices shares any split that they hide.
     if (counted === undefined && history.dividendsDerived) return { date };
-    const perShare = storable(amount.times(history.dividendsDerived ? told : 1).div(counted ?? 1));
+    const perShare = storable((amount * (history.dividendsDerived ? told : 1)) / (counted ?? 1));
     if (date > lastDay) return { date, perShare };
     const close = closeOn(history, date)?.close;
     const asTraded =
@@ -89,7 +88,7 @@ function payoutsIn(
     return {
       date,
       perShare,
-      close: asTraded ? storable(new Decimal(asTraded).toSignificantDigits(CLOSE_DIGITS)) : null,
+      close: asTraded ? storable(Number(asTraded.toPrecision(CLOSE_DIGITS))) : null,
     };
   });
 }

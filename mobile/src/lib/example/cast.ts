@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { addDays, type Day, earliest } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { shiftMonths } from '../calendar';
 import { PARTS } from '../commonFunds';
@@ -35,7 +35,7 @@ function firstSureDay({ dates, suspectedSplits }: History): Day {
 
 function castLedBy(lead: History, all: readonly History[], years: number, today: Day): Cast | undefined {
   const { currency } = lead;
-  const leadEnd = [lead.dates.at(-1)!, addDays(today, -1)].sort()[0]!;
+  const leadEnd = earliest(lead.dates.at(-1)!, addDays(today, -1));
   const start = shiftMonths(leadEnd, -12 * years);
   const members = all.filter(
     (history) =>
@@ -45,7 +45,7 @@ function castLedBy(lead: History, all: readonly History[], years: number, today:
   );
   if (members.length < LEAST_IN_CORE) return undefined;
   const cast = members.slice(0, MOST_IN_CORE + 1);
-  const end = [leadEnd, ...cast.map(({ dates }) => dates.at(-1)!)].sort()[0]!;
+  const end = earliest(leadEnd, ...cast.map(({ dates }) => dates.at(-1)!));
   const outsider = cast.length > LEAST_IN_CORE + 1 ? cast.pop() : undefined;
   return { core: cast, outsider, currency, start, end };
 }

@@ -11,7 +11,7 @@ import {
 import { LedgerRow, type Position, Sale } from './rows';
 import { Shares } from './shares';
 import type { Ledger, LedgerRefusal, LedgerPeriod } from './types';
-import { ONE, proportion, toDecimal, toUnits, type Units } from './units';
+import { minorUnitOf, ONE, proportion, toDecimal, toUnits, type Units } from './units';
 
 const TOO_LARGE = toUnits(`1${'0'.repeat(MAX_WHOLE_DIGITS)}`);
 
@@ -37,7 +37,7 @@ export class Book {
 
   constructor(from: Ledger) {
     this.currency = from.currency;
-    this.minorUnit = ONE / BigInt(10 ** minorUnits(from.currency));
+    this.minorUnit = minorUnitOf(from.currency);
     this.rows = from.rows.slice();
     this.earlier = from.periods.slice(0, -1);
     this.cash = from.rows.at(-1)?.cashUnits ?? 0n;

@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import type { Rename, Transaction } from '../records/transaction';
-import { compareReplayOrder } from './replayOrder';
+import { compareReplayOrder, rowsOf } from './replayOrder';
 import type { Ledger } from './types';
 
 /** Of one period's transactions, oldest first. */
@@ -8,9 +8,9 @@ export function renamesIn(transactions: readonly Transaction[]): Rename[] {
   return transactions.filter((tx) => tx.type === 'rename').sort(compareReplayOrder);
 }
 
-export function renamesOf({ rows, current }: Ledger, period = current): Rename[] {
+export function renamesOf(ledger: Ledger, period = ledger.current): Rename[] {
   const renames: Rename[] = [];
-  for (const { tx } of rows.slice(period.firstRow, period.endRow)) if (tx.type === 'rename') renames.push(tx);
+  for (const { tx } of rowsOf(ledger, period)) if (tx.type === 'rename') renames.push(tx);
   return renames;
 }
 

@@ -1,4 +1,5 @@
 import type { Day } from '@stock-research/market/day';
+import { countWhile } from '../countWhile';
 import type { Transaction } from '../records/transaction';
 import type { Ledger, LedgerRow, LedgerPeriod } from './types';
 
@@ -48,18 +49,6 @@ export function endOfDay(date: Day): Slot {
 export function rowsUpTo({ rows }: Ledger, { firstRow, endRow }: LedgerPeriod, slot: Slot): number {
   const isBefore = (index: number): boolean => compareReplayOrder(rows[firstRow + index]!.tx, slot) <= 0;
   return firstRow + countWhile(endRow - firstRow, isBefore);
-}
-
-/** A binary search: `holds` is true of the first so many indexes, and of no later one. */
-function countWhile(length: number, holds: (index: number) => boolean): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (holds(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 export function rowsOf(ledger: Ledger, period: LedgerPeriod = ledger.current): LedgerRow[] {

@@ -7,7 +7,6 @@ import { isTrade, symbolOf, TRANSACTION_TYPES, type TransactionType } from '../r
 export const TERMS = {
   sales: 1,
   purchases: -1,
-
   dividends: 1,
   interest: 1,
   fees: -1,

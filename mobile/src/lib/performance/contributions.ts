@@ -34,15 +34,7 @@ export type IncomeLine = z.infer<typeof incomeSchema>;
 
 const TERM_NAMES = Object.keys(TERMS) as Term[];
 
-const noTerms = (): Terms => ({
-  sales: 0,
-  purchases: 0,
-
-  dividends: 0,
-  interest: 0,
-  fees: 0,
-  tax: 0,
-});
+const noTerms = (): Terms => ({ sales: 0, purchases: 0, dividends: 0, interest: 0, fees: 0, tax: 0 });
 
 function withAmount(parts: Omit<Contribution, 'amount'>): Contribution {
   const { startValue, endValue } = parts;

@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { indexOnOrAfter, indexOnOrBefore } from '@stock-research/market/day';
 import type { DailyValues } from './dailyValues';
 import type { Version } from './sameMoney';
 
@@ -10,13 +10,13 @@ export function dailyDrift(
   { days, value, holdings, nameOf }: DailyValues,
   versions: readonly Version[],
 ): Float64Array {
-  const indexFrom = (day: Day): number => indexOnOrBefore(days, addDays(day, -1)) + 1;
   const valuesOf = new Map(holdings.map(({ symbol, values }) => [symbol, values]));
   const drift = new Float64Array(days.length);
 
   versions.forEach(({ since, items }, index) => {
-    const first = index === 0 ? 0 : indexFrom(since);
-    const until = index + 1 < versions.length ? indexFrom(versions[index + 1]!.since) : days.length;
+    const first = index === 0 ? 0 : indexOnOrAfter(days, since);
+    const until =
+      index + 1 < versions.length ? indexOnOrAfter(days, versions[index + 1]!.since) : days.length;
     // All that is not at its target is away from it, so only what the target's own assets cover is summed.
     let whole = 0;
     for (const { symbol, weightPct } of items) {
@@ -33,7 +33,8 @@ export function dailyDrift(
     }
   });
   for (const { gaps } of holdings) {
-    for (const { from, to } of gaps) drift.fill(NaN, indexFrom(from), indexOnOrBefore(days, to) + 1);
+    for (const { from, to } of gaps)
+      drift.fill(NaN, indexOnOrAfter(days, from), indexOnOrBefore(days, to) + 1);
   }
   return drift;
 }

@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { type Day, indexOnOrAfter, indexOnOrBefore } from '@stock-research/market/day';
 import { daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { Course } from './course';
@@ -55,6 +55,6 @@ export function pricedValues({ values, gaps }: Figures, days: readonly Day[]): F
   if (!values) return null;
   const priced = values.slice();
   for (const { from, to } of gaps)
-    priced.fill(NaN, indexOnOrBefore(days, addDays(from, -1)) + 1, indexOnOrBefore(days, to) + 1);
+    priced.fill(NaN, indexOnOrAfter(days, from), indexOnOrBefore(days, to) + 1);
   return priced.filter(Number.isFinite).length < 2 ? null : priced;
 }

@@ -1,12 +1,10 @@
-import type { Day } from '@stock-research/market/day';
+import { type Day, earliest } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
 import type { Pricing } from '../ledger/valuation';
 import { type Closes, NO_PRICES, type PriceSeries, withLatest } from './prices';
 
 /** How closely a quote's previous close must match the last close for the quote to be the next day's price. */
 const SAME_CLOSE = 1e-3;
-
-const noLaterThan = (today: Day, day: Day): Day => (day < today ? day : today);
 
 /** The holdings' closes up to their latest prices, so that the last day's value is the total on screen. */
 export function withLivePrices(
@@ -20,7 +18,7 @@ export function withLivePrices(
     const own = closes.get(symbol) ?? { ...NO_PRICES, factorOn: () => 1 };
     live.set(
       symbol,
-      withLatest(own, noLaterThan(today, pricing.day), pricing.price.toNumber() / own.factorOn(today)),
+      withLatest(own, earliest(today, pricing.day), pricing.price.toNumber() / own.factorOn(today)),
     );
   }
   return live;
@@ -36,7 +34,7 @@ export function withDividends(history: History, quote: Quote | undefined, today:
   if (quote.exchangeDate !== history.dates.at(-1) && !followsOn) return series;
   return withLatest(
     series,
-    noLaterThan(today, quote.exchangeDate),
+    earliest(today, quote.exchangeDate),
     (series.close.at(-1)! * quote.price) / lastClose,
   );
 }

@@ -1,4 +1,11 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import {
+  addDays,
+  type Day,
+  earliest,
+  indexOnOrAfter,
+  indexOnOrBefore,
+  latest,
+} from '@stock-research/market/day';
 import { shiftMonths } from '../calendar';
 import type { Flow } from '../returns/growth';
 import type { DailyValues } from './dailyValues';
@@ -48,16 +55,15 @@ export interface Window extends Span {
 
 /** Null where the period ends before the account starts, or starts after its last day. */
 export function windowOf({ days, flows }: DailyValues, span: Span): Window | null {
-  const from = span.from > days[0]! ? span.from : days[0]!;
-  const to = span.to < days.at(-1)! ? span.to : days.at(-1)!;
+  const from = latest(span.from, days[0]!);
+  const to = earliest(span.to, days.at(-1)!);
   if (from > to) return null;
-  const eve = addDays(from, -1);
-  const first = indexOnOrBefore(days, eve) + 1;
+  const first = indexOnOrAfter(days, from);
   const last = indexOnOrBefore(days, to);
   const hasOpening = first > 0;
   const offset = hasOpening ? first - 1 : 0;
   const points = days.slice(offset, last + 1);
-  if (hasOpening) points[0] = eve;
+  if (hasOpening) points[0] = addDays(from, -1);
   const inside = flows.filter(({ day }) => day >= first && day <= last);
   return {
     from,

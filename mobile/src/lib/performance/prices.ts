@@ -1,4 +1,13 @@
-import { addDays, type Day, dayNumber, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
+import {
+  addDays,
+  type Day,
+  dayNumber,
+  daysBetween,
+  earliest,
+  indexOnOrAfter,
+  indexOnOrBefore,
+  latest,
+} from '@stock-research/market/day';
 
 export interface PriceSeries {
   dates: readonly Day[];
@@ -56,11 +65,7 @@ export const NO_PRICES: PriceSeries = { dates: [], close: [] };
 export function clipSpans<Item extends Span>(spans: readonly Item[], within: Span): Item[] {
   return spans
     .filter(({ from, to }) => from <= within.to && to >= within.from)
-    .map((span) => ({
-      ...span,
-      from: span.from > within.from ? span.from : within.from,
-      to: span.to < within.to ? span.to : within.to,
-    }));
+    .map((span) => ({ ...span, from: latest(span.from, within.from), to: earliest(span.to, within.to) }));
 }
 
 export function isPricedOn(gaps: readonly Span[], day: Day): boolean {
@@ -95,13 +100,12 @@ export function indexesOf(some: readonly Day[], days: readonly Day[]): number[] 
 
 /** From the first of the ascending `ownDays` to the last. */
 export function calendarOf(ownDays: readonly Day[], series: readonly PriceSeries[]): Calendar {
-  const eve = addDays(ownDays[0]!, -1);
   let trading: Day[] = [];
   for (const { dates } of series) {
     trading = withDays(
       trading,
       dates,
-      indexOnOrBefore(dates, eve) + 1,
+      indexOnOrAfter(dates, ownDays[0]!),
       indexOnOrBefore(dates, ownDays.at(-1)!),
     );
   }
@@ -121,7 +125,7 @@ export function dailyPrices(
   const gaps: Span[] = jumps.map((day) => ({ from: day, to: day }));
   if (!dates[0] || dates[0] > first) gaps.push({ from: first, to: dates[0] ? addDays(dates[0], -1) : last });
 
-  let next = indexOnOrBefore(dates, addDays(first, -1)) + 1;
+  let next = indexOnOrAfter(dates, first);
   let price = close[next - 1] ?? NaN;
   let pricedOn = next > 0 ? dayNumber(dates[next - 1]!) : NaN;
   for (let day = 0; day < days.length; day++) {

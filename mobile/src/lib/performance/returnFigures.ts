@@ -1,8 +1,7 @@
 import { type Day, daysBetween } from '@stock-research/market/day';
-import { daySchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import { returnsByYear, tradingMonths } from '../returns/calendarReturns';
-import { datedFall, deepestFalls, type Growth } from '../returns/growth';
+import { datedFall, deepestFalls, drawdownSchema, type Growth } from '../returns/growth';
 import { moneyWeightedReturn, periodsPerYear, riskOf } from '../returns/measures';
 import { DAYS_PER_YEAR } from '../returns/irr';
 import type { DailyValues } from './dailyValues';
@@ -22,9 +21,7 @@ export const returnsSchema = z.object({
   /** Null with fewer than two trading days' returns. */
   volatility: rate.nullable(),
   maxDrawdown: rate,
-  drawdowns: z.array(
-    z.object({ depth: rate, peak: daySchema, trough: daySchema, recovery: daySchema.nullable() }),
-  ),
+  drawdowns: z.array(drawdownSchema),
   years: z.array(
     z.object({ year: z.int(), partial: z.boolean(), rate, months: z.array(rate.nullable()).length(12) }),
   ),

@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { type Day, indexOnOrAfter } from '@stock-research/market/day';
 import type { Weight } from '../records/target';
 import { type Growth, growthOf } from '../returns/growth';
 import { type Course, gainOf } from './course';
@@ -38,7 +38,7 @@ interface Leg {
 
 /** The first trading day on which a version is in force. The weights are set at its close, and earn the next move. */
 function firstCloseOf({ days, tradingDays }: DailyValues, since: Day): number {
-  const first = indexOnOrBefore(days, addDays(since, -1)) + 1;
+  const first = indexOnOrAfter(days, since);
   return first === 0 ? 0 : (tradingDays.find((day) => day >= first) ?? days.length);
 }
 

@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { addDays, type Day, earliest, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { Decimal, roundMoney, sum } from '../money';
 import { closeFills, type FillResult, type NoFill } from '../order/fill';
@@ -90,7 +90,7 @@ function tradingDayFor(due: Day, assets: readonly Asset[]): Day | RepeatProblem 
 
 /** The last day on which all of these have a final close. */
 export function lastCommonClose(histories: readonly History[], today: Day): Day {
-  return [addDays(today, -1), ...histories.flatMap(({ dates }) => dates.at(-1) ?? [])].sort()[0]!;
+  return earliest(addDays(today, -1), ...histories.flatMap(({ dates }) => dates.at(-1) ?? []));
 }
 
 /** The ordinary transactions that a repeat comes to, from its `next` date up to `until`. Each is at a close, as traded. */

@@ -1,4 +1,6 @@
 import type { Day } from '@stock-research/market/day';
+import { daySchema } from '@stock-research/market/schemas';
+import { z } from 'zod';
 
 /** A move this small is float error, not a fall. */
 const NOISE = 1e-10;
@@ -100,12 +102,13 @@ export function deepestFalls({ drawdown }: Growth): Episode[] {
   return episodes;
 }
 
-export interface Drawdown {
-  depth: number;
-  peak: Day;
-  trough: Day;
-  recovery: Day | null;
-}
+export const drawdownSchema = z.object({
+  depth: z.number(),
+  peak: daySchema,
+  trough: daySchema,
+  recovery: daySchema.nullable(),
+});
+export type Drawdown = z.infer<typeof drawdownSchema>;
 
 export function datedFall({ depth, peak, trough, recovery }: Episode, days: readonly Day[]): Drawdown {
   return {

@@ -1,4 +1,4 @@
-import { type Day, indexOnOrBefore, weekdaysBetween } from '@stock-research/market/day';
+import { type Day, indexOnOrBefore, latest, weekdaysBetween } from '@stock-research/market/day';
 import type { History, Quote, ReportedSplit } from '@stock-research/market/schemas';
 import { isSameRatio, nearestSplitRatio } from '@stock-research/market/splitRatio';
 import type { SymbolBook } from './symbolBook';
@@ -48,7 +48,7 @@ export function isSameSplit(a: ReportedSplit, b: ReportedSplit, history?: Histor
 
 /** Oldest first. A split that is only announced is left out. */
 export function reportedSplits({ quote, history }: MarketFacts): ReportedSplit[] {
-  const pricedUpTo = [sharesDayOf(history), quote?.exchangeDate ?? ''].sort()[1]!;
+  const pricedUpTo = latest(sharesDayOf(history), quote?.exchangeDate ?? '');
   const known: ReportedSplit[] = [];
   for (const split of [...(history?.splits ?? []), ...(quote?.splits ?? [])]) {
     const isNews = !known.some((other) => isSameSplit(split, other, history));

@@ -1,6 +1,6 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { ratioOfFactor, ratioParts } from '@stock-research/market/splitRatio';
-import { afterSplit, toDecimal, toUnits } from '../ledger/units';
+import { afterSplit, toUnits, unitsText } from '../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../money';
 import type { ChangeDraft } from '../records/collections';
 import type { Trade } from '../records/transaction';
@@ -25,7 +25,7 @@ export function restated<Figures extends Pick<Trade, 'qty' | 'price'>>(
 ): Figures {
   return {
     ...trade,
-    qty: toDecimal(afterSplit(toUnits(trade.qty), ratio)).toString(),
+    qty: unitsText(afterSplit(toUnits(trade.qty), ratio)),
     price: priceAfterSplit(trade.price, ratio),
   };
 }

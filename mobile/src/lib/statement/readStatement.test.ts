@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { unitsText } from '../ledger/units';
 import { Decimal } from '../money';
-import { unitsText } from './figures';
 import { importText, planOf, read, told } from './testing/importText';
 
 const SIGNED = 'Date,Action,Symbol,Description,Quantity,Price,Fees,Amount';

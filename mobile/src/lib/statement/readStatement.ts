@@ -1,8 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { DecimalMark } from '@stock-research/market/numberText';
 import { currencySchema } from '@stock-research/market/schemas';
-import { ONE } from '../ledger/units';
-import { minorUnitOf } from './figures';
+import { minorUnitOf, ONE } from '../ledger/units';
 import { type ColumnChoices, type Layout, layOut } from './layout/layout';
 import { decimalMarksOf, examineSpelling, type Questions, type Spelling } from './layout/spelling';
 import { type FileProblem, findTables, type SourceTables } from './layout/tables';

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { addDays, type Day, earliest } from '@stock-research/market/day';
 import type { DailyValues } from '../performance/dailyValues';
 import type { Span } from '../performance/prices';
 
@@ -13,7 +13,7 @@ export function accountsOf(dailies: readonly DailyValues[]): Account[] {
   for (const daily of [...dailies].reverse()) {
     const [from, last] = [daily.days[0]!, daily.days.at(-1)!];
     const eve: Day = accounts[0] ? addDays(accounts[0].from, -1) : last;
-    const to = eve < last ? eve : last;
+    const to = earliest(eve, last);
     if (from <= to) accounts.unshift({ daily, from, to });
   }
   return accounts;

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { addDays, type Day, latest } from '@stock-research/market/day';
 import type { Span } from '../performance/prices';
 import type { Target } from '../records/target';
 import type { TrackerEntry } from '../records/trackerEntry';
@@ -37,7 +37,7 @@ export function periodsOf(target: Target, entries: readonly TrackerEntry[]): Str
 /** Today, unless a journey west or a restored backup has left the last event dated later. */
 export function lastDayOf(period: StrategyPeriod, today: Day): Day {
   const lastDate = period.events.at(-1)?.date ?? period.start;
-  return lastDate > today ? lastDate : today;
+  return latest(lastDate, today);
 }
 
 /** The days of these consecutive periods. The day of a reset is the next period's. */

@@ -1,3 +1,4 @@
+import { countWhile } from '@/lib/countWhile';
 import { applyChanges } from '@/lib/records/changes';
 import type { Records } from '@/lib/records/collections';
 import { unpack, type LoggedChange } from './changeLog';
@@ -18,12 +19,5 @@ export function findObstacle(
     recordsBefore.push(applyChanges(after, [unpack(wayBack!, after)]));
   }
 
-  let low = 0;
-  let high = standing.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (works(recordsBefore[middle]!)) high = middle;
-    else low = middle + 1;
-  }
-  return standing[low];
+  return standing[countWhile(standing.length, (at) => !works(recordsBefore[at]!))];
 }

@@ -1,7 +1,7 @@
-import { toUnits, type Units } from '../../ledger/units';
+import { minorUnitOf, toUnits, type Units } from '../../ledger/units';
 import type { RowDraft } from '../../records/collections';
 import { TRANSACTION_TYPES, type TransactionType, TYPE_NAMES } from '../../records/transactionTypes';
-import { minorUnitOf, worth } from '../figures';
+import { worth } from '../figures';
 import type { PlannedRow } from './plannedRow';
 
 /** What a transaction adds to cash. */

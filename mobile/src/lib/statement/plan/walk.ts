@@ -1,6 +1,5 @@
-import { ONE, toUnits, type Units } from '../../ledger/units';
+import { magnitude, ONE, toUnits, type Units, unitsText } from '../../ledger/units';
 import type { RowDraft } from '../../records/collections';
-import { magnitude, unitsText } from '../figures';
 import { termsFor } from '../rows/pricing';
 import type { Opening } from './gaps';
 import { Holdings } from './holdings';

@@ -1,6 +1,6 @@
 import { addDays, daysBetween } from '@stock-research/market/day';
-import { toFloat, type Units } from '../../ledger/units';
-import { minorUnitOf, roundTo } from '../figures';
+import { minorUnitOf, toFloat, type Units } from '../../ledger/units';
+import { roundTo } from '../figures';
 import type { Line } from './line';
 
 const RATE_TOLERANCE = 0.02;

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '@stock-research/market/day';
-import { ONE, toFloat, type Units } from '../../ledger/units';
-import { magnitude, worth } from '../figures';
+import { magnitude, ONE, toFloat, type Units } from '../../ledger/units';
+import { worth } from '../figures';
 import type { Meaning } from '../vocabulary/actions';
 import type { Line } from './line';
 

@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
 import { provenDecimalMark, readNumberText } from '@stock-research/market/numberText';
-import { ONE, toUnits, type Units } from '../../ledger/units';
+import { magnitude, ONE, toUnits, type Units } from '../../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../../money';
-import { magnitude, worth } from '../figures';
+import { worth } from '../figures';
 import type { Role } from '../vocabulary/columns';
 import { currencyNamed } from '../vocabulary/currencies';
 import type { RowAction, RowActions } from './rowAction';

@@ -1,6 +1,6 @@
+import { unitsText } from '../../ledger/units';
 import type { RowDraft } from '../../records/collections';
 import { type Dividend, ORIGIN_KINDS, type PriceOrigin, type Trade } from '../../records/transaction';
-import { unitsText } from '../figures';
 import type { Role } from '../vocabulary/columns';
 import type { RowCells } from './rowCells';
 

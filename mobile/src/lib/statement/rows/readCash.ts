@@ -1,7 +1,7 @@
-import { ONE, type Units } from '../../ledger/units';
+import { magnitude, ONE, type Units, unitsText } from '../../ledger/units';
 import { minorUnits } from '../../money';
 import type { RowDraft } from '../../records/collections';
-import { magnitude, roundTo, unitsText, worth } from '../figures';
+import { roundTo, worth } from '../figures';
 import { meaningOf } from '../vocabulary/actions';
 import type { Line } from './line';
 import { addDividendDetails } from './ownFields';

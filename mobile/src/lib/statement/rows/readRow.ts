@@ -1,9 +1,9 @@
 import { normalizeSymbol, ratioSchema, symbolSchema } from '@stock-research/market/schemas';
 import { readTextCell } from '@stock-research/market/csv';
 import { readClock } from '@stock-research/market/table/dates';
-import type { Units } from '../../ledger/units';
+import { magnitude, type Units } from '../../ledger/units';
 import { MAX_NOTE_LENGTH } from '../../records/fields';
-import { magnitude, roundTo } from '../figures';
+import { roundTo } from '../figures';
 import type { Meaning } from '../vocabulary/actions';
 import type { Role } from '../vocabulary/columns';
 import type { Habits } from './habits';
