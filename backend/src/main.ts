@@ -25,10 +25,12 @@ interface OpenSource {
   afterStart?(): Promise<void>;
 }
 
+const FINDING_WORDS = { fault: 'Cannot read', notice: 'Rescaled', unused: 'Not used in' };
+
 async function listBadFiles(folder: DataFolder): Promise<void> {
   let count = 0;
   for await (const { kind, text } of checkFolder(folder)) {
-    console.warn(`${kind === 'fault' ? 'Cannot read' : 'Rescaled'} ${text}`);
+    console.warn(`${FINDING_WORDS[kind]} ${text}`);
     if (kind === 'fault') count++;
   }
   console.log(`Checked every file: ${count === 0 ? 'all can be read' : `${count} to fix, listed above`}.`);

@@ -4,24 +4,35 @@ import { performance } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 import type { DataFolder } from './dataFolder';
 import type { FileKind } from './directory';
-import { FileError, unlessUnreadable, unreadable } from './fileError';
+import { FileError, quoted, unlessUnreadable, unreadable } from './fileError';
 
 const BUSY_MS = 20;
 const MAX_RESTS = 50;
+const SYMBOLS_NAMED = 10;
 
 export interface Finding {
-  /** `notice` is for a file that is served all the same. */
-  kind: 'fault' | 'notice';
+  /** `notice` is for a file that is served all the same, and `unused` for rows that apply to none. */
+  kind: 'fault' | 'notice' | 'unused';
   text: string;
 }
 
 const fault = (text: string): Finding => ({ kind: 'fault', text });
 
+/** A mistyped symbol would otherwise lose its split without a word. */
+function unusedSplits(folder: DataFolder, names: string[]): Finding[] {
+  const { bySymbol } = folder.directory();
+  const unused = [...folder.splits(names).keys()].filter((symbol) => !bySymbol.has(symbol));
+  const named = unused.slice(0, SYMBOLS_NAMED).map(quoted).join(', ');
+  const more = unused.length > SYMBOLS_NAMED ? ` and ${unused.length - SYMBOLS_NAMED} more` : '';
+  return named ? [{ kind: 'unused', text: `${names[0]}: no price file is named ${named}${more}.` }] : [];
+}
+
 function findingsOf(folder: DataFolder, kind: FileKind, names: string[], symbol?: string): Finding[] {
   try {
     if (kind === 'symbols' || kind === 'splits') {
       const badRows = [...folder[kind](names).values()].filter((row) => row instanceof FileError);
-      return badRows.map((row) => fault(unreadable(names[0]!, row).message));
+      const faults = badRows.map((row) => fault(unreadable(names[0]!, row).message));
+      return kind === 'splits' ? [...faults, ...unusedSplits(folder, names)] : faults;
     }
     if (kind === 'daily' || kind === '1m' || kind === '5m') {
       const { notes } = folder.lastClose[kind === 'daily' ? kind : 'intraday'](

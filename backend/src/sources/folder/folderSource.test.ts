@@ -234,16 +234,18 @@ test('splits.csv gives splits as people write them, is picked up, and a bad row 
   await assert.rejects(source.history({ symbol: 'F' }), /splits.csv, line 7: "four" is not a ratio/);
 });
 
-test('the start-up check says what was rescaled, what is not UTF-8 and which column to rename', async (t) => {
+test('the start-up check says what was rescaled or not used, what is not UTF-8 and which column to rename', async (t) => {
   const { folder } = folderWith(t, {
     'A.csv': 'Date,Close\n2025-01-08,100\n2025-01-09,1\n2025-01-10,100',
     'B.csv': Buffer.from(`\ufeff${PRICES}`, 'utf16le'),
     'C.csv': Buffer.from('Date,Clôture\n2025-01-10,1', 'latin1'),
     'D.csv': 'Date,Level,Note\n2025-01-10,1,',
+    'splits.csv': 'symbol,date,ratio\nA,2020-01-02,2:1\nAA,2021-01-04,2:1',
   });
   const findings = [];
   for await (const { kind, text } of checkFolder(folder)) findings.push(`${kind} ${text}`);
   const expected = [
+    /^unused splits.csv: no price file is named "AA"/,
     /^notice A.csv: prices of 2025-01-09 are 100 times off/,
     /^fault B.csv: it is not UTF-8 text; save it/,
     /^fault C.csv: it is not UTF-8 text; save it/,
