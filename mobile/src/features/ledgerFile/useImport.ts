@@ -2,12 +2,15 @@ import type { ReportedSplit } from '@stock-research/market/schemas';
 import { useMemo, useState } from 'react';
 import { useHistories } from '@/hooks/queries/history';
 import { useToday } from '@/hooks/useToday';
+import { currentContext } from '@/kits/ledgerChange/changeContext';
 import { type ReviewedChange, useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
+import { planChange } from '@/lib/ledgerChange/planChange';
 import type { Spelling } from '@/lib/statement/layout/spelling';
 import { type ShareGap, shareGaps } from '@/lib/statement/plan/gaps';
 import {
   type ImportChoices,
+  type ImportContext,
   type ImportPlan,
   NO_IMPORT_CHOICES,
   planImport,
@@ -28,6 +31,9 @@ import { useSliced } from './useSliced';
 
 /** Reading takes about this share of the time, and planning the rest. */
 const READING_SHARE = 0.65;
+
+const dividendsWith: ImportContext['dividendsWith'] = (draft) =>
+  planChange(draft, currentContext()).dividends;
 
 interface Answers extends Spelling, ImportChoices {
   omittedAccounts: readonly string[];
@@ -118,7 +124,7 @@ export function useImport(file: StatementFile): Import {
       if (!contents || hasCurrencyClash) return null;
       const splits = JSON.parse(splitsText) as [string, ReportedSplit[]][];
       const notes = { deposit: t('depositNote'), opening: t('openingNote') };
-      const context = { ledger, dismissals, reportedSplits: new Map(splits), notes };
+      const context = { ledger, dismissals, reportedSplits: new Map(splits), notes, dividendsWith };
       return () =>
         planImport(contents, { keepRepeats, keepCash, addDeposits, openings, unknownCosts }, context);
     }, [
@@ -138,10 +144,7 @@ export function useImport(file: StatementFile): Import {
   const reviewed = useReviewedChange(plan?.draft ?? null, { skipsRepeats: true });
   const { plan: joined, loading } = reviewed;
   const gaps = useMemo(
-    () =>
-      joined && !loading && !joined.preview.ok
-        ? shareGaps(ledger, joined.change.put?.transactions ?? [])
-        : [],
+    () => (joined && !loading && !joined.preview.ok ? shareGaps(ledger, joined.change) : []),
     [joined, loading, ledger],
   );
   const { questions: splitQuestions } = useSplitQuestions({ held: symbols, change: joined?.change });

@@ -6,6 +6,7 @@ import type { JoinContext } from '../splits/joinSplits';
 import type { SplitRecords } from '../splits/symbolBook';
 import { payoutsOf } from './payouts';
 import { type DividendBook, type DueDividend, reckonDividends } from './reckon';
+import { inForce } from './rows';
 
 type Market = Pick<JoinContext, 'ledger' | 'factsOf' | 'earlier'>;
 
@@ -33,8 +34,7 @@ export function dividendBook(
           factsOf,
         })
       : [];
-  const dismissals = records.dismissals.filter(({ period: since = Infinity }) => since >= periods.length - 1);
-  return { rows, payouts, dismissals, setting, currency };
+  return { rows, payouts, dismissals: inForce(records.dismissals, periods.length - 1), setting, currency };
 }
 
 /** The current period's reported dividends that were earned but are not in the ledger, oldest first. */

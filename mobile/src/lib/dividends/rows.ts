@@ -2,7 +2,7 @@ import type { Day } from '@stock-research/market/day';
 import { ONE, proportion, toDecimal, toUnits, type Units } from '../ledger/units';
 import { minorUnits } from '../money';
 import type { RowDraft } from '../records/collections';
-import type { Dividend, Trade, Transaction } from '../records/transaction';
+import type { Dismissal, Dividend, Trade, Transaction } from '../records/transaction';
 import { symbolOf } from '../records/transactionTypes';
 
 /** A dividend that knows which reported one it is. */
@@ -15,6 +15,10 @@ export const isAnswer = (tx: Transaction): tx is Answer =>
 export const isFollowing = (tx: Transaction): tx is Following => isAnswer(tx) && tx.perShare !== undefined;
 export const isReinvestment = (tx: Transaction): tx is Trade & { reinvests: Day } =>
   tx.type === 'buy' && tx.reinvests !== undefined;
+
+/** A reset makes the dividends that were kept out before it due again. */
+export const inForce = (dismissals: readonly Dismissal[], period: number): Dismissal[] =>
+  dismissals.filter(({ period: since = period }) => since >= period);
 
 /** Also the id of the row that records it, the same everywhere, so that two browser tabs record it once. */
 export const payoutKey = (symbol: string, exDate: Day): string => `dividend:${symbol}:${exDate}`;

@@ -1,4 +1,5 @@
 import { writeCsv } from '@stock-research/market/csv';
+import { inForce } from '../dividends/rows';
 import type { Ledger } from '../ledger';
 import type { Dismissal, Transaction } from '../records/transaction';
 import { isTrade, valuesOf } from '../records/transactionTypes';
@@ -62,9 +63,11 @@ export function writeLedgerFile(
   const transactions = rows.map(({ tx, period }, index): Values => {
     return { ...valuesIn(tx), currency, entryOrder: String(index + 1), periodNumber: String(period + 1) };
   });
-  const keptOut = dismissals
-    .filter(({ period = current.index }) => period >= current.index)
-    .map((dismissal): Values => ({ ...dismissal, currency, type: DISMISSAL_TYPES[dismissal.kind] }));
+  const keptOut = inForce(dismissals, current.index).map((dismissal): Values => ({
+    ...dismissal,
+    currency,
+    type: DISMISSAL_TYPES[dismissal.kind],
+  }));
   const columns = Object.entries(COLUMNS);
   const lines = [...transactions, ...keptOut].map((values) =>
     columns.map(([name, [, write]]) => write(values[name as keyof Values] ?? '')),

@@ -81,7 +81,10 @@ function withdrawingSplits(change: Change, { records, newId }: JoinContext): Cha
 }
 
 /** The market's facts as they will be once the investor's answers are those of `after`. */
-function answeredAs(after: Records, { factsOf }: JoinContext): JoinContext['factsOf'] {
+export function answeredAs(
+  after: Records,
+  { factsOf }: Pick<JoinContext, 'factsOf'>,
+): JoinContext['factsOf'] {
   const statements = statementsBySymbol(after);
   return (symbol) => {
     const { quote, history } = factsOf(symbol);

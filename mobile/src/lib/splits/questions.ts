@@ -2,11 +2,12 @@ import type { Day } from '@stock-research/market/day';
 import type { History, ReportedSplit } from '@stock-research/market/schemas';
 import { relativeGap } from '@stock-research/market/splitRatio';
 import { Shares } from '../ledger/shares';
+import type { Records } from '../records/collections';
 import type { Trade } from '../records/transaction';
 import { type Agreement, agreementOf, DAY_RANGE, isOwnTrade, productOf } from './agreement';
 import { judgeSplits, namesHeld } from './followShares';
 import type { MarketFacts } from './reported';
-import type { SymbolBook } from './symbolBook';
+import { type SymbolBook, symbolBook } from './symbolBook';
 
 type CheckedTrade = Agreement & { trade: Trade };
 
@@ -138,4 +139,21 @@ export function ledgerQuestion(book: SymbolBook, facts: MarketFacts): SplitQuest
   const question = findQuestion(book, facts);
   if (history) lastChecks.set(history, { inputs, question });
   return question;
+}
+
+/** Of the symbols that are quoted in the base currency, in each of `periods`. Undefined is the current one. */
+export function ledgerQuestions(
+  symbols: readonly string[],
+  records: Records,
+  factsOf: (symbol: string) => MarketFacts,
+  periods: readonly (number | undefined)[] = [undefined],
+): SplitQuestion[] {
+  return symbols.flatMap((symbol) => {
+    const facts = factsOf(symbol);
+    if ((facts.history ?? facts.quote)?.currency !== records.settings.baseCurrency) return [];
+    return periods.flatMap((period) => {
+      const question = ledgerQuestion(symbolBook(records, symbol, period), facts);
+      return question ? [{ ...question, period }] : [];
+    });
+  });
 }

@@ -13,9 +13,8 @@ import type { Settings } from '../../records/settings';
 import { transactionSchema } from '../../records/transaction';
 import { finish } from '../../slices';
 import { answerHistory, statementsBySymbol } from '../../splits/answers';
-import { ledgerQuestion } from '../../splits/questions';
+import { ledgerQuestions } from '../../splits/questions';
 import { reportedSplits } from '../../splits/reported';
-import { symbolBook } from '../../splits/symbolBook';
 import { type Told, tellSplits } from '../../splits/tellSplits';
 import { type ImportChoices, NO_IMPORT_CHOICES, planImport } from '../../statement/plan/planImport';
 import { read, TODAY } from '../../statement/testing/importText';
@@ -97,6 +96,7 @@ export class Investor {
           ledger,
           dismissals: records.dismissals,
           reportedSplits: new Map(splits),
+          dividendsWith: (draft) => planChange(draft, context).dividends,
           notes: { deposit: 'needed', opening: 'opening' },
         },
       ),
@@ -111,9 +111,7 @@ export class Investor {
 
   questions() {
     const { ledger, records, factsOf } = this.context();
-    return heldSymbols(ledger).flatMap(
-      (symbol) => ledgerQuestion(symbolBook(records, symbol), factsOf(symbol)) ?? [],
-    );
+    return ledgerQuestions(heldSymbols(ledger), records, factsOf);
   }
 
   /** Performance from the first row to `lastDay`. */

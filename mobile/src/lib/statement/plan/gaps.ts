@@ -1,14 +1,15 @@
 import type { Day } from '@stock-research/market/day';
 import { ratioParts } from '@stock-research/market/splitRatio';
+import type { JoinedDividends } from '../../dividends/joinDividends';
 import { compareReplayOrder, type Ledger, type LedgerRow, rowsOf } from '../../ledger';
 import { ONE, toUnits, type Units } from '../../ledger/units';
-import type { RowDraft } from '../../records/collections';
-import type { Transaction } from '../../records/transaction';
+import type { Change, RowDraft } from '../../records/collections';
 import { unitsText } from '../figures';
 import { termsFor } from '../rows/pricing';
 import { Holdings } from './holdings';
 import type { PlannedRow } from './plannedRow';
 import type { SplitDraft } from './shareEvents';
+import { cashChangeOf } from './totals';
 
 /** A deposit that the history lacks, to go just before `before`. */
 export interface CashGap {
@@ -16,8 +17,26 @@ export interface CashGap {
   amount: Units;
 }
 
+type CashRow = Pick<LedgerRow, 'tx' | 'cashChangeUnits'>;
+
+/** The ledger's rows once the reported dividends among them have followed an import, or made way for its own. */
+export function afterFollowing(
+  recorded: readonly CashRow[],
+  { changed, removed }: JoinedDividends,
+  minorUnit: Units,
+): CashRow[] {
+  const cashById = new Map([
+    ...changed.map((tx) => [tx.id, cashChangeOf(tx, minorUnit)] as const),
+    ...removed.map((tx) => [tx.id, 0n] as const),
+  ]);
+  return recorded.map(({ tx, cashChangeUnits }) => ({
+    tx,
+    cashChangeUnits: cashById.get(tx.id) ?? cashChangeUnits,
+  }));
+}
+
 /** The least that must be paid in, and as late as can be, for cash never to run short. `rows` are in entry order. */
-export function cashGaps(rows: readonly PlannedRow[], recorded: readonly LedgerRow[]): CashGap[] {
+export function cashGaps(rows: readonly PlannedRow[], recorded: readonly CashRow[]): CashGap[] {
   const gaps: CashGap[] = [];
   let cash = 0n;
   let dayStart: PlannedRow | undefined;
@@ -88,11 +107,12 @@ function beforeSplits(qty: Units, splits: readonly Pick<SplitDraft, 'ratio'>[]):
   }, qty);
 }
 
-/** What must have been held for every sale to be possible, once `added` joins the current period. */
-export function shareGaps(ledger: Ledger, added: readonly Transaction[]): ShareGap[] {
+/** What must have been held for every sale to be possible, once a change is made to the current period. */
+export function shareGaps(ledger: Ledger, { put, remove }: Change): ShareGap[] {
+  const added = put?.transactions ?? [];
   if (added.some(({ type }) => type === 'reset')) return [];
-  const addedIds = new Set(added.map(({ id }) => id));
-  const kept = rowsOf(ledger).flatMap(({ tx }) => (tx.type === 'reset' || addedIds.has(tx.id) ? [] : tx));
+  const replaced = new Set([...added.map(({ id }) => id), ...(remove?.transactions ?? [])]);
+  const kept = rowsOf(ledger).flatMap(({ tx }) => (tx.type === 'reset' || replaced.has(tx.id) ? [] : tx));
   const held = new Holdings();
   const gaps = new Map<string, { qty: Units; asOf: Day; splits: SplitDraft[] }>();
   for (const tx of [...kept, ...added].sort(compareReplayOrder)) {

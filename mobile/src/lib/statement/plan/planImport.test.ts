@@ -14,7 +14,7 @@ const entered = (text: string, options?: Options) =>
 const holdings = (ledger) =>
   Object.fromEntries([...ledger.current.positions].map(([symbol, { qty }]) => [symbol, String(qty)]));
 function lacking(text: string, options: Options = {}) {
-  return shareGaps(options.ledger ?? ledgerOf(), planOf(text, options).change.put!.transactions!);
+  return shareGaps(options.ledger ?? ledgerOf(), planOf(text, options).change);
 }
 
 describe('within a day', () => {

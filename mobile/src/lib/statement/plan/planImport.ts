@@ -1,4 +1,6 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
+import type { JoinedDividends } from '../../dividends/joinDividends';
+import { inForce, isFollowing, isReinvestment } from '../../dividends/rows';
 import { type Ledger, rowsOf } from '../../ledger';
 import type { ChangeDraft, RowDraft } from '../../records/collections';
 import type { Dismissal } from '../../records/transaction';
@@ -6,7 +8,7 @@ import type { Sliced } from '../../slices';
 import { upgradeTransactions } from '../../versions/ledgerOfVersion1';
 import { minorUnitOf } from '../figures';
 import type { Contents } from '../readStatement';
-import { type CashGap, cashGaps, depositFor, type Opening, openingRows } from './gaps';
+import { afterFollowing, type CashGap, cashGaps, depositFor, type Opening, openingRows } from './gaps';
 import { byDay } from './order';
 import { plannedRowOf, type PlannedRow } from './plannedRow';
 import { repeatMarker } from './repeats';
@@ -35,6 +37,8 @@ export interface ImportContext {
   ledger: Ledger;
   dismissals: readonly Dismissal[];
   reportedSplits: ReadonlyMap<string, readonly ReportedSplit[]>;
+  /** What a draft would do to the reported dividends in the ledger. */
+  dividendsWith: (draft: ChangeDraft) => JoinedDividends;
   /** For the transactions that the file does not have. */
   notes: { deposit: string; opening: string };
 }
@@ -73,16 +77,20 @@ function tradedSymbols(
   return symbols;
 }
 
-function newDismissals({ id, readings, span, isOwn }: Contents, recorded: readonly Dismissal[]): Dismissal[] {
+/** Those from before the last reset keep no dividend out any more, so they are given again. */
+function newDismissals(
+  { id, readings, span, isOwn }: Contents,
+  { dismissals, ledger }: ImportContext,
+): Dismissal[] {
   const given = readings.filter(({ dismissal }) => dismissal).map(({ dismissal }) => dismissal!);
   if (span && !isOwn && readings.some(({ entries }) => entries[0]?.type === 'dividend'))
     given.push({ id, kind: 'statement', date: span[0], until: span[1] });
   const keyOf = (dismissal: Dismissal): string =>
     Object.entries(dismissal)
-      .filter(([field, value]) => field !== 'id' && value)
+      .filter(([field, value]) => field !== 'id' && field !== 'period' && value)
       .sort()
       .join();
-  const known = new Set(recorded.map(keyOf));
+  const known = new Set(inForce(dismissals, ledger.current.index).map(keyOf));
   return given.filter((dismissal) => !known.has(keyOf(dismissal)));
 }
 
@@ -117,7 +125,10 @@ export function* planImport(
     minorUnit,
     recordedSplits,
     reportedSplits,
-    known: [...reportedSplits, ...recorded].sort(byDate),
+    // A broker knows nothing of the shares that the app reinvested.
+    known: [...reportedSplits, ...current.flatMap(({ tx }) => (!isOwn && isReinvestment(tx) ? [] : tx))].sort(
+      byDate,
+    ),
     isTraded: (symbol) => traded.has(symbol),
     markRepeat: repeatMarker(hasReset ? ledger.rows.map(({ tx }) => tx) : recorded, minorUnit),
   });
@@ -132,7 +143,13 @@ export function* planImport(
   const added = choices.openings.flatMap((opening, index) =>
     openingRows(opening, { id: `${contents.id}:held${index}`, note: notes.opening }, splits, minorUnit),
   );
-  const gaps = cashGaps(walk.entered, current);
+  const dismissals = newDismissals(contents, context);
+  const dividends =
+    current.some(({ tx }) => isFollowing(tx)) &&
+    context.dividendsWith({
+      put: { transactions: [...added, ...walk.entered.flatMap(({ entries }) => entries)], dismissals },
+    });
+  const gaps = cashGaps(walk.entered, dividends ? afterFollowing(current, dividends, minorUnit) : current);
   const deposits = new Map(
     choices.addDeposits ? gaps.map((gap) => [gap.before, depositFor(gap, notes.deposit)]) : [],
   );
@@ -145,6 +162,5 @@ export function* planImport(
   const transactions = isVersion1 ? upgraded(added) : added;
   const settings =
     contents.currency === ledger.currency ? {} : { settings: { baseCurrency: contents.currency } };
-  const dismissals = newDismissals(contents, context.dismissals);
   return { rows, cashGaps: gaps, draft: { put: { transactions, dismissals }, ...settings } };
 }

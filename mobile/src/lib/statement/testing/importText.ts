@@ -30,6 +30,8 @@ export function planOf(text: string, options: Options = {}) {
   const { ledger = emptyLedger('USD'), splits = {} } = options;
   const { contents, questions } = read(text, options);
   if (!contents) throw new Error(`The file leaves questions open: ${JSON.stringify(questions)}`);
+  const records = { ...NO_RECORDS, transactions: ledger.rows.map(({ tx }) => tx) };
+  const context = { records, ledger, factsOf: () => ({}), newId: () => `new${++lastId}`, today: TODAY };
   const plan = finish(
     planImport(
       contents,
@@ -38,12 +40,11 @@ export function planOf(text: string, options: Options = {}) {
         ledger,
         dismissals: [],
         reportedSplits: new Map(Object.entries(splits)),
+        dividendsWith: (draft) => planChange(draft, context).dividends,
         notes: { deposit: 'needed', opening: 'opening' },
       },
     ),
   );
-  const records = { ...NO_RECORDS, transactions: ledger.rows.map(({ tx }) => tx) };
-  const context = { records, ledger, factsOf: () => ({}), newId: () => `new${++lastId}`, today: TODAY };
   return { ...plan, contents, ...planChange(plan.draft, context) };
 }
 
