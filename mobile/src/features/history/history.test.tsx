@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
-import { buy, deposit, reset } from '@/lib/ledger/testing/build';
+import { buy, deposit, reset, sell } from '@/lib/ledger/testing/build';
 import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { getLedger, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
@@ -69,4 +69,23 @@ test('lowering a deposit offers to put the same day’s later money first', asyn
   await press('Put the money first');
   await press('Confirm');
   expect(getLedger().rows.map(({ cash }) => `${cash}`)).toEqual(['10', '1010', '110']);
+});
+
+describe('10 bought at 400 and 5 sold at 100, on closes that are all 100', () => {
+  beforeEach(() => {
+    const trades = [buy('2025-01-03', 'ALFA', 10, 400), sell('2025-01-09', 'ALFA', 5, 100)];
+    resetStore({ put: { transactions: [deposit('2025-01-02', 4000), ...trades] } });
+    const close = Array(7).fill(100);
+    plugInStandIn().setStock('ALFA', { quote: { price: 100 }, history: { close, splits: null } });
+  });
+
+  test('the review of another change shows no realized total', async () => {
+    await renderApp('LedgerEntry', { type: 'deposit', amount: '70' });
+    expect(await screen.findByLabelText(/^Realized P&L, Not known/)).toBeOnTheScreen();
+  });
+
+  test('the review of the split shows what it settles', async () => {
+    await renderApp('LedgerEntry', { type: 'split', symbol: 'ALFA', date: '2025-01-07', ratio: '4:1' });
+    expect(await screen.findByLabelText('Realized P&L, Not known → $0.00')).toBeOnTheScreen();
+  });
 });

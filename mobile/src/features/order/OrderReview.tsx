@@ -15,6 +15,7 @@ import { format } from '@/services/locale';
 import { useRecords } from '@/store/records';
 import { effectFacts } from '@/kits/ledgerChange/ChangeReview';
 import { joinedFacts } from '@/kits/ledgerChange/joinedFacts';
+import { useSaleDoubts } from '@/kits/ledgerChange/useSaleDoubts';
 import { useValuation } from '@/kits/valuation/useValuation';
 import { t } from './strings';
 import type { Order } from './useOrder';
@@ -56,7 +57,7 @@ function useOutcome(trade: Trade, { ledger }: ChangePreview, context: OrderConte
   }, [trade, ledger, context, pricings, longTermDays]);
 }
 
-function tradeFacts(trade: Trade, { gains }: OrderOutcome, currency: string): Fact[] {
+function tradeFacts(trade: Trade, gains: OrderOutcome['gains'], currency: string): Fact[] {
   const gross = t('gross', { qty: format.quantity(trade.qty), price: format.price(trade.price, currency) });
   return [
     { label: gross, value: format.money(totalsOf(trade, currency).gross, currency) },
@@ -97,10 +98,12 @@ function Outcome({ plan, preview, context, isEdit }: OutcomeProps): ReactElement
   const { currency } = preview.ledger;
   const { realizedPnL, earlierPeriod } = preview;
   const changesHistory = isEdit || earlierPeriod || !realizedPnL.before.equals(realizedPnL.after);
+  const doubts = useSaleDoubts(plan);
+  const isInDoubt = doubts.after.some(({ sales }) => sales.includes(trade.id));
   const facts = [
-    ...tradeFacts(trade, outcome, currency),
+    ...tradeFacts(trade, isInDoubt ? [] : outcome.gains, currency),
     ...joinedFacts(plan, preview.ledger.currency),
-    ...(changesHistory ? effectFacts(preview) : []),
+    ...(changesHistory ? effectFacts(preview, doubts) : []),
     ...positionFacts(outcome, currency),
   ];
   return (
@@ -108,7 +111,7 @@ function Outcome({ plan, preview, context, isEdit }: OutcomeProps): ReactElement
       <Card role="group" aria-label={t('review')}>
         <Facts facts={facts} />
       </Card>
-      {outcome.lots.length > 0 && <MatchedLots lots={outcome.lots} currency={currency} />}
+      {!isInDoubt && outcome.lots.length > 0 && <MatchedLots lots={outcome.lots} currency={currency} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useGo } from '@/hooks/useGo';
 import { findRow, type ChangePreview, type LedgerRefusal } from '@/lib/ledger';
 import type { BeforeAfter, PeriodEffect } from '@/lib/ledger/preview';
+import type { Decimal } from '@/lib/money';
 import type { Transaction } from '@/lib/records/transaction';
 import { movesShares, symbolOf } from '@/lib/records/transactionTypes';
 import { format } from '@/services/locale';
@@ -14,6 +15,7 @@ import { describeLedgerRefusal } from '@/kits/saving/describeRefusal';
 import { joinedFacts } from './joinedFacts';
 import { t } from './strings';
 import type { ReviewedPlan } from './useReviewedChange';
+import { type SaleDoubts, useSaleDoubts } from './useSaleDoubts';
 
 interface RefusalProps {
   refusal: LedgerRefusal;
@@ -41,21 +43,31 @@ export function RefusalNotice({ refusal, ownId, more, actions = [], plan }: Refu
 }
 
 /** Cash and realized P&L before and after, of the earlier period too where the change lands in one. */
-export function effectFacts(preview: ChangePreview): Fact[] {
-  const { currency } = preview.ledger;
-  const moved = (label: string, { before, after }: BeforeAfter): Fact => ({
-    label,
-    value: before.equals(after)
-      ? format.money(after, currency)
-      : t('beforeAfter', { before: format.money(before, currency), after: format.money(after, currency) }),
-  });
-  const both = (effect: PeriodEffect, name: (label: string) => string): Fact[] => [
-    moved(name(t('cash')), effect.cash),
-    moved(name(t('realized')), effect.realizedPnL),
-  ];
+export function effectFacts(preview: ChangePreview, doubts: SaleDoubts): Fact[] {
+  const { currency, current } = preview.ledger;
+  const moved = (label: string, { before, after }: Partial<BeforeAfter>): Fact => {
+    const [was, now] = [before, after].map((amount) =>
+      amount ? format.money(amount, currency) : t('notKnown'),
+    ) as [string, string];
+    const value = was === now ? now : t('beforeAfter', { before: was, after: now });
+    return { label, value, note: after ? undefined : t('waitsForSplit') };
+  };
+  const both = (
+    { cash, realizedPnL }: PeriodEffect,
+    index: number,
+    name: (label: string) => string,
+  ): Fact[] => {
+    const known = (when: keyof BeforeAfter): Decimal | undefined =>
+      doubts[when].some(({ period = current.index }) => period === index) ? undefined : realizedPnL[when];
+    return [
+      moved(name(t('cash')), cash),
+      moved(name(t('realized')), { before: known('before'), after: known('after') }),
+    ];
+  };
+  const { earlierPeriod } = preview;
   const earlier =
-    preview.earlierPeriod && both(preview.earlierPeriod, (label) => t('inEarlierPeriod', { label }));
-  return [...(earlier ?? []), ...both(preview, (label) => label)];
+    earlierPeriod && both(earlierPeriod, earlierPeriod.index, (label) => t('inEarlierPeriod', { label }));
+  return [...(earlier ?? []), ...both(preview, current.index, (label) => label)];
 }
 
 function describeUnheld([first, ...others]: readonly Transaction[]): string {
@@ -72,6 +84,7 @@ function describeUnheld([first, ...others]: readonly Transaction[]): string {
 export function ChangeReview({ plan, ownId }: { plan: ReviewedPlan; ownId?: string }): ReactElement {
   const { preview, repeats, unheld } = plan;
   const { positions } = useLedger().current;
+  const doubts = useSaleDoubts(plan);
   if (!preview.ok) return <RefusalNotice refusal={preview.refusal} ownId={ownId} plan={plan} />;
   if (repeats[0])
     return (
@@ -92,7 +105,9 @@ export function ChangeReview({ plan, ownId }: { plan: ReviewedPlan; ownId?: stri
     <>
       {unheld.length > 0 && <Notice kind="warning" message={describeUnheld(unheld)} />}
       <Card role="group" aria-label={t('review')}>
-        <Facts facts={[...effectFacts(preview), ...shares, ...joinedFacts(plan, preview.ledger.currency)]} />
+        <Facts
+          facts={[...effectFacts(preview, doubts), ...shares, ...joinedFacts(plan, preview.ledger.currency)]}
+        />
       </Card>
     </>
   );

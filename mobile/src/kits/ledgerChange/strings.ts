@@ -6,6 +6,8 @@ export const t = defineStrings('ledgerChange', {
   goneMessage: 'It was deleted, or the link is wrong.',
   openHistory: 'Open the history',
   realized: 'Realized P&L',
+  notKnown: 'Not known',
+  waitsForSplit: 'Waits for your answer about a split',
   review: 'What changes',
   cash: 'Cash',
   shares: '{{symbol}} shares',

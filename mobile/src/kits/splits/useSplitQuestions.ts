@@ -4,8 +4,8 @@ import { ledgerStart, useHistories } from '@/hooks/queries/history';
 import { cachedQuote } from '@/hooks/queries/quotes';
 import { applyChanges } from '@/lib/records/changes';
 import type { Change } from '@/lib/records/collections';
-import { ledgerQuestion, type SplitQuestion, suspectQuestions } from '@/lib/splits/questions';
-import { symbolBook } from '@/lib/splits/symbolBook';
+import { ledgerQuestions, type SplitQuestion, suspectQuestions } from '@/lib/splits/questions';
+import type { MarketFacts } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 
 interface Scope {
@@ -43,14 +43,11 @@ export function useSplitQuestions(scope: Scope): OpenQuestions {
 
   const questions = useMemo(() => {
     const periods = allPeriods ? ledger.periods.map(({ index }) => index).reverse() : [undefined];
-    const ofLedger = listOf(held!).flatMap((symbol) => {
-      const facts = { quote: cachedQuote(symbol)?.quote, history: histories.get(symbol) };
-      if ((facts.history ?? facts.quote)?.currency !== records.settings.baseCurrency) return [];
-      return periods.flatMap((period) => {
-        const question = ledgerQuestion(symbolBook(records, symbol, period), facts);
-        return question ? [{ ...question, period }] : [];
-      });
+    const factsOf = (symbol: string): MarketFacts => ({
+      quote: cachedQuote(symbol)?.quote,
+      history: histories.get(symbol),
     });
+    const ofLedger = ledgerQuestions(listOf(held!), records, factsOf, periods);
     const ofPrices = listOf(priced!).flatMap((symbol) => {
       const history = histories.get(symbol);
       return history ? suspectQuestions(history, from, to) : [];
