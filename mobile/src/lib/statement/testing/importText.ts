@@ -7,7 +7,7 @@ import { type ImportChoices, NO_IMPORT_CHOICES, planImport } from '../plan/planI
 import { NO_CORRECTIONS, openStatement, type ReadChoices, readStatement } from '../readStatement';
 import { finish } from '../../slices';
 
-const TODAY = '2090-06-01';
+export const TODAY = '2090-06-01';
 const UNTOLD = ['id', 'date', 'note', 'amount'];
 let lastId = 0;
 
