@@ -16,6 +16,10 @@ export const isFollowing = (tx: Transaction): tx is Following => isAnswer(tx) &&
 export const isReinvestment = (tx: Transaction): tx is Trade & { reinvests: Day } =>
   tx.type === 'buy' && tx.reinvests !== undefined;
 
+/** For telling whether a row has changed. Figures that follow the trades are worked out again, and do not count. */
+export const asEntered = (tx: Transaction): Transaction | string =>
+  isFollowing(tx) || isReinvestment(tx) ? tx.id : tx;
+
 /** A reset makes the dividends that were kept out before it due again. */
 export const inForce = (dismissals: readonly Dismissal[], period: number): Dismissal[] =>
   dismissals.filter(({ period: since = period }) => since >= period);

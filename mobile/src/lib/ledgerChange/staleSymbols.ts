@@ -1,4 +1,4 @@
-import { isFollowing, isReinvestment } from '../dividends/rows';
+import { asEntered } from '../dividends/rows';
 import { linkedNames, renamesOf } from '../ledger/renames';
 import { rowsOf } from '../ledger/replayOrder';
 import { symbolOf } from '../records/transactionTypes';
@@ -18,8 +18,7 @@ export function lookAt(
     looks.set(symbol, [history, quote?.exchangeDate, quote?.splits?.length, dismissals, settings.dividends]);
   }
   // Two tabs that hold different rates would correct each other for ever, if they looked at the figures that follow.
-  for (const { tx } of rowsOf(ledger))
-    looks.get(symbolOf(tx) ?? '')?.push(isFollowing(tx) || isReinvestment(tx) ? tx.id : tx);
+  for (const { tx } of rowsOf(ledger)) looks.get(symbolOf(tx) ?? '')?.push(asEntered(tx));
   return looks;
 }
 

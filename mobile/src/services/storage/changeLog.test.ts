@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { JAN, MAR, portfolio } from '@/lib/dividends/testing/portfolio';
 import { buy, deposit, split, withdraw } from '@/lib/ledger/testing/build';
 import type { Change } from '@/lib/records/collections';
 import type { Transaction } from '@/lib/records/transaction';
@@ -50,6 +51,21 @@ describe('the log', () => {
     revert(open(), 1);
     expect(cash()).toBe('7');
   });
+
+  test.each(['cash', 'reinvest'])(
+    'a buy is undone though a later one changed its dividends, as %s',
+    (setting) => {
+      const [me, onlyLater] = [portfolio(setting), portfolio(setting)];
+      const later = buy(MAR, 'ALFA', 10, 50);
+      const opening = add(...me.records.transactions);
+      const { open } = start(opening, me.put(buy(JAN, 'ALFA', 100, 50)).change, me.put(later).change);
+      expect(revert(open(), 1)).toMatchObject({ ok: true });
+      me.records = { ...me.records, transactions: open().read().records.transactions };
+      me.catchUp();
+      onlyLater.put(later);
+      expect([me.paid(), me.held()]).toEqual([onlyLater.paid(), onlyLater.held()]);
+    },
+  );
 
   test('the undo of what the app recorded declines it, and a redo takes that back', () => {
     const dismissals = [{ id: 'no', kind: 'split', symbol: 'ALFA', date: DAY, ratio: '2:1' }] as const;

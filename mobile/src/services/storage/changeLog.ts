@@ -1,6 +1,8 @@
+import { asEntered } from '@/lib/dividends/rows';
 import { COLLECTION_NAMES, type Identified } from '@/lib/records/changes';
 import type { Change, Collections, Records } from '@/lib/records/collections';
 import type { ChangeSummary } from '@/lib/records/summary';
+import type { Transaction } from '@/lib/records/transaction';
 import { checksum } from './seal';
 import { fromTables, toTables, type Tables } from './tables';
 
@@ -43,20 +45,22 @@ const byId = (a: Identified, b: Identified): number => (a.id < b.id ? -1 : 1);
 export function fingerprint(
   records: Partial<Collections> & Pick<Change, 'settings'>,
   change: Change,
+  view: (tx: Transaction) => unknown = (tx) => tx,
 ): string {
   const touched = COLLECTION_NAMES.flatMap((name) => {
     const put: readonly Identified[] = change.put?.[name] ?? [];
     const ids = new Set([...put.map(({ id }) => id), ...(change.remove?.[name] ?? [])]);
     const all: readonly Identified[] = (ids.size > 0 && records[name]) || [];
-    return all.filter(({ id }) => ids.has(id)).sort(byId);
+    const own = all.filter(({ id }) => ids.has(id)).sort(byId);
+    return name === 'transactions' ? (own as Transaction[]).map(view) : own;
   });
   const settings = Object.entries(records.settings ?? {}).filter(([key]) => key in (change.settings ?? {}));
   return checksum(JSON.stringify([touched, settings.sort()]));
 }
 
 /** The fingerprint of what `change` writes, without a search through the other records. */
-export function fingerprintAfter(change: Change): string {
-  return fingerprint({ ...change.put, settings: change.settings }, change);
+export function fingerprintAfter(change: Change, view?: (tx: Transaction) => unknown): string {
+  return fingerprint({ ...change.put, settings: change.settings }, change, view);
 }
 
 function idsEntered(records: Records, [first, last]: [number, number], kept: Change['put']): string[] {
@@ -88,11 +92,17 @@ export function unpack({ packed }: WayBack, records: Records): Change {
   return { put, settings, remove: transactions ? { ...remove, transactions } : remove };
 }
 
+/** The same, if what the logged change touched is as it left it. Dividends may have followed later trades, and will again. */
+export function unpackIfAsLeft(wayBack: WayBack, records: Records): Change | undefined {
+  const reverse = unpack(wayBack, records);
+  return fingerprint(records, reverse, asEntered) === wayBack.left ? reverse : undefined;
+}
+
 /** `records` are those that `change` led to, and `reverse` takes it back. */
 export function wayBackFrom(records: Records, change: Change, reverse: Change): WayBack {
   return {
     packed: JSON.stringify(pack(reverse, records)),
-    left: fingerprintAfter(change),
+    left: fingerprintAfter(change, asEntered),
     reportIds: reverse.put?.reports?.map(({ id }) => id) ?? [],
   };
 }

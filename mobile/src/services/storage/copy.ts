@@ -1,6 +1,6 @@
 import { applyChanges, withDefaults } from '@/lib/records/changes';
 import type { Change, Records } from '@/lib/records/collections';
-import { fingerprint, logWith } from './changeLog';
+import { fingerprint, fingerprintAfter, logWith } from './changeLog';
 import type { StoreReader } from './keyValue';
 import {
   positionOf,
@@ -90,6 +90,8 @@ export function advance(store: StoreReader, copy: Copy, accepts: ChangeTest): Co
       next.records = applyChanges(next.records, pending);
       pending = [];
       const overtaken = stored.basis !== undefined && stored.basis !== fingerprint(next.records, change);
+      // Two tabs that see a dividend at once both record it, and neither has lost anything.
+      if (overtaken && fingerprint(next.records, change) === fingerprintAfter(change)) continue;
       if (overtaken || !accepts(next.records, change)) {
         next.clashes.push(key);
         continue;

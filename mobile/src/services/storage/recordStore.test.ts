@@ -217,6 +217,14 @@ describe('two tabs', () => {
     expect(cashOn(disk)).toBe('2');
   });
 
+  test('two that record the same row at the same moment record it once, and neither is told of a loss', () => {
+    const { disk } = start(add(deposit(DAY, 100)));
+    const row = deposit(DAY, 5);
+    const record = (tab: ReturnType<typeof openRecordStore>) => tab.commit(add(row));
+    expect(atOnce(disk, record, record).map((tab) => tab.clashes)).toEqual([0, 0]);
+    expect(cashOn(disk)).toBe('105');
+  });
+
   test('of two that spend the same cash at the same moment, one gives way and its tab is told', () => {
     const { disk } = start(add(deposit(DAY, 100)));
     const spend = (tab: ReturnType<typeof openRecordStore>) => tab.commit(add(withdraw(DAY, 80)));

@@ -3,7 +3,7 @@ import { applyChanges, NO_RECORDS, reverseOf } from '@/lib/records/changes';
 import { checkChange, type Checked, type RuleRefusal } from '@/lib/rules/checkChange';
 import type { Change, Records } from '@/lib/records/collections';
 import { summarize } from '@/lib/records/summary';
-import { fingerprint, fingerprintAfter, unpack, wayBackFrom, type LoggedChange } from './changeLog';
+import { fingerprint, fingerprintAfter, unpackIfAsLeft, wayBackFrom, type LoggedChange } from './changeLog';
 import { findObstacle } from './findObstacle';
 import { Journal, type JournalOptions } from './journal';
 import type { BodyKeys, SetAside } from './layout';
@@ -112,11 +112,7 @@ export class RecordStore {
     const { wayBack } = logged;
     if (!wayBack) return refuse({ code: 'noWayBack' });
 
-    const asLeft = (records: Records): Change | undefined => {
-      const reverse = unpack(wayBack, records);
-      return fingerprint(records, reverse) === wayBack.left ? reverse : undefined;
-    };
-    const reverse = asLeft(before.records);
+    const reverse = unpackIfAsLeft(wayBack, before.records);
     const result = reverse ? this.save(before, reverse, undefined, logged) : refuse({ code: 'changedSince' });
     if (result.ok || result.refusal.code === 'noRoom') return result;
 
@@ -124,7 +120,7 @@ export class RecordStore {
       before.records,
       before.log.slice(before.log.indexOf(logged) + 1),
       (records) => {
-        const change = asLeft(records);
+        const change = unpackIfAsLeft(wayBack, records);
         return change !== undefined && accepts(records, change);
       },
     );
