@@ -101,6 +101,14 @@ test('400 to 100 beside a 4 under Stock Splits fills 400', async () => {
   assert.deepEqual([me.fill('A', FIRST).price, me.sharesOf('A')], ['400.00', '40']);
 });
 
+test('a listed dividend beside adjusted closes is multiplied back through a split that the investor tells', async () => {
+  const rows = DAYS.map((_, day) => (day < 5 ? '101,0' : day === 5 ? '100,1' : '100,0'));
+  const me = new Investor([await served('Close,Dividends', rows)]);
+  me.put(deposit(FIRST, 4040), buy(FIRST, 'A', 10, 404));
+  me.tell('A', { date: MIDDLE, ratio: '4:1' });
+  assert.deepEqual([`${me.ledger.current.dividends}`, me.review(LAST).statement.gain], ['40', 0]);
+});
+
 test('a flat price with the noise of floats has no Sharpe ratio', async () => {
   const history = await served(
     'Close',

@@ -84,6 +84,8 @@ export const historySchema = z.object({
    * split that the closes count and the source does not know of.
    */
   dividendsDerived: z.boolean().optional(),
+  /** The amounts are listed, but are in the shares of the closes, like derived ones. */
+  dividendsAdjusted: z.boolean().optional(),
 });
 export type History = z.infer<typeof historySchema>;
 

@@ -58,6 +58,7 @@ function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?:
     suspectedSplits: daily.suspectedSplits ?? [],
     dividends: daily.dividends?.filter(isInRange) ?? null,
     dividendsDerived: daily.dividendsDerived ?? false,
+    ...(daily.dividendsAdjusted && { dividendsAdjusted: true }),
   };
 }
 

@@ -19,6 +19,7 @@ export interface DailyPrices extends PriceSeries {
   suspectedSplits?: ReportedSplit[];
   dividends: ReportedDividend[] | null;
   dividendsDerived?: boolean;
+  dividendsAdjusted?: boolean;
 }
 
 export function emptySeries(): PriceSeries {

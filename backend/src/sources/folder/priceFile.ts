@@ -128,7 +128,7 @@ export function interpretPrices(
   if (layout.dividends) {
     const countsDividends = layout.closeCountsDividends && splits.uncounted.length === 0;
     const closes = layout.adjClose && adjClose ? {} : withBothCloses(series, paid, countsDividends);
-    return { ...common, ...closes, dividends: listed.map(asPaid) };
+    return { ...common, ...closes, dividends: listed.map(asPaid), dividendsAdjusted: !splits.isComplete };
   }
   if (!layout.adjClose || !adjClose) return { ...common, dividends: null };
 

@@ -7,7 +7,13 @@ import type { Rename } from '../records/transaction';
 import { closeOn } from '../splits/closeOn';
 import { closeFactors } from '../splits/ledgerShares';
 import { ledgerQuestion } from '../splits/questions';
-import { isSameSplit, lastDayOf, type MarketFacts, sharesDayOf } from '../splits/reported';
+import {
+  hidesSplitsInDividends,
+  isSameSplit,
+  lastDayOf,
+  type MarketFacts,
+  sharesDayOf,
+} from '../splits/reported';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 
 /** A reported dividend, for one share as the ledger counts them. */
@@ -78,9 +84,8 @@ function payoutsIn(
     const counted = factors.find(
       (factor) => relativeGap((told * factors[0]!) / factor, factorOn(dayBefore)) < FLOAT_NOISE,
     );
-    // A dividend that was worked out from prices shares any split that they hide.
-    if (counted === undefined && history.dividendsDerived) return { date };
-    const perShare = storable((amount * (history.dividendsDerived ? told : 1)) / (counted ?? 1));
+    if (counted === undefined && hidesSplitsInDividends(history)) return { date };
+    const perShare = storable((amount * (hidesSplitsInDividends(history) ? told : 1)) / (counted ?? 1));
     if (date > lastDay) return { date, perShare };
     const close = closeOn(history, date)?.close;
     const asTraded =

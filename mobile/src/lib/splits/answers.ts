@@ -3,7 +3,7 @@ import type { History, Quote, ReportedSplit } from '@stock-research/market/schem
 import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
 import type { Records } from '../records/collections';
 import { isSplit } from '../records/transactionTypes';
-import { areNear, byDate, lastDayOf } from './reported';
+import { areNear, byDate, hidesSplitsInDividends, lastDayOf } from './reported';
 
 /** An answer, or a split in the ledger, which answers just as well. */
 export interface Statement {
@@ -71,7 +71,7 @@ function withSplit(history: History, split: ReportedSplit, isSuspected: boolean)
       adjClose: adjJumps ? dividedBefore(adjClose, index, factor) : adjClose,
     };
   }
-  if (!history.dividendsDerived || !dividends) return { ...history, splits };
+  if (!hidesSplitsInDividends(history) || !dividends) return { ...history, splits };
   const asPaid = dividends.map((paid) =>
     paid.date < split.date ? { ...paid, amount: Number((paid.amount * factor).toPrecision(12)) } : paid,
   );

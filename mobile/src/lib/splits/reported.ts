@@ -20,6 +20,10 @@ export function lastDayOf(history: History | undefined): Day | undefined {
   return history?.dates.at(-1);
 }
 
+/** Whether a split that the closes count, and the source does not know of, has shrunk its dividends too. */
+export const hidesSplitsInDividends = (history: History): boolean =>
+  Boolean(history.dividendsDerived || history.dividendsAdjusted);
+
 /** The day whose shares a history's closes are in. During a split's first day it lists the split, but no close yet. */
 export function sharesDayOf(history: History | undefined): Day {
   const lastDay = lastDayOf(history);
