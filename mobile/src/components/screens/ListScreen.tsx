@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { space } from '@/constants/tokens';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { Stack } from '../ui/layout';
@@ -22,6 +23,19 @@ interface Props<Item> extends FrameProps {
   empty?: ReactElement;
 }
 
+/**
+ * FlashList rearranges itself while it renders, and crashes if React then throws that render away, as it may a
+ * deferred one. So it gets its rows once they are committed, which is still before they are painted.
+ */
+function CommittedList<Item>({ data, renderItem, ...rest }: FlashListProps<Item>): ReactElement {
+  const [rows] = useState(() => createStore(() => ({ data, renderItem })));
+  useLayoutEffect(() => {
+    const shown = rows.getState();
+    if (shown.data !== data || shown.renderItem !== renderItem) rows.setState({ data, renderItem });
+  }, [rows, data, renderItem]);
+  return <FlashList {...rest} {...useStore(rows)} />;
+}
+
 /** A page for a list of any length: only the rows in view are drawn. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, kindOf, renderItem, header, empty, ...frame } = props;
@@ -31,7 +45,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
   return (
     <Frame {...frame}>
       <View style={[styles.column, { maxWidth }]}>
-        <FlashList
+        <CommittedList
           data={painted ? items : items.slice(0, FIRST_SCREENFUL)}
           drawDistance={DRAW_AHEAD}
           overrideProps={FIRST_BATCH}
