@@ -20,7 +20,7 @@ export function ExampleBar(): ReactElement | null {
       testID="example-mark"
       style={[styles.bar, { backgroundColor: tint(warning, 0.14), borderColor: tint(warning, 0.3) }]}
     >
-      <Icon name="flask" tone="warning" />
+      <Icon name="eye" tone="warning" />
       <Stack grow>
         <Text variant="small">
           <Text variant="smallStrong">{t('mark')}</Text> · {t('notSaved')}

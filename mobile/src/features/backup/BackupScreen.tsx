@@ -136,7 +136,7 @@ export function BackupScreen(): ReactElement {
     const action = { label: t('toOwnRecords'), onPress: leaveExample };
     return (
       <Screen title={t('title')} narrow>
-        <Blank icon="flask" title={t('exampleTitle')} message={t('exampleMessage')} action={action} />
+        <Blank icon="eye" title={t('exampleTitle')} message={t('exampleMessage')} action={action} />
       </Screen>
     );
   }

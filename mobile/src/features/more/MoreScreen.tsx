@@ -149,7 +149,7 @@ export function MoreScreen(): ReactElement {
             <>
               <ListRow
                 bare
-                icon="flask"
+                icon="eye"
                 title={t('example')}
                 detail={t('exampleDetail')}
                 onPress={() => go.navigate('Example')}

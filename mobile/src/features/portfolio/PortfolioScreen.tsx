@@ -56,7 +56,7 @@ function Start({ ledger }: { ledger: Ledger }): ReactElement {
   const resetOn = ledger.rows.at(-1)?.tx.date;
   const explore: Action = {
     label: t('exploreExample'),
-    icon: 'flask',
+    icon: 'eye',
     onPress: () => go.navigate('Example'),
   };
   return (
