@@ -48,7 +48,10 @@ export function Overview(props: ViewProps): ReactElement {
     label: t('moveStart'),
     onPress: () => go.navigate('StrategyEditor', { id: target.id }),
   };
-  const hasEarlierHistory = target.startDate >= today && (inputs?.accounts[0]?.from ?? today) < today;
+  const hasEarlierHistory = (inputs?.accounts[0]?.from ?? today) < today;
+  // Its first day would be a page of zeros.
+  const startsToday = target.startDate >= today;
+  const shown = !startsToday && result;
   return (
     <>
       {periods.length > 1 && (
@@ -56,13 +59,18 @@ export function Overview(props: ViewProps): ReactElement {
       )}
       {result === undefined && <Skeleton rows={1} height={size.chart} />}
       {result === null && <Notice title={t('noResultTitle')} message={t('noResult')} />}
-      {result && <Verdict result={result} causeOf={days.causeOf} />}
-      {hasEarlierHistory && <Notice message={t('startsToday')} actions={[moveStart]} />}
+      {shown && <Verdict result={shown} causeOf={days.causeOf} />}
+      {startsToday && result && (
+        <Notice
+          message={t(hasEarlierHistory ? 'startsTodayOrEarlier' : 'startsToday')}
+          actions={hasEarlierHistory ? [moveStart] : []}
+        />
+      )}
       <Standing {...props} />
-      {result && (
+      {shown && (
         <>
-          <ResultDetail result={result} benchmarkChoice={<BenchmarkChip symbol={inputs?.benchmark} />} />
-          <SaveReview {...props} periods={chosen} result={result} />
+          <ResultDetail result={shown} benchmarkChoice={<BenchmarkChip symbol={inputs?.benchmark} />} />
+          <SaveReview {...props} periods={chosen} result={shown} />
         </>
       )}
       {latest.length > 0 && (

@@ -17,7 +17,9 @@ export const t = defineStrings('strategy', {
   noResultTitle: 'No result yet',
   noResult:
     'The portfolio is empty on these days. Once it holds something, this shows what straying from the target gains or costs.',
-  startsToday: 'This strategy starts today. With an earlier start it has the portfolio’s history at once.',
+  startsToday: 'This strategy starts today, so its results begin tomorrow.',
+  startsTodayOrEarlier:
+    'This strategy starts today, so its results begin tomorrow. With an earlier start it has the portfolio’s history at once.',
   moveStart: 'Change the start',
   rebalance: 'Rebalance to this target',
   nextReview: 'Next review {{date}}',
