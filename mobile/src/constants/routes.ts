@@ -82,7 +82,7 @@ export const PAGES = {
    * Once saved, it is chosen on the page `returnTo`.
    */
   StrategyEditor: page<
-    { id?: string; weights?: string; backtest?: string; returnTo?: TargetUser } | undefined
+    { id?: string; name?: string; weights?: string; backtest?: string; returnTo?: TargetUser } | undefined
   >('Tracker', 'strategy-editor'),
   TrackerEntry: page<{ targetId: string; type?: TrackerEntry['type']; editId?: string }>(
     'Tracker',

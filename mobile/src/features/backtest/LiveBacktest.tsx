@@ -48,7 +48,8 @@ export function SaveBacktest({ result, prepared, sample }: LiveRun): ReactElemen
   );
 }
 
-export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElement {
+/** `name` is offered to a strategy that is started from it. */
+export function LiveBacktest({ result, prepared, sample, name }: LiveRun & { name?: string }): ReactElement {
   const go = useGo();
   const currency = useCurrency();
   const [opened, setOpened] = useState<LiveRun | null>(null);
@@ -75,12 +76,13 @@ export function LiveBacktest({ result, prepared, sample }: LiveRun): ReactElemen
         variant="outline"
         icon="bullseye"
         label={t('trackAsStrategy')}
-        onPress={() => go.navigate('StrategyEditor', { weights, backtest: JSON.stringify(figures) })}
+        onPress={() => go.navigate('StrategyEditor', { name, weights, backtest: JSON.stringify(figures) })}
       />
       {opened && (
         <RunSheet
           title={t('startedOn', { day: format.day(opened.result.days[0]!) })}
           onClose={() => setOpened(null)}
+          name={name}
           {...opened}
         />
       )}
@@ -93,7 +95,7 @@ export function RunSheet({
   title,
   onClose,
   ...run
-}: LiveRun & Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+}: LiveRun & Pick<SheetProps, 'title' | 'onClose'> & { name?: string }): ReactElement {
   return (
     <Sheet tall title={title} onClose={onClose} footer={<SaveBacktest {...run} />}>
       <LiveBacktest {...run} />

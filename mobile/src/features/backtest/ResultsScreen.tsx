@@ -119,12 +119,11 @@ function liveRun({ result, prepared, sample }: Run, mix: number): LiveRun {
   return { result: result.results[mix]!, prepared: prepared[mix]!, sample };
 }
 
-function CompareButton({ params }: { params: BacktestParams }): ReactElement {
+function CompareButton({ name, params }: { name?: string; params: BacktestParams }): ReactElement {
   const go = useGo();
-  const setup = useSetupOf(backtestAnalysis, params);
   function compare(): void {
     const draft = COMPARISON.draft.get() ?? blankDraft([]);
-    const mix = { name: setup?.name ?? weightsLine(params.assets), assets: typedWeights(params.assets) };
+    const mix = { name: name ?? weightsLine(params.assets), assets: typedWeights(params.assets) };
     if (draft.mixes.length >= MAX_MIXES) showToast({ message: t('mixesFull', { most: MAX_MIXES }) });
     else if (!draft.mixes.some((other) => JSON.stringify(other) === JSON.stringify(mix)))
       COMPARISON.draft.set(withMix(draft, mix, params));
@@ -133,13 +132,19 @@ function CompareButton({ params }: { params: BacktestParams }): ReactElement {
   return <Button variant="outline" icon="columns" label={t('compareWithOthers')} onPress={compare} />;
 }
 
-export function BacktestResultsScreen(): ReactElement {
-  const view = (run: Run): ReactElement => (
+function OneBacktest({ run }: { run: Run }): ReactElement {
+  const params = paramsOf(run.result.params);
+  const name = useSetupOf(backtestAnalysis, params)?.name;
+  return (
     <>
-      <LiveBacktest {...liveRun(run, 0)} />
-      <CompareButton params={paramsOf(run.result.params)} />
+      <LiveBacktest name={name} {...liveRun(run, 0)} />
+      <CompareButton name={name} params={params} />
     </>
   );
+}
+
+export function BacktestResultsScreen(): ReactElement {
+  const view = (run: Run): ReactElement => <OneBacktest run={run} />;
   return (
     <ResultsScreen tool={BACKTEST} view={view} saving={(run) => <SaveBacktest {...liveRun(run, 0)} />} />
   );
@@ -156,7 +161,7 @@ export function ComparisonResultsScreen(): ReactElement {
   const view = (run: Run): ReactElement => (
     <ComparisonView
       comparison={run.result}
-      opened={(mix, sheet) => <RunSheet {...sheet} {...liveRun(run, mix)} />}
+      opened={(mix, sheet) => <RunSheet name={sheet.title} {...sheet} {...liveRun(run, mix)} />}
     />
   );
   const saving = ({ result, prepared, sample }: Run): ReactElement => (

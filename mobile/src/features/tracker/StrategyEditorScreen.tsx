@@ -22,6 +22,7 @@ import { agreeToStart } from './agreeToStart';
 import {
   changesTerms,
   linkedBacktest,
+  type LinkedStrategy,
   RHYTHM_CHOICES,
   type StrategyDraft,
   strategyFrom,
@@ -41,7 +42,7 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
     <StrategyEditor
       key={params?.id ?? params?.weights}
       target={target}
-      linked={params?.weights ?? ''}
+      linked={params ?? {}}
       backtest={linkedBacktest(params?.backtest)}
       returnTo={TARGET_USERS.find((name) => name === params?.returnTo)}
     />
@@ -50,7 +51,7 @@ export function StrategyEditorScreen({ route: { params } }: ScreenProps<'Strateg
 
 interface Props {
   target: Target | undefined;
-  linked: string;
+  linked: LinkedStrategy;
   backtest: BacktestFigures | undefined;
   returnTo: TargetUser | undefined;
 }

@@ -85,10 +85,20 @@ export function changesTerms(target: Target, typed: Omit<VersionValues, 'since'>
   return !terms || !sameTerms(target, terms);
 }
 
-export function strategyValues(target: Target | undefined, linked: string, today: Day): StrategyValues {
+/** What a link offers a new strategy. */
+export interface LinkedStrategy {
+  name?: string;
+  weights?: string;
+}
+
+export function strategyValues(
+  target: Target | undefined,
+  linked: LinkedStrategy,
+  today: Day,
+): StrategyValues {
   return {
-    ...versionValues(target ?? { items: linkedWeights(linked) }, today),
-    name: target?.name ?? '',
+    ...versionValues(target ?? { items: linkedWeights(linked.weights ?? '') }, today),
+    name: target?.name ?? linked.name ?? '',
     startDate: target?.startDate ?? today,
     rhythm: target?.reviewEvery ?? 'never',
   };

@@ -61,6 +61,7 @@ export function ComparisonView({ comparison, opened }: Props): ReactElement {
               iconColor={seriesColor(palette, TRACK_HUES[mix]!)}
               title={params.mixes[mix]!.name}
               detail={mixLine(result)}
+              detailLines={4}
               value={moneyWords(result).plain(finalValue)}
               subvalue={
                 ranOutOn

@@ -173,9 +173,9 @@ export const t = defineStrings('backtestResults', {
   startsIn: 'Starts in {{year}}',
 
   theBenchmark: 'the benchmark',
-  mixAhead: '{{name}} made the most, {{amount}} more than {{other}}.',
-  mixesLevel: '{{name}} and {{other}} made the most.',
-  mixSteadiest: '{{name}} fell the least, {{depth}} at its worst.',
+  mixAhead: '“{{name}}” made the most, {{amount}} more than “{{other}}”.',
+  mixesLevel: '“{{name}}” and “{{other}}” made the most.',
+  mixSteadiest: '“{{name}}” fell the least, {{depth}} at its worst.',
   startLimit: 'The range is shortened by {{names}}: the history of {{symbol}} starts on {{day}}.',
   endLimit: 'The range is shortened by {{names}}: the history of {{symbol}} ends on {{day}}.',
   startOfAll: 'The range is shortened, because the history of {{symbol}} starts on {{day}}.',
