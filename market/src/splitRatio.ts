@@ -20,7 +20,7 @@ export function relativeGap(a: number, b: number): number {
   return Math.abs(Math.log(a / b));
 }
 
-const MAX_RATIO_SIDE = 999_999_999;
+export const MAX_RATIO_SIDE = 999_999_999;
 const MAX_OLD_SHARES = 10_000;
 const STATED_FACTOR_TOLERANCE = 2e-5;
 

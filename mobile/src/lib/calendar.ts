@@ -16,3 +16,9 @@ export function shiftMonths(day: Day, months: number): Day {
 export function mondayOf(day: Day): Day {
   return localDay(startOfISOWeek(parseISO(day)));
 }
+
+export const yearOf = (day: Day): string => day.slice(0, 4);
+
+export function yearSpan(year: number | string): { from: Day; to: Day } {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}

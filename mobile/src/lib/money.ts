@@ -15,9 +15,16 @@ export type Decimal = DecimalJs;
 export const ZERO = new Decimal(0);
 export const QUANTITY_DECIMALS = 8;
 export const MAX_WHOLE_DIGITS = 12;
+const PRICE_DIGITS = 4;
 
 export function roundMoney(amount: Decimal, currency: string): Decimal {
   return amount.toDecimalPlaces(minorUnits(currency));
+}
+
+/** A worked-out price: to the minor unit, or to four significant digits where that is finer. */
+export function roundPrice(price: Decimal, currency: string): Decimal {
+  const decimals = Math.max(minorUnits(currency), PRICE_DIGITS - 1 - price.e);
+  return price.toDecimalPlaces(Math.min(decimals, QUANTITY_DECIMALS));
 }
 
 /** Quantity × price, rounded half up to the minor unit, once. */

@@ -6,7 +6,7 @@ const FIRST_CHARACTER = 0x4e00;
 const BITS_PER_CHARACTER = 14;
 
 /** Deflate marks its own end, so the bits that pad the last character do no harm. */
-export function packBytes(bytes: Uint8Array): string {
+function packBytes(bytes: Uint8Array): string {
   const characters: string[] = [];
   let buffer = 0;
   let bits = 0;

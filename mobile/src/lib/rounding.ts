@@ -1,3 +1,5 @@
+import { minorUnits } from './currencies';
+
 export const RATIO_DECIMALS = 4;
 
 export function roundTo(value: number, decimals: number): number {
@@ -26,4 +28,9 @@ export function roundToTotal(parts: readonly number[], decimals: number, total?:
     });
   }
   return units.map((unit) => unit / scale + 0);
+}
+
+export function toMinorUnit({ currency }: { currency: string }): (amount: number) => number {
+  const decimals = minorUnits(currency);
+  return (amount) => roundTo(amount, decimals);
 }

@@ -1,5 +1,6 @@
 import { isDay } from '@stock-research/market/day';
 import { readTypedNumber } from '@stock-research/market/numberText';
+import { MAX_RATIO_SIDE } from '@stock-research/market/splitRatio';
 import { z } from 'zod';
 import { Decimal, MAX_WHOLE_DIGITS, QUANTITY_DECIMALS } from '@/lib/money';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/lib/records/fields';
@@ -69,3 +70,6 @@ export const noteRule = z
   .string()
   .trim()
   .max(MAX_NOTE_LENGTH, t('tooLong', { max: MAX_NOTE_LENGTH }));
+
+/** The new or the old shares of a split. */
+export const ratioSideRule = numberRule({ positive: true, decimals: 0, max: MAX_RATIO_SIDE });

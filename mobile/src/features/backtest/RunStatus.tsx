@@ -5,14 +5,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Progress } from '@/components/ui/Progress';
 import { describeMarketError } from '@/kits/market/describeMarketError';
 import { RetryButton } from '@/kits/market/RetryButton';
+import { symbolList } from '@/kits/symbols/symbolList';
 import type { DayRange } from '@/lib/backtest/types';
 import { format } from '@/services/locale';
 import { describeProblem } from './describeProblem';
 import { useCurrency } from './form/useDraftForm';
 import { t } from './strings';
 import type { RunState } from './useRunner';
-
-const MOST_NAMED = 5;
 
 export function CancellableProgress(props: {
   label: string;
@@ -52,8 +51,7 @@ export function RunStatus({ state, onCancel, onRetry, onRange }: Props): ReactEl
       );
     case 'missing': {
       const { symbols, error } = state;
-      const named = { symbols: symbols.slice(0, MOST_NAMED).join(', '), count: symbols.length - MOST_NAMED };
-      const message = t(named.count > 0 ? 'manyMissing' : 'historyMissing', named);
+      const message = t('historyMissing', { symbols: symbolList(symbols) });
       return (
         <Stack gap="sm">
           <Notice kind="error" title={describeMarketError(error)} message={message} />

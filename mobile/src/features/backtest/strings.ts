@@ -119,6 +119,5 @@ export const t = defineStrings('backtest', {
     'Buying one deposit costs more than the portfolio is worth, so returns cannot be measured. Start with more capital.',
   useRange: 'Run {{from}} to {{to}}',
   historyMissing: 'No history is saved for {{symbols}}, so this backtest cannot run yet.',
-  manyMissing: 'No history is saved for {{symbols}} and {{count}} more, so this backtest cannot run yet.',
   savedHistory: 'These results use the history saved on this device.',
 });

@@ -1,6 +1,6 @@
 import { ratioParts } from '@stock-research/market/splitRatio';
 import { z } from 'zod';
-import { dayRule, noteRule, numberRule } from '@/components/form/rules';
+import { dayRule, noteRule, numberRule, ratioSideRule } from '@/components/form/rules';
 import type { RouteParams } from '@/constants/routes';
 import { minorUnits } from '@/lib/money';
 import type { RowDraft } from '@/lib/records/collections';
@@ -18,8 +18,6 @@ export type EntryValues = { type: Entry['type']; way: 'paid' | 'refunded' } & Re
   'date' | 'note' | 'symbol' | 'newSymbol' | 'amount' | 'newShares' | 'oldShares',
   string
 >;
-
-const MOST_SHARES_IN_RATIO = 999_999_999;
 
 export function startingValues(source: RouteParams['LedgerEntry'] | Entry): EntryValues {
   const given: Partial<RouteParams['LedgerEntry']> & { note?: string; newSymbol?: string } = source;
@@ -41,7 +39,6 @@ export function startingValues(source: RouteParams['LedgerEntry'] | Entry): Entr
 function schemaOf(type: Entry['type'], currency: string, keptDate: string | undefined): z.ZodObject {
   const has = (field: Field): boolean => fieldsOf(type).includes(field);
   const { symbolOptional, refundable } = rulesOf(type);
-  const shares = numberRule({ positive: true, decimals: 0, max: MOST_SHARES_IN_RATIO });
   const optional = z.string().transform((text) => text || undefined);
   return z.object({
     type: z.literal(type),
@@ -52,7 +49,7 @@ function schemaOf(type: Entry['type'], currency: string, keptDate: string | unde
     }),
     ...(has('newSymbol') && { newSymbol: symbolRule }),
     ...(has('amount') && { amount: numberRule({ positive: true, decimals: minorUnits(currency) }) }),
-    ...(has('ratio') && { newShares: shares, oldShares: shares }),
+    ...(has('ratio') && { newShares: ratioSideRule, oldShares: ratioSideRule }),
     ...(refundable && { way: z.string() }),
   });
 }

@@ -1,4 +1,4 @@
-import { addDays } from '@stock-research/market/day';
+import { addDays, earliest, latest } from '@stock-research/market/day';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action } from '@/components/ui/Button';
@@ -67,14 +67,8 @@ export function PerformanceView({ summary, causeOf, showSpan, benchmarkChoice }:
   function aroundGaps(gaps: readonly PriceGap[]): Action[] {
     if (!showSpan || gaps.length === 0) return [];
     // A period also needs the close of the day before its first.
-    const from = addDays(
-      gaps
-        .map((gap) => gap.to)
-        .sort()
-        .at(-1)!,
-      2,
-    );
-    const to = addDays(gaps.map((gap) => gap.from).sort()[0]!, -1);
+    const from = addDays(latest(...gaps.map((gap) => gap.to)), 2);
+    const to = addDays(earliest(...gaps.map((gap) => gap.from)), -1);
     if (from <= summary.to)
       return [
         {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Fact } from '@/components/ui/Facts';
 import { toneOf } from '@/components/ui/theme';
 import { useToday } from '@/hooks/useToday';
+import { symbolList } from '@/kits/symbols/symbolList';
 import {
   lastSession,
   todaysChange,
@@ -15,7 +16,7 @@ import { addUp, gainFact, largest } from './explainTotals';
 import { explanationText } from './explanationStrings';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
-import { gainText, rateText, symbolList } from './wording';
+import { gainText, rateText } from './wording';
 
 function changeNote({ value, sold, bought, opening }: SymbolChange, currency: string): string {
   const terms = [

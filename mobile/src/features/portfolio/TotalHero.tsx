@@ -3,12 +3,13 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
+import { symbolList } from '@/kits/symbols/symbolList';
 import { format } from '@/services/locale';
 import { ExplanationSheet } from '@/components/ui/Explanation';
 import { explainValue } from './explainTotals';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
-import { gainWithRate, symbolList } from './wording';
+import { gainWithRate } from './wording';
 
 function asOfText({ isLoading, asOf }: ValuedPortfolio['quotes']): string | undefined {
   if (isLoading) return t('fetchingPrices');

@@ -21,7 +21,6 @@ export const t = defineStrings('portfolio', {
   sell: 'Sell',
   deposit: 'Deposit',
   dividend: 'Dividend',
-  split: 'Split',
 
   totalValue: 'Total value',
   breakdown: 'Holdings\u00a0{{holdings}} · Cash\u00a0{{cash}}',
@@ -33,7 +32,6 @@ export const t = defineStrings('portfolio', {
   checkSplit: 'check split',
   noPriceNotice_one: '{{symbols}} has no price, so the total counts it at cost.',
   noPriceNotice_other: '{{symbols}} have no price, so the total counts them at cost.',
-  andMore: '{{symbols}} and {{more}} more',
   none: '—',
 
   cash: 'Cash',

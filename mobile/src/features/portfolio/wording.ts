@@ -3,13 +3,11 @@ import type { Amount } from '@/lib/format';
 import type { Pricing } from '@/lib/ledger';
 import { WEIGHT_DECIMALS } from '@/lib/ledger/holdingOrder';
 import { gainFraction } from '@/lib/ledger/results';
-import { Decimal, minorUnits } from '@/lib/money';
+import { Decimal, roundPrice } from '@/lib/money';
 import { format } from '@/services/locale';
 import { t } from './strings';
 
-const SYMBOLS_NAMED = 5;
 const PERCENT_DECIMALS = 2;
-const FINE_DIGITS = 4;
 
 export function gainText(gain: Amount, currency: string): string {
   return format.money(gain, currency, { signed: true });
@@ -34,16 +32,8 @@ export function sharesText(qty: Decimal): string {
   return t('shares', { count: qty.equals(1) ? 1 : 2, qty: format.quantity(qty) });
 }
 
-/** A worked-out price: to the minor unit, or to four significant digits where that is finer. */
 export function averageText(price: Decimal, currency: string): string {
-  const decimals = Math.max(minorUnits(currency), FINE_DIGITS - 1 - price.e);
-  return format.price(price.toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP), currency);
-}
-
-export function symbolList(symbols: readonly string[]): string {
-  const named = symbols.slice(0, SYMBOLS_NAMED).join(', ');
-  const more = symbols.length - SYMBOLS_NAMED;
-  return more > 0 ? t('andMore', { symbols: named, more }) : named;
+  return format.price(roundPrice(price, currency), currency);
 }
 
 export function spanText(from: Day, to: Day): string {

@@ -5,7 +5,7 @@ import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
 import type { ReportSection } from '@/kits/results/sections';
 import { Decimal, minorUnits, roundMoney } from '@/lib/money';
 import { scenarioParamsSchema } from '@/lib/records/analysis';
-import { roundToTotal } from '@/lib/rounding';
+import { RATIO_DECIMALS, roundToTotal } from '@/lib/rounding';
 import { type Cases, scenarioResultSchema } from '@/lib/scenario/scenario';
 import { format } from '@/services/locale';
 import { t } from './strings';
@@ -103,7 +103,7 @@ export function gapGrid(run: ScenarioRun): Grid | null {
   const rows = [...assets, { ...cash, symbol: t('cash') }];
   const weights = roundToTotal(
     rows.map((row) => row.weight),
-    4,
+    RATIO_DECIMALS,
   );
   const lines = rows.map(({ symbol, weight, targetWeight, gap }, index): Line => {
     const roundedGap = (gap ?? 0) + weights[index]! - weight;

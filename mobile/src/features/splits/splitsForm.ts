@@ -3,7 +3,7 @@ import type { History } from '@stock-research/market/schemas';
 import { ratioParts } from '@stock-research/market/splitRatio';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { dayRule, numberRule } from '@/components/form/rules';
+import { dayRule, ratioSideRule } from '@/components/form/rules';
 import { answerTo, sourceOf } from '@/lib/splits/answers';
 import { areNear, byDate, lastDayOf } from '@/lib/splits/reported';
 import type { Told } from '@/lib/splits/tellSplits';
@@ -20,9 +20,6 @@ export interface SplitFields {
 }
 
 export type SplitsForm = UseFormReturn<{ rows: SplitFields[] }, unknown, Told[]>;
-
-const MOST_SHARES_IN_RATIO = 999_999_999;
-const sharesRule = numberRule({ positive: true, decimals: 0, max: MOST_SHARES_IN_RATIO });
 
 export const EMPTY_ROW: SplitFields = { jump: '', verdict: 'split', date: '', newShares: '', oldShares: '' };
 
@@ -52,7 +49,7 @@ export function startingRows(
 
 /** The ratio of a row, once it can be read. */
 export function ratioOf({ newShares, oldShares }: SplitFields): string | undefined {
-  const sides = [newShares, oldShares].map((side) => sharesRule.safeParse(side).data);
+  const sides = [newShares, oldShares].map((side) => ratioSideRule.safeParse(side).data);
   return sides[0] && sides[1] ? sides.join(':') : undefined;
 }
 
@@ -83,8 +80,8 @@ export function splitsRules(
         (row.date > lastDay
           ? t('afterPrices', { date: format.day(lastDay) })
           : !row.jump && isNear() && t('tooNear')),
-      newShares: firstFault(sharesRule, row.newShares),
-      oldShares: firstFault(sharesRule, row.oldShares) ?? (newShares === oldShares && t('sameShares')),
+      newShares: firstFault(ratioSideRule, row.newShares),
+      oldShares: firstFault(ratioSideRule, row.oldShares) ?? (newShares === oldShares && t('sameShares')),
     };
   }
 

@@ -4,6 +4,7 @@ import { DateBox } from '@/components/form/DateBox';
 import { Chip, Chips, Segments } from '@/components/ui/Chips';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
+import { yearSpan } from '@/lib/calendar';
 import type { TaxSelection } from '@/lib/tax/statement';
 import { t } from './strings';
 
@@ -14,7 +15,7 @@ export interface TaxFilter extends TaxSelection {
 
 /** Choosing a year sets the range too, so that "Date range" starts from what was showing. */
 export function wholeYear(year: string): Pick<TaxFilter, 'year' | 'from' | 'to'> {
-  return { year, from: `${year}-01-01`, to: `${year}-12-31` };
+  return { year, ...yearSpan(year) };
 }
 
 /** Null while a range is incomplete or runs backwards. */

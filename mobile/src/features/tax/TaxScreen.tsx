@@ -6,14 +6,13 @@ import { Segments } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/toast';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
+import { shareCsv } from '@/kits/saving/shareCsv';
 import { taxCsv } from '@/lib/tax/csv';
 import { type LosingLot, losingLots, lossesCsv } from '@/lib/tax/losses';
 import type { TaxRow } from '@/lib/tax/rows';
 import { taxChoices, taxStatement } from '@/lib/tax/statement';
-import { shareTextFile } from '@/services/files';
 import { useRecords } from '@/store/records';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
@@ -25,15 +24,6 @@ import { LossRow, LossTotal, RealizedRow } from './TaxLists';
 import { TaxSummary } from './TaxSummary';
 
 const LISTS = (['sells', 'losses'] as const).map((value) => ({ value, label: t(value) }));
-
-async function shareCsv(nameParts: (string | null)[], text: string): Promise<void> {
-  const name = `${nameParts.filter(Boolean).join('-')}.csv`;
-  try {
-    await shareTextFile({ name, mimeType: 'text/csv', text });
-  } catch {
-    showToast({ message: t('notExported'), important: true });
-  }
-}
 
 export function TaxScreen(): ReactElement {
   const go = useGo();
@@ -79,10 +69,11 @@ export function TaxScreen(): ReactElement {
     list === 'losses' || awaitsPrices ? lots : rows.filter(({ txId }) => !doubted.has(txId)).reverse();
 
   function exportList(): Promise<void> {
+    const nameOf = (...parts: string[]): string => [...parts, filter.symbol ?? []].flat().join('-');
     if (list === 'losses')
-      return shareCsv(['unrealized-losses', today, filter.symbol], lossesCsv(lots, currency));
+      return shareCsv(nameOf('unrealized-losses', today), () => lossesCsv(lots, currency));
     const period = filter.by === 'year' ? filter.year : `${filter.from}-to-${filter.to}`;
-    return shareCsv(['tax', period, filter.symbol], taxCsv(rows, currency));
+    return shareCsv(nameOf('tax', period), () => taxCsv(rows, currency));
   }
 
   if (symbols.length === 0) {

@@ -55,5 +55,4 @@ export const t = defineStrings('tax', {
   noLosses: 'No lot in this selection is worth less than it cost.',
   unpriced: 'Left out for lack of a usable price: {{symbols}}.',
   export: 'Export CSV',
-  notExported: 'The file could not be shared. Try again.',
 });

@@ -85,7 +85,6 @@ export const t = defineStrings('tracker', {
   export: 'Export the log as CSV',
   exportDetail: 'Every entry, and the figures of each period',
   exportLoading: 'Every entry. The figures are left out until prices have loaded.',
-  exportFailed: 'The log could not be exported. Try again.',
   deleteStrategy: 'Delete strategy',
   deleteTitle: 'Delete {{name}}?',
   deleteEmpty: 'It has no entries. The portfolio is not changed.',

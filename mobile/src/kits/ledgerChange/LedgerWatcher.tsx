@@ -3,12 +3,14 @@ import { showToast } from '@/components/ui/toast';
 import { refreshHistory, useLedgerHistories } from '@/hooks/queries/history';
 import { useQuotes } from '@/hooks/queries/quotes';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
+import { symbolList } from '@/kits/symbols/symbolList';
 import { dueDividends } from '@/lib/dividends/dueDividends';
 import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
 import { declinedOnUndo } from '@/lib/ledgerChange/declinedOnUndo';
 import { lookAt, type Looks, staleSymbols } from '@/lib/ledgerChange/staleSymbols';
 import { Decimal, sum } from '@/lib/money';
+import { asksAboutDividends } from '@/lib/records/settings';
 import { isHistoryBehind, type MarketFacts } from '@/lib/splits/reported';
 import { format } from '@/services/locale';
 import { commit, getLedger, useLedger, useRecords } from '@/store/records';
@@ -16,11 +18,8 @@ import { currentContext } from './changeContext';
 import { useDueDividends } from './dueStore';
 import { t } from './strings';
 
-const SYMBOLS_NAMED = 5;
-
 function nameSymbols(rows: readonly { symbol?: string }[]): string {
-  const symbols = [...new Set(rows.map((row) => row.symbol))];
-  return symbols.slice(0, SYMBOLS_NAMED).join(', ') + (symbols.length > SYMBOLS_NAMED ? '…' : '');
+  return symbolList([...new Set(rows.flatMap((row) => row.symbol ?? []))]);
 }
 
 /** Empty where the plan changes nothing. */
@@ -94,8 +93,7 @@ export function LedgerWatcher(): null {
     const stale = staleSymbols(before, now, context);
     if (stale.length === 0 && now.size === before.size) return;
     if (!catchUp(stale, factsOf)) for (const symbol of stale) catchUp([symbol], factsOf);
-    const asks = setting === 'ask' || setting === 'unasked';
-    const due = asks ? dueDividends({ ...currentContext(), factsOf }) : [];
+    const due = asksAboutDividends(setting) ? dueDividends({ ...currentContext(), factsOf }) : [];
     useDueDividends.setState({ waiting: due.filter(({ declined }) => !declined).length });
   }, [watched, factsOf, isFetching, painted, dismissals, setting]);
 

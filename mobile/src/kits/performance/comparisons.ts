@@ -1,12 +1,12 @@
 import type { Day } from '@stock-research/market/day';
 import type { FiguresProps, Outcome } from '@/kits/results/grids';
 import { moneyWords } from '@/kits/results/words';
+import { symbolList } from '@/kits/symbols/symbolList';
 import type { Figures } from '@/lib/performance/figures';
 import { isAYearOrMore } from '@/lib/performance/returnFigures';
 import { format } from '@/services/locale';
 import { t } from './strings';
 
-const SYMBOLS_NAMED = 6;
 const ENDS_NAMED = 3;
 
 interface Period {
@@ -64,12 +64,6 @@ export function leadSentence(lead: number, name: string, currency: string): stri
   return t(lead > 0 ? 'ahead' : lead < 0 ? 'behind' : 'level', { amount, name });
 }
 
-function listOf(symbols: readonly string[]): string {
-  const named = symbols.slice(0, SYMBOLS_NAMED).join(', ');
-  const count = symbols.length - SYMBOLS_NAMED;
-  return count > 0 ? t('andMore', { symbols: named, count }) : named;
-}
-
 /** Names the prices that stop before the period does, the earliest first. Null where none does. */
 export function endedPricesNote(all: readonly Figures[]): string | null {
   const ended = all.flatMap((figures) => figures.ended);
@@ -78,7 +72,7 @@ export function endedPricesNote(all: readonly Figures[]): string | null {
     .slice(0, ENDS_NAMED)
     .map((day) => {
       const symbols = new Set(ended.filter(({ lastClose }) => lastClose === day).map(({ symbol }) => symbol));
-      return t('pricesEnd', { symbols: listOf([...symbols]), date: format.day(day) });
+      return t('pricesEnd', { symbols: symbolList([...symbols]), date: format.day(day) });
     });
   return ended.length === 0 ? null : [...sentences, t('lastCloseStands')].join(' ');
 }
@@ -98,7 +92,7 @@ export function likeWithLikeNotes({ due, priceOnly, compared, currency }: LikeWi
   const own = priceOnly.filter((symbol) => !compared.includes(symbol));
   return [
     ...(due === 0 ? [] : [t('due', { amount: moneyWords({ currency }).plain(due) })]),
-    ...(own.length === 0 ? [] : [t('priceOnly', { symbols: listOf(own) })]),
-    ...(theirs.length === 0 ? [] : [t('comparedPriceOnly', { symbols: listOf(theirs) })]),
+    ...(own.length === 0 ? [] : [t('priceOnly', { symbols: symbolList(own) })]),
+    ...(theirs.length === 0 ? [] : [t('comparedPriceOnly', { symbols: symbolList(theirs) })]),
   ];
 }

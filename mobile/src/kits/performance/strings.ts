@@ -15,7 +15,6 @@ export const t = defineStrings('comparison', {
   comparedPriceOnly: 'The source has no dividends for {{symbols}}, so the same money there earns none.',
   pricesEnd: 'The prices of {{symbols}} end on {{date}}.',
   lastCloseStands: 'After that the last close stands.',
-  andMore: '{{symbols}} and {{count}} more',
 
   gain: 'Gain',
   gainNote: 'End value − start value − paid in.',

@@ -6,7 +6,6 @@ export const t = defineStrings('results', {
   notApplicable: 'n/a',
   span: '{{from}} to {{to}}',
   exportCsv: 'Export CSV',
-  exportFailed: 'The file could not be shared.',
   scale: 'Scale',
   linear: 'Linear',
   logarithmic: 'Logarithmic',

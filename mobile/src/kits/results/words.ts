@@ -1,8 +1,7 @@
 import type { Day } from '@stock-research/market/day';
 import type { Figure } from '@/components/ui/Table';
 import { toneOf } from '@/components/ui/theme';
-import { minorUnits } from '@/lib/money';
-import { RATIO_DECIMALS, roundTo } from '@/lib/rounding';
+import { RATIO_DECIMALS, roundTo, toMinorUnit } from '@/lib/rounding';
 import { format } from '@/services/locale';
 import { t } from './strings';
 
@@ -13,7 +12,7 @@ export interface MoneyWords {
 }
 
 export function moneyWords({ currency }: { currency: string }): MoneyWords {
-  const round = (amount: number): number => roundTo(amount, minorUnits(currency));
+  const round = toMinorUnit({ currency });
   return {
     plain: (amount) => format.money(round(amount), currency),
     change: (amount) => ({

@@ -47,4 +47,5 @@ export const t = defineStrings('saving', {
   tooManyTransactions: 'The portfolio holds up to {{limit}} transactions.',
   amount: 'amount',
   fee: 'fee',
+  notShared: 'The file could not be shared. Free some space and try again.',
 });

@@ -15,4 +15,5 @@ export const t = defineStrings('symbols', {
   startTypingSample: 'Type a symbol or a name. The sample market’s symbols end in .ZZ, so “ZZ” lists them.',
   noMatches: 'Nothing matches “{{text}}”.',
   required: 'Choose a symbol',
+  andMore: '{{symbols}} and {{more}} more',
 });

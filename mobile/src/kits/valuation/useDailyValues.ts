@@ -5,6 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { dueDividends } from '@/lib/dividends/dueDividends';
 import { dailyValues, type DailyValues } from '@/lib/performance/dailyValues';
 import { withDividends } from '@/lib/performance/marketInputs';
+import { asksAboutDividends } from '@/lib/records/settings';
 import type { MarketFacts } from '@/lib/splits/reported';
 import { usableHistories } from '@/lib/valuation/pricing';
 import { useRecords } from '@/store/records';
@@ -32,7 +33,7 @@ export function useDailyValues(portfolio: ValuedPortfolio, compare: readonly str
   const { ledger } = portfolio;
   const transactions = useRecords((records) => records.transactions);
   const dismissals = useRecords((records) => records.dismissals);
-  const asks = useRecords(({ settings }) => settings.dividends === 'ask' || settings.dividends === 'unasked');
+  const asks = useRecords(({ settings }) => asksAboutDividends(settings.dividends));
   const today = useToday();
   const { inputs, ...held } = useHeldCloses(portfolio, compare);
   const histories = held.histories.data;

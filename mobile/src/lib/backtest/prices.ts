@@ -1,4 +1,4 @@
-import { addDays, type Day, indexOnOrBefore } from '@stock-research/market/day';
+import { addDays, type Day, indexOnOrAfter, indexOnOrBefore } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { MAX_CARRIED_DAYS } from '../tradingDays';
 import { EDGE_DAYS } from './limits';
@@ -25,8 +25,7 @@ export function priceSeries({ symbol, dates, close, adjClose }: History): PriceS
 
 /** The index of the first of `dates` in the range, and of the one after the last. */
 function boundsWithin(dates: readonly Day[], { startDate, endDate }: DayRange): [number, number] {
-  const from = indexOnOrBefore(dates, startDate);
-  return [dates[from] === startDate ? from : from + 1, indexOnOrBefore(dates, endDate) + 1];
+  return [indexOnOrAfter(dates, startDate), indexOnOrBefore(dates, endDate) + 1];
 }
 
 export function datesWithin(dates: readonly Day[], range: DayRange): Day[] {
@@ -40,7 +39,7 @@ export function spanOf(days: readonly Day[]): DayRange {
 /** The day of a close that a run from `startDate` can start with. One from over a week before is too old to carry in. */
 export function firstPricedDay({ dates }: PriceSeries, startDate: Day): Day | undefined {
   if (dates[indexOnOrBefore(dates, startDate)] === startDate) return startDate;
-  return dates[indexOnOrBefore(dates, addDays(startDate, -EDGE_DAYS - 1)) + 1];
+  return dates[indexOnOrAfter(dates, addDays(startDate, -EDGE_DAYS))];
 }
 
 function tradesOnExactly(days: readonly Day[], dates: readonly Day[], range: DayRange): boolean {

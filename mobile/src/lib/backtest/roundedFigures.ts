@@ -1,5 +1,5 @@
 import { minorUnits } from '../money';
-import { roundTo, roundToTotal } from '../rounding';
+import { roundTo, roundToTotal, toMinorUnit } from '../rounding';
 import { flowsBy, holdingsOn } from './contributions';
 import { stepOn } from './schedule';
 import type { BacktestResult, Ending } from './types';
@@ -24,7 +24,7 @@ export function flowsAt(
   { steps, currency }: BacktestResult,
   step: number,
 ): Record<'cashIn' | 'cashOut', number> {
-  const round = (amount: number): number => roundTo(amount, minorUnits(currency));
+  const round = toMinorUnit({ currency });
   const [before, after] = [flowsBy(steps, step - 1), flowsBy(steps, step)];
   return {
     cashIn: round(round(after.paidIn) - round(before.paidIn)),
@@ -48,6 +48,6 @@ export function profitOf(
   { metrics, paidIn, currency }: BacktestResult,
   { finalValue, withdrawn }: Omit<Ending, 'ranOutOn'> = metrics.portfolio,
 ): number {
-  const round = (amount: number): number => roundTo(amount, minorUnits(currency));
+  const round = toMinorUnit({ currency });
   return round(round(finalValue) + round(withdrawn) - round(paidIn));
 }

@@ -1,7 +1,7 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import { minorUnits } from '../money';
 import { yearsSpanned } from '../returns/measures';
-import { RATIO_DECIMALS, roundTo, roundToTotal } from '../rounding';
+import { RATIO_DECIMALS, roundTo, roundToTotal, toMinorUnit } from '../rounding';
 import { assetValuesOn, contributionsOn, profitOf } from './roundedFigures';
 import type { AssetOutcome, BacktestResult, Ending, Standing, Track, YearOutcome } from './types';
 
@@ -143,7 +143,7 @@ export interface EffectsTable extends Effects {
 }
 
 export function effectsTable(result: BacktestResult): EffectsTable {
-  const round = (amount: number): number => roundTo(amount, minorUnits(result.currency));
+  const round = toMinorUnit(result);
   const { market, rebalancing, cost } = effectsOf(result, (ending) => profitOf(result, ending));
   const { fees, slippage } = contributionTable(result).total;
   const { finalValue, withdrawn } = result.metrics.portfolio;

@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween, indexOnOrBefore } from '@stock-research/market/day';
 import type { History, Quote } from '@stock-research/market/schemas';
 import { ratioOfFactor } from '@stock-research/market/splitRatio';
-import { Decimal, minorUnits, QUANTITY_DECIMALS } from '../money';
+import { Decimal, minorUnits, roundPrice } from '../money';
 import type { PriceOrigin, Trade } from '../records/transaction';
 import { sourceOf } from '../splits/answers';
 import { closeOn } from '../splits/closeOn';
@@ -11,7 +11,6 @@ import { tradeShares } from '../splits/tradeShares';
 import { isWithinTradingDays } from '../tradingDays';
 import { type QuoteStanding, standingOf } from './quoteAge';
 
-const FILL_SIGNIFICANT_DIGITS = 4;
 const FLOAT_DIGITS = 14;
 
 export interface FillContext {
@@ -55,11 +54,8 @@ export type NoFill =
 
 export type FillResult = { ok: true; fill: Fill } | { ok: false; reason: NoFill };
 
-/** To the minor unit, or to four significant digits where that is finer. */
 export function roundFill(price: number, currency: string): string {
-  const exact = new Decimal(price).toSignificantDigits(FLOAT_DIGITS);
-  const decimals = Math.max(minorUnits(currency), FILL_SIGNIFICANT_DIGITS - 1 - exact.e);
-  const rounded = exact.toDecimalPlaces(Math.min(decimals, QUANTITY_DECIMALS));
+  const rounded = roundPrice(new Decimal(price).toSignificantDigits(FLOAT_DIGITS), currency);
   return rounded.toFixed(Math.max(minorUnits(currency), rounded.decimalPlaces()));
 }
 

@@ -35,10 +35,6 @@ export function presetSpan(preset: Preset, today: Day): Span {
   return { from: FIRST_DAYS[preset](today), to: today };
 }
 
-export function yearSpan(year: number): Span {
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
-}
-
 /** The part of an account's days that a period covers. `from` and `to` are cut to the account's life. */
 export interface Window extends Span {
   /** One for each point. The first is the eve of the period if `hasOpening`, and else the account's first day. */

@@ -1,8 +1,8 @@
 import type { Day } from '@stock-research/market/day';
+import { yearOf, yearSpan } from '../calendar';
 import { applyChange, type Ledger } from '../ledger';
 import { nextSeq } from '../records/fields';
 import type { Settings } from '../records/settings';
-import { yearOf } from '../tax/estimate';
 import { taxStatement, type TaxStatement } from '../tax/statement';
 import type { Plan, SaleTax } from './types';
 
@@ -21,7 +21,7 @@ export function saleTax(
   const sold = applyChange(ledger, { put });
   if (!sold.ok) return null;
 
-  const year = { from: `${yearOf(date)}-01-01`, to: `${yearOf(date)}-12-31` };
+  const year = yearSpan(yearOf(date));
   const statementOf = (one: Ledger): TaxStatement =>
     taxStatement(one, { ...year, symbol: null, includeBeforeReset: false }, settings);
   const [before, after] = [statementOf(ledger), statementOf(sold.ledger)];

@@ -25,3 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   longTermDays: 365,
   dividends: 'cash',
 };
+
+/** Reported dividends then wait for an answer, and are not recorded as they are seen. */
+export const asksAboutDividends = (setting: Settings['dividends']): boolean =>
+  setting === 'ask' || setting === 'unasked';

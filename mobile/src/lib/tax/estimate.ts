@@ -1,4 +1,4 @@
-import type { Day } from '@stock-research/market/day';
+import { yearOf } from '../calendar';
 import { Decimal, roundMoney, sum, ZERO } from '../money';
 import type { Settings } from '../records/settings';
 import type { TaxRow } from './rows';
@@ -42,8 +42,4 @@ export function estimateByYear(
 export function totalOfYears(years: readonly TaxYear[]): TaxTotals {
   const total = (field: keyof TaxTotals): Decimal => sum(years.map((year) => year[field]));
   return { short: total('short'), long: total('long'), estimate: total('estimate') };
-}
-
-export function yearOf(day: Day): string {
-  return day.slice(0, 4);
 }

@@ -1,4 +1,4 @@
-import { buy, cost, deposit, ledgerOf, plain, reset, sell, writeOff } from '../ledger/testing/build';
+import { buy, cost, deposit, ledgerOf, plain, rename, reset, sell, writeOff } from '../ledger/testing/build';
 import { DEFAULT_SETTINGS } from '../records/settings';
 import { taxChoices, taxStatement, type TaxSelection } from './statement';
 
@@ -70,4 +70,13 @@ test('counts a write-off as a loss, and lists fee and tax rows without taking th
     rows: [{ qty: '2', proceeds: '0' }],
   });
   expect(taxChoices(charged, '2026-01-05').firstShown).toBe('2025');
+});
+
+test('a holding can be chosen under a new name that it has not been traded under', () => {
+  const renamed = ledgerOf(
+    deposit('2022-01-03', 400),
+    buy('2022-01-03', 'FB', 1, 338),
+    rename('2022-06-09', 'FB', 'META'),
+  );
+  expect(taxChoices(renamed, '2023-01-05').symbols).toEqual(['FB', 'META']);
 });

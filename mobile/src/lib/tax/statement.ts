@@ -1,16 +1,10 @@
 import type { Day } from '@stock-research/market/day';
+import { yearOf } from '../calendar';
 import type { Ledger, LedgerRow } from '../ledger';
 import { Decimal, sum } from '../money';
 import type { Settings } from '../records/settings';
 import { symbolOf, type TransactionType, valuesOf } from '../records/transactionTypes';
-import {
-  estimateByYear,
-  totalOfYears,
-  yearOf,
-  type TaxRates,
-  type TaxTotals,
-  type TaxYear,
-} from './estimate';
+import { estimateByYear, totalOfYears, type TaxRates, type TaxTotals, type TaxYear } from './estimate';
 import { taxRowsOf, type TaxRow } from './rows';
 
 export interface TaxSelection {
@@ -71,6 +65,7 @@ export function taxStatement(
 interface TaxChoices {
   /** This year and those with a trade, fee or tax, newest first. */
   years: string[];
+  /** Also a holding that has had no trade under its new name. */
   symbols: string[];
   /** The year of the latest sell, else this year. */
   firstShown: string;
@@ -81,7 +76,9 @@ export function taxChoices(ledger: Ledger, today: Day): TaxChoices {
   const years = new Set([yearOf(today), ...rows.map(({ tx }) => yearOf(tx.date))]);
   return {
     years: [...years].sort().reverse(),
-    symbols: [...new Set(rows.flatMap(({ tx }) => symbolOf(tx) ?? []))].sort(),
+    symbols: [
+      ...new Set([...rows.flatMap(({ tx }) => symbolOf(tx) ?? []), ...ledger.current.positions.keys()]),
+    ].sort(),
     firstShown: yearOf(rows.filter((row) => row.sale).at(-1)?.tx.date ?? today),
   };
 }

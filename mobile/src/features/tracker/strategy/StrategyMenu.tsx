@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { confirm } from '@/components/ui/confirm';
 import { Menu } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/toast';
 import { useGo } from '@/hooks/useGo';
+import { shareCsv } from '@/kits/saving/shareCsv';
 import { copyStrategy, putStrategy, removeStrategy } from '@/lib/tracker/changes';
 import { logToCsv } from '@/lib/tracker/csv';
 import { spanOf } from '@/lib/tracker/log';
 import { strategyResult } from '@/lib/tracker/result';
 import { standingOf } from '@/lib/tracker/state';
 import { nowIso, today } from '@/services/clock';
-import { shareTextFile } from '@/services/files';
 import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
@@ -34,13 +33,8 @@ export function StrategyMenu({
   }
 
   function exportLog(): void {
-    const text = logToCsv(
-      target,
-      periods,
-      inputs && ((some) => strategyResult(inputs, spanOf(some, today()))),
-    );
-    shareTextFile({ name: `${target.name} log ${today()}.csv`, mimeType: 'text/csv', text }).catch(() =>
-      showToast({ message: t('exportFailed'), important: true }),
+    void shareCsv(`${target.name} log ${today()}`, () =>
+      logToCsv(target, periods, inputs && ((some) => strategyResult(inputs, spanOf(some, today())))),
     );
   }
 
