@@ -143,3 +143,30 @@ test("an empty portfolio takes the file's currency, and a begun one refuses anot
   await openImport(page, inCurrency('EUR'));
   await expect(shown(page, 'The file is in EUR, but your portfolio is in GBP.')).toBeVisible();
 });
+
+test('an unknown header is mapped by hand, and a balance that disagrees holds the import back', async ({
+  page,
+}) => {
+  await openImport(page, 'Mikor;Mi;Mennyi;Marad\n2024-01-15;Deposit;100;100\n2024-01-16;Fee;5;105');
+  await button(page, 'Choose columns').click();
+  for (const [heading, role] of [
+    [/^Mikor/, 'Date'],
+    [/^Mennyi/, 'Cash amount'],
+    [/^Marad/, 'Running balance'],
+  ] as const) {
+    await button(dialog(page), heading).click();
+    await choose(dialog(page), role);
+  }
+  await button(dialog(page), 'Close').click();
+  await expect(shown(page, /^Row 3: the file’s running balance/)).toBeVisible();
+  await expect(button(page, 'Import 2 transactions')).toBeDisabled();
+  await expectAccessible(page);
+
+  await button(page, 'Show these rows').click();
+  await expect(shown(page, /Row 3/)).toBeVisible();
+  await expect(shown(page, /Row 2/)).toHaveCount(0);
+  await choose(page, 'Summary');
+  await page.getByRole('checkbox', { name: /^I have checked these rows/ }).click();
+  await expect(result(page)).toContainText('$95.00');
+  await expect(button(page, 'Import 2 transactions')).toBeEnabled();
+});

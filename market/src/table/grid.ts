@@ -39,6 +39,17 @@ export function cutLine({ text }: Pick<Line, 'text'>, separator: string): string
   return Papa.parse<string[]>(text, { delimiter: separator }).data[0]!;
 }
 
+/** A last line such as `"Downloaded" 6 April` misplaces its quotes, but swallows no row. */
+function isClosingRemark({ code, row = 0 }: Papa.ParseError, data: string[][]): boolean {
+  const cells = data[row] ?? [];
+  return (
+    code === 'InvalidQuotes' &&
+    row === data.length - 1 &&
+    cells.length === 1 &&
+    !/[\r\n]/.test(cells[0]!.trim())
+  );
+}
+
 /** The filled rows below a header, some thousands at a time, with the share of the file read. A problem ends it. */
 export function* rowsBelow(
   text: string,
@@ -54,7 +65,8 @@ export function* rowsBelow(
     // The parser drops a byte-order mark, which two joined files may have here, without counting it.
     if (text[start] === '\uFEFF') start++;
     const { data, errors, meta } = Papa.parse<string[]>(text.slice(start), options);
-    if (errors[0]) return yield { code: 'brokenQuotes', line: line + (errors[0].row ?? 0) };
+    if (errors[0] && !isClosingRemark(errors[0], data))
+      return yield { code: 'brokenQuotes', line: line + (errors[0].row ?? 0) };
     const rows: GridRow[] = [];
     for (const cells of data) {
       if (cells.some(isFilled)) {

@@ -23,8 +23,10 @@ type Part = 'summary' | 'rows' | 'leftOut';
 
 /** What stands between the preview and a save. */
 function obstacleOf(state: Import): string | undefined {
-  const { plan, answers, shareGaps, unreadableCount } = state;
+  const { statement, plan, answers, shareGaps, unreadableCount } = state;
   if (unreadableCount > 0 && !answers.skipUnreadable) return t('firstUnreadable');
+  const doubts = statement?.contents?.doubts;
+  if (doubts?.length && doubts !== answers.checkedDoubts) return t('firstDoubts');
   const inDoubt = shareGaps.find((gap) => mayHaveSplit(state, gap));
   if (inDoubt) return t('firstSplit', { symbol: inDoubt.symbol });
   if (shareGaps.length > 0) return t('firstOpenings');
@@ -79,6 +81,16 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
   const [part, setPart] = useState<Part>('summary');
   const [gap, setGap] = useState<ShareGap>();
   const [label, setLabel] = useState<string>();
+  const [onlyDoubted, setOnlyDoubted] = useState(false);
+  const doubts = statement?.contents?.doubts;
+  const rows = useMemo(() => {
+    const doubted = new Set(onlyDoubted ? doubts?.flatMap(({ lines }) => lines) : []);
+    return (doubted.size > 0 ? plan?.rows.filter(({ line }) => doubted.has(line)) : plan?.rows) ?? [];
+  }, [plan, doubts, onlyDoubted]);
+  function show(next: Part, areDoubted = false): void {
+    setPart(next);
+    setOnlyDoubted(areDoubted);
+  }
   const leftOut = useMemo(
     () =>
       (plan?.rows ?? [])
@@ -111,16 +123,20 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
         detailLines={3}
         trailing={hasNews && <IconButton tone="accent" {...chooseAnother} />}
       />
-      {plan && <Segments<Part> label={t('parts')} options={parts} value={part} onChange={setPart} />}
+      {plan && (
+        <Segments<Part> label={t('parts')} options={parts} value={part} onChange={(next) => show(next)} />
+      )}
       {(part === 'summary' || !plan) && <FileQuestions state={state} />}
       {(part === 'summary' || !plan) && statement && (
         <ImportSummary
           state={state}
           leftOut={leftOut}
-          onShowLeftOut={() => setPart('leftOut')}
+          onShowLeftOut={() => show('leftOut')}
+          onShowDoubted={() => show('rows', true)}
           onOpening={setGap}
         />
       )}
+      {onlyDoubted && <Button variant="plain" label={t('showAll')} onPress={() => show('rows')} />}
       {part === 'leftOut' && plan && <LeftOutCash state={state} leftOut={leftOut} />}
     </>
   );
@@ -131,7 +147,7 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
         narrow
         title={t('title')}
         header={header}
-        items={part === 'summary' ? [] : part === 'rows' ? (plan?.rows ?? []) : leftOut}
+        items={part === 'summary' ? [] : part === 'rows' ? rows : leftOut}
         keyOf={({ id }) => id}
         renderItem={(row) => <ImportRow row={row} state={state} onOpening={setGap} onMeaning={setLabel} />}
         footer={

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Field } from '@/components/form/Field';
 import { Toggle } from '@/components/form/Toggle';
 import { Card } from '@/components/ui/Card';
 import { Chips, type ChoiceProps } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
+import { lacksColumns } from '@/lib/statement/layout/layout';
 import type { Contents } from '@/lib/statement/readStatement';
 import { format } from '@/services/locale';
 import { useLedger } from '@/store/records';
+import { ColumnsSheet } from './ColumnsSheet';
 import { t } from './strings';
 import type { Import } from './useImport';
 import { counted, listed, shortened } from './wording';
@@ -87,6 +89,22 @@ function Currency({ state, contents }: { state: Import; contents: Contents }): R
   );
 }
 
+function UnknownHeader({ state }: { state: Import }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const isLacking = state.statement?.layouts.some(lacksColumns);
+  return (
+    <>
+      <Notice
+        kind={isLacking ? 'warning' : 'info'}
+        title={t('unknownHeader')}
+        message={t(isLacking ? 'nameColumns' : 'checkColumns')}
+        actions={[{ label: t('chooseColumns'), onPress: () => setOpen(true) }]}
+      />
+      {isOpen && <ColumnsSheet state={state} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 /** What only the user can say about a file: how it spells, which of its accounts count, and in what currency. */
 export function FileQuestions({ state }: { state: Import }): ReactElement {
   const { statement, answers, answer } = state;
@@ -94,6 +112,7 @@ export function FileQuestions({ state }: { state: Import }): ReactElement {
   const contents = statement?.contents;
   return (
     <>
+      {state.file.tables.some(({ isRecognised }) => !isRecognised) && <UnknownHeader state={state} />}
       {date && (
         <Choice
           label={t('whichDate', { text: shortened(date.cell.text), line: date.cell.line })}

@@ -11,6 +11,7 @@ import type { ShareGap } from '@/lib/statement/plan/gaps';
 import { isUnreadable, type PlannedRow } from '@/lib/statement/plan/plannedRow';
 import { totalsByType } from '@/lib/statement/plan/totals';
 import { format } from '@/services/locale';
+import { Doubts } from './Doubts';
 import { HistoryGaps } from './HistoryGaps';
 import { ImportResult } from './ImportResult';
 import { LayoutRows } from './LayoutRows';
@@ -23,6 +24,7 @@ interface Props {
   state: Import;
   leftOut: readonly PlannedRow[];
   onShowLeftOut: () => void;
+  onShowDoubted: () => void;
   onOpening: (gap: ShareGap) => void;
 }
 
@@ -65,7 +67,13 @@ function Totals({ rows, currency }: { rows: readonly PlannedRow[]; currency: str
 }
 
 /** What was understood, what is missing or left out, and last the cash and holdings that will result. */
-export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Props): ReactElement {
+export function ImportSummary({
+  state,
+  leftOut,
+  onShowLeftOut,
+  onShowDoubted,
+  onOpening,
+}: Props): ReactElement {
   const { file, statement, plan, answers, answer, unreadableCount } = state;
   const currency = statement?.contents?.currency ?? '';
   const rows = plan?.rows;
@@ -76,6 +84,7 @@ export function ImportSummary({ state, leftOut, onShowLeftOut, onOpening }: Prop
   return (
     <>
       {unreadableCount > 0 && <Unreadable state={state} onShowLeftOut={onShowLeftOut} />}
+      <Doubts state={state} onShow={onShowDoubted} />
       {file.hasLostLetters && <Notice kind="warning" message={t('lostLetters')} />}
       <SplitQuestions questions={state.splitQuestions} />
       {plan && <HistoryGaps state={state} plan={plan} currency={currency} onOpening={onOpening} />}

@@ -1,3 +1,4 @@
+import type { DoubtCode } from '@/lib/statement/rows/doubts';
 import type { Reason } from '@/lib/statement/rows/reading';
 import type { Meaning } from '@/lib/statement/vocabulary/actions';
 import type { Role } from '@/lib/statement/vocabulary/columns';
@@ -23,7 +24,7 @@ export const t = defineStrings('ledgerFile', {
   notText:
     'It is a workbook, a PDF or UTF-16 text. Download the CSV, or open it in a spreadsheet and save it as “CSV UTF-8”.',
   noTable:
-    'No row is the header of a table of transactions, which names a date and an action, a quantity or an amount. Download the history of transactions, not the list of positions.',
+    'It has no table with a date and a figure in each row. Download the history of transactions, not the list of positions.',
   noRows: 'The file has a header but no transactions.',
   tooManyRows: 'The file has more than {{limit}} rows.',
   brokenQuotes: 'Row {{line}} has a quotation mark that is not closed.',
@@ -38,6 +39,10 @@ export const t = defineStrings('ledgerFile', {
   allRows: 'Rows',
   leftOutPart: 'Left out ({{number}})',
 
+  unknownHeader: 'The columns are not recognised',
+  nameColumns: 'Say which has the date, the action, the symbol, the quantity and the amount.',
+  checkColumns: 'They are read as you chose. Check the rows before you import.',
+  chooseColumns: 'Choose columns',
   whichDate: 'Which date is “{{text}}” in row {{line}}?',
   whichNumber: 'Which number is “{{text}}” in row {{line}}?',
   appliesToAll: 'The file does not settle it. Your answer applies to every row.',
@@ -74,11 +79,20 @@ export const t = defineStrings('ledgerFile', {
   tooLargeNumber: '“{{text}}” under “{{heading}}” has more than {{limit}} whole digits.',
   rounded: '“{{text}}” under “{{heading}}” was shortened by a spreadsheet. Write it in full.',
   notARatio: '“{{text}}” is not a ratio such as “4 for 1”.',
+  notACurrency: '“{{text}}” under “{{heading}}” is not a currency code such as USD.',
   otherCurrency: '“{{text}}” under “{{heading}}” is not in {{currency}}.',
   noteTooLong: 'The note is longer than {{limit}} characters.',
   unknownOrigin: '“{{text}}” under “{{heading}}” is not known. Leave it empty.',
   feeWithoutTrade: 'Only a buy or a sell can have a fee. Give it a row of its own.',
   amountDisagrees: '“{{text}}” under “{{heading}}” is not quantity × price, with or without the fee.',
+
+  doubts: 'This file may be misread',
+  doubtedRows_one: 'Row {{lines}}: {{doubt}}',
+  doubtedRows_other: 'Rows {{lines}}: {{doubt}}',
+  showDoubted: 'Show these rows',
+  showAll: 'Show all rows',
+  acceptDoubts: 'I have checked these rows',
+  acceptDoubtsDetail: 'If they are wrong, change Columns or Actions below, or fix the file.',
 
   gaps: 'Before this statement',
   soldAfterSplit:
@@ -186,6 +200,7 @@ export const t = defineStrings('ledgerFile', {
   nothingImported: 'Nothing is imported.',
 
   firstUnreadable: 'First settle the rows that cannot be read.',
+  firstDoubts: 'First check the rows that may be misread.',
   firstSplit: 'First say whether {{symbol}} split.',
   firstOpenings: 'First answer for the shares that it never bought.',
   firstDeposits: 'Cash runs short without the deposits offered above.',
@@ -212,6 +227,7 @@ export const tRole = defineStrings<Role>('columnRoles', {
   fee: 'Fee',
   tax: 'Tax',
   currency: 'Currency',
+  balance: 'Running balance',
   rate: 'Exchange rate',
   account: 'Account',
   kind: 'Asset class',
@@ -278,4 +294,15 @@ export const tReason = defineStrings<Reason>('leftOutReasons', {
   costUnknown: 'Sale of shares with no known cost',
   unknownAction: 'Action not known',
   badCells: 'Cannot be read',
+});
+
+export const tDoubt = defineStrings<DoubtCode>('importDoubts', {
+  balance: 'the file’s running balance moves that day by another sum than the cash that was read.',
+  price: 'quantity × price is far from the cash. The cash is kept, and the price is changed to fit.',
+  workedOut: 'the amount is blank or not a number, so the cash is worked out from quantity × price.',
+  direction: 'the sign of the quantity or the amount goes against the action.',
+  status: 'the status does not say that the order was carried out.',
+  covers: 'a buy of shares that the file also sells short may only close that sale.',
+  closedLots:
+    'a report of gains has a purchase and a sale in each row, but only one is read. Download the transactions instead.',
 });

@@ -22,6 +22,7 @@ import {
   type Statement,
   type StatementFile,
 } from '@/lib/statement/readStatement';
+import type { Doubt } from '@/lib/statement/rows/doubts';
 import type { SplitQuestion } from '@/lib/splits/questions';
 import { reportedSplits } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
@@ -41,6 +42,8 @@ interface Answers extends Spelling, ImportChoices {
   currency?: string;
   /** Imports the other rows, though some cannot be read. */
   skipUnreadable: boolean;
+  /** Those that the user has looked at. Reading the file in another way raises new ones. */
+  checkedDoubts?: Doubt[];
 }
 
 export interface Import {

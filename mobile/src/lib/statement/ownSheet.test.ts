@@ -43,7 +43,7 @@ test.each([
   ['2024-01-02,deposit,,,,,-5', ['amount negative']],
   ['2024-01-02,deposit,,,,,1000000000000', ['amount tooLarge']],
   ['2024-01-02,deposit,,,,,1.23457E+11', ['amount rounded']],
-  ['2024-01-02,deposit,,,,,5,,dollars', ['currency otherCurrency']],
+  ['2024-01-02,deposit,,,,,5,,dollars', ['currency notACurrency']],
   ['2024-01-02,dividend,A,,,1,5', ['fee feeWithoutTrade']],
   ['2024-01-02,split,A,,,,,4', ['ratio notARatio']],
   ['2024-01-02,rename,A', [' missing']],

@@ -219,3 +219,71 @@ test('a fund of bonds can be held, and a bond cannot', () => {
     ]),
   ).toEqual(['-70 buy BND 1 70 0', '-980 bond']);
 });
+
+test.each([
+  ['', 'missing'],
+  ['NaN', 'notANumber'],
+  ['n/a', 'notANumber'],
+])('a dividend whose amount is "%s" names that cell', (amount, code) => {
+  const { rows } = planOf(
+    [SIGNED, '2024-01-15,Deposit,,,,,,5', `2024-01-16,Dividend,A,,,,,${amount}`].join('\n'),
+  );
+  expect(rows[1]).toMatchObject({ reason: 'badCells', faults: [{ code, heading: 'Amount' }] });
+});
+
+test('a currency must be one of ISO 4217, and may be given above the table', () => {
+  const planIn = (code: string) => planOf(`Date,Action,Amount,Currency\n2024-01-15,Deposit,5,${code}`);
+  expect(planIn('KES').contents.currency).toBe('KES');
+  expect(planIn('XYZ')).toMatchObject({
+    contents: { currency: 'USD' },
+    rows: [{ faults: [{ code: 'notACurrency' }] }],
+  });
+  expect(planOf('Base Currency,GBP\nDate,Action,Amount\n2024-01-15,Deposit,5').contents.currency).toBe('GBP');
+});
+
+test('a bond is known by its coupon or its maturity, and keeps its cash however it ends', () => {
+  expect(
+    told([
+      SIGNED,
+      '2024-01-15,Buy,912586AC5,US BILL DUE 06/02/24,1000,99.5,,-995',
+      '2024-01-15,Buy,GB00BK5CVX03,UKT 0 5/8 06/07/25,1000,99,,-990',
+      '2024-06-02,Corp Action,912586AC5,US BILL DUE 06/02/24,1000,,,1000',
+    ]),
+  ).toEqual(['-995 bond', '-990 bond', '1000 corporateAction']);
+});
+
+test("an option's sale brings cash, though its fee is more than its price per share", () => {
+  expect(told([SIGNED, '2024-01-15,Sell to Close,A 12/07/2024 48.50 P,,1,1.40,5.60,134.40'])).toEqual([
+    '134.4 derivative',
+  ]);
+});
+
+test('a dividend that is described as reinvested buys its shares', () => {
+  expect(told([SIGNED, '2024-01-15,Dividend,A,Dividend Reinvested,2,5,,10'])).toEqual([
+    '0 dividend A, buy A 2 5 0',
+  ]);
+});
+
+test('what was filled of a cancelled order is a trade', () => {
+  const rows = ['2024-01-15,Buy,A,Cancelled,3,10,5', '2024-01-15,Buy,A,Cancelled,0,10,'];
+  expect(told(['Filled Time,Side,Symbol,Status,Filled,Total Qty,Avg Price', ...rows])).toEqual([
+    '-15 buy A 3 5 0',
+    '0 nothing',
+  ]);
+});
+
+test('a trade may be told by its description alone', () => {
+  expect(
+    told([
+      'Date,Type,Description,Misc Fees,Amount',
+      '2024-01-15,TRD,"BOT +1,000 ACME @2.50",,-2500.00',
+      '2024-01-16,TRD,SOLD -500 ACME @3.00,-0.25,1500.00',
+      '2024-01-17,TRD,SOLD -1 ACME 100 19 JAN 24 4 CALL @.10,,10.00',
+    ]),
+  ).toEqual(['-2500 buy ACME 1000 2.5 0', '1499.75 sell ACME 500 3 0.25', '10 derivative']);
+});
+
+test('a column that says call or put marks options, whatever its heading', () => {
+  const rows = ['2024-01-15,BUY,A,1,5,STOCK', '2024-01-15,BUY,A,1,2,CALL'];
+  expect(told(['Date,Side,Symbol,Qty,Price,Type', ...rows])).toEqual(['-5 buy A 1 5 0', '-2 derivative']);
+});

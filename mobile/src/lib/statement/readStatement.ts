@@ -1,12 +1,12 @@
 import type { Day } from '@stock-research/market/day';
 import type { DecimalMark } from '@stock-research/market/numberText';
-import { currencySchema } from '@stock-research/market/schemas';
 import { minorUnitOf, ONE } from '../ledger/units';
-import { type ColumnChoices, type Layout, layOut } from './layout/layout';
+import { type ColumnChoices, lacksColumns, type Layout, layOut } from './layout/layout';
 import { decimalMarksOf, examineSpelling, type Questions, type Spelling } from './layout/spelling';
 import { type FileProblem, findTables, type SourceTables } from './layout/tables';
 import { applyConversions } from './rows/conversions';
 import { dropDoubles } from './rows/doubles';
+import { type Doubt, findDoubts } from './rows/doubts';
 import { habitsOf, isConverted } from './rows/habits';
 import { type Line, readLine } from './rows/line';
 import type { Reading } from './rows/reading';
@@ -66,6 +66,7 @@ export interface Contents {
   securities: Security[];
   /** In the file's order. */
   readings: Reading[];
+  doubts: Doubt[];
   /** Its first and last day. */
   span: [Day, Day] | undefined;
   /** Its figures have a dollar sign, which does not say whose dollar. */
@@ -101,9 +102,7 @@ function settleCurrency(lines: Line[], choices: ReadChoices): Pick<Contents, 'cu
   if (home && converted.some(({ currency }) => currency !== home.value))
     for (const line of lines) if (line.rate !== undefined && line.amount) line.currency = home.value;
 
-  const currencies = tally(lines.map(({ currency }) => currency)).filter(
-    ({ value }) => currencySchema.safeParse(value).success,
-  );
+  const currencies = tally(lines.map(({ currency }) => currency));
   if (choices.isCurrencyFixed) return { currency: choices.currency, currencies };
   const symbols = new Set(lines.map(({ security }) => security.symbol).filter(Boolean));
   const [listed, ...others] = new Set([...symbols].map(listingCurrency));
@@ -115,6 +114,7 @@ function settleCurrency(lines: Line[], choices: ReadChoices): Pick<Contents, 'cu
 export function* readStatement(file: StatementFile, choices: ReadChoices): Sliced<Statement> {
   const { corrections, today } = choices;
   const layouts = file.tables.map((table) => layOut(table, corrections.columns[table.key]));
+  if (layouts.some(lacksColumns)) return { layouts, questions: {}, contents: null };
   const { settled, questions } = examineSpelling(layouts, today);
   const { dateOrder, decimalMark } = { ...choices, ...settled };
   if (!dateOrder || !decimalMark) return { layouts, questions, contents: null };
@@ -125,6 +125,7 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
       dateOrder,
       decimalMarks: decimalMarksOf(layout, decimalMark),
       today,
+      currency: choices.currency,
       days: new Map(),
     };
     return layout.table.rows.map((row) => new RowCells(spelling, row));
@@ -137,8 +138,10 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
     inBatches(rows, (cells) => readLine(cells, securities, actions)),
   );
   securities.settle(corrections.symbols);
-  for (const line of all)
+  for (const line of all) {
+    line.currency ??= file.currency;
     if (Object.hasOwn(corrections.meanings, line.label)) line.meaning = corrections.meanings[line.label];
+  }
 
   const meanings = new Map(all.map(({ label, meaning }) => [label, meaning]));
   const habits = habitsOf(all);
@@ -149,11 +152,14 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
   const context = { habits, currency, minorUnit: minorUnitOf(currency) };
   const readings = yield* within(
     0.6,
-    1,
+    0.9,
     inBatches(lines, (line) => readRow(line, `${file.id}:${line.cells.row.line}`, context)),
   );
 
   dropDoubles(lines, readings);
+  const isOwn = layouts.every((layout) => layout.isOwn);
+  // The app's own columns have stricter rules, which refuse a row.
+  const doubts = isOwn ? [] : yield* within(0.9, 1, findDoubts(lines, readings, context));
 
   const traded = lines.filter((_, at) => readings[at]!.entries.some((entry) => 'qty' in entry));
   const days = [...new Set(readings.map(({ date }) => date))].filter(Boolean).sort();
@@ -171,7 +177,8 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
     readings: readings.sort((a, b) => a.line - b.line),
     span: days.length > 0 ? [days[0]!, days.at(-1)!] : undefined,
     hasDollars: lines.some(({ cells }) => cells.text('amount').includes('$')),
-    isOwn: layouts.every(({ isOwn }) => isOwn),
+    doubts,
+    isOwn,
   };
   return { layouts, questions, contents };
 }

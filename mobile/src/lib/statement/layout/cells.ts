@@ -1,9 +1,11 @@
 import type { DecimalMark } from '@stock-research/market/numberText';
+import { readDay } from '@stock-research/market/table/dates';
 import { isNoValue, markProvenBy, readNumberCell } from '@stock-research/market/table/numbers';
 import { currencyWithin } from '../vocabulary/currencies';
 
 /** No figure or date is longer, and it keeps the patterns' work small. */
 const MAX_CELL_LENGTH = 100;
+const ANY_DAY = '2050-01-01';
 const PLAIN_NUMBER = /^-?[\d.,]+$/;
 const DOLLARS = /^[-(]?\$[\d.,]+\)?$/;
 const CURRENCY_TEXT = /(?:US|CA|C|A|R|HK)?\$|[€£¥₹₩]|zł|kr\.?|^@/g;
@@ -53,4 +55,8 @@ export function bareDate(text: string): string {
   return text.length <= 10 || text.length > MAX_CELL_LENGTH
     ? text
     : text.replace(AS_OF, '').replace(TIME_ONWARD, '');
+}
+
+export function isDate(text: string): boolean {
+  return (['dmy', 'mdy', 'ymd'] as const).some((order) => readDay(bareDate(text), order, ANY_DAY));
 }

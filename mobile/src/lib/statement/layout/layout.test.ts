@@ -68,7 +68,7 @@ describe('columns', () => {
         'Deal Date/Time,Type,Asset Id,Asset Quantity,Total Deal Value,Cash Balance Amount,Ref',
         '2024-01-15,Order,IE00B4L5Y983,2,10,90,Sold',
       ),
-    ).toEqual(['date', 'action', 'isin', 'qty', 'amount', null, null]);
+    ).toEqual(['date', 'action', 'isin', 'qty', 'amount', 'balance', null]);
   });
 
   test('are known when a wrong encoding has lost their accents', () => {
@@ -171,4 +171,41 @@ test("a lot never takes its quote's date, though a dividend may take that of its
   expect(planOf('Trade Date,Settle Date,Action,Amount\n-,2024-01-15,Dividend,5').rows[0].date).toBe(
     '2024-01-15',
   );
+});
+
+describe('a header that is not recognised', () => {
+  const ROWS = ['2024-01-15;入金;;;1000', '2024-01-16;買付;ACME;2;-500'];
+  const columns = { 0: 'date', 1: 'action', 2: 'symbol', 3: 'qty', 4: 'amount' } as const;
+
+  test.each([
+    ['under a title', ['取引履歴', '約定日;取引;銘柄;数量;金額'], 3],
+    ['or missing', [], 1],
+  ])('%s waits for the columns to be named', (_, above, firstLine) => {
+    const text = [...above, ...ROWS].join('\n');
+    const { file, contents } = read(text);
+    expect(contents).toBeNull();
+    expect(file.tables[0]!.rows[0]!.line).toBe(firstLine);
+    const meanings = { 入金: 'deposit', 買付: 'buy' } as const;
+    const corrections = { columns: { [file.tables[0]!.key]: columns }, meanings, symbols: {} };
+    expect(told([text], { corrections })).toEqual(['1000 deposit', '-500 buy ACME 2 250 0']);
+  });
+});
+
+test('a footnote and a last line with stray quotes are remarks', () => {
+  const lines = [
+    'Date,Action,Amount,Settlement Date',
+    '2024-01-15,Deposit,5,',
+    '"1 This rate is that of the day before."',
+    '"Downloaded" 01/16/2024, 6:29 PM',
+  ];
+  expect(told(lines)).toEqual(['5 deposit']);
+});
+
+test('a heading may say that its figure is per share, or in pence', () => {
+  expect(told(['Date,Action,Symbol,Shares,Amount/Share', '2024-01-15,Buy,A,20,1.5'])).toEqual([
+    '-30 buy A 20 1.5 0',
+  ]);
+  expect(told(['Date,Action,Symbol,Shares,Price (p)', '2024-01-15,Buy,A,20,150'])).toEqual([
+    '-30 buy A 20 1.5 0',
+  ]);
 });

@@ -1,13 +1,11 @@
-import { readDay } from '@stock-research/market/table/dates';
 import { plainHeading } from '@stock-research/market/table/table';
 import { meaningOf } from '../vocabulary/actions';
-import { candidatesFor, GUESSED, type Role, ROLES } from '../vocabulary/columns';
+import { candidatesFor, GUESSED, type Role, ROLES, SIZE_ROLES } from '../vocabulary/columns';
 import { currencyNamed, currencyWithin } from '../vocabulary/currencies';
-import { bareDate, cellText, isBlank, isFigure } from './cells';
+import { cellText, isBlank, isDate, isFigure } from './cells';
 import type { SourceTable } from './tables';
 
 const SAMPLE_SIZE = 60;
-const ANY_DAY = '2050-01-01';
 const MAX_ACTION_LENGTH = 60;
 const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const TICKER = /^[A-Z][A-Z0-9.]{0,7}(\/[A-Z]{3})?$/;
@@ -28,13 +26,15 @@ export interface Layout {
   negativeCharges: number[];
   /** The name that starts the header and every row, in a file of several tables. */
   title: string;
+  /** Its quantity is what was filled of an order, not what was asked for. */
+  countsFills: boolean;
   /** The app's own columns, whose figures are exact and whose types say which way money goes. */
   isOwn: boolean;
 }
 
 export const FIGURE_ROLES: readonly Role[] = [
   ...['amount', 'price', 'qty', 'gross', 'moneyIn', 'moneyOut', 'fee', 'tax', 'rate'],
-  ...['marketPrice', 'dividendShares', 'perShare'],
+  ...['balance', 'marketPrice', 'dividendShares', 'perShare'],
 ] as Role[];
 const MANY_COLUMNS: readonly Role[] = ['date', 'action', 'fee', 'tax', 'kind', 'status', 'account'];
 /** Other files use these headings for other things. */
@@ -56,9 +56,6 @@ export function sampleOf({ rows }: SourceTable, column: number): string[] {
 
 const mostly = (sample: string[], test: (text: string) => unknown): boolean =>
   sample.filter(test).length * 2 >= sample.length;
-
-const isDate = (text: string): boolean =>
-  (['dmy', 'mdy', 'ymd'] as const).some((order) => readDay(bareDate(text), order, ANY_DAY));
 
 /** A heading such as "Type", "Time" or "Valuta" means different things in different files; its cells tell which. */
 function suits(role: Role, sample: string[]): boolean {
@@ -114,6 +111,8 @@ function claimsByCells(headings: string[], samples: string[][]): Claim[] {
     if (sample.length === 0) return [];
     const roles = candidatesFor(headings[column]!).map(({ role }) => role);
     const claim = (role: Role): Claim[] => [{ role, column, rank: GUESSED + 1 }];
+    if (sample.some((text) => /^(call|put)$/i.test(text)))
+      return [{ role: 'kind', column, rank: GUESSED - 1 }];
     if (roles.length === 0 && mostly(sample, (text) => ISIN.test(text))) return claim('isin');
     if (
       roles.includes('description') &&
@@ -192,7 +191,9 @@ export function layOut(table: SourceTable, chosen: ColumnChoices = {}): Layout {
   const samples = table.headings.map((_, column) => sampleOf(table, column));
   const headings = spannedHeadings(table.headings, samples);
   const plain = headings.map(plainHeading).filter(Boolean);
-  const isOwn = plain.includes('entryorder') || plain.every((heading) => OWN_HEADINGS.includes(heading));
+  const isOwn =
+    table.isRecognised &&
+    (plain.includes('entryorder') || plain.every((heading) => OWN_HEADINGS.includes(heading)));
   const first = table.headings[0]!.trim();
   const title = first && table.rows.every(({ cells }) => cells[0]!.trim() === first) ? first : '';
 
@@ -224,5 +225,11 @@ export function layOut(table: SourceTable, chosen: ColumnChoices = {}): Layout {
         (text) => /[-−(]/.test(text),
       ),
   );
-  return { table, roles, columns, currencies, negativeCharges, title, isOwn };
+  const countsFills = /fill|exec/i.test(headings[columns.qty?.[0] ?? -1] ?? '');
+  return { table, roles, columns, currencies, negativeCharges, title, countsFills, isOwn };
+}
+
+/** Under a header that is not recognised, the user has yet to say where the date and the figures are. */
+export function lacksColumns({ table, columns }: Layout): boolean {
+  return !table.isRecognised && !(columns.date && SIZE_ROLES.some((role) => columns[role]));
 }

@@ -26,7 +26,14 @@ function restate(settled: Line[], foreign: Line, home: Line, minorUnit: Units): 
     const share =
       line === settled.at(-1) ? left : roundTo(minorUnit, (line.amount! * home.amount!) / -foreign.amount!);
     left -= share;
-    Object.assign(line, { amount: share, currency: home.currency, price: undefined, fee: 0n, tax: 0n });
+    Object.assign(line, {
+      amount: share,
+      currency: home.currency,
+      price: undefined,
+      balance: undefined,
+      fee: 0n,
+      tax: 0n,
+    });
   }
   foreign.meaning = home.meaning = 'nothing';
 }

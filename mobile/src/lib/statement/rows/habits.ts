@@ -18,6 +18,8 @@ export interface Habits {
   /** Any amount has a minus, so one without is money coming in. */
   signsAmounts: boolean;
   signsShares: boolean;
+  /** Most sales give their shares a minus. */
+  signsSales: boolean;
   /** Money that comes in has the minus instead. */
   isInverted: boolean;
   /** The amount leaves out the row's fees and taxes. */
@@ -34,10 +36,16 @@ const isTrade = ({ meaning }: Line): boolean =>
   meaning === 'buy' || meaning === 'sell' || meaning === 'trade';
 
 /** How many more of these rows have a minus than have none. */
-function minusLead(lines: readonly Line[], meanings: readonly Meaning[]): number {
+function minusLead(
+  lines: readonly Line[],
+  meanings: readonly Meaning[],
+  figure: 'amount' | 'qty' = 'amount',
+): number {
   let lead = 0;
-  for (const { meaning, amount } of lines)
-    if (amount && meanings.includes(meaning!)) lead += amount < 0n ? 1 : -1;
+  for (const line of lines) {
+    const value = line[figure];
+    if (value && meanings.includes(line.meaning!)) lead += value < 0n ? 1 : -1;
+  }
   return lead;
 }
 
@@ -98,6 +106,7 @@ export function habitsOf(lines: readonly Line[]): Habits {
     signsOutflows: minusLead(lines, ['buy', 'withdraw']) > 0,
     signsAmounts,
     signsShares: lines.some((line) => isTrade(line) && line.qty && line.qty < 0n),
+    signsSales: minusLead(lines, ['sell'], 'qty') > 0,
     isInverted,
     amountsAreGross: grossLead(lines) > 0,
     dividendsCountShares: dividends.some(({ qty, amount = 0n }) => qty && amount < 0n === isInverted),

@@ -4,7 +4,6 @@ import { magnitude, ONE, toUnits, type Units } from '../../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../../money';
 import { worth } from '../figures';
 import type { Role } from '../vocabulary/columns';
-import { currencyNamed } from '../vocabulary/currencies';
 import type { RowAction, RowActions } from './rowAction';
 import type { RowCells } from './rowCells';
 import type { Securities, Security } from './securities';
@@ -29,6 +28,9 @@ export interface Line extends RowAction {
   fee: Units;
   tax: Units;
   rate: Units | undefined;
+  /** The account's cash after the row. */
+  balance: Units | undefined;
+  priceCurrency: string | undefined;
   /** Of `amount`, or of the price where there is none. */
   currency: string | undefined;
 }
@@ -70,10 +72,9 @@ function describedFigures(cells: RowCells): (Units | undefined)[] {
   });
 }
 
-function statedCurrency(cells: RowCells): string | undefined {
-  const text = cells.text('currency');
-  return text ? (currencyNamed(text) ?? text.toUpperCase()) : undefined;
-}
+const inPounds = (units: Units | undefined, code: string | undefined): Units | undefined =>
+  units && code === 'GBX' ? units / PENCE : units;
+const wholeCurrency = (code: string | undefined): string | undefined => (code === 'GBX' ? 'GBP' : code);
 
 export function readLine(cells: RowCells, securities: Securities, actions: RowActions): Line {
   const overflows = cells.overflows();
@@ -87,7 +88,7 @@ export function readLine(cells: RowCells, securities: Securities, actions: RowAc
   if (qty === undefined && isTrade && !cells.layout.isOwn) [qty, price = price] = describedFigures(cells);
 
   const [amount, source] = amountOf(cells);
-  const stated = statedCurrency(cells);
+  const stated = cells.currency();
   const priceCurrency = cells.currencyOf('price') ?? stated;
   const isUnconverted = (): boolean =>
     !!qty && !!price && magnitude(worth(qty, price, 1n) - magnitude(amount!)) < ONE / 100n;
@@ -97,8 +98,6 @@ export function readLine(cells: RowCells, securities: Securities, actions: RowAc
       : (cells.currencyOf(source) ??
         stated ??
         (priceCurrency && isUnconverted() ? priceCurrency : undefined));
-  const inPounds = (units: Units | undefined, code: string | undefined): Units | undefined =>
-    units && code === 'GBX' ? units / PENCE : units;
   return {
     cells,
     date,
@@ -113,6 +112,8 @@ export function readLine(cells: RowCells, securities: Securities, actions: RowAc
     fee: inPounds(chargesOf(cells, 'fee', currency), currency)!,
     tax: inPounds(chargesOf(cells, 'tax', currency), currency)!,
     rate: cells.figure('rate'),
-    currency: currency === 'GBX' ? 'GBP' : currency,
+    balance: cells.figure('balance'),
+    priceCurrency: wholeCurrency(priceCurrency),
+    currency: wholeCurrency(currency),
   };
 }

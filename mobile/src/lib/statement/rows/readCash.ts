@@ -3,6 +3,7 @@ import { minorUnits } from '../../money';
 import type { RowDraft } from '../../records/collections';
 import { roundTo, worth } from '../figures';
 import { meaningOf } from '../vocabulary/actions';
+import { SIZE_ROLES } from '../vocabulary/columns';
 import type { Line } from './line';
 import { addDividendDetails } from './ownFields';
 import { type Dated, leftOut, type Outcome, type RowContext } from './reading';
@@ -61,6 +62,12 @@ export function readCash(meaning: CashMeaning, { line, common }: Dated, context:
   const cash = cashOf(meaning, line, context);
   if (cash === 0n) {
     if (cells.layout.isOwn) cells.refuse('amount', 'notPositive');
+    // A remark on a transfer may have no amount. If it did move cash, the running balance shows it.
+    else if (line.amount === undefined && (meaning !== 'transfer' || line.balance === undefined))
+      cells.refuse(
+        SIZE_ROLES.find((role) => role !== 'qty' && cells.layout.columns[role]) ?? 'amount',
+        'notANumber',
+      );
     return leftOut('noCash');
   }
 

@@ -43,7 +43,7 @@ function sideOf({ qty = 0n, amount = 0n, label }: Line, habits: Habits): 'buy' |
 function cashBeside({ qty = 0n, amount = 0n, security, meaning, label }: Line, context: RowContext): Units {
   const { habits, minorUnit } = context;
   const cash = roundTo(minorUnit, amount);
-  if (meaning === 'derivative' || meaning === 'bond')
+  if (meaning === 'derivative' || meaning === 'bond' || security.unholdable)
     return !habits.signsAmounts && PAYS.test(label) ? -cash : cash;
   // An amount that goes the same way as its shares is their value.
   const isValue = qty !== 0n && security.symbol !== '' && (!habits.signsAmounts || qty > 0n === amount > 0n);

@@ -29,7 +29,8 @@ function cashOf(type: 'buy' | 'sell', line: Line, charges: Units, context: RowCo
   const { qty = 0n, price = 0n, amount } = line;
   const { minorUnit } = context;
   if (amount && !isBeforeCharges(line, context)) {
-    const feeExceedsSale = type === 'sell' && price > 0n && charges > worth(qty, price, minorUnit);
+    const owed = type === 'sell' && charges > 0n && price > 0n ? charges - worth(qty, price, minorUnit) : 0n;
+    const feeExceedsSale = owed > 0n && magnitude(amount) <= charges;
     return roundTo(minorUnit, feeExceedsSale ? -magnitude(amount) : magnitude(amount));
   }
   const exactCharges = type === 'buy' ? line.fee + line.tax : -line.fee - line.tax;

@@ -1,5 +1,5 @@
 import { type Meaning, meaningOf } from '../vocabulary/actions';
-import { wordPattern, plainWords } from '../vocabulary/words';
+import { wasCarriedOut } from '../vocabulary/statuses';
 import type { RowCells } from './rowCells';
 
 const MAX_LABEL_WORDS = 7;
@@ -13,11 +13,8 @@ const REFINEMENTS: Partial<Record<Meaning, readonly Meaning[]>> = {
   other: ['fee', 'tax', 'interest', 'dividend'],
   corporateAction: ['split', 'rename'],
   bond: ['sell'],
+  dividend: ['reinvest'],
 };
-const NOT_CARRIED_OUT = wordPattern(
-  `cancel*, rejected, failed, pending, expired, declined, reverted, working, ^open$, closed lot, summary, storniert,
-  abgelehnt, annul*, geannuleerd`,
-);
 
 export interface RowAction {
   /** The words that say what the row does, without its names and figures. Rows with one label have one meaning. */
@@ -83,7 +80,9 @@ export class RowActions {
     const key = `${actions.join()}\t${statuses.join()}\t${name}\t${description.replace(/\d+/g, '0')}\t${looksLikeTrade}`;
     let action = this.known.get(key);
     if (!action) {
-      const status = statuses.find((text) => NOT_CARRIED_OUT.test(plainWords(text)));
+      // The rest of an order may be cancelled after a part was filled.
+      const isFilled = looksLikeTrade && cells.layout.countsFills;
+      const status = !isFilled && statuses.find((text) => wasCarriedOut(text) === false);
       action = status
         ? { label: status, meaning: 'nothing' }
         : understand(actions.map(clipped), clipped(description), [name], looksLikeTrade);

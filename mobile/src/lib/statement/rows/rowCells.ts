@@ -8,10 +8,12 @@ import { Decimal, MAX_WHOLE_DIGITS, QUANTITY_DECIMALS } from '../../money';
 import { bareDate, cellText, isBlank, markOfFigure, readFigure } from '../layout/cells';
 import type { Layout } from '../layout/layout';
 import type { Role } from '../vocabulary/columns';
-import { currencyNamed, currencyWithin } from '../vocabulary/currencies';
+import { currencyNamed, currencyWithin, statedCurrency } from '../vocabulary/currencies';
 
 const NO_COLUMNS: number[] = [];
 const MONEY_ROLES: Role[] = ['price', 'amount', 'gross', 'moneyIn', 'moneyOut', 'fee'];
+/** No transaction is made of these, so a word such as "Pending" in one is no fault. */
+const ONLY_FOR_CHECKS: Role[] = ['rate', 'balance'];
 const FITS_THE_LEDGER = /^-?\d{1,12}(\.\d{1,8})?$/;
 
 export type FaultCode =
@@ -27,6 +29,7 @@ export type FaultCode =
   | 'tooLarge'
   | 'rounded'
   | 'notARatio'
+  | 'notACurrency'
   | 'otherCurrency'
   | 'noteTooLong'
   | 'unknownOrigin'
@@ -49,6 +52,8 @@ export interface TableSpelling {
   /** By column. */
   decimalMarks: (DecimalMark | null)[];
   today: Day;
+  /** The portfolio's, which an old ledger may have though ISO 4217 no longer lists it. */
+  currency: string;
   /** Dates read so far: most come many times. */
   days: Map<string, Day | null>;
 }
@@ -140,7 +145,9 @@ export class RowCells {
     const mark = this.markOf(column) ?? (/[.,]/.test(cell) ? null : '.');
     const text = mark && readFigure(cell, mark);
     if (text === null)
-      return isBlank(cell) || role === 'rate' ? undefined : this.refuse(role, 'notANumber', 0, column);
+      return isBlank(cell) || ONLY_FOR_CHECKS.includes(role)
+        ? undefined
+        : this.refuse(role, 'notANumber', 0, column);
     if (FITS_THE_LEDGER.test(text)) return toUnits(text);
 
     const value = new Decimal(text);
@@ -151,6 +158,13 @@ export class RowCells {
     if (this.layout.isOwn && value.decimalPlaces() > QUANTITY_DECIMALS)
       return this.refuse(role, 'tooPrecise', QUANTITY_DECIMALS, column);
     return toUnits(value.toFixed(QUANTITY_DECIMALS));
+  }
+
+  /** The whole row's. */
+  currency(): string | undefined {
+    const text = this.text('currency');
+    if (text === this.spelling.currency) return text;
+    return isBlank(text) ? undefined : (statedCurrency(text) ?? this.refuse('currency', 'notACurrency'));
   }
 
   /** The currency that goes with one figure: in its cell, in its heading, or in a column of its own. */

@@ -11,14 +11,16 @@ const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
 const SYMBOL_AND_ISIN = /^([A-Z][A-Z0-9. ]{0,11}?) ?\(([A-Z]{2}[A-Z0-9]{9}\d|[A-Z0-9]{9})\)/;
 const ISIN_WITHIN = /(?:[ /]+ISIN:? )?\b([A-Z]{2}[A-Z0-9]{9}\d)\b/;
-/** A fund of bonds has a ticker, and a bond has none. */
-const FUND_TICKER = /^[A-Z]{1,5}(\.[A-Z]+)?$/;
+const PLAIN_TICKER = /^[A-Z]{1,5}(\.[A-Z]+)?$/;
 const TICKER_IN_BRACKETS = /\(([A-Z][A-Z0-9.]{1,7})\)$/;
 /** As in `Bought 10 Acme Fund` and `Acme Fund 10 @ 12.50`. */
-const NAME_IN_TRADE = /^(?:[^\d\s]+ \.?\d[\d.,]* ([A-Za-z][^@]*)|([A-Za-z][^@]* \S+) [\d.,]+ @)/;
+const NAME_IN_TRADE = /^(?:[^\d\s]+ [-+]?\.?\d[\d.,]* ([A-Za-z][^@]*)|([A-Za-z][^@]* \S+) [\d.,]+ @)/;
 const OPTION_SYMBOL = /\d{6}[CP]\d|\d \$?[\d.]+ (C|P|CALL|PUT)$|\d\d[A-Z]{3}\d\d [\d.]+ [CP]/;
-const OPTION_NAME = /\d (call|put) \$?\d|^(call|put) \(?[A-Z]+.*\d|\d\.\d+ (call|put)\b|\$\d+ (call|put)\b/i;
-const COUPON_AND_MATURITY = /\d ?%.*\d\d[/.-]\d\d|\b(treas(ury)? (bills?|notes?|bonds?)|t-bill)\b.*\d/i;
+const OPTION_NAME =
+  /\d (call|put) (\$?\d|@)|^(call|put) +\(?[A-Z]+.*\d|\d\.\d+ (call|put)\b|\$\d+ (call|put)\b/i;
+/** As in `5% 05/01/50`, `0 5/8 06/07/25`, `DUE 06/02/18` and `Treasury bill 2024`. */
+const COUPON_AND_MATURITY =
+  /(\d ?%|\b\d\d? [1357]\/[248] |\b(due|mtd)\b).*\d\d[/.-]\d\d|\b(treas(ury)? (bill|note|bond)|t-bill).*\d/i;
 
 type Unholdable = 'derivative' | 'bond' | 'exchange';
 
@@ -69,8 +71,10 @@ function identify(
   );
   const isOnlyName = hasShares && !written && !isinText && !describedSymbol && !meaningOf(description);
   const name = wordy || tradedName || (isOnlyName ? description : '');
-  const bracketed = isOwn ? '' : (TICKER_IN_BRACKETS.exec(name)?.[1] ?? '');
-  const ticker = tickerOf(written || describedSymbol, isOwn) || (currencyNamed(bracketed) ? '' : bracketed);
+  const mentioned = isOwn
+    ? ''
+    : (TICKER_IN_BRACKETS.exec(name)?.[1] ?? PLAIN_TICKER.exec(tradedName.trim())?.[0] ?? '');
+  const ticker = tickerOf(written || describedSymbol, isOwn) || (currencyNamed(mentioned) ? '' : mentioned);
   const isin = ISIN_WITHIN.exec(`${isinText} ${name}`)?.[1] ?? (tickerOf(isinText, isOwn) || describedIsin);
   const fromName = plainWords(name.toLowerCase())
     .slice(0, MAX_SYMBOL_LENGTH)
@@ -83,8 +87,9 @@ function identify(
   const words = `${name} ${description}`.trim();
   const kinds = kind ? kind.split('\n').map(plainWords) : [];
   const stated = UNHOLDABLE_KINDS.find(([, pattern]) => kinds.some((text) => pattern.test(text)))?.[0];
+  // A fund of bonds has a ticker, and a bond has none.
   const unholdable =
-    (stated === 'bond' && FUND_TICKER.test(ticker) ? undefined : stated) ??
+    (stated === 'bond' && PLAIN_TICKER.test(ticker) ? undefined : stated) ??
     (OPTION_SYMBOL.test(written) || OPTION_NAME.test(words) ? 'derivative' : undefined) ??
     ((isStandIn || !symbol) && COUPON_AND_MATURITY.test(words) ? 'bond' : undefined);
   return { symbol, inFile: symbol, isin, name, isStandIn, unholdable: isOwn ? undefined : unholdable };

@@ -33,11 +33,12 @@ const RULES: [Meaning, string][] = [
     'nothing',
     `monthly statement, tax certificate, accrual*, opening balance, closing balance, beginning balance, ending balance,
     sweep in, sweep out, cash sweep, sweep transfer, money market sweep, mark to market, closed lot, open positions,
-    transaction fees$, ^balance$, anfangssaldo, endsaldo`,
+    transaction fees$, ^balance$, ^bal$, anfangssaldo, endsaldo`,
   ],
   [
     'derivative',
-    `sell to open, sold to open, buy to close, bought to close, sell short, short sale, sold short, to cover, opening transaction, closing transaction, option,
+    `sell to open, sold to open, buy to close, bought to close, sell short, short sale, sold short, ^short$, ^ss$, ^bc$,
+    buy to cover, bought to cover, ^cover$, opening transaction, closing transaction, option,
     options, expired, expiration, assigned, assignment, exercise, exercised, bto, stc, sto, btc$, oexp, oasgn, oexcs, cfd,
     futures, swap`,
   ],
@@ -92,7 +93,6 @@ const RULES: [Meaning, string][] = [
   ],
   ['sell', SELL],
   ['buy', BUY],
-  ['transfer', 'deposits withdrawals, deposit withdrawal, deposits and withdrawals'],
   [
     'withdraw',
     `withdraw*, wdl, transfer out, transferred to, wire out, wire sent, outbound, cash out, check paid, funds paid, disbursement,
@@ -102,17 +102,17 @@ const RULES: [Meaning, string][] = [
   ],
   [
     'deposit',
-    `deposit*, dep, top up, contribution*, transfer in, transferred from, wire in, wire received, inbound, cotisation, cash in, check received,
+    `deposit*, dep, top up, contribution*, contr, contrib, transfer in, transferred from, wire in, wire received, inbound, cotisation, cash in, check received,
     funds received, funding, einzahlung, einlage, einlieferung, storting, dépôt, versement, ingreso, depósito,
     versamento, conferimento, aporte, insättning, indbetaling, innskudd, talletus, wpłata, vklad`,
   ],
   [
     'trade',
-    `trade, trades, order, fill, execution, exch trade, portfolio transaction, handel, transactie, ^trading$`,
+    `trade, trades, trd, order, fill, execution, exch trade, portfolio transaction, handel, transactie, ^trading$`,
   ],
   [
     'transfer',
-    `transfer*, tfr, xfer, wire, ach, eft, rtp, itrf, acat*, journal*, jnl*, money link, money movement, payment, sepa, direct debit, prélèvement, rollover, stock plan, vest, vested, vesting, direct credit, ^debit$, receipt, send, sent,
+    `transfer*, trnsfr, tfr, xfer, wire, ach, eft, rtp, itrf, acat*, journal*, jnl*, money link, money movement, payment, sepa, direct debit, prélèvement, rollover, stock plan, vest, vested, vesting, ^release$, direct credit, ^debit$, receipt*, send, sent,
     rec, received, receive, deliver*, *überweisung, übertrag, umbuchung, lastschrift, overboeking, virement,
     traspaso, bonifico, giroconto, *överföring, *overførsel, przelew`,
   ],
@@ -127,6 +127,7 @@ const PATTERNS = RULES.map(([meaning, list]) => ({ meaning, pattern: wordPattern
 const CHARGES = PATTERNS.filter(({ meaning }) => meaning === 'tax' || meaning === 'fee');
 const SIDES = PATTERNS.filter(({ meaning }) => meaning === 'sell' || meaning === 'buy');
 const CASH_MOVES = PATTERNS.filter(({ meaning }) => meaning === 'withdraw' || meaning === 'deposit');
+const DEPOSITS = PATTERNS.filter(({ meaning }) => meaning === 'deposit');
 const OPENING_WORDS = /^(?:you |market |limit )?(\S+)( \S+)?/;
 
 /** What the words of an action say, and which of them say it. */
@@ -138,6 +139,8 @@ export function meaningOf(action: string): { meaning: Meaning; word: string } | 
   };
   const found = fitting(words);
   if (found?.meaning === 'derivative' || found?.meaning === 'nothing') return found;
+  // "Deposits & Withdrawals" names both ways, and leaves it to the sign.
+  if (found?.meaning === 'withdraw' && fitting(words, DEPOSITS)) return { ...found, meaning: 'transfer' };
   // What follows "Bought" is a name, which may hold any word: "Bought High Dividend Tax-Managed Fund".
   const [, first = '', second = ''] = OPENING_WORDS.exec(words) ?? [];
   const side = first.length > 1 && !fitting(first + second, CHARGES) ? fitting(first, SIDES) : undefined;

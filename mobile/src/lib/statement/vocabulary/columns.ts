@@ -71,6 +71,7 @@ const HEADINGS = {
   currency: `account currency, settlement currency, cash currency, transaction currency, currency, currency code, ccy,
     currency primary, curr, währung, buchungswährung, transaktionsvaluta, devise du compte, devise, divisa, moneda, moeda, valuta, munt, valuutta, waluta, měna,
     trade currency, price currency`,
+  balance: `cash balance, running balance, net cash balance, cash balance amount, balance, saldo, solde, kontostand`,
   rate: `exchange rate, fx rate, fx, conversion rate, wechselkurs, devisenkurs, wisselkoers, taux de change, tipo de cambio,
     tasso di cambio, cambio, taxa de câmbio, växelkurs, växlingskurs, valutakurs, vekslingskurs`,
   account: `account, account name, account number, account #, account no, account id, client account id, portfolio,
@@ -98,6 +99,8 @@ const HEADINGS = {
 
 export type Role = keyof typeof HEADINGS;
 export const ROLES = Object.keys(HEADINGS) as Role[];
+/** Those that say how large a transaction is. */
+export const SIZE_ROLES: readonly Role[] = ['qty', 'amount', 'gross', 'moneyIn', 'moneyOut'];
 
 /** `rank` is the heading's place among those of its role, and lower is better. */
 export interface Candidate {
@@ -131,7 +134,10 @@ const KEYWORDS = (
     ['currency', 'currency, ccy, *währung, *valuta, devise, divisa, moneda, moeda, waluta'],
     ['isin', 'isin, cusip'],
     ['symbol', 'symbol*, ticker*'],
-    ['price', 'price, *preis, *kurs, *koers, prix, cours, precio, prezzo, preço, cena'],
+    [
+      'price',
+      'price, per share, per unit, amount share, *preis, *kurs, *koers, prix, cours, precio, prezzo, preço, cena',
+    ],
     [
       'fee',
       'fee, fees, commission*, brokerage, *gebühr*, *kosten, frais, comisión, comisiones, commissioni, courtage, costes, costi, *avgift*',
@@ -160,7 +166,7 @@ const GUESSED_DATE = CANDIDATES.get('paydate')![0]!.rank - 0.5;
 function guessed(heading: string): Candidate[] {
   const words = plainWords(heading);
   const role = KEYWORDS.find(({ pattern }) => pattern.test(words))?.role;
-  if (!role || words.split(' ').length > 5) return [];
+  if (!role || words.split(' ').length > (role === 'fee' ? 8 : 5)) return [];
   return [{ role, rank: role === 'date' && !/settl|val|r.?glement/.test(words) ? GUESSED_DATE : GUESSED }];
 }
 

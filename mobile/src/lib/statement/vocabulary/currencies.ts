@@ -1,5 +1,8 @@
+import { isCurrency } from '../../currencies';
+
+/** Those that are looked for among other text, where a rarer code such as ALL or AMD is more likely a word or a ticker. */
 const CODES = new Set(
-  `AED ARS AUD BGN BHD BRL CAD CHF CLP CNH CNY COP CZK DKK EGP EUR GBP GBX HKD HUF IDR ILS INR ISK JOD JPY KRW KWD MXN MYR
+  `AED ARS AUD BGN BHD BRL CAD CHF CLP CNY COP CZK DKK EGP EUR GBP GBX HKD HUF IDR ILS INR ISK JOD JPY KRW KWD MXN MYR
   NGN NOK NZD OMR PEN PHP PKR PLN QAR RON RSD RUB SAR SEK SGD THB TRY TWD UAH USD VND ZAR`.split(/\s+/),
 );
 
@@ -17,6 +20,7 @@ const SIGNS: Record<string, string> = {
   HK$: 'HKD',
   zł: 'PLN',
   CAN: 'CAD',
+  CNH: 'CNY',
   US: 'USD',
 };
 
@@ -44,8 +48,14 @@ export function currencyNamed(text: string): string | undefined {
   return CODES.has(code) ? code : Object.hasOwn(SIGNS, text) ? SIGNS[text] : undefined;
 }
 
+/** In a column of currencies, any code of ISO 4217 counts. */
+export function statedCurrency(text: string): string | undefined {
+  return currencyNamed(text) ?? (isCurrency(text.toUpperCase()) ? text.toUpperCase() : undefined);
+}
+
 export function currencyWithin(text: string): string | undefined {
   if (!/[^\d\s.,()$-]/.test(text)) return undefined;
+  if (/\((p|pence|GBp)\)/.test(text)) return 'GBX';
   const mark = CURRENCY_MARK.exec(text)?.[0];
   return mark
     ? currencyNamed(mark.length === 4 ? mark.slice(1) : mark)
