@@ -13,9 +13,18 @@ const span = { from: '2024-01-02', to: '2024-01-03' };
 async function printedFor(symbol) {
   const target = strategy({ items: weights({ [symbol]: 100 }) });
   const ledger = accepted(replay([deposit(span.from, 1000), buy(span.from, 'ALFA', 5, 100)], 'USD'));
-  const accounts = accountsOf([dailyOf(ledger, span.to, [historyOf('ALFA', { [span.from]: 100, [span.to]: 110 })])]);
-  const result = strategyResult({ target, accounts, drift: driftDays(accounts, target), priceOnly: [] }, span);
-  const frozen = freezeReview('Core', result, { label: '', columns: ['', 'Period 1'], lines: [{ cells: ['Trades', '0'] }] });
+  const accounts = accountsOf([
+    dailyOf(ledger, span.to, [historyOf('ALFA', { [span.from]: 100, [span.to]: 110 })]),
+  ]);
+  const result = strategyResult(
+    { target, accounts, drift: driftDays(accounts, target), priceOnly: [] },
+    span,
+  );
+  const frozen = freezeReview('Core', result, {
+    label: '',
+    columns: ['', 'Period 1'],
+    lines: [{ cells: ['Trades', '0'] }],
+  });
   return (await strategyReport.readReport(JSON.parse(JSON.stringify(frozen)), 2)).sections();
 }
 
