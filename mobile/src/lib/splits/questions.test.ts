@@ -8,7 +8,7 @@ import type { Transaction } from '../records/transaction';
 import { isSplit } from '../records/transactionTypes';
 import { portfolioOn, priceAtClose } from '../tracker/prices';
 import { type JoinContext, recordableSplits } from './joinSplits';
-import { ledgerQuestion, suspectQuestions } from './questions';
+import { ledgerQuestion, ledgerQuestions, suspectQuestions } from './questions';
 import type { MarketFacts } from './reported';
 import { keepShares, knownRemedy } from './settle';
 import { symbolBook } from './symbolBook';
@@ -124,6 +124,22 @@ describe('a price that is off a silent source', () => {
       dividendsDerived: true,
     };
     const after = tell(holding([tenAt400], { history }), FOUR_FOR_ONE);
+    expect(after.ledger.current.dividends.toString()).toBe('10');
+  });
+
+  test('that came after the sale is asked about only for the sake of a dividend', () => {
+    const trades = [buy('2024-02-01', SYMBOL, 10, 400), sell('2024-02-20', SYMBOL, 10, 400)];
+    const paidOn = (date: string) =>
+      holding(trades, {
+        history: { ...silent.history, dividends: [{ date, amount: 0.25 }], dividendsDerived: true },
+      });
+    expectSettledAt(paidOn('2024-02-21'), '0');
+    const context = paidOn('2024-02-15');
+    expect(ledgerQuestions([SYMBOL], context.records, context.factsOf)).toMatchObject([
+      { kind: 'unexplained', sales: [] },
+    ]);
+    const after = tell(context, FOUR_FOR_ONE);
+    expectSettledAt(after, '0');
     expect(after.ledger.current.dividends.toString()).toBe('10');
   });
 

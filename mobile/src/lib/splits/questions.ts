@@ -6,7 +6,7 @@ import type { Records } from '../records/collections';
 import type { Trade } from '../records/transaction';
 import { type Agreement, agreementOf, DAY_RANGE, isOwnTrade, productOf } from './agreement';
 import { judgeSplits, namesHeld } from './followShares';
-import type { MarketFacts } from './reported';
+import { hidesSplitsInDividends, type MarketFacts } from './reported';
 import { type SymbolBook, symbolBook } from './symbolBook';
 
 type CheckedTrade = Agreement & { trade: Trade };
@@ -55,15 +55,28 @@ interface Findings {
   misSoldOn?: Day;
 }
 
-/** A holding that was bought and sold out in the same shares is right, however far off they are from today's. */
-function examine(book: SymbolBook, checked: CheckedTrade[], suspects: ReportedSplit[]): Findings {
+/**
+ * A holding that was bought and sold out in the same shares is right, however far off they are from today's, unless
+ * it was held on one of `exDates`, whose amounts are in today's shares.
+ */
+function examine(
+  book: SymbolBook,
+  checked: CheckedTrade[],
+  suspects: ReportedSplit[],
+  exDates: Day[],
+): Findings {
   const found: Findings = { holding: [] };
   const shares = new Shares();
   const isHeld = (): boolean => namesHeld(shares, book).length > 0;
+  let unpaid: CheckedTrade[] | undefined;
   const pass = (day?: Day): void => {
     while (suspects[0] && (day === undefined || suspects[0].date <= day)) {
       const suspect = suspects.shift();
       if (isHeld()) found.crossed ??= suspect;
+    }
+    while (day && exDates[0] && exDates[0] <= day) {
+      exDates.shift();
+      if (isHeld() && found.holding[0]?.unexplained) unpaid ??= found.holding;
     }
   };
   let extremeBuys: [least: CheckedTrade, most: CheckedTrade] | undefined;
@@ -89,7 +102,7 @@ function examine(book: SymbolBook, checked: CheckedTrade[], suspects: ReportedSp
   }
   pass();
   if (isHeld()) found.witness ??= found.holding.find((entry) => entry.trade.type === 'buy' && isOff(entry));
-  return found;
+  return found.witness || !unpaid ? found : { ...found, holding: unpaid, witness: unpaid[0] };
 }
 
 function doubtAbout(witness: CheckedTrade, holding: CheckedTrade[]): Doubt {
@@ -110,7 +123,10 @@ function findQuestion(book: SymbolBook, facts: MarketFacts): SplitQuestion | nul
   const [missing] = judgeSplits(book, facts).toRecord;
   if (!missing && suspects.length === 0 && !checked.some(isOff)) return null;
 
-  const { crossed, holding, witness, misSoldOn } = examine(book, checked, suspects);
+  const { history } = facts;
+  const exDates =
+    (history && hidesSplitsInDividends(history) && history.dividends?.map(({ date }) => date)) || [];
+  const { crossed, holding, witness, misSoldOn } = examine(book, checked, suspects, exDates);
   const doubt: Doubt | undefined =
     (crossed && { kind: 'suspect', split: crossed }) ??
     (missing && { kind: 'unrecorded', split: missing }) ??
