@@ -3,6 +3,7 @@ import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { heldSymbols } from '@/lib/ledger/heldSymbols';
 import type { ChangePlan } from '@/lib/ledgerChange/planChange';
 import { applyChanges } from '@/lib/records/changes';
+import { symbolOf } from '@/lib/records/transactionTypes';
 import { answeredAs, symbolsTouched } from '@/lib/splits/joinSplits';
 import { ledgerQuestions, type SplitQuestion } from '@/lib/splits/questions';
 import { useStoreState } from '@/store/records';
@@ -27,10 +28,12 @@ export function useSaleDoubts({ change, preview }: ChangePlan): SaleDoubts {
     if (!preview.ok) return { before, after: before };
     const answered = change.put?.splitAnswers?.map(({ symbol }) => symbol) ?? [];
     const touched = [...new Set([...symbolsTouched(records.transactions, change), ...answered])];
-    const next = touched.length > 0 ? applyChanges(records, [change]) : records;
+    const names = new Set<string | undefined>(touched);
+    const transactions = records.transactions.filter((tx) => tx.type === 'reset' || names.has(symbolOf(tx)));
+    const next = applyChanges({ ...records, transactions }, [change]);
     const periods = earlier === undefined ? [undefined] : preview.ledger.periods.map(({ index }) => index);
     const rechecked = ledgerQuestions(touched, next, answeredAs(next, { factsOf: cachedFacts }), periods);
-    const others = before.filter(({ symbol }) => !touched.includes(symbol));
+    const others = before.filter(({ symbol }) => !names.has(symbol));
     return { before, after: [...others, ...rechecked.filter(hasSales)] };
   }, [questions, records, change, preview, earlier]);
 }

@@ -1,8 +1,9 @@
 import { joinDividends, type JoinedDividends } from '../dividends/joinDividends';
+import { isReinvestment } from '../dividends/rows';
 import { firstPeriodTouched, previewChange, type PreviewResult } from '../ledger/preview';
 import { emptyLedger } from '../ledger/replay';
 import type { Ledger, LedgerChange } from '../ledger/types';
-import type { ChangeDraft, RowDraft } from '../records/collections';
+import type { Change, ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
@@ -37,6 +38,27 @@ function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {
   return next && { period: index - ledger.periods.length, seq: ledger.rows[next.firstRow]!.tx.seq - 1 };
 }
 
+function joinReported(
+  given: Change,
+  context: JoinContext,
+  symbols: readonly string[],
+): JoinedChange & Pick<ChangePlan, 'dividends'> {
+  const { factsOf, ...joined } = joinSplits(given, context, symbols);
+  const answered = { ...context, factsOf };
+  const paid = joinDividends(joined.change, answered, symbols);
+  // Reinvested shares can outlast those that earned them, and live through splits of their own.
+  const later = paid.dividends.added.some(isReinvestment)
+    ? joinSplits(paid.change, answered, symbols).splits
+    : [];
+  if (later.length === 0) return { ...joined, ...paid };
+  const put = { ...joined.change.put, transactions: [...joined.change.put!.transactions!, ...later] };
+  return {
+    ...joined,
+    splits: [...joined.splits, ...later],
+    ...joinDividends({ ...joined.change, put }, answered, symbols),
+  };
+}
+
 /** Every change to the ledger is made here: its rows are numbered, joined by reported splits and dividends, and replayed. */
 export function planChange(
   { recheck, period, ...draft }: ChangeDraft,
@@ -56,12 +78,11 @@ export function planChange(
     ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
     earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
-  const { factsOf, ...joined } = joinSplits(
+  const { change, dividends, ...joined } = joinReported(
     { ...draft, put: { ...draft.put, transactions } },
     context,
     symbols,
   );
-  const { change, dividends } = joinDividends(joined.change, { ...context, factsOf }, symbols);
   const rows = { put: change.put?.transactions, remove: change.remove?.transactions };
   const planOf = (put: LedgerChange['put']): ChangePlan => {
     const preview = previewChange(context.ledger, { ...rows, put });
