@@ -22,3 +22,5 @@ export const yearOf = (day: Day): string => day.slice(0, 4);
 export function yearSpan(year: number | string): { from: Day; to: Day } {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
+
+export const MONTHS_IN = { monthly: 1, quarterly: 3, yearly: 12 };

@@ -34,3 +34,8 @@ export function toMinorUnit({ currency }: { currency: string }): (amount: number
   const decimals = minorUnits(currency);
   return (amount) => roundTo(amount, decimals);
 }
+
+/** For a CSV cell: plain, with a decimal point, and empty where it is not known. */
+export function fixed(decimals: number): (value: number | null | undefined) => string {
+  return (value) => (Number.isFinite(value) ? roundTo(value!, decimals).toFixed(decimals) : '');
+}

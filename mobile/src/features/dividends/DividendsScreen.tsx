@@ -5,15 +5,14 @@ import { Section } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Chips';
 import { Blank, Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
+import { factsAmong } from '@/hooks/queries/facts';
 import { useLedgerHistories } from '@/hooks/queries/history';
-import { cachedQuote } from '@/hooks/queries/quotes';
 import { useGo } from '@/hooks/useGo';
 import { ChangeReview } from '@/kits/ledgerChange/ChangeReview';
 import { useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
 import { ConnectionBanner } from '@/kits/market/ConnectionBanner';
 import { dueDividends } from '@/lib/dividends/dueDividends';
 import { heldSymbols } from '@/lib/ledger/heldSymbols';
-import type { MarketFacts } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 import { DueList } from './DueList';
 import { t } from './strings';
@@ -30,10 +29,7 @@ export function DividendsScreen(): ReactElement {
   const symbols = useMemo(() => heldSymbols(ledger), [ledger]);
   const histories = useLedgerHistories(symbols);
   const due = useMemo(() => {
-    const factsOf = (symbol: string): MarketFacts => ({
-      quote: cachedQuote(symbol)?.quote,
-      history: histories.data.get(symbol),
-    });
+    const factsOf = factsAmong(histories.data);
     return dueDividends({ records, ledger, factsOf }).reverse();
   }, [records, ledger, histories.data]);
   const [waiting, declined] = [false, true].map((is) =>

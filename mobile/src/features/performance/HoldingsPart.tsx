@@ -5,11 +5,12 @@ import { Notice } from '@/components/ui/Notice';
 import { type Grid, Table } from '@/components/ui/Table';
 import { Footnote } from '@/components/ui/Text';
 import { totalLine } from '@/kits/results/grids';
+import { periodText } from '@/kits/results/periodText';
 import { type Term, TERMS } from '@/lib/performance/cashDays';
 import type { Contribution } from '@/lib/performance/contributions';
 import type { Summary } from '@/lib/performance/summary';
 import { t } from './strings';
-import { changeFigure, exportSheet, factOf, spanText, valueFigure } from './words';
+import { changeFigure, exportSheet, factOf, valueFigure } from './words';
 
 /** Past this many, the smallest share one line until it is tapped. */
 const HOLDINGS_LISTED = 30;
@@ -68,7 +69,7 @@ function explain(line: Contribution, summary: Summary): Explanation {
     ...terms,
     factOf(t('contribution'), changeFigure(amount, summary), { total: true }),
   ];
-  const span = spanText(summary);
+  const span = periodText(summary);
   const words = symbol ? t('holdingIntro', { symbol, span }) : t('cashIntro', { span });
   return { title: symbol ?? t('cash'), steps: [{ words, facts }] };
 }

@@ -3,11 +3,12 @@ import { Card, Section } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { sideBySideOf } from '@/kits/performance/comparisons';
 import { ValueChart } from '@/kits/results/charts';
+import { periodText } from '@/kits/results/periodText';
 import { SideBySide } from '@/kits/results/SideBySide';
 import type { Summary } from '@/lib/performance/summary';
 import { ReturnTiles } from './ReturnTiles';
 import { t } from './strings';
-import { exportSheet, outcomesOf, spanText, statementFacts, valueTracks } from './words';
+import { exportSheet, outcomesOf, statementFacts, valueTracks } from './words';
 
 export function OverviewPart({ summary }: { summary: Summary }): ReactElement {
   const { days, currency } = summary;
@@ -18,7 +19,7 @@ export function OverviewPart({ summary }: { summary: Summary }): ReactElement {
       {tracks.length > 0 && (
         <Section title={t('valueOverTime')} action={exportSheet(summary, 'daily')}>
           <ValueChart
-            label={t('valueChart', { span: spanText(summary) })}
+            label={t('valueChart', { span: periodText(summary) })}
             days={days}
             tracks={tracks}
             currency={currency}

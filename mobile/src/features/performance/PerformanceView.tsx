@@ -9,6 +9,7 @@ import { Divider, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Footnote, Text } from '@/components/ui/Text';
 import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
+import { periodText } from '@/kits/results/periodText';
 import { Returns } from '@/kits/results/Returns';
 import { useSwitch } from '@/kits/results/useSwitch';
 import { percentChange } from '@/kits/results/words';
@@ -25,7 +26,6 @@ import {
   exportSheet,
   pricesEndNote,
   returnsPropsOf,
-  spanText,
   verdictOf,
 } from './words';
 
@@ -95,7 +95,7 @@ export function PerformanceView({ summary, causeOf, showSpan, benchmarkChoice }:
             ? { text: t('timeWeightedShort', { percent: rate.text }), tone: rate.tone ?? 'text' }
             : undefined
         }
-        breakdown={spanText(summary)}
+        breakdown={periodText(summary)}
       >
         {(verdict || benchmarkChoice) && (
           <>

@@ -2,6 +2,7 @@ import type { Reportable } from '@/kits/analysis/analysis';
 import { sideBySideOf } from '@/kits/performance/comparisons';
 import { describeGaps } from '@/kits/performance/GapNotice';
 import { figureGrid } from '@/kits/results/grids';
+import { periodText } from '@/kits/results/periodText';
 import { returnSections } from '@/kits/results/Returns';
 import type { ReportSection } from '@/kits/results/sections';
 import { percentTick } from '@/kits/results/words';
@@ -16,7 +17,6 @@ import {
   outcomesOf,
   pricesEndNote,
   returnsPropsOf,
-  spanText,
   statementFacts,
   valueTracks,
   verdictOf,
@@ -28,7 +28,7 @@ function sectionsOf(summary: Summary): ReportSection[] {
   const returns = returnsPropsOf(summary);
   const falls = tracks.length > 0 && portfolio.drawdown && [{ label: t('you'), values: portfolio.drawdown }];
   const sections = [
-    { label: spanText(summary), facts: statementFacts(summary) },
+    { label: periodText(summary), facts: statementFacts(summary) },
     verdictOf(summary),
     ...comparisonNotes(summary),
     describeGaps([...portfolio.gaps, ...(benchmark?.figures.gaps ?? [])]),
@@ -59,7 +59,7 @@ export const performanceReport: Reportable = {
     if (!summary) return null;
     return {
       inputs: [
-        { label: t('period'), value: spanText(summary) },
+        { label: t('period'), value: periodText(summary) },
         { label: t('benchmark'), value: summary.benchmark?.symbol ?? t('noBenchmark') },
       ],
       results: <PerformanceView summary={summary} />,

@@ -24,7 +24,6 @@ export const t = defineStrings('performance', {
   dates: 'Dates',
   benchmark: 'Benchmark',
   noBenchmark: 'None',
-  span: '{{from}} to {{to}}',
 
   sections: 'Sections',
   overviewTab: 'Overview',

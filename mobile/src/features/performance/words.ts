@@ -27,10 +27,6 @@ export function factOf(label: string, { text, tone }: Figure, more: Pick<Fact, '
   return { label, value: text, tone, ...more };
 }
 
-export function spanText({ from, to }: Summary): string {
-  return from === to ? format.day(from) : t('span', { from: format.day(from), to: format.day(to) });
-}
-
 export function exportSheet(summary: Summary, sheet: keyof typeof SHEETS): Action {
   return exportAction(`performance-${sheet}-${summary.from}-${summary.to}`, () => SHEETS[sheet](summary));
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/kits/market/MarketNotice';
 import { useGo } from '@/hooks/useGo';
+import { periodText } from '@/kits/results/periodText';
 import type { Holding, Valuation } from '@/lib/ledger';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
 import { gainFraction, type SymbolResult } from '@/lib/ledger/results';
@@ -16,16 +17,7 @@ import { addUp, gainFact, otherResults, realizedNote } from './explainTotals';
 import { positionText } from './positionStrings';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
-import {
-  averageText,
-  gainText,
-  gainWithRate,
-  markOf,
-  rateText,
-  sharesText,
-  spanText,
-  weightText,
-} from './wording';
+import { averageText, gainText, gainWithRate, markOf, rateText, sharesText, weightText } from './wording';
 
 function useTradeActions(symbol: string): { buy: Action; sell: Action } {
   const go = useGo();
@@ -121,7 +113,7 @@ export function ClosedSummary({ result, currency }: ResultProps): ReactElement {
     <HeroCard
       label={positionText('closedLabel')}
       value={gainText(result.realizedPnL, currency)}
-      breakdown={spanText(result.firstDate, result.lastTradeDate ?? result.firstDate)}
+      breakdown={periodText({ from: result.firstDate, to: result.lastTradeDate ?? result.firstDate })}
       actions={[buy]}
     />
   );

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Blank } from '@/components/ui/states';
 import { toneOf } from '@/components/ui/theme';
 import { MarketNotice } from '@/kits/market/MarketNotice';
+import { periodText } from '@/kits/results/periodText';
 import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { useGo } from '@/hooks/useGo';
@@ -20,7 +21,7 @@ import { HoldingCard, trendIcon } from './HoldingCard';
 import { positionText } from './positionStrings';
 import { t } from './strings';
 import { useValuation } from '@/kits/valuation/useValuation';
-import { gainText, rateText, spanText } from './wording';
+import { gainText, rateText } from './wording';
 
 const sortSchema = z.object({ order: z.enum(HOLDING_ORDERS), reversed: z.boolean() });
 const holdingSort = definePreference<z.infer<typeof sortSchema>>('holdingSort', sortSchema, {
@@ -131,7 +132,7 @@ function ClosedCard(props: { result: SymbolResult; currency: string; inDoubt: bo
   const { result, currency, inDoubt } = props;
   const go = useGo();
   const { symbol, firstDate, lastTradeDate, realizedPnL, costSold, dividends } = result;
-  const lines = [spanText(firstDate, lastTradeDate!)];
+  const lines = [periodText({ from: firstDate, to: lastTradeDate! })];
   if (!dividends.isZero())
     lines.push(positionText('plusDividends', { amount: format.money(dividends, currency) }));
   const gain = {

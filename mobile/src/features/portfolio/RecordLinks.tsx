@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { toneOf } from '@/components/ui/theme';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
+import { periodText } from '@/kits/results/periodText';
 import { type Ledger, paidInOf, type LedgerPeriod } from '@/lib/ledger';
 import { sum } from '@/lib/money';
 import { format } from '@/services/locale';
@@ -12,14 +13,14 @@ import { describeRepeat } from '@/kits/transactions/describeRepeat';
 import { ExplanationSheet, type Explanation } from '@/components/ui/Explanation';
 import { addUp, gainFact, moneyFact, otherResults } from './explainTotals';
 import { t } from './strings';
-import { gainText, sharesText, spanText } from './wording';
+import { gainText, sharesText } from './wording';
 
 const PERIODS_SHOWN = 5;
 
 const nameOf = (period: LedgerPeriod): string => t('earlierPeriod', { number: period.index + 1 });
 
 function spanOf({ rows }: Ledger, period: LedgerPeriod): string {
-  return spanText(rows[period.firstRow]!.tx.date, rows[period.endRow]!.tx.date);
+  return periodText({ from: rows[period.firstRow]!.tx.date, to: rows[period.endRow]!.tx.date });
 }
 
 function explainPeriod(ledger: Ledger, period: LedgerPeriod): Explanation {

@@ -97,7 +97,6 @@ export const t = defineStrings('portfolio', {
   transactionCount_one: '{{number}} transaction',
   transactionCount_other: '{{number}} transactions',
   earlierPeriod: 'Period {{number}}',
-  span: '{{from}} to {{to}}',
   realizedShort: 'realized',
   leftAtReset: 'Left at the reset',
   showEarlier: 'Show earlier',

@@ -1,4 +1,3 @@
-import type { Day } from '@stock-research/market/day';
 import type { Amount } from '@/lib/format';
 import type { Pricing } from '@/lib/ledger';
 import { WEIGHT_DECIMALS } from '@/lib/ledger/holdingOrder';
@@ -34,10 +33,6 @@ export function sharesText(qty: Decimal): string {
 
 export function averageText(price: Decimal, currency: string): string {
   return format.price(roundPrice(price, currency), currency);
-}
-
-export function spanText(from: Day, to: Day): string {
-  return from === to ? format.day(from) : t('span', { from: format.day(from), to: format.day(to) });
 }
 
 /** "no price" or "check split"; nothing for a holding with a price. */

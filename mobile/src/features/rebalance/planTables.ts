@@ -4,7 +4,7 @@ import { toneOf } from '@/components/ui/theme';
 import { Decimal } from '@/lib/money';
 import { planSchema, saleTaxSchema, type Plan, type PlanRow } from '@/lib/rebalance/types';
 import { rebalanceParamsSchema } from '@/lib/records/analysis';
-import { shownWeights } from '@/lib/tracker/drift';
+import { roundedPercents } from '@/lib/tracker/drift';
 import { format } from '@/services/locale';
 import { describeAsOf, runContextSchema } from '@/kits/analysis/runs';
 import type { ReportSection } from '@/kits/results/sections';
@@ -44,7 +44,7 @@ function describeQty(qty: string): string {
 }
 
 export function proposalLines({ plan, currency }: RebalanceRun): ProposalLine[] {
-  const currentPcts = shownWeights({
+  const currentPcts = roundedPercents({
     assets: plan.rows.map(({ symbol, currentPct, targetPct }) => ({
       symbol,
       currentPct: new Decimal(currentPct),

@@ -4,6 +4,7 @@ import { type Fact, Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
+import { periodText } from '@/kits/results/periodText';
 import { Decimal, sum } from '@/lib/money';
 import { totalsOf } from '@/lib/order/review';
 import type { RowDraft } from '@/lib/records/collections';
@@ -29,7 +30,7 @@ function totalFacts(rows: readonly RowDraft[], currency: string): Fact[] {
   const trades = tradesIn(rows);
   const deposits = rows.flatMap((row) => (row.type === 'deposit' ? new Decimal(row.amount) : []));
   const fees = Decimal.mul(trades[0]?.fee ?? 0, trades.length);
-  const span = t('span', { from: format.day(rows[0]!.date), to: format.day(rows.at(-1)!.date) });
+  const span = periodText({ from: rows[0]!.date, to: rows.at(-1)!.date });
   const facts: Fact[] = [{ label: t('dates'), value: span }];
   if (deposits.length > 0) {
     facts.push({

@@ -42,7 +42,6 @@ export const t = defineStrings('repeat', {
   needsCloses: 'A repeat needs the past closes, and they could not be loaded.',
   outcome: 'Outcome',
   dates: 'Dates',
-  span: '{{from}} to {{to}}',
   'trades.buy_one': '{{number}} buy',
   'trades.buy_other': '{{number}} buys',
   'trades.sell_one': '{{number}} sell',

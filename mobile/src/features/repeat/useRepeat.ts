@@ -3,15 +3,14 @@ import type { Day } from '@stock-research/market/day';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { RouteParams } from '@/constants/routes';
+import { factsAmong } from '@/hooks/queries/facts';
 import { useHistories } from '@/hooks/queries/history';
-import { cachedQuote } from '@/hooks/queries/quotes';
 import { useSourceInfo } from '@/hooks/queries/source';
 import { useToday } from '@/hooks/useToday';
 import type { Repeat } from '@/lib/records/repeat';
 import { lastCommonClose, type RepeatResult, repeatRows } from '@/lib/repeat/repeatRows';
 import { startOfYears } from '@/lib/repeat/schedule';
 import type { SplitQuestion } from '@/lib/splits/questions';
-import type { MarketFacts } from '@/lib/splits/reported';
 import { newId } from '@/services/ids';
 import { useStoreState } from '@/store/records';
 import { type ReviewedChange, useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
@@ -83,10 +82,7 @@ export function useRepeat(params: RouteParams['Repeat'], saved: Repeat | undefin
   const { data: closes } = histories;
   const result = useMemo(() => {
     if (!terms || !repeat || !isReady) return undefined;
-    const factsOf = (symbol: string): MarketFacts => ({
-      quote: cachedQuote(symbol)?.quote,
-      history: closes.get(symbol),
-    });
+    const factsOf = factsAmong(closes);
     return repeatRows(repeat, terms.to, { records, ledger, factsOf, newId, today, sample });
   }, [terms, repeat, isReady, closes, records, ledger, today, sample]);
   const draft = useMemo(() => {

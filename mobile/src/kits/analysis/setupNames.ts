@@ -1,5 +1,5 @@
 import type { AnalysisKind, Setup } from '@/lib/records/analysis';
-import { MAX_NAME_LENGTH } from '@/lib/records/fields';
+import { nameEndingIn } from '@/lib/records/fields';
 
 /** Within a kind, a name identifies one setup, whatever its case. */
 export function setupNamed(setups: readonly Setup[], kind: AnalysisKind, name: string): Setup | undefined {
@@ -10,8 +10,7 @@ export function setupNamed(setups: readonly Setup[], kind: AnalysisKind, name: s
 /** `Name copy`, then `Name copy 2`, the name shortened where it has to be. */
 export function nameOfCopy(setups: readonly Setup[], { kind, name }: Setup, word: string): string {
   for (let serial = 1; ; serial++) {
-    const ending = serial === 1 ? ` ${word}` : ` ${word} ${serial}`;
-    const start = name.slice(0, MAX_NAME_LENGTH - ending.length).replace(/[\s\uD800-\uDBFF]+$/, '');
-    if (!setupNamed(setups, kind, start + ending)) return start + ending;
+    const copy = nameEndingIn(name, serial === 1 ? ` ${word}` : ` ${word} ${serial}`);
+    if (!setupNamed(setups, kind, copy)) return copy;
   }
 }

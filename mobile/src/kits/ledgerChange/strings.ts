@@ -1,7 +1,6 @@
 import { defineStrings } from '@/services/strings';
 
 export const t = defineStrings('ledgerChange', {
-  exportFailed: 'The file could not be written. Free some space and try again.',
   goneTitle: 'This transaction no longer exists',
   goneMessage: 'It was deleted, or the link is wrong.',
   openHistory: 'Open the history',

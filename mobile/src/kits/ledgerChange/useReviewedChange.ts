@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
+import { factsAmong } from '@/hooks/queries/facts';
 import { useHistories } from '@/hooks/queries/history';
-import { cachedQuote } from '@/hooks/queries/quotes';
 import { type ChangePlan, planChange } from '@/lib/ledgerChange/planChange';
 import type { ChangeDraft } from '@/lib/records/collections';
-import { type JoinContext, symbolsTouched } from '@/lib/splits/joinSplits';
+import { symbolsTouched } from '@/lib/splits/joinSplits';
 import { newId } from '@/services/ids';
 import { useStoreState } from '@/store/records';
 import { useSaveChange } from './useSaveChange';
@@ -37,10 +37,7 @@ export function useReviewedChange(given: ChangeDraft | null, { skipsRepeats = fa
   );
   const { data: histories, isLoading: loading } = useHistories(symbols);
   const plan = useMemo(() => {
-    const factsOf: JoinContext['factsOf'] = (symbol) => ({
-      quote: cachedQuote(symbol)?.quote,
-      history: histories.get(symbol),
-    });
+    const factsOf = factsAmong(histories);
     const planned = draft && planChange(draft, { records, ledger, factsOf, newId }, { moneyFirst });
     return planned && { ...planned, putMoneyFirst: () => setMoneyFirst(true) };
   }, [draft, records, ledger, histories, moneyFirst]);

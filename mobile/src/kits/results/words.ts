@@ -3,6 +3,7 @@ import type { Figure } from '@/components/ui/Table';
 import { toneOf } from '@/components/ui/theme';
 import { RATIO_DECIMALS, roundTo, toMinorUnit } from '@/lib/rounding';
 import { format } from '@/services/locale';
+import { periodText } from './periodText';
 import { t } from './strings';
 
 export interface MoneyWords {
@@ -37,7 +38,7 @@ export function percentTick(fraction: number): string {
 }
 
 export function spanText({ days }: { days: readonly Day[] }): string {
-  return t('span', { from: format.day(days[0]!), to: format.day(days[days.length - 1]!) });
+  return periodText({ from: days[0]!, to: days.at(-1)! });
 }
 
 export function yearText({ year, partial }: { year: number; partial: boolean }): string {

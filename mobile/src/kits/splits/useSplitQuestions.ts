@@ -1,11 +1,10 @@
 import type { Day } from '@stock-research/market/day';
 import { useMemo } from 'react';
+import { factsAmong } from '@/hooks/queries/facts';
 import { ledgerStart, useHistories } from '@/hooks/queries/history';
-import { cachedQuote } from '@/hooks/queries/quotes';
 import { applyChanges } from '@/lib/records/changes';
 import type { Change } from '@/lib/records/collections';
 import { ledgerQuestions, type SplitQuestion, suspectQuestions } from '@/lib/splits/questions';
-import type { MarketFacts } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 
 interface Scope {
@@ -43,10 +42,7 @@ export function useSplitQuestions(scope: Scope): OpenQuestions {
 
   const questions = useMemo(() => {
     const periods = allPeriods ? ledger.periods.map(({ index }) => index).reverse() : [undefined];
-    const factsOf = (symbol: string): MarketFacts => ({
-      quote: cachedQuote(symbol)?.quote,
-      history: histories.get(symbol),
-    });
+    const factsOf = factsAmong(histories);
     const ofLedger = ledgerQuestions(listOf(held!), records, factsOf, periods);
     const ofPrices = listOf(priced!).flatMap((symbol) => {
       const history = histories.get(symbol);

@@ -1,15 +1,9 @@
 import type { Day } from '@stock-research/market/day';
+import { MONTHS_IN } from '../calendar';
 import { countWhile } from '../countWhile';
-import {
-  type BacktestPlan,
-  type CalendarPeriod,
-  type RebalancePeriod,
-  USUAL_BAND_PCT,
-} from '../records/backtestParams';
+import { type BacktestPlan, type RebalancePeriod, USUAL_BAND_PCT } from '../records/backtestParams';
 import type { TradingMonth } from '../returns/calendarReturns';
 import type { Step } from './types';
-
-const MONTHS_IN: Record<CalendarPeriod, number> = { monthly: 1, quarterly: 3, yearly: 12 };
 
 /** A day on which the calendar calls for trades. */
 export interface Appointment extends Step {

@@ -1,5 +1,5 @@
 import { minorUnits } from '../money';
-import { RATIO_DECIMALS, roundTo } from '../rounding';
+import { fixed, RATIO_DECIMALS } from '../rounding';
 import { type Comparison, onSharedDays } from './comparison';
 import { assetValuesOn, flowsAt } from './roundedFigures';
 import { contributionsByYear, contributionTable } from './tables';
@@ -7,10 +7,6 @@ import { allTrades, SHARE_DECIMALS } from './trades';
 import { type BacktestResult, TRACKS } from './types';
 
 // Rows for CSV files, header first. Numbers are plain, with a decimal point; ratios are fractions.
-
-function fixed(decimals: number): (value: number) => string {
-  return (value) => roundTo(value, decimals).toFixed(decimals);
-}
 
 const ratio = fixed(RATIO_DECIMALS);
 
@@ -82,13 +78,7 @@ export function tradeSheet(result: BacktestResult): string[][] {
 
 export function correlationSheet({ assets, correlation = [] }: BacktestResult): string[][] {
   const symbols = assets.map((asset) => asset.symbol);
-  return [
-    ['symbol', ...symbols],
-    ...correlation.map((row, at) => [
-      symbols[at]!,
-      ...row.map((value) => (value === null ? '' : ratio(value))),
-    ]),
-  ];
+  return [['symbol', ...symbols], ...correlation.map((row, at) => [symbols[at]!, ...row.map(ratio)])];
 }
 
 export function startSheet({ everyStart, currency }: BacktestResult): string[][] {
@@ -108,14 +98,12 @@ export function comparisonSheet(comparison: Comparison): string[][] {
   const { days, values, drawdowns, benchmark } = onSharedDays(comparison);
   const money = fixed(minorUnits(comparison.results[0]!.currency));
   const names = comparison.params.mixes.map(({ name }) => name);
-  const cell = (value: number, show: (value: number) => string): string =>
-    Number.isNaN(value) ? '' : show(value);
   return [
     ['date', ...names, 'benchmark', ...names.map((name) => `${name} drawdown`)],
     ...days.map((date, day) => [
       date,
-      ...[...values, benchmark].map((series) => cell(series[day]!, money)),
-      ...drawdowns.map((series) => cell(series[day]!, ratio)),
+      ...[...values, benchmark].map((series) => money(series[day])),
+      ...drawdowns.map((series) => ratio(series[day])),
     ]),
   ];
 }

@@ -1,6 +1,5 @@
 import type { Day } from '@stock-research/market/day';
-import { ONE, proportion, toDecimal, toUnits, type Units } from '../ledger/units';
-import { minorUnits } from '../money';
+import { minorUnitOf, ONE, proportion, toUnits, type Units, unitsText } from '../ledger/units';
 import type { RowDraft } from '../records/collections';
 import type { Dismissal, Dividend, Trade, Transaction } from '../records/transaction';
 import { symbolOf } from '../records/transactionTypes';
@@ -35,9 +34,9 @@ export function earnedBy(
   perShare: string,
   currency: string,
 ): RowDraft<Following> | undefined {
-  const amount = proportion(toUnits(perShare), held, ONE, ONE / BigInt(10 ** minorUnits(currency)));
+  const amount = proportion(toUnits(perShare), held, ONE, minorUnitOf(currency));
   if (amount === 0n) return undefined;
-  const figures = { amount: toDecimal(amount).toFixed(), shares: toDecimal(held).toFixed(), perShare };
+  const figures = { amount: unitsText(amount), shares: unitsText(held), perShare };
   return { id: payoutKey(symbol, exDate), type: 'dividend', symbol, date: exDate, exDate, ...figures };
 }
 
@@ -57,7 +56,7 @@ export function reinvestment(
   if (events.some(comesBetween)) return undefined;
   const qty = toUnits(price) > 0n ? (toUnits(amount) * ONE) / toUnits(price) : 0n;
   if (qty === 0n) return undefined;
-  const figures = { qty: toDecimal(qty).toFixed(), price, fee: '0', marketPrice: price };
+  const figures = { qty: unitsText(qty), price, fee: '0', marketPrice: price };
   return {
     id: `${id}:buy`,
     type: 'buy',

@@ -1,5 +1,5 @@
 import { minorUnits } from '../money';
-import { RATIO_DECIMALS, roundTo } from '../rounding';
+import { fixed, RATIO_DECIMALS } from '../rounding';
 import { type Figures, pricedValues } from './figures';
 import { INCOME_COLUMNS } from './income';
 import { isAYearOrMore } from './returnFigures';
@@ -8,13 +8,8 @@ import type { Summary } from './summary';
 // Rows for CSV files, header first. Numbers are plain, ratios are fractions, and what is not known is empty.
 
 type Sheet = string[][];
-type Maybe = number | null | undefined;
 
 const CASH = 'Cash';
-
-export function fixed(decimals: number): (value: Maybe) => string {
-  return (value) => (Number.isFinite(value) ? roundTo(value!, decimals).toFixed(decimals) : '');
-}
 
 const ratio = fixed(RATIO_DECIMALS);
 const moneyOf = ({ currency }: Summary): ReturnType<typeof fixed> => fixed(minorUnits(currency));

@@ -24,3 +24,8 @@ export const signedDecimalSchema = z
   .string()
   .regex(/^-?\d{1,12}(\.\d{1,8})?$/)
   .regex(/[1-9]/);
+
+/** As much of a name as leaves room for `ending`, never cut inside an emoji, and then that. */
+export function nameEndingIn(name: string, ending: string): string {
+  return name.slice(0, MAX_NAME_LENGTH - ending.length).replace(/[\s\uD800-\uDBFF]+$/, '') + ending;
+}

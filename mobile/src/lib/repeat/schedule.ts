@@ -1,8 +1,6 @@
 import { addDays, type Day } from '@stock-research/market/day';
-import { shiftMonths } from '../calendar';
+import { MONTHS_IN, shiftMonths } from '../calendar';
 import type { Repeat } from '../records/repeat';
-
-const MONTHS = { monthly: 1, quarterly: 3, yearly: 12 };
 
 /** The dates from `next` up to `until`, and the one that follows them. */
 export function datesOf(
@@ -11,7 +9,8 @@ export function datesOf(
 ): { due: Day[]; after: Day } {
   const due: Day[] = [];
   for (let step = 0; ; step++) {
-    const day = period === 'weekly' ? addDays(anchor, 7 * step) : shiftMonths(anchor, MONTHS[period] * step);
+    const day =
+      period === 'weekly' ? addDays(anchor, 7 * step) : shiftMonths(anchor, MONTHS_IN[period] * step);
     if (day < next) continue;
     if (day > until) return { due, after: day };
     due.push(day);

@@ -14,7 +14,8 @@ const SAME_SPLIT_TRADING_DAYS = 10;
 const NEXT_TRADING_DAY_WITHIN = 2;
 const QUOTE_JUMP_TOLERANCE = 0.15;
 
-export const byDate = (a: { date: Day }, b: { date: Day }): number => (a.date < b.date ? -1 : 1);
+export const byDate = (a: { date: Day }, b: { date: Day }): number =>
+  a.date < b.date ? -1 : a.date > b.date ? 1 : 0;
 
 export function lastDayOf(history: History | undefined): Day | undefined {
   return history?.dates.at(-1);

@@ -1,7 +1,5 @@
 import { magnitude, ONE, proportion, type Units } from '../ledger/units';
 
-export { minorUnitOf, unitsText } from '../ledger/units';
-
 /** Half away from zero. */
 export function roundTo(step: Units, units: Units): Units {
   const rounded = ((2n * magnitude(units) + step) / (2n * step)) * step;

@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import type { Change, ChangeDraft } from '../records/collections';
-import { MAX_NAME_LENGTH, nextSeq } from '../records/fields';
+import { nameEndingIn, nextSeq } from '../records/fields';
 import type { Target } from '../records/target';
 import type { EntryDraft, EntryOf, TrackerEntry } from '../records/trackerEntry';
 import { entriesOf } from './sequence';
@@ -60,8 +60,7 @@ export function copyStrategy(
   // The backtest was of the first weights.
   const backtest = original.earlierVersions.length === 0 ? original.backtest : undefined;
   for (let number = 2; ; number++) {
-    const suffix = ` (${number})`;
-    const name = stem.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+    const name = nameEndingIn(stem, ` (${number})`);
     if (!isNameTaken(name, targets)) return { ...original, ...fresh, name, backtest, earlierVersions: [] };
   }
 }

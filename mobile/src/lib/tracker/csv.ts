@@ -1,9 +1,9 @@
 import { writeCsv } from '@stock-research/market/csv';
 import { Decimal, minorUnits } from '../money';
 import type { Figures } from '../performance/figures';
-import { fixed } from '../performance/sheets';
 import type { Target, TargetTerms } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
+import { fixed } from '../rounding';
 import { PERCENT_DECIMALS } from './drift';
 import type { LogEvent, StrategyPeriod } from './log';
 import type { StrategyResult } from './result';

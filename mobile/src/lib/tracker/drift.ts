@@ -44,7 +44,7 @@ export function compareWeights(
 }
 
 /** The assets' weights and then cash's, rounded so that they add up to 100, and their excess to the drift as shown. */
-export function shownWeights({ assets, cashPct, driftPct }: WeightComparison): number[] {
+export function roundedPercents({ assets, cashPct, driftPct }: WeightComparison): number[] {
   const lines = [...assets, { currentPct: cashPct, targetPct: ZERO }];
   const over = lines.filter(({ currentPct, targetPct }) => currentPct.gt(targetPct));
   const under = lines.filter(({ currentPct, targetPct }) => currentPct.lte(targetPct));

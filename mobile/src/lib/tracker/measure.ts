@@ -1,7 +1,7 @@
 import { type Decimal, grossOf, QUANTITY_DECIMALS } from '../money';
 import type { Weight } from '../records/target';
 import type { MeasuredAsset, Measurement } from '../records/trackerEntry';
-import { compareWeights, PERCENT_DECIMALS, shownWeights, type WeightComparison } from './drift';
+import { compareWeights, PERCENT_DECIMALS, roundedPercents, type WeightComparison } from './drift';
 
 export interface Price {
   price: Decimal;
@@ -25,7 +25,7 @@ export type MeasureResult =
 export type ShownWeights = Pick<Measurement, 'assets' | 'cashPct'>;
 
 export function showWeights(comparison: WeightComparison): ShownWeights {
-  const shown = shownWeights(comparison).map(String);
+  const shown = roundedPercents(comparison).map(String);
   const assets = comparison.assets.map(({ symbol, targetPct }, index) => ({
     symbol,
     targetPct: targetPct.toString(),

@@ -1,7 +1,7 @@
 import { dayFromNumber } from '@stock-research/market/day';
 import { minorUnits } from '../money';
 import { pricedValues } from '../performance/figures';
-import { fixed } from '../performance/sheets';
+import { fixed } from '../rounding';
 import { PERCENT_DECIMALS } from './drift';
 import type { DriftDays } from './driftDays';
 import type { StrategyResult } from './result';

@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { Decimal } from '../money';
-import { shiftMonths } from '../calendar';
+import { MONTHS_IN, shiftMonths } from '../calendar';
 import type { Target, TargetTerms } from '../records/target';
 import type { EntryOf } from '../records/trackerEntry';
 import type { StrategyPeriod } from './log';
@@ -44,11 +44,9 @@ export function standingOf(periods: readonly StrategyPeriod[]): Standing {
   return standing;
 }
 
-const MONTHS_APART = { monthly: 1, quarterly: 3, yearly: 12 };
-
 /** Null without a rhythm, and while paused. */
 export function nextReviewOn({ reviewEvery }: Target, { state, reviewedOn }: Standing): Day | null {
-  return reviewEvery && state === 'active' ? shiftMonths(reviewedOn, MONTHS_APART[reviewEvery]) : null;
+  return reviewEvery && state === 'active' ? shiftMonths(reviewedOn, MONTHS_IN[reviewEvery]) : null;
 }
 
 /** The band includes its edge. Null where the version has no band. */

@@ -10,6 +10,7 @@ import { Footnote, Text } from '@/components/ui/Text';
 import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
 import { ValueChart } from '@/kits/results/charts';
 import { exportAction } from '@/kits/results/exportAction';
+import { periodText } from '@/kits/results/periodText';
 import { SideBySide } from '@/kits/results/SideBySide';
 import type { StrategyResult } from '@/lib/tracker/result';
 import { assetSheet, valueSheet } from '@/lib/tracker/sheets';
@@ -24,7 +25,6 @@ import {
   footnoteOf,
   resetNote,
   returnOf,
-  spanText,
   timelineOf,
   verdictOf,
 } from './words';
@@ -61,7 +61,7 @@ export function Verdict({ result, causeOf }: { result: StrategyResult; causeOf?:
       <HeroCard
         label={t('againstTarget')}
         value={changeOf(result.lead, result).text}
-        breakdown={`${returns}\n${spanText(result)}`}
+        breakdown={`${returns}\n${periodText(result)}`}
       >
         <Divider />
         <Stack gap="xs">

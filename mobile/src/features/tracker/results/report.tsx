@@ -5,6 +5,7 @@ import { type Grid, Table, textOf } from '@/components/ui/Table';
 import type { Reportable } from '@/kits/analysis/analysis';
 import { describeGaps } from '@/kits/performance/GapNotice';
 import { figureGrid } from '@/kits/results/grids';
+import { periodText } from '@/kits/results/periodText';
 import type { ReportSection } from '@/kits/results/sections';
 import { freezeResult, type StrategyResult, thawResult } from '@/lib/tracker/result';
 import { ResultDetail, Verdict } from './ResultView';
@@ -17,7 +18,6 @@ import {
   figuresOf,
   footnoteOf,
   resetNote,
-  spanText,
   timelineOf,
   verdictOf,
 } from './words';
@@ -77,7 +77,7 @@ export const strategyReport: Reportable = {
     return {
       inputs: [
         { label: t('strategy'), value: review.strategy },
-        { label: t('covers'), value: spanText(result) },
+        { label: t('covers'), value: periodText(result) },
         { label: t('benchmark'), value: result.benchmark?.symbol ?? t('noBenchmark') },
       ],
       results: (

@@ -6,7 +6,6 @@ export const t = defineStrings('strategyResult', {
   covers: 'Covers',
   benchmark: 'Benchmark',
   noBenchmark: 'None',
-  span: '{{from}} to {{to}}',
   unknown: '–',
 
   againstTarget: 'Against staying on target',

@@ -8,20 +8,15 @@ import {
   sideBySideOf,
 } from '@/kits/performance/comparisons';
 import { type FiguresProps, totalLine } from '@/kits/results/grids';
+import { periodText } from '@/kits/results/periodText';
 import type { Timeline } from '@/kits/results/sections';
 import { moneyWords, percentChange, percentText as fractionText } from '@/kits/results/words';
 import { type Figures, pricedValues } from '@/lib/performance/figures';
-import type { Span } from '@/lib/performance/prices';
 import type { DriftSummary } from '@/lib/tracker/driftDays';
 import type { StrategyResult } from '@/lib/tracker/result';
-import { format } from '@/services/locale';
 import { t as tracker } from '../strings';
 import { counted, percentText } from '../wording';
 import { t } from './strings';
-
-export function spanText({ from, to }: Span): string {
-  return from === to ? format.day(from) : t('span', { from: format.day(from), to: format.day(to) });
-}
 
 export function returnOf(figures: Figures | null): Figure {
   return percentChange(figures?.returns?.totalReturn ?? null);
@@ -46,7 +41,7 @@ export function benchmarkSentence({ benchmark, currency }: StrategyResult): stri
 }
 
 export function resetNote(result: StrategyResult): string | undefined {
-  return result.cutByReset ? t('cutByReset', { span: spanText(result) }) : undefined;
+  return result.cutByReset ? t('cutByReset', { span: periodText(result) }) : undefined;
 }
 
 function sidesOf({
@@ -75,7 +70,7 @@ export function timelineOf(result: StrategyResult): Timeline | null {
     const values = pricedValues(figures, days);
     return values ? { label, values } : [];
   });
-  return tracks.length === 0 ? null : { label: t('valueChart', { span: spanText(result) }), days, tracks };
+  return tracks.length === 0 ? null : { label: t('valueChart', { span: periodText(result) }), days, tracks };
 }
 
 export function figuresOf(result: StrategyResult): FiguresProps {
@@ -119,7 +114,7 @@ export function againstBacktest({
   ].map((cells) => ({ cells }));
   return {
     grid: { label: t('againstBacktest'), columns: ['', t('backtest'), t('you'), t('onTarget')], lines },
-    note: t('backtestNote', { span: spanText(backtest) }),
+    note: t('backtestNote', { span: periodText(backtest) }),
   };
 }
 
@@ -135,7 +130,7 @@ export function driftFacts(
       : { label, value: t('unknown'), note: t(drift.averagePct === null ? 'noDrift' : 'noBand') };
   return {
     outside: ifBanded(t('daysOutside'), daysOutside, t('ofDays', { days: days(daysWithBand) })),
-    longest: ifBanded(t('longest'), longest?.days ?? 0, longest ? spanText(longest) : t('neverOutside')),
+    longest: ifBanded(t('longest'), longest?.days ?? 0, longest ? periodText(longest) : t('neverOutside')),
     average: { label: t('average'), value: percent(drift.averagePct) },
     largest: { label: t('largest'), value: percent(drift.largestPct) },
     end: { label: t('end'), value: percent(drift.endPct) },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Inline } from '@/components/ui/layout';
 import { SaveReportButton } from '@/kits/analysis/SaveReportButton';
-import { MAX_NAME_LENGTH } from '@/lib/records/fields';
+import { nameEndingIn } from '@/lib/records/fields';
 import type { StrategyResult } from '@/lib/tracker/result';
 import { format } from '@/services/locale';
 import { freezeReview, strategyReport } from '../results/report';
@@ -13,12 +13,11 @@ const MOST_PERIODS = 6;
 
 export function SaveReview({ result, ...view }: ViewProps & { result: StrategyResult }): ReactElement {
   const { target, periods } = view;
-  const ending = `, ${format.day(result.to)}`;
   return (
     <Inline>
       <SaveReportButton
         reportable={strategyReport}
-        name={target.name.slice(0, MAX_NAME_LENGTH - ending.length) + ending}
+        name={nameEndingIn(target.name, `, ${format.day(result.to)}`)}
         freeze={() =>
           freezeReview(target.name, result, logGrid({ ...view, periods: periods.slice(-MOST_PERIODS) }))
         }

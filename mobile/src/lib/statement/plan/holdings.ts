@@ -1,17 +1,20 @@
 import type { Day } from '@stock-research/market/day';
-import { afterSplit, toUnits, type Units } from '../../ledger/units';
+import { Shares } from '../../ledger/shares';
+import { toUnits, type Units } from '../../ledger/units';
 import type { RowDraft } from '../../records/collections';
+import type { Transaction } from '../../records/transaction';
+import { movesShares } from '../../records/transactionTypes';
 
 /** Shares by symbol as rows go by. Unlike a replay it carries on past a sale of too many, from zero. */
 export class Holdings {
-  private readonly shares = new Map<string, Units>();
+  private shares = new Shares();
   private next = 0;
 
   /** `known` are rows, oldest first, that `catchUp` posts as their days come. */
   constructor(private readonly known: readonly RowDraft[] = []) {}
 
   of(symbol: string): Units {
-    return this.shares.get(symbol) ?? 0n;
+    return this.shares.of(symbol).position.qtyUnits;
   }
 
   catchUp(day: Day): void {
@@ -21,26 +24,10 @@ export class Holdings {
 
   /** Returns the shares that a sale lacks. */
   post(row: RowDraft): Units {
-    switch (row.type) {
-      case 'buy':
-      case 'sell': {
-        const left = this.of(row.symbol) + (row.type === 'buy' ? toUnits(row.qty) : -toUnits(row.qty));
-        this.shares.set(row.symbol, left < 0n ? 0n : left);
-        return left < 0n ? -left : 0n;
-      }
-      case 'split':
-        this.shares.set(row.symbol, afterSplit(this.of(row.symbol), row.ratio));
-        break;
-      case 'rename':
-        this.shares.set(row.newSymbol, this.of(row.newSymbol) + this.of(row.symbol));
-        this.shares.delete(row.symbol);
-        break;
-      case 'writeOff':
-        this.shares.delete(row.symbol);
-        break;
-      case 'reset':
-        this.shares.clear();
-    }
-    return 0n;
+    if (row.type === 'reset') this.shares = new Shares();
+    const tx = row as Transaction;
+    if (!movesShares(tx)) return 0n;
+    const { taken } = this.shares.move(tx);
+    return tx.type === 'sell' ? toUnits(tx.qty) - taken!.qty : 0n;
   }
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { unitsText } from '../../ledger/units';
 import { planChange } from '../../ledgerChange/planChange';
 import { contextOf, flatHistory, SYMBOL } from '../../splits/testing/market';
 import { accepted, buy, deposit, ledgerOf, reset, split } from '../../ledger/testing/build';
-import { unitsText } from '../figures';
 import { importText, type Options, planOf } from '../testing/importText';
 import { shareGaps } from './gaps';
 

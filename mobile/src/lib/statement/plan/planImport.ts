@@ -2,11 +2,12 @@ import type { ReportedSplit } from '@stock-research/market/schemas';
 import type { JoinedDividends } from '../../dividends/joinDividends';
 import { inForce, isFollowing, isReinvestment } from '../../dividends/rows';
 import { type Ledger, rowsOf } from '../../ledger';
+import { minorUnitOf } from '../../ledger/units';
 import type { ChangeDraft, RowDraft } from '../../records/collections';
 import type { Dismissal } from '../../records/transaction';
 import type { Sliced } from '../../slices';
+import { byDate } from '../../splits/reported';
 import { upgradeTransactions } from '../../versions/ledgerOfVersion1';
-import { minorUnitOf } from '../figures';
 import type { Contents } from '../readStatement';
 import { afterFollowing, type CashGap, cashGaps, depositFor, type Opening, openingRows } from './gaps';
 import { byDay } from './order';
@@ -52,7 +53,6 @@ export interface ImportPlan {
 }
 
 const isSplitDraft = (row: RowDraft): row is SplitDraft => row.type === 'split';
-const byDate = (a: RowDraft, b: RowDraft): number => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0);
 
 function splitsIn(rows: readonly PlannedRow[]): SplitDraft[] {
   return rows

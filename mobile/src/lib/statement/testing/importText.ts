@@ -1,8 +1,8 @@
 import { emptyLedger, type Ledger } from '../../ledger';
 import { accepted } from '../../ledger/testing/build';
+import { unitsText } from '../../ledger/units';
 import { planChange } from '../../ledgerChange/planChange';
 import { NO_RECORDS } from '../../records/changes';
-import { unitsText } from '../figures';
 import { type ImportChoices, NO_IMPORT_CHOICES, planImport } from '../plan/planImport';
 import { NO_CORRECTIONS, openStatement, type ReadChoices, readStatement } from '../readStatement';
 import { finish } from '../../slices';
