@@ -85,7 +85,7 @@ function StrategyRow({ target, log, portfolio }: RowProps): ReactElement {
         )
       }
       detail={`${lastEntryLine(standing, today)}\n${weightsLine(target)}`}
-      detailLines={4}
+      detailLines={6}
       value={drift.value}
       valueTone={drift.tone}
       subvalue={drift.detail ?? t('driftNow')}

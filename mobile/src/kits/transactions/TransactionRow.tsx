@@ -30,7 +30,7 @@ export function TransactionRow({ row, ledger, onPress }: Props): ReactElement {
       detail={[summary, [format.day(tx.date), tx.note].filter(Boolean).join(' · ')]
         .filter(Boolean)
         .join('\n')}
-      detailLines={3}
+      detailLines={5}
       value={
         tx.type === 'split'
           ? tx.ratio
