@@ -32,8 +32,7 @@ export async function investorRecords({
   name = 'Core',
 } = {}) {
   const items = weights({ 'WIDE.ZZ': 50, 'BOND.ZZ': 25, 'INTL.ZZ': 15, 'GOLD.ZZ': 10 });
-  const params = {
-    assets: items,
+  const plan = {
     startDate: '1997-01-02',
     endDate: '2025-12-31',
     capital: String(10_000 * scale),
@@ -43,6 +42,22 @@ export async function investorRecords({
     rebalancePeriod: 'quarterly',
     deposit: null,
   };
+  const mixes = [
+    { name, assets: items },
+    { name: 'Stocks', assets: weights({ 'WIDE.ZZ': 100 }) },
+    { name: 'Gold', assets: weights({ 'GOLD.ZZ': 100 }) },
+  ];
+  const assumptions = FUNDS.map((symbol) => ({ symbol, shockPct: -25, growthPct: 6 }));
+  const setups = [
+    { id: 'setup', kind: 'backtest', params: { ...plan, assets: items } },
+    { id: 'mixes', kind: 'comparison', params: { ...plan, mixes } },
+    {
+      id: 'moves',
+      kind: 'rebalance',
+      params: { targetId: 'core', constraint: 'none', fee: '1', adjustments: [] },
+    },
+    { id: 'shock', kind: 'scenario', params: { targetId: 'core', years: 10, assumptions } },
+  ];
   return {
     put: {
       transactions: await fundLedger(transactions, scale),
@@ -65,7 +80,7 @@ export async function investorRecords({
         }),
       ),
       trackerEntries: longLog(entries),
-      setups: [{ id: 'setup', kind: 'backtest', name, updatedAt: createdAt, params }],
+      setups: setups.map((setup) => ({ ...setup, name, updatedAt: createdAt })),
     },
   };
 }
@@ -78,6 +93,7 @@ const LINK_PARTS: Partial<Record<PageName, string[]>> = {
   Transaction: ['busy-1'],
   Order: ['?symbol=WIDE.ZZ&side=sell'],
   LedgerEntry: ['dividend'],
+  Repeat: ['?symbol=WIDE.ZZ&amount=500'],
   Splits: ['WIDE.ZZ', '?date=2024-01-02&price=4000'],
   CompareSetup: ['setup'],
   Report: ['report'],
