@@ -25,10 +25,11 @@ const MOST_LOTS_SHOWN = 20;
 /** What the order will do, kept up to date while it is typed. */
 export function OrderReview({ order }: { order: Order }): ReactElement | null {
   const { plan, context, choices, splitsUnchecked } = order;
+  const isEdit = choices.editing !== undefined;
   if (!plan?.preview.ok || plan.obstacle) return null;
   return (
     <Section title={t('review')}>
-      <Outcome plan={plan} preview={plan.preview} context={context} isEdit={choices.editing !== undefined} />
+      <Outcome plan={plan} preview={plan.preview} context={context} isEdit={isEdit} />
       {splitsUnchecked && (
         <Text variant="caption" tone="quiet">
           {t('splitsUnchecked')}

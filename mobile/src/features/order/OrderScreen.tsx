@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
+import { typedDecimal } from '@/components/form/rules';
 import { TextField } from '@/components/form/TextField';
 import { SheetScreen } from '@/components/screens/SheetScreen';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +20,7 @@ import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { SymbolField } from '@/kits/symbols/SymbolField';
 import { FieldPair } from '@/components/form/FieldPair';
 import { OrderFooter } from './OrderFooter';
+import { type OrderForm, setNumber } from './orderForm';
 import { OrderRefusal } from './OrderRefusal';
 import { OrderReview } from './OrderReview';
 import { PriceField } from './PriceField';
@@ -26,7 +28,6 @@ import { Shortcuts } from './Shortcuts';
 import { t } from './strings';
 import { useOrder } from './useOrder';
 
-const TYPED_FIELDS = ['qty', 'amount', 'price', 'fee', 'note'] as const;
 const SIDES = (['buy', 'sell'] as const).map((value) => ({ value, label: t(value) }));
 
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>): ReactElement {
@@ -54,38 +55,38 @@ function OrderSheet({
   params: RouteParams['Order'];
   editing: Trade | undefined;
 }): ReactElement {
-  const go = useGo();
   const order = useOrder(params, editing);
   const { form, typed, context, foreignCurrency, quoteFill, shortcut, confirmation } = order;
   const { control } = form;
+  const { percent, choose, followAmount } = shortcut;
+  const { invalidate } = quoteFill;
+  const { symbol, date } = typed;
   const { currency } = context.ledger;
-  const symbols = typed.symbol ? [typed.symbol] : [];
+  const symbols = symbol ? [symbol] : [];
   const { questions } = useSplitQuestions({
     held: symbols,
     priced: symbols,
-    from: typed.date ?? context.today,
+    from: date ?? context.today,
   });
-  const { dirtyFields } = useFormState({ control });
-  const hasTypedText = TYPED_FIELDS.some((name) => dirtyFields[name]);
+  // The form changes `dirtyFields` in place, so the React Compiler must see each field being read.
+  const { dirtyFields: dirty, isDirty } = useFormState({ control });
+  const hasTypedText = Boolean(dirty.qty || dirty.amount || dirty.price || dirty.fee || dirty.note);
 
   function changeSide(side: Trade['type']): void {
-    if (side === typed.type) return;
+    if (side === form.getValues('type')) return;
     // Half of the cash is not half of the holding.
-    if (shortcut.percent) order.setQuantity('');
+    if (percent) {
+      choose(undefined);
+      setNumber(form, 'qty', '');
+    }
     form.setValue('type', side, { shouldDirty: true });
-  }
-
-  function repeat(): void {
-    const { type: side, symbol, date = context.today, amount, qty, fee } = typed;
-    const from = date < context.today ? date : undefined;
-    go.navigate('Repeat', { side, symbol, fee, from, ...(amount ? { amount } : { qty }) });
   }
 
   return (
     <SheetScreen
       tall
       title={t(editing ? 'editTitle' : 'title')}
-      dirty={editing ? Object.keys(dirtyFields).length > 0 : hasTypedText}
+      dirty={editing ? isDirty : hasTypedText}
       footer={<OrderFooter order={order} />}
     >
       <MarketNotice />
@@ -95,14 +96,14 @@ function OrderSheet({
           control={control}
           name="symbol"
           label={t('symbol')}
-          onPick={(symbol) => symbol !== typed.symbol && quoteFill.invalidate()}
+          onPick={(picked) => picked !== symbol && invalidate()}
         />
         <DateField
           control={control}
           name="date"
           label={t('date')}
           latest={context.today}
-          onChange={(date) => date !== typed.date && quoteFill.invalidate()}
+          onChange={(picked) => picked !== date && invalidate()}
         />
       </FieldPair>
       {foreignCurrency && (
@@ -124,7 +125,7 @@ function OrderSheet({
           label={t('quantity')}
           unit={t('shares')}
           numeric
-          onChangeText={() => shortcut.choose(undefined)}
+          onChangeText={() => choose(undefined)}
           onSubmitEditing={confirmation.onEnter}
         />
         <TextField
@@ -134,7 +135,7 @@ function OrderSheet({
           unit={currency}
           placeholder={t(`amount.${typed.type ?? 'buy'}`)}
           numeric
-          onChangeText={shortcut.followAmount}
+          onChangeText={followAmount}
           onSubmitEditing={confirmation.onEnter}
         />
       </FieldPair>
@@ -153,7 +154,19 @@ function OrderSheet({
       </FieldPair>
       <OrderRefusal order={order} />
       <OrderReview order={order} />
-      {!editing && <Button variant="plain" icon="repeat" label={t('repeat')} onPress={repeat} />}
+      {!editing && <RepeatButton form={form} today={context.today} />}
     </SheetScreen>
   );
+}
+
+function RepeatButton({ form, today }: { form: OrderForm; today: string }): ReactElement {
+  const go = useGo();
+  function repeat(): void {
+    const { type: side, symbol, date, ...figures } = form.getValues();
+    const [amount, qty, fee] = [figures.amount, figures.qty, figures.fee].map((text) =>
+      typedDecimal(text)?.toString(),
+    );
+    go.navigate('Repeat', { side, symbol, amount, qty, fee, from: date < today ? date : undefined });
+  }
+  return <Button variant="plain" icon="repeat" label={t('repeat')} onPress={repeat} />;
 }

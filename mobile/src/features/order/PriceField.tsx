@@ -19,10 +19,11 @@ import type { Order } from './useOrder';
 export function PriceField({ order }: { order: Order }): ReactElement {
   const { form, typed, context, quoteFill, confirmation } = order;
   const { symbol, date } = typed;
+  const { request } = quoteFill;
   const fills = date && date < context.today ? t('fillsClose', { day: format.day(date) }) : t('fillsQuote');
 
   function fillPrice(): void {
-    if (symbol && date) void quoteFill.request(symbol, date);
+    if (symbol && date) void request(symbol, date);
     else void form.trigger(['symbol', 'date']);
   }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { loadHistories } from '@/hooks/queries/history';
 import { fetchQuotes } from '@/hooks/queries/quotes';
@@ -33,7 +33,7 @@ interface Sheet {
 }
 
 export interface Confirmation {
-  confirm(): Promise<void>;
+  confirm(): void;
   /** Saves and stays open. An edit has none. */
   addAnother: (() => void) | undefined;
   /** For Enter in a field. A phone's Done key only puts the keypad away. */
@@ -125,13 +125,19 @@ export function useConfirmOrder({
     startNext();
   }
 
-  const confirming = (staysOpen: boolean) => async (): Promise<void> => {
-    if (!second.isTooSoon()) await form.handleSubmit((terms) => submit(terms, staysOpen), refuseHaptic)();
-  };
+  // The fields and buttons keep their handlers, so that a keystroke does not draw them all again.
+  const latest = useRef<(staysOpen: boolean) => void>(undefined);
+  useLayoutEffect(() => {
+    latest.current = (staysOpen) => {
+      if (!second.isTooSoon()) void form.handleSubmit((terms) => submit(terms, staysOpen), refuseHaptic)();
+    };
+  });
+  const confirm = useCallback(() => latest.current!(false), []);
+  const addAnother = useCallback(() => latest.current!(true), []);
   return {
-    confirm: confirming(false),
-    addAnother: choices.editing ? undefined : confirming(true),
-    onEnter: Platform.OS === 'web' ? confirming(false) : undefined,
+    confirm,
+    addAnother: choices.editing ? undefined : addAnother,
+    onEnter: Platform.OS === 'web' ? confirm : undefined,
     busy: stage !== 'open',
     isResting: second.isResting,
     pause: second.warning && warnedAt ? { message: second.warning, price: warnedAt } : undefined,

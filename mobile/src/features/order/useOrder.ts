@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { RouteParams } from '@/constants/routes';
 import {
@@ -57,7 +57,8 @@ export function useOrder(params: RouteParams['Order'], editing: Trade | undefine
   const { symbol, date, price } = typed;
 
   const { context, quoteLoading, historyLoading, historyFailed } = useOrderContext(symbol);
-  const quoteFill = useQuoteFill((filled) => setNumber(form, 'price', filled), context.now);
+  const setPrice = useCallback((filled: string) => setNumber(form, 'price', filled), [form]);
+  const quoteFill = useQuoteFill(setPrice, context.now);
   const [id, setId] = useState(() => editing?.id ?? newId());
   const [movesDeposit, setMovesDeposit] = useState(false);
   const [moneyFirst, setMoneyFirst] = useState(false);

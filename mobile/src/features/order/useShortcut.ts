@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { type Ledger, sellableQty, spendableCash } from '@/lib/ledger';
 import { Decimal } from '@/lib/money';
 import { ledgerWithSplits, type OrderContext, type OrderTerms } from '@/lib/order/plan';
@@ -77,14 +77,20 @@ export function useShortcut(
     if (follows) setNumber(form, 'qty', qty);
   }, [form, follows, qty]);
 
-  return {
-    percent,
-    isActive: Boolean(percent ?? amount),
-    choose(chosen) {
+  const choose = useCallback(
+    (chosen: ShortcutPercent | undefined) => {
       setFollows(chosen);
       if (form.getValues('amount')) setNumber(form, 'amount', '');
     },
-    followAmount: () => setFollows('amount'),
+    [form],
+  );
+  const followAmount = useCallback(() => setFollows('amount'), []);
+
+  return {
+    percent,
+    isActive: Boolean(percent ?? amount),
+    choose,
+    followAmount,
     sizing,
     available,
     most: most?.ok ? most.qty : undefined,

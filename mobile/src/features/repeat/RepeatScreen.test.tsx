@@ -1,26 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
+import { MONTHLY } from '@/lib/repeat/testing/monthly';
 import { press, renderApp, type } from '@/navigation/testing/renderApp';
 import { commit, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 
-const STOPPED = {
-  ...{
-    id: 'plan',
-    type: 'buy',
-    items: [{ symbol: 'ALFA', weightPct: '100' }],
-    sizedBy: 'amount',
-    size: '500',
-  },
-  ...{
-    fee: '0',
-    fractional: true,
-    deposits: true,
-    period: 'monthly',
-    anchor: '2024-06-03',
-    next: '2024-12-03',
-  },
-} as const;
+const STOPPED = { ...MONTHLY, id: 'plan', anchor: '2024-06-03', next: '2024-12-03' };
 
 beforeEach(() => {
   resetStore({ put: { repeats: [STOPPED] } });

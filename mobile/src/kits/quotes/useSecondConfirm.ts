@@ -12,7 +12,7 @@ import { t } from './strings';
 /** Long enough that no double tap, and no held key, gets past a warning. */
 const REST_MS = 2 * duration.doubleTap;
 
-export interface RefreshedFills {
+interface RefreshedFills {
   /** In the order given: fresh where they had to be and could be, and marked as cached where they could not. */
   fills: Fill[];
   /** What the user must see before they are saved. */

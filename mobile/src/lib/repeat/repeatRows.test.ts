@@ -1,28 +1,11 @@
 import { deposit } from '../ledger/testing/build';
 import { planChange } from '../ledgerChange/planChange';
-import type { Repeat } from '../records/repeat';
 import { applied, contextOf, flatHistory, FOUR_FOR_ONE, sharesHeld, SYMBOL } from '../splits/testing/market';
 import { repeatRows } from './repeatRows';
 import { datesOf, startOfYears } from './schedule';
+import { MONTHLY } from './testing/monthly';
 
 const flat = flatHistory(100, []);
-const MONTHLY: Repeat = {
-  ...{
-    id: 'repeat',
-    type: 'buy',
-    items: [{ symbol: SYMBOL, weightPct: '100' }],
-    sizedBy: 'amount',
-    size: '500',
-  },
-  ...{
-    fee: '0',
-    fractional: true,
-    deposits: true,
-    period: 'monthly',
-    anchor: '2024-02-01',
-    next: '2024-02-01',
-  },
-};
 
 function without(history, from, to) {
   const dates = history.dates.filter((day) => day < from || day > to);
