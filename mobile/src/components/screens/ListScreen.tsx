@@ -1,16 +1,17 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { space } from '@/constants/tokens';
+import { size, space } from '@/constants/tokens';
 import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { Stack } from '../ui/layout';
 import { Frame, useContentStyle, type FrameProps } from './Screen';
 
 const DRAW_AHEAD = 200;
-const FIRST_SCREENFUL = 30;
-/** The list measures after each batch, so its default of two rows takes several passes to fill a screen. */
-const FIRST_BATCH = { initialDrawBatchSize: 5 };
+/** With its gap. Where rows are lower, the last few come a frame later. */
+const USUAL_ROW_HEIGHT = 92;
+const USUAL_HEADER_HEIGHT = 150;
+const NO_ITEMS: never[] = [];
 
 interface Props<Item> extends FrameProps {
   items: readonly Item[];
@@ -39,21 +40,33 @@ function CommittedList<Item>({ data, renderItem, ...rest }: FlashListProps<Item>
 /** A page for a list of any length: only the rows in view are drawn. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, kindOf, renderItem, header, empty, ...frame } = props;
-  // The list works out a place for every item on each measuring pass, so the rest wait for the first frame.
+  // The list draws and measures its rows in several passes. So the first screenful stands above them as plain
+  // views, and the rest wait for the first frame.
+  const room = useWindowDimensions().height - size.header - (header ? USUAL_HEADER_HEIGHT : 0);
+  const screenful = Math.max(1, Math.ceil(room / USUAL_ROW_HEIGHT));
   const painted = useAfterFirstPaint(true);
   const { maxWidth, padding, paddingBottom } = useContentStyle(frame);
+  const top = (
+    <>
+      {header ? <Stack style={styles.header}>{header}</Stack> : null}
+      {items.slice(0, screenful).map((item) => (
+        <View key={keyOf(item)} style={styles.item}>
+          {renderItem(item)}
+        </View>
+      ))}
+      {items.length === 0 && empty}
+    </>
+  );
   return (
     <Frame {...frame}>
       <View style={[styles.column, { maxWidth }]}>
         <CommittedList
-          data={painted ? items : items.slice(0, FIRST_SCREENFUL)}
+          data={painted ? items.slice(screenful) : NO_ITEMS}
           drawDistance={DRAW_AHEAD}
-          overrideProps={FIRST_BATCH}
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-          ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-          ListEmptyComponent={empty}
+          ListHeaderComponent={top}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding, paddingBottom }}

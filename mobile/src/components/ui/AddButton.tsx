@@ -6,6 +6,9 @@ import type { Action } from './Button';
 import { Icon } from './Icon';
 import { usePalette } from './theme';
 
+/** Otherwise Paper redraws the button for 200 ms after it mounts, fading it from shown to shown. */
+const STILL = { animation: { scale: 0 } };
+
 export function AddButton({
   label,
   icon = 'plus',
@@ -17,6 +20,7 @@ export function AddButton({
     <FAB
       accessibilityLabel={label}
       animated={false}
+      theme={STILL}
       icon={() => <Icon name={icon} color={onAccent} size={size.iconLarge} />}
       mode={inHeader ? 'flat' : 'elevated'}
       customSize={inHeader ? size.touch : size.fab}

@@ -4,11 +4,10 @@ import { radius, space } from '@/constants/tokens';
 import { Button, type Action } from './Button';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
-import { usePalette } from './theme';
+import { paletteStyles, usePalette } from './theme';
 
 export function useCardStyle(): ViewStyle {
-  const { card, border } = usePalette();
-  return { backgroundColor: card, borderColor: border, borderWidth: 1, borderRadius: radius.card };
+  return surfaces(usePalette()).card;
 }
 
 interface CardProps extends ViewProps {
@@ -40,6 +39,9 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   );
 }
 
+const surfaces = paletteStyles(({ card, border }) => ({
+  card: { backgroundColor: card, borderColor: border, borderWidth: 1, borderRadius: radius.card },
+}));
 const styles = StyleSheet.create({
   padded: { padding: space.md },
   flush: { gap: 0, overflow: 'hidden' },

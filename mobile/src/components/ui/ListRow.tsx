@@ -33,17 +33,24 @@ export function ListRow(props: Props): ReactElement {
   const { title, detail, icon, value, subvalue, trailing, onPress } = props;
   const card = useCardStyle();
   const Body = onPress ? Touchable : View;
+  const name = (
+    <Text variant={props.symbol ? 'symbol' : 'strong'} numberOfLines={2}>
+      {title}
+    </Text>
+  );
   return (
     <View style={[styles.row, !props.bare && card]}>
       <Body onPress={onPress} style={styles.body}>
         {icon && <IconDisc name={icon} tone={props.iconTone} color={props.iconColor} />}
         <View style={styles.words}>
-          <View style={styles.titleLine}>
-            <Text variant={props.symbol ? 'symbol' : 'strong'} numberOfLines={2}>
-              {title}
-            </Text>
-            {props.badge}
-          </View>
+          {props.badge ? (
+            <View style={styles.titleLine}>
+              {name}
+              {props.badge}
+            </View>
+          ) : (
+            name
+          )}
           {detail ? (
             <Text variant="caption" tone="quiet" numberOfLines={props.detailLines ?? 2}>
               {detail}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Text as NativeText, PixelRatio, StyleSheet, View, type TextProps } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { typeScale } from '@/constants/tokens';
-import { usePalette } from './theme';
+import { paletteStyles, usePalette } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -11,9 +11,9 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', align, style, ...rest }: Props): ReactElement {
-  const color = usePalette()[tone];
+  const ink = inks(usePalette())[tone];
   return (
-    <NativeText style={[styles.base, variants[variant], { color, textAlign: align }, style]} {...rest} />
+    <NativeText style={[styles.base, variants[variant], ink, align && styles[align], style]} {...rest} />
   );
 }
 
@@ -45,7 +45,18 @@ export function FitText({ children, variant = 'body', ...rest }: Props & { child
 }
 
 const variants = StyleSheet.create(typeScale);
+const inks = paletteStyles(({ text, quiet, accent, gain, loss, warning }) => ({
+  text: { color: text },
+  quiet: { color: quiet },
+  accent: { color: accent },
+  gain: { color: gain },
+  loss: { color: loss },
+  warning: { color: warning },
+}));
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   stretch: { alignSelf: 'stretch' },
 });
