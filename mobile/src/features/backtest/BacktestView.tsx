@@ -8,7 +8,7 @@ import { t as resultText } from '@/kits/results/strings';
 import { useSwitch } from '@/kits/results/useSwitch';
 import { moneyWords, percentChange, spanText } from '@/kits/results/words';
 import { profitOf } from '@/lib/backtest/roundedFigures';
-import { withSideStudies } from '@/lib/backtest/sideStudies';
+import { withBandRow, withCorrelation } from '@/lib/backtest/sideStudies';
 import type { BacktestResult } from '@/lib/backtest/types';
 import { AssetsPart } from './results/AssetsPart';
 import { EffectsPart } from './results/EffectsPart';
@@ -37,6 +37,11 @@ const PARTS = {
   tradesTab: TradesPart,
 };
 
+const STUDIES: Partial<Record<keyof typeof PARTS, typeof withBandRow>> = {
+  assetsTab: withCorrelation,
+  effectsTab: withBandRow,
+};
+
 /** A result, live or from a saved report. Only the chosen part is drawn, so a long one opens at once. */
 export function BacktestView({ result, live }: Props): ReactElement {
   const { Shown, choice } = useSwitch<keyof typeof PARTS, Props>(PARTS, t);
@@ -46,8 +51,8 @@ export function BacktestView({ result, live }: Props): ReactElement {
   const { finalValue, withdrawn, ranOutOn } = result.metrics.portfolio;
   const lasting = lastingSentence(result);
   const priceOnly = priceOnlySentence(result);
-  const studied = live && (choice.value === 'assetsTab' || choice.value === 'effectsTab');
-  const detailed = studied ? withSideStudies(result, live.prepared) : result;
+  const study = STUDIES[choice.value!];
+  const detailed = live && study ? study(result, live.prepared) : result;
   return (
     <Stack>
       <HeroCard

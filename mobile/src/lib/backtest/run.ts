@@ -41,6 +41,7 @@ function* buildResult(params: BacktestParams, prepared: PreparedRun): Sliced<Bac
   const buyAndHold = follow(basket, stretch, params, 'none', NO_COSTS);
   yield 0.4;
   const room = roomFor(days);
+  const heldWeights = averageWeights(prices, portfolio.simulation, portfolio.values, room.values);
   const periodRows = yield* within(
     0.4,
     0.7,
@@ -52,6 +53,7 @@ function* buildResult(params: BacktestParams, prepared: PreparedRun): Sliced<Bac
           : rowUnder(rule, basket, stretch, params, buyAndHold, room),
     ),
   );
+  // The benchmark's days are kept, so it is the last to take the room.
   const paths = {
     portfolio,
     buyAndHold,
@@ -59,7 +61,6 @@ function* buildResult(params: BacktestParams, prepared: PreparedRun): Sliced<Bac
   };
   const costFree = simulate(basket, scheduleOf(stretch, params, params.rebalancePeriod), NO_COSTS);
   const { steps, shares, paidIn } = portfolio.simulation;
-  const heldWeights = averageWeights(prices, portfolio.simulation, portfolio.values);
   yield 0.85;
 
   const traded = prices.map((_, asset) => tradesOf(asset, prices, portfolio.simulation, rates));

@@ -5,16 +5,24 @@ import type { PreparedRun } from './prepare';
 import { costRatesOf } from './simulate';
 import type { BacktestResult } from './types';
 
-/** Adds what only the Assets and Effects parts and a report show: the assets' correlation, and the plan under a band. */
-export function withSideStudies(
+// What only the Assets part, the Effects part and a report show is added to a result when they open.
+
+export function withCorrelation(result: BacktestResult, { days, assets }: PreparedRun): BacktestResult {
+  return { ...result, correlation: correlationOf(assets, tradingMonths(days)) };
+}
+
+/** The same plan under a band, beside the calendar periods. */
+export function withBandRow(
   result: BacktestResult,
   { days, assets: prices, weights }: PreparedRun,
 ): BacktestResult {
   const { params, periods } = result;
+  if (params.rebalancePeriod === 'band') return result;
   const stretch = { days, months: tradingMonths(days), lastDay: days.length - 1 };
-  const banded =
-    params.rebalancePeriod === 'band'
-      ? []
-      : [periodRow('band', follow({ prices, weights }, stretch, params, 'band', costRatesOf(params)))];
-  return { ...result, periods: [...periods, ...banded], correlation: correlationOf(prices, stretch.months) };
+  const banded = follow({ prices, weights }, stretch, params, 'band', costRatesOf(params));
+  return { ...result, periods: [...periods, periodRow('band', banded)] };
+}
+
+export function withSideStudies(result: BacktestResult, prepared: PreparedRun): BacktestResult {
+  return withBandRow(withCorrelation(result, prepared), prepared);
 }

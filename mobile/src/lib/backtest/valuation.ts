@@ -44,40 +44,53 @@ export function dailyValues(
   return total;
 }
 
-/** Each asset's mean share of `total`, while there was any. */
+/** Adds up four assets' values over the days, each day's times `perTotal`. `sums` has room past the last asset. */
+function weighFour(
+  sums: Float64Array,
+  prices: readonly Closes[],
+  first: number,
+  { steps, shares }: Holdings,
+  perTotal: Float64Array,
+): void {
+  const a = prices[first]!;
+  const [b = a, c = a, d = a] = prices.slice(first + 1, first + 4);
+  for (let step = 0; step < steps.length; step++) {
+    const until = step + 1 < steps.length ? steps[step + 1]!.day : perTotal.length;
+    let ofA = 0,
+      ofB = 0,
+      ofC = 0,
+      ofD = 0;
+    for (let day = steps[step]!.day; day < until; day++) {
+      const share = perTotal[day]!;
+      ofA += a[day]! * share;
+      ofB += b[day]! * share;
+      ofC += c[day]! * share;
+      ofD += d[day]! * share;
+    }
+    const held = shares[step]!;
+    sums[first]! += ofA * held[first]!;
+    sums[first + 1]! += ofB * (held[first + 1] ?? 0);
+    sums[first + 2]! += ofC * (held[first + 2] ?? 0);
+    sums[first + 3]! += ofD * (held[first + 3] ?? 0);
+  }
+}
+
+function invert(values: Float64Array, into: Float64Array): Float64Array {
+  for (let day = 0; day < into.length; day++) into[day] = 1 / values[day]!;
+  return into;
+}
+
+/** Each asset's mean share of `total`, while there was any. `scratch` is written over. */
 export function averageWeights(
   prices: readonly Closes[],
-  { steps, shares, ranOut }: Holdings,
+  holdings: Holdings,
   total: Float64Array,
+  scratch: Float64Array,
 ): number[] {
-  const end = ranOut ?? total.length;
-  const perTotal = new Float64Array(end);
-  for (let day = 0; day < end; day++) perTotal[day] = 1 / total[day]!;
+  const perTotal = invert(total, scratch.subarray(0, holdings.ranOut ?? total.length));
   const sums = new Float64Array(prices.length + 3);
-  for (let first = 0; first < prices.length; first += 4) {
-    const a = prices[first]!;
-    const [b = a, c = a, d = a] = prices.slice(first + 1, first + 4);
-    for (let step = 0; step < steps.length; step++) {
-      const until = step + 1 < steps.length ? steps[step + 1]!.day : end;
-      let ofA = 0,
-        ofB = 0,
-        ofC = 0,
-        ofD = 0;
-      for (let day = steps[step]!.day; day < until; day++) {
-        const share = perTotal[day]!;
-        ofA += a[day]! * share;
-        ofB += b[day]! * share;
-        ofC += c[day]! * share;
-        ofD += d[day]! * share;
-      }
-      const held = shares[step]!;
-      sums[first]! += ofA * held[first]!;
-      sums[first + 1]! += ofB * (held[first + 1] ?? 0);
-      sums[first + 2]! += ofC * (held[first + 2] ?? 0);
-      sums[first + 3]! += ofD * (held[first + 3] ?? 0);
-    }
-  }
-  return prices.map((_, asset) => sums[asset]! / end);
+  for (let first = 0; first < prices.length; first += 4) weighFour(sums, prices, first, holdings, perTotal);
+  return prices.map((_, asset) => sums[asset]! / perTotal.length);
 }
 
 /** The first day from `from` up to `to` that closes with more drift than the band, if any. It looks at four days at a time. */
