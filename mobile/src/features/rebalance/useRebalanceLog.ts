@@ -7,7 +7,7 @@ import type { RowDraft } from '@/lib/records/collections';
 import type { TrackerEntry } from '@/lib/records/trackerEntry';
 import { placeEntries } from '@/lib/tracker/changes';
 import { logRebalance } from '@/lib/tracker/logRebalance';
-import { portfolioOn, targetOn } from '@/lib/tracker/prices';
+import { portfolioOn, targetNow } from '@/lib/tracker/prices';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { useStoreState } from '@/store/records';
@@ -36,7 +36,7 @@ export function useRebalanceLog(
         ]),
       ),
       sample: [...fills.values()].some(({ fields }) => fields.origin?.kind === 'sample'),
-      target: targetOn(ledger, target, date),
+      target: targetNow(ledger, target),
       notes: { before: t('beforeRebalance'), trade: t('title'), after: t('afterRebalance') },
     });
     return placeEntries(drafts, target.id, records.trackerEntries, newId);

@@ -11,7 +11,7 @@ import { saleTax } from '@/lib/rebalance/saleTax';
 import type { RebalanceParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { symbolBook } from '@/lib/splits/symbolBook';
-import { targetOn } from '@/lib/tracker/prices';
+import { targetNow } from '@/lib/tracker/prices';
 import { useRecords } from '@/store/records';
 import { useValuation } from '@/kits/valuation/useValuation';
 import type { RebalanceRun } from './planTables';
@@ -37,7 +37,7 @@ export function useRebalanceRun(params: RebalanceParams, target: Target | undefi
   const { currency, cash, holdings } = valuation;
 
   const held = new Set(holdings.map((holding) => holding.symbol));
-  const weights = target ? targetOn(ledger, target, date) : [];
+  const weights = target ? targetNow(ledger, target) : [];
   const newSymbols = weights.map((item) => item.symbol).filter((symbol) => !held.has(symbol));
   const newQuotes = useQuotes(newSymbols);
   const priced = holdings

@@ -8,6 +8,7 @@ import type { Valuation } from '@/lib/ledger';
 import { HORIZONS, type ScenarioParams } from '@/lib/records/analysis';
 import type { Target } from '@/lib/records/target';
 import { runScenario, scenarioSymbols } from '@/lib/scenario/scenario';
+import { targetNow } from '@/lib/tracker/prices';
 import { useRecords } from '@/store/records';
 import { EmptyPortfolio } from '@/kits/analysis/EmptyPortfolio';
 import { savedSetupsAction } from '@/kits/analysis/runs';
@@ -54,8 +55,9 @@ function runOn(
 export function ScenarioScreen(): ReactElement {
   const go = useGo();
   const params = scenarioDraft.useValue();
-  const target = useRecords((records) => targetOf(records.targets, params.targetId));
-  const { valuation, quotes, isLoading } = useValuation();
+  const chosen = useRecords((records) => targetOf(records.targets, params.targetId));
+  const { ledger, valuation, quotes, isLoading } = useValuation();
+  const target = chosen && { ...chosen, items: targetNow(ledger, chosen) };
   const { questions } = useSplitQuestions({ held: valuation.holdings.map(({ symbol }) => symbol) });
   const loadCount = useLoadCount();
   const [valid, setValid] = useState(true);

@@ -70,7 +70,7 @@ function StrategyRow({ target, log, portfolio }: RowProps): ReactElement {
   const today = useToday();
   const standing = useMemo(() => standingOf(periodsOf(target, log)), [target, log]);
   const { icon, tone } = STATE_LOOK[standing.state];
-  const drift = driftNow(portfolio, target, today);
+  const drift = driftNow(portfolio, target);
   const reviewOn = nextReviewOn(target, standing);
   return (
     <ListRow

@@ -1,9 +1,8 @@
-import type { Day } from '@stock-research/market/day';
 import type { Tone } from '@/constants/palette';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 import type { Target } from '@/lib/records/target';
 import { measureDrift, type MeasureResult } from '@/lib/tracker/measure';
-import { portfolioOn, targetOn, usablePrices } from '@/lib/tracker/prices';
+import { portfolioOn, targetNow, usablePrices } from '@/lib/tracker/prices';
 import { isInsideBand } from '@/lib/tracker/state';
 import { t } from './strings';
 import { bandVerdict, percentText } from './wording';
@@ -18,14 +17,10 @@ export interface DriftNow {
   outside?: boolean;
 }
 
-export function driftNow(
-  { ledger, pricings, isLoading }: ValuedPortfolio,
-  target: Target,
-  today: Day,
-): DriftNow {
+export function driftNow({ ledger, pricings, isLoading }: ValuedPortfolio, target: Target): DriftNow {
   const unknown = { value: '–', tone: 'quiet' } as const;
   if (isLoading) return { ...unknown, detail: t('pricing') };
-  const result = measureDrift(portfolioOn(ledger), usablePrices(pricings), targetOn(ledger, target, today));
+  const result = measureDrift(portfolioOn(ledger), usablePrices(pricings), targetNow(ledger, target));
   if (result.status === 'emptyPortfolio') return { ...unknown, result, detail: t('nothingHeld') };
   if (result.status === 'missingPrices') {
     const [symbol = '', ...others] = result.symbols;

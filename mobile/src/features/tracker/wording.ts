@@ -4,7 +4,7 @@ import type { Amount } from '@/lib/format';
 import { Decimal } from '@/lib/money';
 import type { TargetTerms } from '@/lib/records/target';
 import type { LogEvent } from '@/lib/tracker/log';
-import type { Amounts } from '@/lib/tracker/review';
+import type { Amounts } from '@/lib/tracker/logTotals';
 import type { TradeTerms } from '@/lib/tracker/source';
 import { isInsideBand, type Standing } from '@/lib/tracker/state';
 import { format } from '@/services/locale';

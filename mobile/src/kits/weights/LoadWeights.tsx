@@ -6,8 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { useValuation } from '@/kits/valuation/useValuation';
 import type { Holding } from '@/lib/ledger/valuation';
 import { MAX_ASSETS } from '@/lib/records/target';
+import { targetNow } from '@/lib/tracker/prices';
 import { format } from '@/services/locale';
-import { useRecords } from '@/store/records';
+import { useLedger, useRecords } from '@/store/records';
 import { t } from './strings';
 import { proportionalWeights, type TypedWeight, typedWeights } from './typedWeights';
 
@@ -36,6 +37,7 @@ interface Props {
 
 export function LoadWeights({ onLoad, onClose }: Props): ReactElement {
   const { weights, holdings } = useHoldingWeights();
+  const ledger = useLedger();
   const targets = useRecords((records) => records.targets);
   return (
     <Sheet title={t('loadTitle')} onClose={onClose}>
@@ -50,6 +52,7 @@ export function LoadWeights({ onLoad, onClose }: Props): ReactElement {
       )}
       {[...targets]
         .sort((a, b) => a.name.localeCompare(b.name))
+        .map((target) => ({ ...target, items: targetNow(ledger, target) }))
         .map(({ id, name, items }) => (
           <ListRow
             key={id}

@@ -52,9 +52,11 @@ export class Diary {
     ({ records: this.records, ledger: this.ledger } = result);
   }
 
-  record(...rows: Without<RowDraft, 'id'>[]): void {
+  /** Returns the rows' ids. */
+  record(...rows: Without<RowDraft, 'id'>[]): string[] {
     const transactions = rows.map((row) => ({ id: this.newId(), ...row }));
     this.save(planChange({ put: { transactions } }, this.context).change);
+    return transactions.map(({ id }) => id);
   }
 
   /** As "Use quote" fills it. Undefined in a gap of the history. */
@@ -65,9 +67,7 @@ export class Diary {
 
   /** For a day that has a price. */
   trade(terms: TradeTerms): Trade {
-    const id = this.newId();
-    const transactions = [{ id, ...terms, ...this.priceOn(terms.symbol, terms.date)! }];
-    this.save(planChange({ put: { transactions } }, this.context).change);
+    const [id] = this.record({ ...terms, ...this.priceOn(terms.symbol, terms.date)! });
     return this.records.transactions.findLast((tx) => tx.id === id) as Trade;
   }
 
@@ -79,10 +79,15 @@ export class Diary {
   logDrift(target: Target, date: Day, text: string): void {
     const portfolio = portfolioOn(this.ledger, date);
     const prices = usablePrices(priceAtClose(portfolio, date, this.records, this.market.histories));
-    const result = measureDrift(portfolio, prices, target.items);
+    const result = measureDrift(portfolio, prices, target.items, this.market.sample);
     if (result.status !== 'measured') return;
-    const measurement = { ...result.measurement, ...(this.market.sample && { sample: true as const }) };
-    this.log(target, { type: 'drift', date, text, driftPct: result.driftPct, measurement });
+    this.log(target, {
+      type: 'drift',
+      date,
+      text,
+      driftPct: result.driftPct,
+      measurement: result.measurement,
+    });
   }
 
   /** What a rebalance starts from, for a day on which every symbol has a price. */

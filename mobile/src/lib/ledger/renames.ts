@@ -1,4 +1,4 @@
-import type { Day } from '@stock-research/market/day';
+import { type Day, earliest } from '@stock-research/market/day';
 import type { Rename, Transaction } from '../records/transaction';
 import { compareReplayOrder, rowsOf } from './replayOrder';
 import type { Ledger } from './types';
@@ -24,6 +24,22 @@ function namesSince(renames: readonly Rename[], symbol: string, day: Day): strin
 
 export function latestName(renames: readonly Rename[], symbol: string, day: Day): string {
   return namesSince(renames, symbol, day)[0]!;
+}
+
+/**
+ * The latest name of what a target or a repeat of `day` calls `symbol`. Unlike a row of the ledger, a plan can
+ * keep an old name past its rename, and means the same holding by it until that name is bought again.
+ */
+export function plannedNames(ledger: Ledger, period = ledger.current): (symbol: string, day: Day) => string {
+  const renames: Rename[] = [];
+  const givenUpOn = new Map<string, Day>();
+  for (const { tx } of rowsOf(ledger, period)) {
+    if (tx.type === 'buy') givenUpOn.delete(tx.symbol);
+    if (tx.type !== 'rename') continue;
+    renames.push(tx);
+    givenUpOn.set(tx.symbol, tx.date).delete(tx.newSymbol);
+  }
+  return (symbol, day) => latestName(renames, symbol, earliest(day, givenUpOn.get(symbol) ?? day));
 }
 
 /**

@@ -1,6 +1,6 @@
 import { type Day, indexOnOrBefore } from '@stock-research/market/day';
 import type { Ledger } from '../ledger/types';
-import { latestName, priceSymbolOn, renamesOf } from '../ledger/renames';
+import { latestName, plannedNames, priceSymbolOn, renamesOf } from '../ledger/renames';
 import { rowsOf } from '../ledger/replayOrder';
 import { toFloat } from '../ledger/units';
 import type { Flow } from '../returns/growth';
@@ -38,6 +38,7 @@ export interface DailyValues extends Calendar {
   flows: Required<Flow>[];
   holdings: HoldingDays[];
   entries: Entry[];
+  /** The holding that a target's symbol stands for. */
   nameOf: NameOf;
   due: { day: number; symbol: string; amount: number }[];
   compared: ReadonlyMap<string, DailyPrices>;
@@ -111,7 +112,7 @@ export function dailyValues(ledger: Ledger, inputs: DailyInputs, lastDay: Day): 
     currency,
     holdings,
     entries,
-    nameOf,
+    nameOf: plannedNames(ledger),
     due: due.map(({ date, symbol, amount }) => ({
       day: indexOnOrBefore(days, date),
       symbol: nameOf(symbol, date),

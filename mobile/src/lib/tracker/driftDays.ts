@@ -1,4 +1,11 @@
-import { addDays, type Day, dayFromNumber, dayNumber, indexOnOrBefore } from '@stock-research/market/day';
+import {
+  addDays,
+  type Day,
+  dayFromNumber,
+  dayNumber,
+  indexOnOrAfter,
+  indexOnOrBefore,
+} from '@stock-research/market/day';
 import { daySchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import { Decimal } from '../money';
@@ -36,14 +43,17 @@ export function driftDays(accounts: readonly Account[], target: Target): DriftDa
   for (const { daily, ...span } of accounts) {
     const [own] = clipSpans([span], { from: target.startDate, to: span.to });
     if (!own) continue;
-    const opens = dayNumber(own.from);
-    if (previousEnd + 1 < opens) add(previousEnd + 1, NaN);
+    if (previousEnd + 1 < dayNumber(own.from)) add(previousEnd + 1, NaN);
     const drift = dailyDrift(daily, versions);
-    const last = indexOnOrBefore(daily.days, own.to);
-    for (let day = indexOnOrBefore(daily.days, own.from); day <= last; day++)
-      add(Math.max(opens, daily.dayNumbers[day]!), drift[day]!);
+    const changedOn = versions.map(({ since }) => since).filter((day) => day > own.from && day < own.to);
+    let next = indexOnOrAfter(daily.days, own.from);
+    // These days need a point even where the market was closed.
+    for (const day of new Set([own.from, ...changedOn, own.to])) {
+      for (; daily.days[next]! <= day; next++) add(daily.dayNumbers[next]!, drift[next]!);
+      if (daily.days[next - 1] !== day)
+        add(dayNumber(day), Number(weightsOnDay(accounts, target, day)?.driftPct) / 100);
+    }
     previousEnd = dayNumber(own.to);
-    if (all.dayNumbers.at(-1)! < previousEnd) add(previousEnd, drift[last]!);
     all.gaps.push(...daily.holdings.flatMap(({ gaps }) => clipSpans(gaps, own)));
   }
   return all;

@@ -40,10 +40,9 @@ export function logRebalance({
   notes,
 }: Rebalancing): EntryDraft[] {
   function reading(portfolio: PortfolioOnDay, text: string): EntryDraft[] {
-    const result = measureDrift(portfolio, prices, target);
+    const result = measureDrift(portfolio, prices, target, sample);
     if (result.status !== 'measured') return [];
-    const measurement = { ...result.measurement, ...(sample && { sample }) };
-    return [{ type: 'drift', date, text, driftPct: result.driftPct, measurement }];
+    return [{ type: 'drift', date, text, driftPct: result.driftPct, measurement: result.measurement }];
   }
   const trades = rows.flatMap((row) => ('qty' in row ? copyTrade(row, before.currency) : []));
   const [deposit = '0'] = rows.flatMap((row) => (row.type === 'deposit' ? row.amount : []));

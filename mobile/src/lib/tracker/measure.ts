@@ -39,6 +39,7 @@ export function measureDrift(
   portfolio: PortfolioOnDay,
   prices: ReadonlyMap<string, Price>,
   target: readonly Weight[],
+  onSamplePrices = false,
 ): MeasureResult {
   const symbols = portfolio.holdings.map(({ symbol }) => symbol).filter((symbol) => !prices.has(symbol));
   if (symbols.length > 0) return { status: 'missingPrices', symbols };
@@ -66,6 +67,7 @@ export function measureDrift(
       currency: portfolio.currency,
       cash: portfolio.cash.toString(),
       cashPct: shown.cashPct,
+      ...(onSamplePrices && { sample: true }),
     },
   };
 }

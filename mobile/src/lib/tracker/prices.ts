@@ -1,14 +1,14 @@
-import type { Day } from '@stock-research/market/day';
+import { addDays, type Day } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { type Ledger, positionsOn, type Pricing } from '../ledger';
-import { latestName, renamesOf } from '../ledger/renames';
+import { latestName, plannedNames, renamesOf } from '../ledger/renames';
 import { Decimal } from '../money';
 import type { Target, Weight } from '../records/target';
 import { ledgerQuestion } from '../splits/questions';
 import { closeInLedgerShares } from '../splits/ledgerShares';
 import { type SplitRecords, symbolBook } from '../splits/symbolBook';
 import type { PortfolioOnDay, Price } from './measure';
-import { underNames, versionAt } from './versions';
+import { underNames, versionAt, versionsOf } from './versions';
 
 type MissingPrice = Exclude<Pricing, { status: 'priced' }>;
 export type DayPricing = ({ status: 'priced' } & Price) | MissingPrice;
@@ -20,10 +20,21 @@ export function portfolioOn(ledger: Ledger, date?: Day): PortfolioOnDay {
   return { period, cash, holdings: [...positions.values()], currency: ledger.currency };
 }
 
-/** The target's weights on `date`, under the names that the ledger had for them then. */
-export function targetOn(ledger: Ledger, target: Target, date: Day, period = -1): Weight[] {
-  const renames = renamesOf(ledger, ledger.periods.at(period)).filter((rename) => rename.date <= date);
-  return underNames(versionAt(target, { date }), (symbol, since) => latestName(renames, symbol, since));
+/** The target's current weights, under the ledger's latest names. */
+export function targetNow(ledger: Ledger, target: Target): Weight[] {
+  return underNames(versionsOf(target).at(-1)!, plannedNames(ledger));
+}
+
+/** The target's weights on `date`, under the names that the portfolio of that day held them by. */
+export function targetOn(ledger: Ledger, target: Target, date: Day, portfolio: PortfolioOnDay): Weight[] {
+  const period = ledger.periods.at(portfolio.period ?? -1);
+  const [renames, nameOf] = [renamesOf(ledger, period), plannedNames(ledger, period)];
+  const held = portfolio.holdings.map(({ symbol }) => symbol);
+  return underNames(versionAt(target, { date }), (symbol, since) => {
+    const latest = nameOf(symbol, since);
+    const heldAs = held.filter((own) => latestName(renames, own, addDays(date, 1)) === latest);
+    return heldAs.includes(symbol) ? symbol : (heldAs[0] ?? latest);
+  });
 }
 
 /** Each holding's close on `date`, in the shares that the ledger held then. */

@@ -1,6 +1,6 @@
 import { dayFromNumber } from '@stock-research/market/day';
 import { replay } from '../ledger';
-import { accepted, buy, deposit, reset } from '../ledger/testing/build';
+import { accepted, buy, deposit, rename, reset } from '../ledger/testing/build';
 import { historyOf } from '../ledger/testing/market';
 import { endedAccounts } from '../performance/endedAccounts';
 import { dailyOf } from '../performance/testing/account';
@@ -10,8 +10,9 @@ import { driftDays, summariseDrift, weightsOnDay } from './driftDays';
 import { driftHistory } from './driftHistory';
 import { periodsOf, spanOf } from './log';
 import { showWeights } from './measure';
+import { portfolioOn, targetNow, targetOn } from './prices';
 import { freezeResult, strategyResult, thawResult } from './result';
-import { entry, revised, strategy } from './testing/builders';
+import { entry, revised, strategy, weights } from './testing/builders';
 
 // Thursday 4 January to Wednesday 10 January.
 const DAYS = ['04', '05', '08', '09', '10'].map((day) => `2024-01-${day}`);
@@ -63,6 +64,40 @@ test('a weekend has the drift of its Friday, and a day inside the band ends a st
 test('each day is held to the band of its own version', () => {
   const widened = revised(CORE, '2024-01-08', { ALFA: 60, BRVO: 40 }, { tolerancePct: '9.23' });
   expect(summariseDrift(inputsOf(widened).drift, WHOLE)).toMatchObject({ daysWithBand: 7, daysOutside: 3 });
+});
+
+test('a change of target on a Saturday counts from that Saturday', () => {
+  const followed = revised(CORE, '2024-01-06', { ALFA: 70, BRVO: 30 }, { tolerancePct: '5' });
+  const { drift } = inputsOf(followed);
+  expect(drift.driftPct).toEqual([0, 9.23, 0.77, 0.77, 10, 0.77]);
+  expect(summariseDrift(drift, WHOLE)).toMatchObject({ daysWithBand: 7, daysOutside: 2 });
+});
+
+describe('with ALFA renamed to ZULU', () => {
+  const market = [...MARKET, closes('ZULU', 100, 150, 150, 100, 150)];
+  const renamed = () => [...opening(), rename(DAYS[2], 'ALFA', 'ZULU')];
+  const ledgerOf = (transactions) => accepted(replay(transactions, 'USD'));
+
+  test('a later version that keeps the old name still means that holding', () => {
+    const widened = revised(CORE, DAYS[3], { ALFA: 60, BRVO: 40 }, { tolerancePct: '10' });
+    const inputs = inputsOf(widened, renamed(), market);
+    expect(inputs.drift.driftPct).toEqual([0, 9.23, 9.23, 0, 9.23]);
+    expect(strategyResult(inputs, WHOLE).shares).toMatchObject([{ gap: 0 }, { symbol: 'ZULU', gap: -52 }]);
+    expect(targetNow(ledgerOf(renamed()), widened)).toEqual(weights({ ZULU: 60, BRVO: 40 }));
+  });
+
+  test('once the old name is bought again, a later version means the new holding by it', () => {
+    const ledger = ledgerOf([...renamed(), deposit(DAYS[3], 100), buy(DAYS[3], 'ALFA', 1, 100)]);
+    expect(targetNow(ledger, CORE)[0].symbol).toBe('ZULU');
+    expect(targetNow(ledger, { ...CORE, startDate: DAYS[3] })[0].symbol).toBe('ALFA');
+  });
+
+  test('a target under the new name is measured on an earlier day against the old one', () => {
+    const ledger = ledgerOf(renamed());
+    const target = { ...CORE, items: weights({ ZULU: 60, BRVO: 40 }) };
+    const firstOn = (day) => targetOn(ledger, target, day, portfolioOn(ledger, day))[0].symbol;
+    expect([firstOn(DAYS[1]), firstOn(DAYS[2])]).toEqual(['ALFA', 'ZULU']);
+  });
 });
 
 test('a strategy that starts inside the account counts from its own start', () => {

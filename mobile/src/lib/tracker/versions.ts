@@ -63,7 +63,7 @@ export function versionAt(
 
 /** A version's weights under the names that its symbols have since been given. */
 export function underNames(
-  { items, since }: TargetVersion,
+  { items, since }: Pick<TargetVersion, 'items' | 'since'>,
   nameOf: (symbol: string, day: Day) => string,
 ): Weight[] {
   const weights = new Map<string, string>();

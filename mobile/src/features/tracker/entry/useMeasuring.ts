@@ -27,15 +27,10 @@ export function useMeasuring(
 
   function settle(day: PricedDay, typed: ReadonlyMap<string, Price>): void {
     const prices = new Map([...usablePrices(day.pricings), ...typed]);
-    const result = measureDrift(
-      day.portfolio,
-      prices,
-      targetOn(getLedger(), target, day.date, day.portfolio.period),
-    );
+    const weights = targetOn(getLedger(), target, day.date, day.portfolio);
+    const result = measureDrift(day.portfolio, prices, weights, day.sample && prices.size > typed.size);
     setLast({ day, result });
-    if (result.status !== 'measured') return;
-    const onSample = day.sample && prices.size > typed.size;
-    onMeasured(result.driftPct, onSample ? { ...result.measurement, sample: true } : result.measurement);
+    if (result.status === 'measured') onMeasured(result.driftPct, result.measurement);
   }
 
   async function measure(date: Day): Promise<void> {

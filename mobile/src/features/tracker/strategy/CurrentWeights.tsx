@@ -14,8 +14,8 @@ import { bandVerdict, joinParts, percentText } from '../wording';
 import { t } from './strings';
 import type { ViewProps } from './view';
 
-export function CurrentWeights({ target, days, today }: ViewProps): ReactElement {
-  const { result } = driftNow(days.portfolio, target, today);
+export function CurrentWeights({ target, days }: ViewProps): ReactElement {
+  const { result } = driftNow(days.portfolio, target);
   return result ? <Comparison result={result} target={target} /> : <Skeleton rows={2} />;
 }
 

@@ -19,7 +19,7 @@ export function Standing(props: ViewProps): ReactElement {
   const palette = usePalette();
   const standing = standingOf(periods);
   const { state, since, period } = standing;
-  const drift = driftNow(days.portfolio, target, today);
+  const drift = driftNow(days.portfolio, target);
   const reviewOn = nextReviewOn(target, standing);
   const isDue = reviewOn !== null && reviewOn <= today;
   const log = (type: 'drift' | 'observation') => (): void =>
@@ -64,9 +64,9 @@ export function Standing(props: ViewProps): ReactElement {
 }
 
 /** Draws nothing inside the band. */
-export function RebalanceOffer({ target, days, today }: ViewProps): ReactElement | null {
+export function RebalanceOffer({ target, days }: ViewProps): ReactElement | null {
   const go = useGo();
-  if (!driftNow(days.portfolio, target, today).outside) return null;
+  if (!driftNow(days.portfolio, target).outside) return null;
   return (
     <Button
       icon="balance-scale"

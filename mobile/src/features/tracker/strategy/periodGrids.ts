@@ -2,7 +2,7 @@ import type { Cell, Grid, Line } from '@/components/ui/Table';
 import type { Decimal } from '@/lib/money';
 import { spanOf, type StrategyPeriod } from '@/lib/tracker/log';
 import { type ResultInputs, type StrategyResult, strategyResult } from '@/lib/tracker/result';
-import { type Amounts, type PeriodReview, reviewPeriod } from '@/lib/tracker/review';
+import { type Amounts, type LogTotals, logTotals } from '@/lib/tracker/logTotals';
 import { format } from '@/services/locale';
 import { t as ofResult } from '../results/strings';
 import { changeOf, driftFacts, returnOf } from '../results/words';
@@ -42,7 +42,7 @@ export function resultGrid({ periods, today }: ViewProps, inputs: ResultInputs):
   };
 }
 
-function insideBand({ readingsWithBand, readingsInsideBand }: PeriodReview): string {
+function insideBand({ readingsWithBand, readingsInsideBand }: LogTotals): string {
   if (readingsWithBand === 0) return t('none');
   return t('insideCount', {
     inside: format.quantity(readingsInsideBand),
@@ -52,9 +52,9 @@ function insideBand({ readingsWithBand, readingsInsideBand }: PeriodReview): str
 
 /** What each period has logged. */
 export function logGrid({ target, periods, today, days }: ViewProps): Grid {
-  const reviews = periods.map((period) => reviewPeriod(period, target, today));
-  const line = (label: string, cellOf: (review: PeriodReview) => string, total?: boolean): Line => ({
-    cells: [label, ...reviews.map(cellOf)],
+  const totals = periods.map((period) => logTotals(period, target, today));
+  const line = (label: string, cellOf: (log: LogTotals) => string, total?: boolean): Line => ({
+    cells: [label, ...totals.map(cellOf)],
     total,
   });
   const money = (amounts: Amounts): string => amountsText(amounts, days.portfolio.ledger.currency);
@@ -64,18 +64,18 @@ export function logGrid({ target, periods, today, days }: ViewProps): Grid {
     columns: columnsOf(periods),
     lines: [
       line(t('started'), ({ period }) => format.day(period.start)),
-      line(t('daysActive'), (review) => format.quantity(review.daysActive)),
-      line(t('daysPaused'), (review) => format.quantity(review.daysPaused)),
-      line(t('trades'), (review) => format.quantity(review.trades)),
-      line(t('bought'), (review) => money(review.bought)),
-      line(t('sold'), (review) => money(review.sold)),
-      line(t('traded'), (review) => money(review.traded), true),
-      line(t('tradeFees'), (review) => money(review.tradeFees)),
-      line(t('otherFees'), (review) => money(review.otherFees)),
-      line(t('fees'), (review) => money(review.fees), true),
-      line(t('readings'), (review) => format.quantity(review.readings)),
-      line(t('averageReading'), (review) => drift(review.averageDriftPct)),
-      line(t('largestReading'), (review) => drift(review.largestDriftPct)),
+      line(t('daysActive'), (log) => format.quantity(log.daysActive)),
+      line(t('daysPaused'), (log) => format.quantity(log.daysPaused)),
+      line(t('trades'), (log) => format.quantity(log.trades)),
+      line(t('bought'), (log) => money(log.bought)),
+      line(t('sold'), (log) => money(log.sold)),
+      line(t('traded'), (log) => money(log.traded), true),
+      line(t('tradeFees'), (log) => money(log.tradeFees)),
+      line(t('otherFees'), (log) => money(log.otherFees)),
+      line(t('fees'), (log) => money(log.fees), true),
+      line(t('readings'), (log) => format.quantity(log.readings)),
+      line(t('averageReading'), (log) => drift(log.averageDriftPct)),
+      line(t('largestReading'), (log) => drift(log.largestDriftPct)),
       line(tracker('insideBand'), insideBand),
     ],
   };

@@ -1,11 +1,11 @@
 import type { TrackerEntry } from '../records/trackerEntry';
 import { periodsOf } from './log';
-import { reviewPeriod } from './review';
+import { logTotals } from './logTotals';
 import { nextReviewOn, standingOf } from './state';
 import { entry, revised, strategy } from './testing/builders';
 
 function review(entries: TrackerEntry[], today = '2024-12-31', target = strategy()) {
-  const reviews = periodsOf(target, entries).map((period) => reviewPeriod(period, target, today));
+  const reviews = periodsOf(target, entries).map((period) => logTotals(period, target, today));
   return JSON.parse(JSON.stringify(reviews));
 }
 

@@ -8,7 +8,7 @@ import { versionAt } from './versions';
 /** A sum for each currency that occurs. Nothing is converted. */
 export type Amounts = Record<string, Decimal>;
 
-export interface PeriodReview {
+export interface LogTotals {
   period: StrategyPeriod;
   daysActive: number;
   daysPaused: number;
@@ -36,13 +36,13 @@ function total(items: readonly { amount: string; currency: string }[]): Amounts 
 }
 
 /** Each day counts once, in the period and the state that it ended in. Today counts. */
-function countDays(period: StrategyPeriod, today: Day): Pick<PeriodReview, 'daysActive' | 'daysPaused'> {
+function countDays(period: StrategyPeriod, today: Day): Pick<LogTotals, 'daysActive' | 'daysPaused'> {
   const end = period.end ?? addDays(lastDayOf(period, today), 1);
   const daysPaused = pausesOf(period).reduce((days, { from, to }) => days + daysBetween(from, to ?? end), 0);
   return { daysActive: daysBetween(period.start, end) - daysPaused, daysPaused };
 }
 
-export function reviewPeriod(period: StrategyPeriod, target: Target, today: Day): PeriodReview {
+export function logTotals(period: StrategyPeriod, target: Target, today: Day): LogTotals {
   const trades = eventsOfType([period], 'trade');
   const tradeFees = trades.map(({ fee, currency }) => ({ amount: fee, currency }));
   const otherFees = eventsOfType([period], 'fee');
