@@ -1,12 +1,12 @@
 import { addDays, type Day, latest } from '@stock-research/market/day';
 import type { History, ReportedSplit } from '@stock-research/market/schemas';
-import { ratioFactor, relativeGap } from '@stock-research/market/splitRatio';
+import { ratioFactor } from '@stock-research/market/splitRatio';
 import { priceSymbolOn } from '../ledger/renames';
 import { Decimal, QUANTITY_DECIMALS } from '../money';
 import type { Rename } from '../records/transaction';
 import { closeOn } from '../splits/closeOn';
 import { closeFactors } from '../splits/ledgerShares';
-import { ledgerQuestion } from '../splits/questions';
+import { isSameFactor, ledgerQuestion } from '../splits/questions';
 import {
   hidesSplitsInDividends,
   isSameSplit,
@@ -36,7 +36,6 @@ export interface PayoutSource {
 
 /** Price files keep closes as 32-bit floats, so further digits are noise. */
 const CLOSE_DIGITS = 7;
-const FLOAT_NOISE = 1e-9;
 
 const storable = (figure: number): string => new Decimal(figure).toDecimalPlaces(QUANTITY_DECIMALS).toFixed();
 
@@ -81,8 +80,8 @@ function payoutsIn(
     const dayBefore = addDays(date, -1);
     const factors = laterFactors(history.splits, history, dayBefore);
     const told = toldAfter(dayBefore);
-    const counted = factors.find(
-      (factor) => relativeGap((told * factors[0]!) / factor, factorOn(dayBefore)) < FLOAT_NOISE,
+    const counted = factors.find((factor) =>
+      isSameFactor((told * factors[0]!) / factor, factorOn(dayBefore)),
     );
     if (counted === undefined && hidesSplitsInDividends(history)) return { date };
     const perShare = storable((amount * (hidesSplitsInDividends(history) ? told : 1)) / (counted ?? 1));

@@ -10,7 +10,7 @@ import { nextSeq } from '../records/fields';
 import type { SplitAnswer } from '../records/splitAnswer';
 import type { Dismissal, Split, Transaction } from '../records/transaction';
 import { answerHistory, answerQuote, statementsBySymbol } from './answers';
-import { judgeSplits } from './followShares';
+import { judgeSplits } from './judgeSplits';
 import { isSameSplit, type MarketFacts } from './reported';
 import { isSplit, isTrade, movesShares } from '../records/transactionTypes';
 import { type SplitRecords, symbolBook } from './symbolBook';

@@ -5,7 +5,7 @@ import { Shares } from '../ledger/shares';
 import type { Records } from '../records/collections';
 import type { Trade } from '../records/transaction';
 import { type Agreement, agreementOf, DAY_RANGE, isOwnTrade, productOf } from './agreement';
-import { judgeSplits, namesHeld } from './followShares';
+import { judgeSplits, namesHeld } from './judgeSplits';
 import { hidesSplitsInDividends, type MarketFacts } from './reported';
 import { type SymbolBook, symbolBook } from './symbolBook';
 
@@ -39,7 +39,7 @@ export function suspectQuestions(history: History, from: Day = '', to?: Day): Sp
 }
 
 const FLOAT_NOISE = 1e-9;
-const isSameFactor = (a: number, b: number): boolean => relativeGap(a, b) < FLOAT_NOISE;
+export const isSameFactor = (a: number, b: number): boolean => relativeGap(a, b) < FLOAT_NOISE;
 const isOff = ({ factor }: Agreement): boolean => !isSameFactor(factor, 1);
 
 function areInOtherShares(a: Agreement, b: Agreement): boolean {

@@ -1,6 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { ratioFactor } from '@stock-research/market/splitRatio';
-import { judgeSplits } from './followShares';
+import { judgeSplits } from './judgeSplits';
 import { factorAcross, recordedFactor } from './recordedFactor';
 import { type MarketFacts, unrecordedSplits } from './reported';
 import type { SymbolBook } from './symbolBook';
