@@ -8,7 +8,7 @@ import type {
   Timeframe,
 } from '@stock-research/market/schemas';
 import { LRUCache } from 'lru-cache';
-import { barAt, roundTo, rowFrom, type DailyPrices, type PriceSeries } from './series';
+import { barAt, roundTo, rowFrom, type DailyCloses, type PriceSeries } from './series';
 
 const SESSIONS: Partial<Record<Timeframe, number>> = { '1D': 1, '5D': 5 };
 const CALENDAR_DAYS: Partial<Record<Timeframe, number>> = { '1M': 31, '6M': 183, '1Y': 365, '5Y': 1826 };
@@ -44,7 +44,7 @@ export function barsReply(series: PriceSeries, timeframe: Timeframe, leadIn = 0)
 }
 
 /** Splits and dividends run past `to`: a close cannot be put in its day's shares without the later splits. */
-function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
+function sliceHistory(listing: SymbolMatch, daily: DailyCloses, from?: Day, to?: Day): History {
   const start = from ? rowFrom(daily.times, from) : 0;
   const end = to ? indexOnOrBefore(daily.times, to) + 1 : daily.times.length;
   const isInRange = ({ date }: { date: Day }): boolean => !from || date >= from;
@@ -62,10 +62,10 @@ function sliceHistory(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?:
   };
 }
 
-const latestHistories = new LRUCache<DailyPrices, { key: string; history: History }>({ max: 16 });
+const latestHistories = new LRUCache<DailyCloses, { key: string; history: History }>({ max: 16 });
 
 /** The same object for the same question, so that its JSON can be written once. */
-export function historyReply(listing: SymbolMatch, daily: DailyPrices, from?: Day, to?: Day): History {
+export function historyReply(listing: SymbolMatch, daily: DailyCloses, from?: Day, to?: Day): History {
   const key = [listing.symbol, listing.currency, from, to].join();
   if (latestHistories.get(daily)?.key !== key) {
     latestHistories.set(daily, { key, history: sliceHistory(listing, daily, from, to) });

@@ -22,6 +22,9 @@ export interface DailyPrices extends PriceSeries {
   dividendsAdjusted?: boolean;
 }
 
+/** All that a history needs. */
+export type DailyCloses = Omit<DailyPrices, 'open' | 'high' | 'low' | 'volume'>;
+
 export function emptySeries(): PriceSeries {
   return { times: [], open: [], high: [], low: [], close: [], volume: [] };
 }

@@ -5,6 +5,7 @@ import { listDirectory, type Directory } from './directory';
 import { cachedReader, lookAt, upToFiles, type CacheLimit, type FileReader } from './fileCache';
 import { asFileError, unreadable } from './fileError';
 import { JSON_READERS } from './jsonFiles';
+import type { DailyCloses } from '../../prices/series';
 import { lastCloseOf, type LastClose } from './lastClose';
 import { readPriceFile, type FilePrices } from './priceFile';
 import type { Interval } from './priceRows';
@@ -19,14 +20,11 @@ const upToMegabytes = (megabytes: number): CacheLimit => ({
   maxSize: megabytes * MEGABYTE,
   sizeOf: (fileBytes) => fileBytes + ENTRY_OVERHEAD_BYTES,
 });
-const BYTES_PER_BAR = { daily: 80, intraday: 160 };
-const pricesUpTo = (megabytes: number, interval: Interval): CacheLimit<FilePrices> => ({
+const BYTES_PER_BAR = { daily: 80, intraday: 160, closes: 32 };
+const pricesUpTo = (megabytes: number, kind: keyof typeof BYTES_PER_BAR): CacheLimit<DailyCloses> => ({
   maxSize: megabytes * MEGABYTE,
   sizeOf: (_, prices) =>
-    Math.min(
-      megabytes * MEGABYTE,
-      (prices?.times.length ?? 0) * BYTES_PER_BAR[interval] + ENTRY_OVERHEAD_BYTES,
-    ),
+    Math.min(megabytes * MEGABYTE, (prices?.times.length ?? 0) * BYTES_PER_BAR[kind] + ENTRY_OVERHEAD_BYTES),
 });
 
 type PriceReader<Value> = FileReader<Value, ReportedSplit[]>;
@@ -44,6 +42,8 @@ export interface DataFolder extends JsonReaders {
   symbols: FileReader<Listings>;
   splits: FileReader<GivenSplits>;
   prices: Record<Interval, PriceReader<FilePrices>>;
+  /** Kept apart from the bars, so that the histories of a hundred holdings fit in memory. */
+  closes: PriceReader<DailyCloses>;
   lastClose: Record<Interval, PriceReader<LastClose>>;
 }
 
@@ -83,7 +83,15 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
     directory,
     symbols: cachedReader(path, readSymbolsFile, upToFiles(1)),
     splits: cachedReader(path, (text) => readSplitsFile(text, today()), upToFiles(1)),
-    prices: { daily: prices('daily', 32), intraday: prices('intraday', 20) },
+    prices: { daily: prices('daily', 8), intraday: prices('intraday', 20) },
+    closes: cachedReader(
+      path,
+      (text, _, splits) => {
+        const { open, high, low, volume, ...closes } = readPriceFile(text, 'daily', today(), splits);
+        return closes;
+      },
+      pricesUpTo(32, 'closes'),
+    ),
     lastClose: { daily: lastClose('daily'), intraday: lastClose('intraday') },
     quotes: json(JSON_READERS.quotes),
     ipos: json(JSON_READERS.ipos),

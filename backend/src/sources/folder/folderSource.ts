@@ -50,14 +50,10 @@ export function createFolderSource(folder: DataFolder): MarketData {
     return found;
   }
 
-  const dailyPrices = ({ files, splits }: Entry): DailyPrices =>
-    files.daily ? folder.prices.daily(files.daily, splits) : NO_PRICES;
-
-  function chartPrices(entry: Entry, timeframe: Timeframe): DailyPrices {
-    const { files, splits } = entry;
+  function chartPrices({ files, splits }: Entry, timeframe: Timeframe): DailyPrices {
     const intraday = timeframe === '1D' ? (files['1m'] ?? files['5m']) : (files['5m'] ?? files['1m']);
     if (isIntraday(timeframe) && intraday) return folder.prices.intraday(intraday, splits);
-    return timeframe === '1D' ? NO_PRICES : dailyPrices(entry);
+    return timeframe === '1D' || !files.daily ? NO_PRICES : folder.prices.daily(files.daily, splits);
   }
 
   function inWeek<Item extends { date: Day }>(items: Item[], week = folder.today()): Item[] {
@@ -71,8 +67,8 @@ export function createFolderSource(folder: DataFolder): MarketData {
     bars: async ({ symbol, timeframe, leadIn }) =>
       barsReply(chartPrices(known(symbol), timeframe), timeframe, leadIn),
     history: async ({ symbol, from, to }) => {
-      const entry = known(symbol);
-      return historyReply(entry.listing, dailyPrices(entry), from, to);
+      const { listing, files, splits } = known(symbol);
+      return historyReply(listing, files.daily ? folder.closes(files.daily, splits) : NO_PRICES, from, to);
     },
     search: async ({ q }) => catalogue().search(q),
     news: async ({ symbol }) =>
