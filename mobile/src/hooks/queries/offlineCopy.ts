@@ -14,6 +14,8 @@ import { queryClient } from './client';
 /** Raise it when the shape of a reply changes. */
 const FORMAT = 1;
 const MAX_SAVED_QUOTES = 1000;
+/** About one symbol's thirty years. */
+const CHARACTERS_PER_TURN = 300_000;
 
 /** By symbol. A null quote records that the source does not know the symbol. */
 export type QuoteBook = Record<string, { quote: Quote | null; fetchedAt: number }>;
@@ -103,14 +105,18 @@ export function saveSourceAndQuotes(): void {
   });
 }
 
-// One entry a turn, so that a burst of long histories never holds up a frame for all of them.
+// Each write also rewrites the store's index, so several share one. A burst of them never holds up a frame for long.
 async function writeNext(): Promise<void> {
-  const [next] = unwritten;
-  writing = next !== undefined;
-  if (!next) return;
-  const [name, reply] = next;
-  unwritten.delete(name);
-  await cacheStore.write(name, JSON.stringify(reply), isOfHolding);
+  writing = unwritten.size > 0;
+  if (!writing) return;
+  const texts = new Map<string, string>();
+  let room = CHARACTERS_PER_TURN;
+  for (const [name, reply] of unwritten) {
+    unwritten.delete(name);
+    texts.set(name, JSON.stringify(reply));
+    if ((room -= texts.get(name)!.length) <= 0) break;
+  }
+  await cacheStore.write(texts, isOfHolding);
   setTimeout(writeNext);
 }
 

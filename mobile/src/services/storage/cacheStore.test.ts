@@ -6,7 +6,8 @@ const KILO = 'x'.repeat(1000);
 function start(pinned = '') {
   const shelf = new MemoryShelf();
   const cache = createCacheStore(() => shelf, { pinned: 2500, others: 3500 });
-  const write = (name: string, text = KILO) => cache.write(name, text, (other) => pinned.includes(other));
+  const write = (name: string, text = KILO) =>
+    cache.write(new Map([[name, text]]), (other) => pinned.includes(other));
   async function held() {
     const texts = await Promise.all([...'abcdef'].map(cache.read));
     return [...'abcdef'].filter((_, index) => texts[index]).join('');
@@ -18,6 +19,12 @@ test('what was written longest ago goes first', async () => {
   const { write, held } = start();
   for (const name of 'abcad') await write(name);
   expect(await held()).toBe('acd');
+});
+
+test('texts written together count as written in their order', async () => {
+  const { cache, held } = start();
+  const texts = new Map([...'abcd'].map((name) => [name, KILO]));
+  expect([await cache.write(texts, () => false), await held()]).toEqual([false, 'bcd']);
 });
 
 test('pinned values outlive newer ones, and take none of their room', async () => {

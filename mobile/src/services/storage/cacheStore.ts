@@ -6,8 +6,11 @@ import { removalOf, succeeds, type Shelf } from './shelf';
 export interface CacheStore {
   /** Names that are asked for in one turn are read together, and so are answered in one turn. */
   read(name: string): Promise<string | undefined>;
-  /** Makes room by dropping what was written longest ago. Pinned names have room of their own. */
-  write(name: string, text: string, isPinned: (name: string) => boolean): Promise<boolean>;
+  /**
+   * Makes room by dropping what was written longest ago. Pinned names have room of their own. False unless every
+   * text, by name, was kept.
+   */
+  write(texts: ReadonlyMap<string, string>, isPinned: (name: string) => boolean): Promise<boolean>;
   erase(): Promise<boolean>;
 }
 
@@ -43,20 +46,27 @@ export function createCacheStore(
     return (await batch.texts)[index];
   }
 
-  async function write(name: string, text: string, isPinned: (name: string) => boolean): Promise<boolean> {
+  async function write(
+    texts: ReadonlyMap<string, string>,
+    isPinned: (name: string) => boolean,
+  ): Promise<boolean> {
     const [present, [index]] = await Promise.all([shelf().keys(), shelf().read([INDEX_KEY])]);
-    const entry = { name, size: 2 * keyOf(name).length + text.length };
-    const others = unseal<Entry[]>(index)?.filter((other) => other.name !== name) ?? [];
+    const roomOf = (name: string): keyof typeof limits => (isPinned(name) ? 'pinned' : 'others');
+    const added = [...texts]
+      .map(([name, text]) => ({ name, size: 2 * keyOf(name).length + text.length }))
+      .filter(({ name, size }) => size <= limits[roomOf(name)])
+      .reverse();
+    const others = unseal<Entry[]>(index)?.filter(({ name }) => !added.some((entry) => entry.name === name));
     const room = { ...limits };
-    const kept = [entry, ...others].filter(
-      ({ name, size }) => (room[isPinned(name) ? 'pinned' : 'others'] -= size) >= 0,
-    );
-    if (kept[0] !== entry) return false;
+    const kept = [...added, ...(others ?? [])].filter(({ name, size }) => (room[roomOf(name)] -= size) >= 0);
+    const written = added.filter((entry) => kept.includes(entry));
+    if (written.length === 0) return false;
 
     const wanted = new Set([INDEX_KEY, ...kept.map((other) => keyOf(other.name))]);
     const evicted = present.filter((key) => !wanted.has(key)).map(removalOf);
-    await shelf().write([...evicted, [INDEX_KEY, seal(kept)], [keyOf(name), text]]);
-    return true;
+    const puts = written.map(({ name }): [string, string] => [keyOf(name), texts.get(name)!]);
+    await shelf().write([...evicted, [INDEX_KEY, seal(kept)], ...puts]);
+    return written.length === texts.size;
   }
 
   return {
