@@ -98,7 +98,10 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
         .sort((a, b) => Number(isUnreadable(b)) - Number(isUnreadable(a))),
     [plan],
   );
-  if (!plan && progress !== null)
+  // Once the file has put a question, the screen stays in place through each answer.
+  const [hasAsked, setHasAsked] = useState(false);
+  if (statement && !statement.contents && !hasAsked) setHasAsked(true);
+  if (!plan && progress !== null && !hasAsked)
     return <Reading name={name} fraction={OPENING_SHARE + progress * (1 - OPENING_SHARE)} />;
 
   const contents = statement?.contents;

@@ -144,7 +144,8 @@ export function useImport(file: StatementFile): Import {
     ]),
   );
   const plan = planning.value;
-  const reviewed = useReviewedChange(plan?.draft ?? null, { skipsRepeats: true });
+  // Each history that arrives would have the whole file replayed again.
+  const reviewed = useReviewedChange((!histories.isLoading && plan?.draft) || null, { skipsRepeats: true });
   const { plan: joined, loading } = reviewed;
   const gaps = useMemo(
     () => (joined && !loading && !joined.preview.ok ? shareGaps(ledger, joined.change) : []),
