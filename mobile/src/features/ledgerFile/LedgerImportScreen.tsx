@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Blank } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { useGo } from '@/hooks/useGo';
+import { useSliced } from '@/hooks/useSliced';
 import { exportEmptySheet } from '@/kits/ledgerChange/exportLedger';
 import { MAX_FILE_BYTES, openStatement } from '@/lib/statement/readStatement';
 import type { PickedFile } from '@/services/fileTypes';
@@ -14,7 +15,6 @@ import { newId } from '@/services/ids';
 import { FilePreview } from './FilePreview';
 import { OPENING_SHARE, Reading } from './Reading';
 import { t } from './strings';
-import { useSliced } from './useSliced';
 import { describeProblem } from './wording';
 
 export function LedgerImportScreen(): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReportedSplit } from '@stock-research/market/schemas';
 import { useMemo, useState } from 'react';
 import { useHistories } from '@/hooks/queries/history';
+import { useSliced } from '@/hooks/useSliced';
 import { useToday } from '@/hooks/useToday';
 import { currentContext } from '@/kits/ledgerChange/changeContext';
 import { type ReviewedChange, useReviewedChange } from '@/kits/ledgerChange/useReviewedChange';
@@ -28,7 +29,6 @@ import { reportedSplits } from '@/lib/splits/reported';
 import { useStoreState } from '@/store/records';
 import { useCorrections } from './corrections';
 import { t } from './strings';
-import { useSliced } from './useSliced';
 
 /** Reading takes about this share of the time, and planning the rest. */
 const READING_SHARE = 0.65;
@@ -144,8 +144,7 @@ export function useImport(file: StatementFile): Import {
     ]),
   );
   const plan = planning.value;
-  // Each history that arrives would have the whole file replayed again.
-  const reviewed = useReviewedChange((!histories.isLoading && plan?.draft) || null, { skipsRepeats: true });
+  const reviewed = useReviewedChange(plan?.draft ?? null, { skipsRepeats: true, isLarge: true });
   const { plan: joined, loading } = reviewed;
   const gaps = useMemo(
     () => (joined && !loading && !joined.preview.ok ? shareGaps(ledger, joined.change) : []),

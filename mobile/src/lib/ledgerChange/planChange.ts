@@ -6,6 +6,7 @@ import type { Ledger, LedgerChange } from '../ledger/types';
 import type { Change, ChangeDraft, RowDraft } from '../records/collections';
 import { nextSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
+import { finish, type Sliced } from '../slices';
 import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
 import { withMoneyFirst } from './moneyFirst';
 import { scopeOf } from './scope';
@@ -38,12 +39,13 @@ function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {
   return next && { period: index - ledger.periods.length, seq: ledger.rows[next.firstRow]!.tx.seq - 1 };
 }
 
-function joinReported(
+function* joinReported(
   given: Change,
   context: JoinContext,
   symbols: readonly string[],
-): JoinedChange & Pick<ChangePlan, 'dividends'> {
+): Sliced<JoinedChange & Pick<ChangePlan, 'dividends'>> {
   const { factsOf, ...joined } = joinSplits(given, context, symbols);
+  yield 0.4;
   const answered = { ...context, factsOf };
   const paid = joinDividends(joined.change, answered, symbols);
   // Reinvested shares can outlast those that earned them, and live through splits of their own.
@@ -60,13 +62,18 @@ function joinReported(
 }
 
 /** Every change to the ledger is made here: its rows are numbered, joined by reported splits and dividends, and replayed. */
-export function planChange(
+export function planChange(...request: Parameters<typeof planInStages>): ChangePlan {
+  return finish(planInStages(...request));
+}
+
+export function* planInStages(
   { recheck, period, ...draft }: ChangeDraft,
   given: JoinContext,
   { moneyFirst = false } = {},
-): ChangePlan {
+): Sliced<ChangePlan> {
   const { ledger } = given;
   const { symbols, ...scope } = scopeOf(given.records.transactions, { ...draft, recheck });
+  yield 0.2;
   const records = { ...given.records, transactions: scope.transactions };
   const currency = draft.settings?.baseCurrency;
   const newSeq = earlierPeriod(ledger, period ?? ledger.current.index)?.seq;
@@ -78,11 +85,12 @@ export function planChange(
     ledger: currency && ledger.rows.length === 0 ? emptyLedger(currency) : ledger,
     earlier: earlierPeriod(ledger, period ?? firstPeriodTouched(ledger, touched)),
   };
-  const { change, dividends, ...joined } = joinReported(
+  const { change, dividends, ...joined } = yield* joinReported(
     { ...draft, put: { ...draft.put, transactions } },
     context,
     symbols,
   );
+  yield 0.6;
   const rows = { put: change.put?.transactions, remove: change.remove?.transactions };
   const planOf = (put: LedgerChange['put']): ChangePlan => {
     const preview = previewChange(context.ledger, { ...rows, put });

@@ -119,6 +119,7 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
   const { dateOrder, decimalMark } = { ...choices, ...settled };
   if (!dateOrder || !decimalMark) return { layouts, questions, contents: null };
 
+  yield 0.02;
   const rows = layouts.flatMap((layout) => {
     const spelling = {
       layout,
@@ -138,13 +139,15 @@ export function* readStatement(file: StatementFile, choices: ReadChoices): Slice
     inBatches(rows, (cells) => readLine(cells, securities, actions)),
   );
   securities.settle(corrections.symbols);
+  const meanings = new Map<string, Meaning | undefined>();
   for (const line of all) {
     line.currency ??= file.currency;
     if (Object.hasOwn(corrections.meanings, line.label)) line.meaning = corrections.meanings[line.label];
+    meanings.set(line.label, line.meaning);
   }
 
-  const meanings = new Map(all.map(({ label, meaning }) => [label, meaning]));
   const habits = habitsOf(all);
+  yield 0.58;
   if (habits.isInverted) for (const line of all) line.amount &&= -line.amount;
   const lines = all.filter(({ account }) => !choices.omittedAccounts.includes(account));
   const { currency, currencies } = settleCurrency(lines, choices);

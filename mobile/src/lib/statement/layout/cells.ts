@@ -7,7 +7,7 @@ import { currencyWithin } from '../vocabulary/currencies';
 const MAX_CELL_LENGTH = 100;
 const ANY_DAY = '2050-01-01';
 const PLAIN_NUMBER = /^-?[\d.,]+$/;
-const DOLLARS = /^[-(]?\$[\d.,]+\)?$/;
+const DOLLARS = /^(?:-?\$[\d.,]+|\(\$[\d.,]+\))$/;
 const CURRENCY_TEXT = /(?:US|CA|C|A|R|HK)?\$|[€£¥₹₩]|zł|kr\.?|^@/g;
 /** `S` marks shares that are surrendered. */
 const TRAILING_SIGN = /^(.*\d)\s?([-−+S]|CR|DR)$/;
@@ -30,7 +30,7 @@ export function isBlank(text: string): boolean {
 /** A figure without its currency, and with its sign in front: `USD 12.50-` is `-12.50`. */
 export function bareNumber(text: string): string {
   if (text.length > MAX_CELL_LENGTH || PLAIN_NUMBER.test(text)) return text;
-  if (DOLLARS.test(text)) return text.replace('$', '');
+  if (DOLLARS.test(text)) return text[0] === '(' ? `-${text.slice(2, -1)}` : text.replace('$', '');
   const code = currencyWithin(text);
   const bare = (code ? text.replace(code, '') : text).replace(CURRENCY_TEXT, '').trim();
   const [, digits, sign] = TRAILING_SIGN.exec(bare) ?? [];

@@ -100,8 +100,7 @@ const direction: Check = (lines, readings, { habits }) =>
   });
 
 const status: Check = (lines, readings) => {
-  const statuses = new Set<string>();
-  for (const { cells } of lines) statuses.add(cells.text('status'));
+  const statuses = new Set(lines.map(({ cells }) => cells.text('status')));
   const unknown = new Set(
     [...statuses].filter((text) => /[a-z]/i.test(text) && wasCarriedOut(text) === undefined),
   );
