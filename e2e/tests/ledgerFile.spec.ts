@@ -87,7 +87,7 @@ test('corrections are remembered for the header, and an overlapping statement ad
   const january =
     'Date,Activity,ISIN,Quantity,Settled\n2024-02-02,Deposit,,,500\n2024-02-05,Zork,US0000000019,2,200';
   await openImport(page, january);
-  await expect(shown(page, '1 row cannot be read')).toBeVisible();
+  await expect(shown(page, '2 rows cannot be read')).toBeVisible();
   await button(page, /Columns/).click();
   await button(dialog(page), /^Settled/).click();
   await choose(dialog(page), 'Cash amount');
