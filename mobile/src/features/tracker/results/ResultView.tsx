@@ -88,6 +88,18 @@ export function Verdict({ result, causeOf }: { result: StrategyResult; causeOf?:
   );
 }
 
+export function AgainstBacktest({ result }: { result: StrategyResult }): ReactElement | null {
+  const backtest = againstBacktest(result);
+  return (
+    backtest && (
+      <Section title={backtest.grid.label}>
+        <FoldingTable {...backtest.grid} />
+        <Footnote>{backtest.note}</Footnote>
+      </Section>
+    )
+  );
+}
+
 /** The figures behind the verdict, live or from a saved report. */
 export function ResultDetail({
   result,
@@ -96,7 +108,7 @@ export function ResultDetail({
   result: StrategyResult;
   benchmarkChoice?: ReactNode;
 }): ReactElement {
-  const [timeline, assets, backtest] = [timelineOf(result), assetGrid(result), againstBacktest(result)];
+  const [timeline, assets] = [timelineOf(result), assetGrid(result)];
   const fileName = (sheet: string): string => `strategy-${sheet}-${result.from}-${result.to}`;
   return (
     <>
@@ -113,12 +125,7 @@ export function ResultDetail({
           <FoldingTable {...assets} />
         </Section>
       )}
-      {backtest && (
-        <Section title={backtest.grid.label}>
-          <FoldingTable {...backtest.grid} />
-          <Footnote>{backtest.note}</Footnote>
-        </Section>
-      )}
+      <AgainstBacktest result={result} />
       <SideBySide {...figuresOf(result)} />
       <Section title={t('drift')}>
         <Card>

@@ -9,7 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import { BenchmarkChip } from '@/kits/performance/Benchmark';
 import { spanOf } from '@/lib/tracker/log';
 import { strategyResult } from '@/lib/tracker/result';
-import { ResultDetail, Verdict } from '../results/ResultView';
+import { AgainstBacktest, ResultDetail, Verdict } from '../results/ResultView';
 import { t as tracker } from '../strings';
 import { SaveReview } from './SaveReview';
 import { Standing } from './Standing';
@@ -67,6 +67,7 @@ export function Overview(props: ViewProps): ReactElement {
         />
       )}
       <Standing {...props} />
+      {startsToday && result && <AgainstBacktest result={result} />}
       {shown && (
         <>
           <ResultDetail result={shown} benchmarkChoice={<BenchmarkChip symbol={inputs?.benchmark} />} />
