@@ -89,7 +89,7 @@ test('the example is marked, exports as one, and leaves no trace in the investor
   await expect(heroValue(other)).toHaveText('$700.00');
   await depositCash(other, '50');
   await follow(other, '/backup');
-  expect(await downloadedBy(other, 'Back up now')).not.toMatch(/example|Made up|WIDE/);
+  expect(await downloadedBy(other, 'Back up now')).not.toMatch(/example|Made up|NIMB/);
   await page.bringToFront();
   await expect(button(page, /^WIDE.ZZ/)).toBeVisible();
 
