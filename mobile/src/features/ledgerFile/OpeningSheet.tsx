@@ -79,7 +79,7 @@ export function OpeningSheet({ gap, state, currency, onClose }: Props): ReactEle
         name="qty"
         label={t('openingShares')}
         hint={t('sharesAsOf', { date: format.day(asOf) })}
-        inputMode="decimal"
+        numeric
       />
       <DateField control={control} name="date" label={t('boughtOn')} latest={asOf} />
       <TextField
@@ -88,7 +88,7 @@ export function OpeningSheet({ gap, state, currency, onClose }: Props): ReactEle
         label={t('totalCost')}
         unit={currency}
         hint={each ? t('costEach', { each }) : t('costHint')}
-        inputMode="decimal"
+        numeric
         onSubmitEditing={() => save()}
       />
       {isSold && <Button variant="plain" label={t('leaveSalesOut')} onPress={leaveOut} />}

@@ -18,6 +18,8 @@ const DATE_AS_NUMBER = /^(?:19|20)(?:\d{6}[.,]0{1,2}|[.,\s]\d{3}[.,\s]\d{3})$/;
 const AS_OF = /^.* as of /i;
 const TIME_ONWARD = /(?:T|[,;-]? +(?:um |at |à )?|[;_-])(?:\d\d?:\d\d.*|\d{6}|\d\d\.\d\d\.\d\d)$/;
 
+export const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
+
 export function cellText(cells: readonly string[], column: number | undefined): string {
   const text = column === undefined ? '' : (cells[column]?.trim() ?? '');
   return text[0] === '=' ? text.replace(QUOTED_FOR_EXCEL, '$1') : text;

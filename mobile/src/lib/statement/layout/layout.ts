@@ -2,12 +2,11 @@ import { plainHeading } from '@stock-research/market/table/table';
 import { meaningOf } from '../vocabulary/actions';
 import { candidatesFor, GUESSED, type Role, ROLES, SIZE_ROLES } from '../vocabulary/columns';
 import { currencyNamed, currencyWithin } from '../vocabulary/currencies';
-import { cellText, isBlank, isDate, isFigure } from './cells';
+import { cellText, isBlank, isDate, isFigure, ISIN } from './cells';
 import type { SourceTable } from './tables';
 
 const SAMPLE_SIZE = 60;
 const MAX_ACTION_LENGTH = 60;
-const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const TICKER = /^[A-Z][A-Z0-9.]{0,7}(\/[A-Z]{3})?$/;
 const CURRENCY_WORD = /currency|ccy|wa?hrung|valuta|devise|divisa|moneda/;
 

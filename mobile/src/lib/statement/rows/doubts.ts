@@ -1,5 +1,6 @@
 import type { Day } from '@stock-research/market/day';
 import { toFloat, type Units } from '../../ledger/units';
+import { isTradeType, type TransactionType } from '../../records/transactionTypes';
 import { eachSliced, type Sliced } from '../../slices';
 import { roundTo } from '../figures';
 import { wasCarriedOut } from '../vocabulary/statuses';
@@ -30,7 +31,7 @@ type Check = (lines: readonly Line[], readings: readonly Reading[], context: Row
 function recordedWhere(
   lines: readonly Line[],
   readings: readonly Reading[],
-  test: (line: Line, type: string, cash: Units) => unknown,
+  test: (line: Line, type: TransactionType, cash: Units) => unknown,
 ): number[] {
   const found: number[] = [];
   readings.forEach(({ entries, cash, line }, at) => {
@@ -38,8 +39,6 @@ function recordedWhere(
   });
   return found;
 }
-
-const isTrade = (type: string): boolean => type === 'buy' || type === 'sell';
 
 interface BalanceDay {
   line: number;
@@ -74,7 +73,7 @@ const balance: Check = (lines, readings, { currency, minorUnit }) => {
 /** Quantity × price is far from the cash, and neither another currency nor a price in pence explains it. */
 const price: Check = (lines, readings, { currency, minorUnit }) =>
   recordedWhere(lines, readings, (line, type, cash) => {
-    if (!isTrade(type) || !line.price || !line.qty || (line.priceCurrency ?? currency) !== currency)
+    if (!isTradeType(type) || !line.price || !line.qty || (line.priceCurrency ?? currency) !== currency)
       return false;
     const value = Math.abs(toFloat(line.qty) * toFloat(line.price));
     const gross = Math.abs(toFloat(cash + line.fee + line.tax));
@@ -85,9 +84,13 @@ const price: Check = (lines, readings, { currency, minorUnit }) =>
 
 /** The file gives the cash of other trades, but not of these. */
 const workedOut: Check = (lines, readings) => {
-  const lacking = recordedWhere(lines, readings, ({ amount }, type) => isTrade(type) && amount === undefined);
+  const lacking = recordedWhere(
+    lines,
+    readings,
+    ({ amount }, type) => isTradeType(type) && amount === undefined,
+  );
   const given =
-    lacking.length > 0 && recordedWhere(lines, readings, ({ amount }, type) => isTrade(type) && amount);
+    lacking.length > 0 && recordedWhere(lines, readings, ({ amount }, type) => isTradeType(type) && amount);
   return given && given.length > 0 ? lacking : [];
 };
 
@@ -130,7 +133,11 @@ const closedLots: Check = (lines, readings) => {
   const reports = [...layouts].filter(({ table }) =>
     table.headings.some((heading) => SALE_HEADING.test(heading)),
   );
-  return recordedWhere(lines, readings, ({ cells }, type) => isTrade(type) && reports.includes(cells.layout));
+  return recordedWhere(
+    lines,
+    readings,
+    ({ cells }, type) => isTradeType(type) && reports.includes(cells.layout),
+  );
 };
 
 const CHECKS: Record<DoubtCode, Check> = { closedLots, status, balance, price, workedOut, direction, covers };

@@ -3,6 +3,7 @@ import { magnitude, ONE, toFloat, type Units } from '../../ledger/units';
 import { worth } from '../figures';
 import type { Meaning } from '../vocabulary/actions';
 import type { Line } from './line';
+import { isTrade } from './rowAction';
 
 const CENT = ONE / 100n;
 const CONVERSION_TOLERANCE = 0.02;
@@ -31,9 +32,6 @@ export interface Habits {
   /** Whether the file has a dividend of this row's symbol about its date. */
   listsDividendFor: (line: Line) => boolean;
 }
-
-const isTrade = ({ meaning }: Line): boolean =>
-  meaning === 'buy' || meaning === 'sell' || meaning === 'trade';
 
 /** How many more of these rows have a minus than have none. */
 function minusLead(

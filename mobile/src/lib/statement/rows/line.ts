@@ -4,7 +4,7 @@ import { magnitude, ONE, toUnits, type Units } from '../../ledger/units';
 import { Decimal, QUANTITY_DECIMALS } from '../../money';
 import { worth } from '../figures';
 import type { Role } from '../vocabulary/columns';
-import type { RowAction, RowActions } from './rowAction';
+import { isTrade, type RowAction, type RowActions } from './rowAction';
 import type { RowCells } from './rowCells';
 import type { Securities, Security } from './securities';
 
@@ -84,8 +84,8 @@ export function readLine(cells: RowCells, securities: Securities, actions: RowAc
   // A lot's date decides its tax, so no other stands in for it.
   const date = overflows ? undefined : cells.day('date', !(qty && price));
   const action = actions.of(cells, Boolean(qty && price));
-  const isTrade = action.meaning === 'buy' || action.meaning === 'sell' || action.meaning === 'trade';
-  if (qty === undefined && isTrade && !cells.layout.isOwn) [qty, price = price] = describedFigures(cells);
+  if (qty === undefined && isTrade(action) && !cells.layout.isOwn)
+    [qty, price = price] = describedFigures(cells);
 
   const [amount, source] = amountOf(cells);
   const stated = cells.currency();

@@ -23,6 +23,9 @@ export interface RowAction {
   meaning: Meaning | undefined;
 }
 
+export const isTrade = ({ meaning }: RowAction): boolean =>
+  meaning === 'buy' || meaning === 'sell' || meaning === 'trade';
+
 /** `YOU BOUGHT ACME INC (ACME) (Cash)` is `YOU BOUGHT`. */
 function withoutParticulars(text: string, names: string[]): string {
   let words = text.replace(/\s+/g, ' ');
@@ -54,8 +57,9 @@ function understand(
     stated[0];
   if (!action) {
     const described = actionIn(description, names);
-    const isTrade = looksLikeTrade && !['buy', 'sell', 'reinvest', 'split'].includes(described.meaning ?? '');
-    return isTrade ? { label: '', meaning: 'trade' } : described;
+    const isBareTrade =
+      looksLikeTrade && !['buy', 'sell', 'reinvest', 'split'].includes(described.meaning ?? '');
+    return isBareTrade ? { label: '', meaning: 'trade' } : described;
   }
   const allowed = action.meaning && REFINEMENTS[action.meaning];
   if (action.meaning && !allowed) return action;

@@ -1,5 +1,6 @@
 import { readTextCell } from '@stock-research/market/csv';
 import { normalizeSymbol, symbolSchema } from '@stock-research/market/schemas';
+import { ISIN } from '../layout/cells';
 import { meaningOf } from '../vocabulary/actions';
 import { currencyNamed } from '../vocabulary/currencies';
 import { plainWords, wordPattern } from '../vocabulary/words';
@@ -7,7 +8,6 @@ import type { RowCells } from './rowCells';
 
 const MAX_SYMBOL_LENGTH = 20;
 const MAX_TEXT_LENGTH = 200;
-const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/;
 const SYMBOL_AND_ISIN = /^([A-Z][A-Z0-9. ]{0,11}?) ?\(([A-Z]{2}[A-Z0-9]{9}\d|[A-Z0-9]{9})\)/;
 const ISIN_WITHIN = /(?:[ /]+ISIN:? )?\b([A-Z]{2}[A-Z0-9]{9}\d)\b/;
