@@ -4,7 +4,6 @@ import { decimalSchema, nameSchema } from './fields';
 import { MAX_ASSETS, weightSchema } from './target';
 
 export const CALENDAR_PERIODS = ['monthly', 'quarterly', 'yearly'] as const;
-export type CalendarPeriod = (typeof CALENDAR_PERIODS)[number];
 export const REBALANCE_PERIODS = ['none', ...CALENDAR_PERIODS, 'band'] as const;
 export type RebalancePeriod = (typeof REBALANCE_PERIODS)[number];
 
