@@ -59,10 +59,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   { files: ['mobile/src/**'], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
-  {
-    files: ['mobile/*.js', 'mobile/bundling/*.js', ...TESTS],
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
-  },
+  { files: ['mobile/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   layerRules,
   {
     files: ['mobile/src/**'],

@@ -1,6 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const { isNeverUsed } = require('./bundling/neverUsed');
-const { trimBundle } = require('./bundling/trimBundle');
+const { isNeverUsed } = require('./neverUsed');
 
 const config = getDefaultConfig(__dirname);
 
@@ -19,10 +18,5 @@ config.resolver.resolveRequest = (context, name, platform) => {
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
-
-config.transformer.minifierPath = require.resolve('./bundling/keepAsWritten');
-config.transformer.unstable_disableNormalizePseudoGlobals = true;
-const serialize = config.serializer.customSerializer;
-config.serializer.customSerializer = async (...bundle) => serialize(...(await trimBundle(...bundle)));
 
 module.exports = config;

@@ -12,7 +12,7 @@ const SHARED = ['package-lock.json', 'market/src', 'scripts/build.js'];
 const APP = [
   'src',
   'assets',
-  'bundling',
+  'neverUsed.js',
   'public',
   'index.ts',
   'serviceWorker.js',

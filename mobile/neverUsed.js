@@ -1,7 +1,4 @@
-/*
- * Parts that a library hangs on an object, or loads at once, so that `trimBundle` cannot tell that they go unused.
- * A production bundle has an empty module in place of each.
- */
+// Parts of libraries that the app never calls, but that Metro would keep. A production bundle has an empty module for each.
 const NEVER_USED = [
   // `Sortable.Flex`. The watchlist editor is a `Sortable.Grid`.
   /react-native-sortables\/.*\/(components\/SortableFlex\.|providers\/flex\/)/,
