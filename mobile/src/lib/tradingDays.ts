@@ -5,7 +5,7 @@ export const MAX_CARRIED_DAYS = 5;
 
 const [MONDAY, THURSDAY, SATURDAY, SUNDAY] = [0, 3, 5, 6];
 const NEW_YORK_CLOSURES =
-  '2001-09-11 2001-09-12 2001-09-13 2001-09-14 2004-06-11 2007-01-02 2012-10-29 2012-10-30 2018-12-05 2025-01-09';
+  '1994-04-27 2001-09-11 2001-09-12 2001-09-13 2001-09-14 2004-06-11 2007-01-02 2012-10-29 2012-10-30 2018-12-05 2025-01-09';
 
 const weekdayOf = (day: Day): number => (((dayNumber(day) + 3) % 7) + 7) % 7;
 const onOrAfter = (day: Day, weekday: number): Day => addDays(day, (weekday - weekdayOf(day) + 7) % 7);
