@@ -17,7 +17,6 @@ import { OpeningSheet } from './OpeningSheet';
 import { OPENING_SHARE, Reading, ReadingProgress } from './Reading';
 import { t } from './strings';
 import { type Import, mayHaveSplit, useImport } from './useImport';
-import { counted } from './wording';
 
 type Part = 'summary' | 'rows' | 'leftOut';
 
@@ -35,12 +34,12 @@ function obstacleOf(state: Import): string | undefined {
 
 function Footer({ state, onImported }: { state: Import; onImported: () => void }): ReactElement {
   const { plan, reviewed, histories, progress } = state;
-  const count = counted((plan?.draft.put?.transactions?.length ?? 0) - (reviewed.plan?.repeats.length ?? 0));
+  const count = (plan?.draft.put?.transactions?.length ?? 0) - (reviewed.plan?.repeats.length ?? 0);
   const obstacle = obstacleOf(state);
   const isWaiting = histories.isLoading || reviewed.loading;
 
   async function save(): Promise<void> {
-    if (progress === null && (await reviewed.save(t('imported', count)))) onImported();
+    if (progress === null && (await reviewed.save(t('imported', { count })))) onImported();
   }
   return (
     <>
@@ -51,7 +50,7 @@ function Footer({ state, onImported }: { state: Import; onImported: () => void }
         </Text>
       )}
       <Button
-        label={isWaiting ? t('checkingSplits') : t('import', count)}
+        label={isWaiting ? t('checkingSplits') : t('import', { count })}
         busy={isWaiting || reviewed.busy || progress !== null}
         disabled={reviewed.blocked || obstacle !== undefined}
         onPress={save}
@@ -61,7 +60,7 @@ function Footer({ state, onImported }: { state: Import; onImported: () => void }
 }
 
 function describeFile({ file, statement }: Import): string {
-  const rows = t('rows', counted(file.tables.reduce((count, table) => count + table.rows.length, 0)));
+  const rows = t('rows', { count: file.tables.reduce((count, table) => count + table.rows.length, 0) });
   if (!statement?.contents) return rows;
   const { span, currency } = statement.contents;
   const days = span && [...new Set(span)].map((day) => format.day(day)).join(' – ');
@@ -114,7 +113,7 @@ export function FilePreview({ name, file, onChooseAnother, onImported }: Props):
   const parts = [
     { value: 'summary', label: t('summary') },
     { value: 'rows', label: t('allRows') },
-    { value: 'leftOut', label: t('leftOutPart', counted(leftOut.length)) },
+    { value: 'leftOut', label: t('leftOutPart', { count: leftOut.length }) },
   ] as const;
 
   const header = (

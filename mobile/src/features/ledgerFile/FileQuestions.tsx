@@ -11,7 +11,7 @@ import { useLedger } from '@/store/records';
 import { ColumnsSheet } from './ColumnsSheet';
 import { t } from './strings';
 import type { Import } from './useImport';
-import { counted, listed, shortened } from './wording';
+import { listed, shortened } from './wording';
 
 const MAX_ACCOUNTS = 30;
 const USUAL_CURRENCIES = ['USD', 'EUR', 'GBP', 'CHF', 'CAD'];
@@ -53,7 +53,7 @@ function Accounts({
             key={value}
             checkbox
             label={value || t('noAccount')}
-            detail={t('rows', counted(count))}
+            detail={t('rows', { count })}
             value={!omittedAccounts.includes(value)}
             onChange={(isTaken) => take(value, isTaken)}
           />

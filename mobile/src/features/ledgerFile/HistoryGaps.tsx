@@ -9,7 +9,6 @@ import type { ImportPlan } from '@/lib/statement/plan/planImport';
 import { format } from '@/services/locale';
 import { t } from './strings';
 import { type Import, mayHaveSplit } from './useImport';
-import { counted } from './wording';
 
 const MAX_GAPS_SHOWN = 20;
 
@@ -22,7 +21,7 @@ interface Props {
 
 function describeDeposits(gaps: readonly CashGap[], currency: string): string {
   const amount = format.money(toDecimal(gaps.reduce((total, gap) => total + gap.amount, 0n)), currency);
-  return t('cashShort', { ...counted(gaps.length), amount, date: format.day(gaps[0]!.before.date) });
+  return t('cashShort', { count: gaps.length, amount, date: format.day(gaps[0]!.before.date) });
 }
 
 /** What came before the statement: the shares that it sells and never bought, and the cash that it spends. */
@@ -101,7 +100,7 @@ export function HistoryGaps({ state, plan, currency, onOpening }: Props): ReactE
         <Card>
           <Toggle
             checkbox
-            label={t('addDeposits', counted(cashGaps.length))}
+            label={t('addDeposits', { count: cashGaps.length })}
             detail={describeDeposits(cashGaps, currency)}
             value={answers.addDeposits}
             onChange={(addDeposits) => answer({ addDeposits })}

@@ -15,7 +15,7 @@ import { format } from '@/services/locale';
 import { useLedger } from '@/store/records';
 import { t } from './strings';
 import type { Import } from './useImport';
-import { counted, listed } from './wording';
+import { listed } from './wording';
 
 const MAX_HOLDINGS_SHOWN = 200;
 
@@ -43,8 +43,8 @@ function Warnings({ state: { histories }, plan, currency }: Props): ReactElement
   ];
   const warnings = [
     hasOwnRows && hasReset && t('hasReset'),
-    addedCount > 0 && t('addedBefore', counted(addedCount)),
-    twinCount > 0 && t('twins', counted(twinCount)),
+    addedCount > 0 && t('addedBefore', { count: addedCount }),
+    twinCount > 0 && t('twins', { count: twinCount }),
     unpriced.length > 0 && t('noPrices', { currency, symbols: listed(unpriced) }),
     failed.some(([, { code }]) => code !== 'unknownSymbol') && t('splitsUnchecked'),
   ].filter(Boolean);

@@ -18,7 +18,6 @@ import { LayoutRows } from './LayoutRows';
 import { KeepCash } from './LeftOutCash';
 import { t, tReason } from './strings';
 import type { Import } from './useImport';
-import { counted } from './wording';
 
 interface Props {
   state: Import;
@@ -34,7 +33,7 @@ function Unreadable({ state, onShowLeftOut }: Pick<Props, 'state' | 'onShowLeftO
     <>
       <Notice
         kind={answers.skipUnreadable ? 'warning' : 'error'}
-        title={t('badRows', counted(unreadableCount))}
+        title={t('badRows', { count: unreadableCount })}
         message={t('badRowsAdvice')}
         actions={[{ label: t('showThem'), onPress: onShowLeftOut }]}
       />
@@ -97,7 +96,7 @@ export function ImportSummary({
           title={t('notImported')}
           action={
             unholdableCount > 0
-              ? { label: t('showRows', counted(unholdableCount)), onPress: onShowLeftOut }
+              ? { label: t('showRows', { count: unholdableCount }), onPress: onShowLeftOut }
               : undefined
           }
         >
@@ -110,7 +109,7 @@ export function ImportSummary({
               <Toggle
                 checkbox
                 label={t('keepRepeats')}
-                detail={t('repeats', counted(repeatCount))}
+                detail={t('repeats', { count: repeatCount })}
                 value={answers.keepRepeats}
                 onChange={(keepRepeats) => answer({ keepRepeats })}
               />

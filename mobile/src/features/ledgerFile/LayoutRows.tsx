@@ -9,7 +9,7 @@ import { MeaningsSheet } from './MeaningSheets';
 import { t } from './strings';
 import { SymbolsSheet } from './SymbolsSheet';
 import type { Import } from './useImport';
-import { counted, listed } from './wording';
+import { listed } from './wording';
 
 /** The ways in to what each column, action and symbol was taken for. */
 export function LayoutRows({ state }: { state: Import }): ReactElement {
@@ -53,7 +53,7 @@ export function LayoutRows({ state }: { state: Import }): ReactElement {
               title={t('symbols')}
               detail={
                 nameless.length > 0
-                  ? t('noTickers', counted(nameless.length))
+                  ? t('noTickers', { count: nameless.length })
                   : listed(securities.map(({ symbol }) => symbol))
               }
               detailLines={nameless.length > 0 ? 2 : 1}

@@ -7,7 +7,7 @@ import { hasLooseCash, isUnreadable, type PlannedRow } from '@/lib/statement/pla
 import { format } from '@/services/locale';
 import { t } from './strings';
 import type { Import } from './useImport';
-import { counted, listed } from './wording';
+import { listed } from './wording';
 
 interface Props {
   state: Import;
@@ -24,7 +24,7 @@ export function KeepCash({ state: { answers, answer, statement }, leftOut }: Pro
     <Toggle
       checkbox
       label={t('keepCash')}
-      detail={t('keepCashDetail', { ...counted(withCash.length), amount })}
+      detail={t('keepCashDetail', { count: withCash.length, amount })}
       value={answers.keepCash}
       onChange={(keepCash) => answer({ keepCash })}
     />

@@ -7,7 +7,7 @@ import { type Meaning, MEANINGS, OWN_MEANINGS } from '@/lib/statement/vocabulary
 import { ChoiceSheet } from './ChoiceSheet';
 import { t, tMeaning } from './strings';
 import type { Import } from './useImport';
-import { counted, shortened } from './wording';
+import { shortened } from './wording';
 
 const MAX_ACTIONS = 150;
 
@@ -22,7 +22,7 @@ export function MeaningSheet({ label, state, onClose }: Props & { label: string 
   return (
     <ChoiceSheet<Meaning>
       label={label ? t('whatIsAction', { action: shortened(label) }) : t('whatAreBlankRows')}
-      detail={t('actionRows', counted(action?.count ?? 0))}
+      detail={t('actionRows', { count: action?.count ?? 0 })}
       options={MEANINGS.filter((value) => !OWN_MEANINGS.includes(value)).map((value) => ({
         value,
         label: tMeaning(value),
@@ -52,7 +52,7 @@ export function MeaningsSheet({ state, onClose }: Props): ReactElement {
               <ListRow
                 bare
                 title={value || t('noAction')}
-                detail={t('rows', counted(count))}
+                detail={t('rows', { count })}
                 value={meaning ? tMeaning(meaning) : t('notKnown')}
                 valueTone={meaning ? 'accent' : 'loss'}
                 onPress={() => setLabel(value)}

@@ -30,14 +30,14 @@ export const t = defineStrings('ledgerFile', {
   brokenQuotes: 'Row {{line}} has a quotation mark that is not closed.',
 
   row: 'Row {{line}}',
-  rows_one: '{{number}} row',
-  rows_other: '{{number}} rows',
+  rows_one: '{{count}} row',
+  rows_other: '{{count}} rows',
   fileDetail: '{{rows}} · amounts in {{currency}}',
   andMore: '{{items}} and {{number}} more',
   parts: 'Part of the preview',
   summary: 'Summary',
   allRows: 'Rows',
-  leftOutPart: 'Left out ({{number}})',
+  leftOutPart: 'Left out ({{count}})',
 
   unknownHeader: 'The columns are not recognised',
   nameColumns: 'Say which has the date, the action, the symbol, the quantity and the amount.',
@@ -62,7 +62,7 @@ export const t = defineStrings('ledgerFile', {
   lostLetters: 'Some letters show as �, because the file is not UTF-8. To keep them, save it as “CSV UTF-8”.',
 
   badRows_one: '1 row cannot be read',
-  badRows_other: '{{number}} rows cannot be read',
+  badRows_other: '{{count}} rows cannot be read',
   badRowsAdvice: 'Say what an action or a column means, or fix the file and choose it again.',
   showThem: 'Show why',
   skipUnreadable: 'Import the other rows anyway',
@@ -103,7 +103,7 @@ export const t = defineStrings('ledgerFile', {
   salesLeftOut: 'Sales without shares are left out',
   forgetAnswer: 'Take back the answer for {{symbol}}',
   addDeposits_one: 'Add the deposit that it needs',
-  addDeposits_other: 'Add the {{number}} deposits that it needs',
+  addDeposits_other: 'Add the {{count}} deposits that it needs',
   cashShort_one: 'Cash runs {{amount}} short on {{date}}.',
   cashShort_other:
     'Cash runs {{amount}} short in all, first on {{date}}. Each deposit is dated when it is needed.',
@@ -141,10 +141,10 @@ export const t = defineStrings('ledgerFile', {
   whatIsAction: 'What does “{{action}}” mean?',
   whatAreBlankRows: 'What are rows with no action?',
   actionRows_one: '1 row has it.',
-  actionRows_other: '{{number}} rows have it.',
+  actionRows_other: '{{count}} rows have it.',
   symbols: 'Symbols',
   noTickers_one: '1 has no ticker, so it will have no price',
-  noTickers_other: '{{number}} have no ticker, so they will have no price',
+  noTickers_other: '{{count}} have no ticker, so they will have no price',
   symbolsIntro: 'Type the ticker that your market data uses, where the file has another or none.',
   notATicker: 'Use up to 20 letters, digits, points or hyphens.',
   useTickers: 'Use these tickers',
@@ -153,18 +153,18 @@ export const t = defineStrings('ledgerFile', {
 
   notImported: 'Left out',
   showRows_one: 'Show 1 row',
-  showRows_other: 'Show {{number}} rows',
+  showRows_other: 'Show {{count}} rows',
   nothingLeftOut: 'No transaction is left out.',
   leftOutIntro: 'These rows do not become transactions. Tap one that was misread.',
   keepCash: 'Keep their cash',
   keepCashDetail_one:
     '1 row moves {{amount}}. As a deposit or withdrawal, it keeps the balance equal to your broker’s.',
   keepCashDetail_other:
-    '{{number}} rows move {{amount}}. As deposits and withdrawals, they keep the balance equal to your broker’s.',
+    '{{count}} rows move {{amount}}. As deposits and withdrawals, they keep the balance equal to your broker’s.',
   skippedRows: 'Rows taken for totals, remarks or other tables: {{lines}}.',
   keepRepeats: 'Import repeats too',
   repeats_one: '1 row matches a transaction that you already have.',
-  repeats_other: '{{number}} rows match transactions that you already have.',
+  repeats_other: '{{count}} rows match transactions that you already have.',
   repeatLeftOut: 'Repeat, left out',
   repeatKept: 'Repeat',
   cashKept: 'Cash kept',
@@ -181,9 +181,9 @@ export const t = defineStrings('ledgerFile', {
   addedBefore_one:
     'An earlier import added a deposit or opening position for the time that this file covers. If the file has the real one, delete the added one in History.',
   addedBefore_other:
-    'An earlier import added {{number}} deposits or opening positions for the time that this file covers. If the file has the real ones, delete the added ones in History.',
+    'An earlier import added {{count}} deposits or opening positions for the time that this file covers. If the file has the real ones, delete the added ones in History.',
   twins_one: '1 row is the same as an earlier one in the file. Both are imported.',
-  twins_other: '{{number}} rows are the same as earlier ones in the file. All are imported.',
+  twins_other: '{{count}} rows are the same as earlier ones in the file. All are imported.',
   noPrices: 'No prices in {{currency}}, so counted at cost: {{symbols}}.',
   splitsUnchecked: 'Reported splits could not be checked. They are recorded once prices can be fetched.',
   result: 'After the import',
@@ -206,9 +206,9 @@ export const t = defineStrings('ledgerFile', {
   firstDeposits: 'Cash runs short without the deposits offered above.',
   checkingSplits: 'Checking for reported splits…',
   import_one: 'Import 1 transaction',
-  import_other: 'Import {{number}} transactions',
+  import_other: 'Import {{count}} transactions',
   imported_one: 'Imported 1 transaction',
-  imported_other: 'Imported {{number}} transactions',
+  imported_other: 'Imported {{count}} transactions',
 });
 
 export const tRole = defineStrings<Role>('columnRoles', {

@@ -10,11 +10,6 @@ export function shortened(text: string, length = MAX_QUOTED_LENGTH): string {
   return text.length > length ? `${text.slice(0, length)}…` : text;
 }
 
-/** The values for a text that has a singular and a plural. */
-export function counted(count: number): { count: number; number: string } {
-  return { count, number: format.quantity(count) };
-}
-
 export function listed(values: readonly (string | number)[]): string {
   const items = values
     .slice(0, MAX_LISTED)

@@ -7,7 +7,7 @@ import { toneOf } from '@/components/ui/theme';
 import { type ChangePreview, rowsOf } from '@/lib/ledger';
 import { linkedNames, renamesOf } from '@/lib/ledger/renames';
 import { priceSymbols } from '@/lib/valuation/pricing';
-import { roundFill } from '@/lib/order/fill';
+import { roundPrice } from '@/lib/money';
 import type { OrderContext, OrderPlan } from '@/lib/order/plan';
 import { type OrderOutcome, outcomeOf, totalsOf } from '@/lib/order/review';
 import type { Trade } from '@/lib/records/transaction';
@@ -75,7 +75,7 @@ function positionFacts(
   { position: { qty, averageCost, weight, atCost } }: OrderOutcome,
   currency: string,
 ): Fact[] {
-  const price = averageCost && format.price(roundFill(averageCost.toNumber(), currency), currency);
+  const price = averageCost && format.price(roundPrice(averageCost, currency), currency);
   return [
     {
       label: t('position'),
@@ -103,7 +103,7 @@ function Outcome({ plan, preview, context, isEdit }: OutcomeProps): ReactElement
   const isInDoubt = doubts.after.some(({ sales }) => sales.includes(trade.id));
   const facts = [
     ...tradeFacts(trade, isInDoubt ? [] : outcome.gains, currency),
-    ...joinedFacts(plan, preview.ledger.currency),
+    ...joinedFacts(plan, currency),
     ...(changesHistory ? effectFacts(preview, doubts) : []),
     ...positionFacts(outcome, currency),
   ];

@@ -17,11 +17,6 @@ import { SplitQuestions } from '@/kits/splits/SplitQuestions';
 import { t } from './strings';
 import type { RepeatDraft } from './useRepeat';
 
-export const counted = (count: number): { count: number; number: string } => ({
-  count,
-  number: format.quantity(count),
-});
-
 export function tradesIn(rows: readonly RowDraft[]): RowDraft<Trade>[] {
   return rows.filter((row) => 'qty' in row);
 }
@@ -34,13 +29,13 @@ function totalFacts(rows: readonly RowDraft[], currency: string): Fact[] {
   const facts: Fact[] = [{ label: t('dates'), value: span }];
   if (deposits.length > 0) {
     facts.push({
-      label: t('deposited', counted(deposits.length)),
+      label: t('deposited', { count: deposits.length }),
       value: format.money(sum(deposits), currency),
     });
   }
   if (trades[0]) {
     facts.push({
-      label: t(`trades.${trades[0].type}`, counted(trades.length)),
+      label: t(`trades.${trades[0].type}`, { count: trades.length }),
       value: format.money(sum(trades.map((trade) => totalsOf(trade, currency).total)), currency),
       note: fees.isZero() ? undefined : t('ofWhichFees', { fees: format.money(fees, currency) }),
     });

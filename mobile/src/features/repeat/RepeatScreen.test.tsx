@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { plugInStandIn } from '@/hooks/queries/testing/plugInStandIn';
+import { buy, deposit, rename } from '@/lib/ledger/testing/build';
 import { MONTHLY } from '@/lib/repeat/testing/monthly';
-import { press, renderApp, type } from '@/navigation/testing/renderApp';
+import { pickDate, press, renderApp, type } from '@/navigation/testing/renderApp';
 import { commit, getRecords } from '@/store/records';
 import { resetStore } from '@/store/testing/resetStore';
 
@@ -30,4 +31,31 @@ test('a continued repeat follows its record, so that an undo skips no date', asy
   await press('Record 3 buys');
   await screen.findByText('Recorded 3 buys');
   expect(getRecords().repeats).toMatchObject([{ anchor: '2024-06-03', next: '2025-02-03' }]);
+});
+
+test('filling in earlier dates leaves the repeat where it stood', async () => {
+  await renderApp('Repeat', { id: 'plan' });
+  await press('Change the terms');
+  await pickDate('From', '2024-03-01');
+  await pickDate('To', '2024-05-01');
+  await screen.findByRole('button', { name: 'Record 3 buys' });
+  await press('Record 3 buys');
+  await screen.findByText('Recorded 3 buys');
+  expect(getRecords().repeats).toMatchObject([{ anchor: '2024-06-03', next: '2024-12-03' }]);
+});
+
+test('a repeat goes on under the new name of a renamed holding', async () => {
+  const transactions = [
+    deposit('2024-11-04', 100),
+    buy('2024-11-04', 'OLD', 1, 100),
+    rename('2024-11-20', 'OLD', 'ALFA'),
+  ];
+  commit({
+    put: { transactions, repeats: [{ ...STOPPED, items: [{ symbol: 'OLD', weightPct: '100' }] }] },
+  });
+  await renderApp('Repeat', { id: 'plan' });
+  await screen.findByRole('button', { name: 'Record 2 buys', busy: false });
+  await press('Record 2 buys');
+  await screen.findByText('Recorded 2 buys');
+  expect(getRecords().transactions.at(-1)).toMatchObject({ type: 'buy', symbol: 'ALFA' });
 });

@@ -11,8 +11,10 @@ import { Text } from '@/components/ui/Text';
 import type { RouteParams, ScreenProps } from '@/constants/routes';
 import { useGo } from '@/hooks/useGo';
 import type { LedgerRow } from '@/lib/ledger';
+import { plannedNames } from '@/lib/ledger/renames';
 import type { ChangePlan } from '@/lib/ledgerChange/planChange';
 import type { Repeat } from '@/lib/records/repeat';
+import { underNames } from '@/lib/tracker/versions';
 import { refuseHaptic } from '@/services/haptics';
 import { useLedger, useOpenForm, useRecords } from '@/store/records';
 import { MarketNotice } from '@/kits/market/MarketNotice';
@@ -20,7 +22,7 @@ import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { describeRepeat } from '@/kits/transactions/describeRepeat';
 import { TransactionRow } from '@/kits/transactions/TransactionRow';
 import { RepeatInputs } from './RepeatInputs';
-import { counted, RepeatOutcome, tradesIn } from './RepeatOutcome';
+import { RepeatOutcome, tradesIn } from './RepeatOutcome';
 import { t } from './strings';
 import { useRepeat } from './useRepeat';
 
@@ -30,7 +32,12 @@ export function RepeatScreen({ route: { params } }: ScreenProps<'Repeat'>): Reac
 
 function RepeatRoute({ params }: { params: RouteParams['Repeat'] }): ReactElement {
   const go = useGo();
-  const saved = useRecords((records) => records.repeats.find(({ id }) => id === params?.id));
+  const ledger = useLedger();
+  const stored = useRecords((records) => records.repeats.find(({ id }) => id === params?.id));
+  const saved = useMemo(
+    () => stored && { ...stored, items: underNames({ ...stored, since: stored.next }, plannedNames(ledger)) },
+    [stored, ledger],
+  );
   const [isDone, setDone] = useState(false);
   // Leaves a render after the save, once the page's guard has stood down.
   useEffect(() => {
@@ -79,7 +86,7 @@ function RepeatPage({ params, saved, isDone, onDone }: PageProps): ReactElement 
   const ledger = useLedger();
   const rows = useMemo(() => rowsWritten(plan), [plan]);
   const count = result?.ok ? tradesIn(result.rows).length : 0;
-  const trades = t(`trades.${fields.type}`, counted(count));
+  const trades = t(`trades.${fields.type}`, { count });
   const isReadable = draft.terms !== undefined;
 
   async function record(): Promise<void> {
@@ -113,7 +120,7 @@ function RepeatPage({ params, saved, isDone, onDone }: PageProps): ReactElement 
       <RepeatOutcome draft={draft} />
       {rows.length > 0 && (
         <Text variant="label" tone="quiet" role="heading" aria-level={2}>
-          {t('rows', counted(rows.length))}
+          {t('rows', { count: rows.length })}
         </Text>
       )}
     </>

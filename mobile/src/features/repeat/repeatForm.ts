@@ -83,18 +83,25 @@ export function firstFields(
   const { side, symbol = '', amount, qty, fee, from = '' } = params ?? {};
   return {
     type: side === 'sell' ? 'sell' : 'buy',
-    ...{
-      what: 'one',
-      symbol,
-      items: [],
-      period: 'monthly',
-      from,
-      to: today,
-      fractional: true,
-      deposits: true,
-    },
-    ...{ amount: editable(amount), qty: amount ? '' : editable(qty), fee: editable(fee) },
+    what: 'one',
+    symbol,
+    items: [],
+    amount: editable(amount),
+    qty: amount ? '' : editable(qty),
+    fee: editable(fee),
+    period: 'monthly',
+    from,
+    to: today,
+    fractional: true,
+    deposits: true,
   };
+}
+
+/** What is kept of a repeat once its rows are saved. Filling in earlier dates must not offer the recorded ones again. */
+export function repeatAfter(repeat: Repeat, next: Day, saved?: Repeat): Repeat {
+  return saved && next < saved.next
+    ? { ...repeat, anchor: saved.anchor, next: saved.next }
+    : { ...repeat, next };
 }
 
 /** A repeat that goes on from where it stopped keeps the date that it counts from. */

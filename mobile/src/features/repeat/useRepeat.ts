@@ -19,6 +19,7 @@ import {
   firstFields,
   type RepeatFields,
   type RepeatForm,
+  repeatAfter,
   repeatOf,
   repeatRules,
   type RepeatTerms,
@@ -87,8 +88,8 @@ export function useRepeat(params: RouteParams['Repeat'], saved: Repeat | undefin
   }, [terms, repeat, isReady, closes, records, ledger, today, sample]);
   const draft = useMemo(() => {
     if (!repeat || !result?.ok || result.rows.length === 0) return null;
-    return { put: { transactions: result.rows, repeats: [{ ...repeat, next: result.next }] } };
-  }, [repeat, result]);
+    return { put: { transactions: result.rows, repeats: [repeatAfter(repeat, result.next, saved)] } };
+  }, [repeat, result, saved]);
 
   return {
     ...{ form, fields, saved, today, currency, years, setYears, histories, questions, terms, result },

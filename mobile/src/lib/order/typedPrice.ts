@@ -3,7 +3,7 @@ import type { Trade } from '../records/transaction';
 import { DAY_RANGE, isSplitLike, TYPED_PRICE_TOLERANCE } from '../splits/agreement';
 import { type MarketFacts, reportedSplits } from '../splits/reported';
 import { isTrade } from '../records/transactionTypes';
-import { type SymbolBook } from '../splits/symbolBook';
+import type { SymbolBook } from '../splits/symbolBook';
 import type { Fill } from './fill';
 
 const FAR_FROM_MARKET = 0.1;

@@ -1,4 +1,4 @@
-import { addDays, type Day, earliest, indexOnOrBefore } from '@stock-research/market/day';
+import { addDays, type Day, earliest, indexOnOrAfter } from '@stock-research/market/day';
 import type { History } from '@stock-research/market/schemas';
 import { Decimal, roundMoney, sum } from '../money';
 import { closeFills, type FillResult, type NoFill } from '../order/fill';
@@ -75,11 +75,11 @@ function tradingDayFor(due: Day, assets: readonly Asset[]): Day | RepeatProblem 
   let day = due;
   for (let agreed = 0, turn = 0; agreed < assets.length; turn++) {
     const { symbol, history } = assets[turn % assets.length]!;
-    const at = indexOnOrBefore(history.dates, day);
-    const own = history.dates[history.dates[at] === day ? at : at + 1];
+    const at = indexOnOrAfter(history.dates, day);
+    const own = history.dates[at];
     if (own === undefined) return undefined;
     if (!isWithinTradingDays(due, own, MAX_CARRIED_DAYS, history.currency)) {
-      if (at >= 0) return { code: 'gap', symbol, day: due };
+      if (at > 0) return { code: 'gap', symbol, day: due };
       return { code: 'noFill', symbol, reason: { code: 'beforeHistory', firstDay: own } };
     }
     agreed = own === day ? agreed + 1 : 1;
