@@ -17,7 +17,7 @@ import { nextReviewOn, type Standing, standingOf } from '@/lib/tracker/state';
 import { useRecords } from '@/store/records';
 import { driftNow } from './driftNow';
 import { t } from './strings';
-import { counted, STATE_LOOK, weightsLine } from './wording';
+import { STATE_LOOK, weightsLine } from './wording';
 
 export function TrackerScreen(): ReactElement {
   const go = useGo();
@@ -55,7 +55,7 @@ export function TrackerScreen(): ReactElement {
 function lastEntryLine({ lastEntryDate }: Standing, today: Day): string {
   if (lastEntryDate === null) return t('noEntries');
   const days = daysBetween(lastEntryDate, today);
-  return days > 0 ? t('lastEntry', counted(days)) : t('lastEntryToday');
+  return days > 0 ? t('lastEntry', { count: days }) : t('lastEntryToday');
 }
 
 interface RowProps {

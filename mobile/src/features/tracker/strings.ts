@@ -18,12 +18,12 @@ export const t = defineStrings('tracker', {
   noEntries: 'No entries yet',
   lastEntryToday: 'Last entry today',
   lastEntry_one: 'Last entry 1 day ago',
-  lastEntry_other: 'Last entry {{shown}} days ago',
+  lastEntry_other: 'Last entry {{count}} days ago',
   andMore: '{{count}} more',
   cash: 'Cash',
   target: 'Target',
   days_one: '1 day',
-  days_other: '{{shown}} days',
+  days_other: '{{count}} days',
   current: 'Current',
   againstTarget: '{{current}} vs {{target}} ({{gap}})',
 
@@ -89,7 +89,7 @@ export const t = defineStrings('tracker', {
   deleteTitle: 'Delete {{name}}?',
   deleteEmpty: 'It has no entries. The portfolio is not changed.',
   deleteWith_one: 'Its 1 entry goes with it. The portfolio is not changed.',
-  deleteWith_other: 'Its {{shown}} entries go with it. The portfolio is not changed.',
+  deleteWith_other: 'Its {{count}} entries go with it. The portfolio is not changed.',
   delete: 'Delete',
   strategyDeleted: 'Strategy deleted',
 });

@@ -83,6 +83,28 @@ test('a missing price is named, and can be typed', async () => {
   expect(driftField()).toBe('100');
 });
 
+test('a reading that waits for a split asks about it, and is measured once it is answered', async () => {
+  const market = seed({ transactions: [deposit('2025-01-06', 1000), buy('2025-01-06', 'ALFA', 3, 200)] });
+  const suspectedSplits = [{ date: '2025-01-09', ratio: '2:1' }];
+  const close = [...Array(7).fill(200), 100, 100];
+  market.setStock('ALFA', { history: { close, splits: null, suspectedSplits } });
+  await openForm({ type: 'drift' });
+  await press('Measure now');
+  await screen.findByRole('button', { name: /real move/i });
+  await press(/real move/i);
+  expect(await screen.findByDisplayValue('57.14')).toBeTruthy();
+});
+
+test('closing the entry sheet asks before it drops what was typed', async () => {
+  seed();
+  await openForm({ type: 'pause' });
+  await press(/already resumed/, 'checkbox');
+  await type(/^Reason/, 'Holiday');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Holiday')).toBeTruthy();
+});
+
 test('a late measurement does not overwrite a typed drift', async () => {
   seed().delayMs = 200;
   await openForm({ type: 'drift' });

@@ -47,11 +47,6 @@ export function weightText(pct: Amount): string {
   return `${format.quantity(pct)}%`;
 }
 
-/** For a plural string: the count that chooses the form, and the same count as it is shown. */
-export function counted(count: number): { count: number; shown: string } {
-  return { count, shown: format.quantity(count) };
-}
-
 export function joinParts(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -76,6 +76,22 @@ export function ValueChart({
   );
 }
 
+/** Tracks whose values are in percent, from zero up. */
+export function PercentChart({ label, days, tracks, formatTick }: Timeline): ReactElement {
+  const palette = usePalette();
+  const panel: ChartPanel = {
+    include: [0],
+    formatValue: (pct) => percentText(pct / 100),
+    formatAxis: formatTick,
+    series: tracks.map((track, at) =>
+      track.quiet
+        ? { ...track, shape: 'dashed', color: palette.quiet }
+        : { ...track, color: seriesColor(palette, TRACK_HUES[at] ?? 0) },
+    ),
+  };
+  return <LineChart summary={label} panels={[panel]} {...chartDates(days)} />;
+}
+
 interface ContributionProps extends Omit<Timeline, 'label'> {
   currency: string;
   totalLabel: string;

@@ -59,6 +59,20 @@ export function driftDays(accounts: readonly Account[], target: Target): DriftDa
   return all;
 }
 
+export type DriftLine = Record<'driftPct' | 'bandPct', ArrayLike<number>>;
+
+/** The drift and the band that stood on each of `days`. Undefined where none of them has a drift. */
+export function driftOn(drift: DriftDays, days: readonly Day[]): DriftLine | undefined {
+  let point = -1;
+  const points = days.map((day) => {
+    for (const wanted = dayNumber(day); drift.dayNumbers[point + 1]! <= wanted;) point++;
+    return point;
+  });
+  const along = (column: number[]): number[] => points.map((at) => column[at] ?? NaN);
+  const driftPct = along(drift.driftPct);
+  return driftPct.some(Number.isFinite) ? { driftPct, bandPct: along(drift.bandPct) } : undefined;
+}
+
 export const driftSummarySchema = z.object({
   /** Calendar days that have both a drift and a band, and those of them outside it. */
   daysWithBand: z.int(),

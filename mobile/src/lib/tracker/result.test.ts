@@ -6,12 +6,13 @@ import { endedAccounts } from '../performance/endedAccounts';
 import { dailyOf } from '../performance/testing/account';
 import { accountsOf } from './accounts';
 import { logToCsv } from './csv';
-import { driftDays, summariseDrift, weightsOnDay } from './driftDays';
+import { driftDays, driftOn, summariseDrift, weightsOnDay } from './driftDays';
 import { driftHistory } from './driftHistory';
+import { freezeResult, thawResult } from './frozen';
 import { periodsOf, spanOf } from './log';
 import { showWeights } from './measure';
 import { portfolioOn, targetNow, targetOn } from './prices';
-import { freezeResult, strategyResult, thawResult } from './result';
+import { strategyResult } from './result';
 import { entry, revised, strategy, weights } from './testing/builders';
 
 // Thursday 4 January to Wednesday 10 January.
@@ -164,4 +165,14 @@ test('a frozen result comes back as it was shown, and a damaged one does not', (
   expect(thawResult(frozen)).toMatchObject({ lead, shares, days, drift });
   expect([...thawResult(frozen).onTarget.values]).toEqual([1000, 1300, 1300, 1040, 1352]);
   expect(thawResult({ ...frozen, days: { count: 9, text: 'x' } })).toBeNull();
+});
+
+test('a frozen drift line keeps the days that had no drift, and the days before the start', () => {
+  const transactions = [...opening(), deposit(DAYS[3], 100), buy(DAYS[3], 'CHRL', 1, 100)];
+  const inputs = inputsOf({ ...CORE, startDate: DAYS[1] }, transactions);
+  const result = strategyResult(inputs, { from: DAYS[1], to: TODAY });
+  const frozen = freezeResult({ ...result, driftLine: driftOn(inputs.drift, result.days) });
+  const { driftLine } = thawResult(JSON.parse(JSON.stringify(frozen)));
+  expect([...driftLine.driftPct]).toEqual([NaN, 9.23, 9.23, NaN, NaN]);
+  expect([...driftLine.bandPct]).toEqual([NaN, 5, 5, 5, 5]);
 });

@@ -2,14 +2,6 @@ import type { Day } from '@stock-research/market/day';
 import { currencySchema, daySchema, symbolSchema } from '@stock-research/market/schemas';
 import { z } from 'zod';
 import type { Figures } from '../performance/figures';
-import {
-  packDays,
-  packedDaysSchema,
-  packedFiguresSchema,
-  packFigures,
-  unpackDays,
-  unpackFigures,
-} from '../performance/frozen';
 import { clipSpans, type Span } from '../performance/prices';
 import { compareWith, reviewPeriod } from '../performance/review';
 import { allIn } from '../performance/sameMoney';
@@ -20,7 +12,8 @@ import { type DriftDays, driftSummarySchema, summariseDrift } from './driftDays'
 import { versionsOf } from './versions';
 
 const lead = z.number().nullable();
-const plainSchema = z.object({
+/** The part of a result that is stored as it is. */
+export const plainResultSchema = z.object({
   currency: currencySchema,
   from: daySchema,
   to: daySchema,
@@ -41,7 +34,7 @@ const plainSchema = z.object({
 });
 
 /** Whether a strategy worked over a span. It stands alone, so a report can keep it. */
-export interface StrategyResult extends z.infer<typeof plainSchema> {
+export interface StrategyResult extends z.infer<typeof plainResultSchema> {
   days: Day[];
   /** Like with like: it counts the dividends that are `due`. */
   portfolio: Figures;
@@ -100,40 +93,4 @@ export function strategyResult(
     drift: summariseDrift(drift, { from, to }),
     backtest: target.backtest,
   };
-}
-
-const frozenSchema = plainSchema.extend({
-  days: packedDaysSchema,
-  portfolio: packedFiguresSchema,
-  onTarget: packedFiguresSchema,
-  inBenchmark: packedFiguresSchema.nullable(),
-});
-
-export function freezeResult(result: StrategyResult): z.infer<typeof frozenSchema> {
-  const { currency, days, portfolio, onTarget, inBenchmark } = result;
-  return {
-    ...result,
-    days: packDays(days),
-    portfolio: packFigures(portfolio, currency),
-    onTarget: packFigures(onTarget, currency),
-    inBenchmark: inBenchmark && packFigures(inBenchmark, currency),
-  };
-}
-
-/** Null where it is damaged. */
-export function thawResult(frozen: unknown): StrategyResult | null {
-  try {
-    const result = frozenSchema.parse(frozen);
-    const unpack = (figures: typeof result.portfolio): Figures =>
-      unpackFigures(figures, result.days.count, result.currency);
-    return {
-      ...result,
-      days: unpackDays(result.days),
-      portfolio: unpack(result.portfolio),
-      onTarget: unpack(result.onTarget),
-      inBenchmark: result.inBenchmark && unpack(result.inBenchmark),
-    };
-  } catch {
-    return null;
-  }
 }

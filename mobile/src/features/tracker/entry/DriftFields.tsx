@@ -56,7 +56,12 @@ export function DriftFields({ control, target, edited }: FieldsProps): ReactElem
       )}
       {last?.result.status === 'emptyPortfolio' && <Notice message={t('emptyPortfolio')} />}
       {last?.result.status === 'missingPrices' && (
-        <MissingPrices symbols={last.result.symbols} day={last.day} onTyped={complete} />
+        <MissingPrices
+          symbols={last.result.symbols}
+          day={last.day}
+          onTyped={complete}
+          onAnswered={() => measure(date)}
+        />
       )}
       <TextField
         numeric

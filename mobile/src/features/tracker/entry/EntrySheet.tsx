@@ -17,7 +17,7 @@ import { getRecords, useRecords } from '@/store/records';
 import { nameOfEvent } from '../wording';
 import { addEntries, deleteEntry, editEntry, type Outcome, resetWithPortfolio } from './entryActions';
 import { EntryFields } from './EntryFields';
-import { blankValues, entryRule, type EntryValues, valuesOf } from './entryForm';
+import { blankValues, differsBeyondKind, entryRule, type EntryValues, valuesOf } from './entryForm';
 import { t } from './strings';
 
 interface Props {
@@ -42,7 +42,7 @@ export function EntrySheet(props: Props): ReactElement {
   const currency = edited && 'currency' in edited ? edited.currency : baseCurrency;
   const [defaultValues] = useState(() => startingValues(props));
   const [refusal, setRefusal] = useState<{ title: string; message: string } | null>(null);
-  const { control, handleSubmit, getValues, formState } = useForm<EntryValues, unknown, EntryDraft[]>({
+  const { control, handleSubmit, getValues } = useForm<EntryValues, unknown, EntryDraft[]>({
     defaultValues,
     resolver: (values, context, options) => {
       const rule = entryRule(values.kind, currency, edited) as z.ZodType<EntryDraft[], EntryValues>;
@@ -50,7 +50,7 @@ export function EntrySheet(props: Props): ReactElement {
     },
   });
   const [kind, picked] = useWatch({ control, name: ['kind', 'picked'] });
-  const typed = Object.keys(formState.dirtyFields).some((name) => name !== 'kind');
+  const typed = useWatch({ control, compute: (values) => differsBeyondKind(values, defaultValues) });
 
   function finish(outcome: Outcome, title: string): void {
     setRefusal(outcome.status === 'refused' ? { title, message: outcome.reason } : null);

@@ -1,8 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { numberRule } from '@/components/form/rules';
 import { TextBox } from '@/components/form/TextBox';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { SplitQuestions } from '@/kits/splits/SplitQuestions';
+import { useSplitQuestions } from '@/kits/splits/useSplitQuestions';
 import { Decimal } from '@/lib/money';
 import type { Price } from '@/lib/tracker/measure';
 import type { PricedDay } from './priceDay';
@@ -14,6 +16,7 @@ interface Props {
   symbols: readonly string[];
   day: PricedDay;
   onTyped: (prices: ReadonlyMap<string, Price>) => void;
+  onAnswered: () => void;
 }
 
 function whyMissing(symbol: string, { pricings, failure }: PricedDay): string | undefined {
@@ -24,10 +27,23 @@ function whyMissing(symbol: string, { pricings, failure }: PricedDay): string | 
   return failure ? undefined : t('noPrice');
 }
 
-export function MissingPrices({ symbols, day, onTyped }: Props): ReactElement {
+function OpenQuestions({ symbols, day, onAnswered }: Omit<Props, 'onTyped'>): ReactElement {
+  const { questions } = useSplitQuestions({ held: symbols, allPeriods: day.portfolio.period !== -1 });
+  const [asked, setAsked] = useState(questions.length);
+  if (questions.length > asked) setAsked(questions.length);
+  const isAnswered = asked > 0 && questions.length === 0;
+  const answered = useEffectEvent(onAnswered);
+  useEffect(() => {
+    if (isAnswered) answered();
+  }, [isAnswered]);
+  return <SplitQuestions questions={questions} />;
+}
+
+export function MissingPrices({ symbols, day, onTyped, onAnswered }: Props): ReactElement {
   const [texts, setTexts] = useState<Record<string, string>>({});
   const [tried, setTried] = useState(false);
   const rows = symbols.map((symbol) => ({ symbol, read: priceRule.safeParse(texts[symbol] ?? '') }));
+  const doubted = symbols.filter((symbol) => day.pricings.get(symbol)?.status === 'checkSplit');
 
   function submit(): void {
     setTried(true);
@@ -41,6 +57,7 @@ export function MissingPrices({ symbols, day, onTyped }: Props): ReactElement {
 
   return (
     <>
+      {doubted.length > 0 && <OpenQuestions symbols={doubted} day={day} onAnswered={onAnswered} />}
       <Notice
         kind="warning"
         title={t('missingTitle', { symbols: symbols.join(', ') })}

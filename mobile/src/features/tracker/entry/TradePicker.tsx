@@ -49,9 +49,7 @@ export function TradePicker({ control, target, currency }: FieldsProps): ReactEl
         <Button
           variant="plain"
           icon="check-square-o"
-          label={t(pickedIds.size === 0 ? 'pickAll' : 'pickRest', {
-            shown: format.quantity(unpicked.length),
-          })}
+          label={t(pickedIds.size === 0 ? 'pickAll' : 'pickRest', { count: unpicked.length })}
           onPress={() => field.onChange([...field.value, ...unpicked])}
         />
       )}

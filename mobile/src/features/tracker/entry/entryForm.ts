@@ -70,6 +70,11 @@ export function valuesOf(entry: TrackerEntry): EntryValues {
   }
 }
 
+/** Switching between the forms of one entry types nothing. */
+export function differsBeyondKind(values: EntryValues, first: EntryValues): boolean {
+  return JSON.stringify({ ...first, ...values, kind: first.kind }) !== JSON.stringify(first);
+}
+
 type Rule = z.ZodType<EntryDraft[]>;
 
 interface Common {

@@ -8,10 +8,11 @@ import { Notice } from '@/components/ui/Notice';
 import { type Grid, Table, textOf } from '@/components/ui/Table';
 import { Footnote, Text } from '@/components/ui/Text';
 import { type CauseOf, GapNotice } from '@/kits/performance/GapNotice';
-import { ValueChart } from '@/kits/results/charts';
+import { PercentChart, ValueChart } from '@/kits/results/charts';
 import { exportAction } from '@/kits/results/exportAction';
 import { periodText } from '@/kits/results/periodText';
 import { SideBySide } from '@/kits/results/SideBySide';
+import type { SavedResult } from '@/lib/tracker/frozen';
 import type { StrategyResult } from '@/lib/tracker/result';
 import { assetSheet, valueSheet } from '@/lib/tracker/sheets';
 import { t } from './strings';
@@ -21,6 +22,7 @@ import {
   benchmarkSentence,
   changeOf,
   driftFacts,
+  driftTimelineOf,
   figuresOf,
   footnoteOf,
   resetNote,
@@ -105,10 +107,11 @@ export function ResultDetail({
   result,
   benchmarkChoice,
 }: {
-  result: StrategyResult;
+  result: SavedResult;
   benchmarkChoice?: ReactNode;
 }): ReactElement {
   const [timeline, assets] = [timelineOf(result), assetGrid(result)];
+  const drift = driftTimelineOf(result);
   const fileName = (sheet: string): string => `strategy-${sheet}-${result.from}-${result.to}`;
   return (
     <>
@@ -128,6 +131,7 @@ export function ResultDetail({
       <AgainstBacktest result={result} />
       <SideBySide {...figuresOf(result)} />
       <Section title={t('drift')}>
+        {drift && <PercentChart {...drift} />}
         <Card>
           <Facts facts={Object.values(driftFacts(result.drift))} />
         </Card>

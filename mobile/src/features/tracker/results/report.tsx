@@ -7,7 +7,7 @@ import { describeGaps } from '@/kits/performance/GapNotice';
 import { figureGrid } from '@/kits/results/grids';
 import { periodText } from '@/kits/results/periodText';
 import type { ReportSection } from '@/kits/results/sections';
-import { freezeResult, type StrategyResult, thawResult } from '@/lib/tracker/result';
+import { freezeResult, type SavedResult, thawResult } from '@/lib/tracker/frozen';
 import { ResultDetail, Verdict } from './ResultView';
 import { t } from './strings';
 import {
@@ -15,6 +15,7 @@ import {
   assetGrid,
   benchmarkSentence,
   driftFacts,
+  driftTimelineOf,
   figuresOf,
   footnoteOf,
   resetNote,
@@ -34,7 +35,7 @@ const frozenSchema = z.object({
 
 export function freezeReview(
   strategy: string,
-  result: StrategyResult,
+  result: SavedResult,
   { columns, lines }: Grid,
 ): z.infer<typeof frozenSchema> {
   const log = {
@@ -44,7 +45,7 @@ export function freezeReview(
   return { strategy, result: freezeResult(result), log };
 }
 
-function sectionsOf(result: StrategyResult, log: Grid): ReportSection[] {
+function sectionsOf(result: SavedResult, log: Grid): ReportSection[] {
   const backtest = againstBacktest(result);
   const sections = [
     verdictOf(result),
@@ -59,6 +60,7 @@ function sectionsOf(result: StrategyResult, log: Grid): ReportSection[] {
     backtest?.grid,
     backtest?.note,
     figureGrid(figuresOf(result)),
+    driftTimelineOf(result),
     { label: t('drift'), facts: Object.values(driftFacts(result.drift)) },
     log,
   ];

@@ -37,6 +37,8 @@ export const t = defineStrings('strategyResult', {
   backtestNote: 'The backtest ran from {{span}}. A yearly return needs a year or more.',
 
   drift: 'Daily drift',
+  driftChart: 'Drift on every day, {{span}}',
+  band: 'Band',
   daysOutside: 'Outside the band',
   ofDays: 'Of {{days}} measured',
   noBand: 'No band is set',

@@ -13,9 +13,10 @@ import type { Timeline } from '@/kits/results/sections';
 import { moneyWords, percentChange, percentText as fractionText } from '@/kits/results/words';
 import { type Figures, pricedValues } from '@/lib/performance/figures';
 import type { DriftSummary } from '@/lib/tracker/driftDays';
+import type { SavedResult } from '@/lib/tracker/frozen';
 import type { StrategyResult } from '@/lib/tracker/result';
 import { t as tracker } from '../strings';
-import { counted, percentText } from '../wording';
+import { percentText, weightText } from '../wording';
 import { t } from './strings';
 
 export function returnOf(figures: Figures | null): Figure {
@@ -73,6 +74,21 @@ export function timelineOf(result: StrategyResult): Timeline | null {
   return tracks.length === 0 ? null : { label: t('valueChart', { span: periodText(result) }), days, tracks };
 }
 
+export function driftTimelineOf(result: SavedResult): Timeline | null {
+  const { days, driftLine } = result;
+  if (!driftLine) return null;
+  const band = { label: t('band'), values: driftLine.bandPct, quiet: true };
+  return {
+    label: t('driftChart', { span: periodText(result) }),
+    days,
+    tracks: [
+      { label: tracker('drift'), values: driftLine.driftPct },
+      ...(result.drift.daysWithBand > 0 ? [band] : []),
+    ],
+    formatTick: weightText,
+  };
+}
+
 export function figuresOf(result: StrategyResult): FiguresProps {
   return sideBySideOf(
     sidesOf(result).map(([label, figures]) => outcomeOf(label, figures)),
@@ -122,7 +138,7 @@ export function driftFacts(
   drift: DriftSummary,
 ): Record<'outside' | 'longest' | 'average' | 'largest' | 'end', Fact> {
   const { daysWithBand, daysOutside, longestOutside: longest } = drift;
-  const days = (count: number): string => tracker('days', counted(count));
+  const days = (count: number): string => tracker('days', { count });
   const percent = (pct: number | null): string => (pct === null ? t('unknown') : percentText(pct));
   const ifBanded = (label: string, count: number, note: string): Fact =>
     daysWithBand > 0

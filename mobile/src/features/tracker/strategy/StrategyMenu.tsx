@@ -13,7 +13,6 @@ import { newId } from '@/services/ids';
 import { getRecords } from '@/store/records';
 import { saveWithUndo } from '@/kits/saving/saveWithUndo';
 import { t } from '../strings';
-import { counted } from '../wording';
 import type { ViewProps } from './view';
 
 export function StrategyMenu({
@@ -42,7 +41,7 @@ export function StrategyMenu({
     const { entryCount } = standingOf(periods);
     const agreed = await confirm({
       title: t('deleteTitle', { name: target.name }),
-      message: entryCount === 0 ? t('deleteEmpty') : t('deleteWith', counted(entryCount)),
+      message: entryCount === 0 ? t('deleteEmpty') : t('deleteWith', { count: entryCount }),
       yes: t('delete'),
       danger: true,
     });

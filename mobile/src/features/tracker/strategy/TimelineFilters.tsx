@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { LogEvent } from '@/lib/tracker/log';
 import type { TimelineFilter } from '@/lib/tracker/timeline';
-import { counted, EVENT_LOOK, nameOfEvent } from '../wording';
+import { EVENT_LOOK, nameOfEvent } from '../wording';
 import { t } from './strings';
 
 const TYPES = Object.keys(EVENT_LOOK) as LogEvent['type'][];
@@ -62,7 +62,7 @@ export function TimelineFilters({ filter, matches, onChange }: Props): ReactElem
       </Inline>
       {narrowed && (
         <Text variant="caption" tone="quiet" aria-live="polite">
-          {t('matches', counted(matches))}
+          {t('matches', { count: matches })}
         </Text>
       )}
       {datesOpen && (

@@ -62,7 +62,7 @@ export const t = defineStrings('strategy', {
   from: 'From',
   to: 'To',
   matches_one: '1 match',
-  matches_other: '{{shown}} matches',
+  matches_other: '{{count}} matches',
   clearFilters: 'Clear filters',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'No entry fits these filters.',
