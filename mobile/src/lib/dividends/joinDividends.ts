@@ -1,5 +1,5 @@
 import type { Change } from '../records/collections';
-import { nextSeq } from '../records/fields';
+import { nextSeq, withSeq } from '../records/fields';
 import type { Dismissal, Transaction } from '../records/transaction';
 import type { JoinContext } from '../splits/joinSplits';
 import { dividendBook } from './dueDividends';
@@ -51,11 +51,9 @@ export function joinDividends(
 
   const recorded = new Set(added.length + removed.length > 0 ? ledger.rows.map(({ tx }) => tx.id) : []);
   const firstSeq = added.length > 0 ? nextSeq(transactions) : 0;
-  const numbered = added.map((row, index) => ({
-    ...row,
-    id: recorded.has(row.id) || put.has(row.id) ? newId() : row.id,
-    seq: firstSeq + index,
-  }));
+  const numbered = added.map((row, index) =>
+    withSeq(recorded.has(row.id) || put.has(row.id) ? { ...row, id: newId() } : row, firstSeq + index),
+  );
   for (const tx of [...changed, ...numbered]) put.set(tx.id, tx);
   for (const { id } of removed) put.delete(id);
   const gone = removed.filter(({ id }) => recorded.has(id));

@@ -111,7 +111,7 @@ export function payoutsOf(symbols: readonly string[], after: Day, source: Payout
     return payoutsIn(history, after, source).flatMap((payout) =>
       holders
         .filter((symbol) => priceSymbolOn(source.renames, symbol, payout.date, historyOf) === payer)
-        .map((symbol) => ({ ...payout, symbol })),
+        .map((symbol) => ({ symbol, ...payout })),
     );
   });
 }

@@ -4,7 +4,7 @@ import { firstPeriodTouched, previewChange, type PreviewResult } from '../ledger
 import { emptyLedger } from '../ledger/replay';
 import type { Ledger, LedgerChange } from '../ledger/types';
 import type { Change, ChangeDraft, RowDraft } from '../records/collections';
-import { nextSeq } from '../records/fields';
+import { nextSeq, withSeq } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { finish, type Sliced } from '../slices';
 import { type JoinContext, type JoinedChange, joinSplits } from '../splits/joinSplits';
@@ -30,8 +30,7 @@ function numbered(
   const ids = new Set(rows.map((row) => row.id));
   const kept = new Map(recorded.filter((tx) => ids.has(tx.id)).map((tx) => [tx.id, tx.seq]));
   let next = nextSeq(recorded);
-  // A spread that adds a field gives each row a shape of its own in V8, which slows every later pass over them.
-  return rows.map((row) => Object.assign({}, row, { seq: kept.get(row.id) ?? newSeq ?? next++ }));
+  return rows.map((row) => withSeq(row, kept.get(row.id) ?? newSeq ?? next++));
 }
 
 function earlierPeriod(ledger: Ledger, index: number): JoinContext['earlier'] {

@@ -29,3 +29,8 @@ export const signedDecimalSchema = z
 export function nameEndingIn(name: string, ending: string): string {
   return name.slice(0, MAX_NAME_LENGTH - ending.length).replace(/[\s\uD800-\uDBFF]+$/, '') + ending;
 }
+
+/** A spread that adds a field gives each row a shape of its own in V8, which slows every later pass over them. */
+export function withSeq<Row extends object>(row: Row, seq: number): Row & { seq: number } {
+  return Object.assign({}, row, { seq });
+}
