@@ -6,7 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { chooseColumn, type Layout, OWN_ROLES, sampleOf } from '@/lib/statement/layout/layout';
 import { type Role, ROLES } from '@/lib/statement/vocabulary/columns';
 import { ChoiceSheet } from './ChoiceSheet';
-import { t, tRole } from './strings';
+import { t } from './strings';
+import { tRole } from './termStrings';
 import type { Import } from './useImport';
 import { listed, shortened } from './wording';
 

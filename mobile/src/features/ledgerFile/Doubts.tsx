@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Toggle } from '@/components/form/Toggle';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { t, tDoubt } from './strings';
+import { Holdup } from './Holdup';
+import { t } from './strings';
+import { tDoubt } from './termStrings';
 import type { Import } from './useImport';
 import { listed } from './wording';
 
@@ -15,22 +14,17 @@ export function Doubts({ state, onShow }: { state: Import; onShow: () => void })
     t('doubtedRows', { count: lines.length, lines: listed(lines), doubt: tDoubt(code) }),
   );
   return (
-    <>
-      <Notice
-        kind="warning"
-        title={t('doubts')}
-        message={sentences.join('\n\n')}
-        actions={[{ label: t('showDoubted'), onPress: onShow }]}
-      />
-      <Card>
-        <Toggle
-          checkbox
-          label={t('acceptDoubts')}
-          detail={t('acceptDoubtsDetail')}
-          value={answers.checkedDoubts === doubts}
-          onChange={(isChecked) => answer({ checkedDoubts: isChecked ? doubts : undefined })}
-        />
-      </Card>
-    </>
+    <Holdup
+      kind="warning"
+      title={t('doubts')}
+      message={sentences.join('\n\n')}
+      actions={[{ label: t('showDoubted'), onPress: onShow }]}
+      consent={{
+        label: t('acceptDoubts'),
+        detail: t('acceptDoubtsDetail'),
+        value: answers.checkedDoubts === doubts,
+        onChange: (isChecked) => answer({ checkedDoubts: isChecked ? doubts : undefined }),
+      }}
+    />
   );
 }

@@ -7,7 +7,8 @@ import { toDecimal, unitsText } from '@/lib/ledger/units';
 import type { ShareGap } from '@/lib/statement/plan/gaps';
 import { isUnreadable, type PlannedRow, wordsOf } from '@/lib/statement/plan/plannedRow';
 import { format } from '@/services/locale';
-import { t, tReason } from './strings';
+import { t } from './strings';
+import { tReason } from './termStrings';
 import type { Import } from './useImport';
 import { describeFault, shortened } from './wording';
 

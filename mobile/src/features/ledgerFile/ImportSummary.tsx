@@ -13,10 +13,12 @@ import { totalsByType } from '@/lib/statement/plan/totals';
 import { format } from '@/services/locale';
 import { Doubts } from './Doubts';
 import { HistoryGaps } from './HistoryGaps';
+import { Holdup } from './Holdup';
 import { ImportResult } from './ImportResult';
 import { LayoutRows } from './LayoutRows';
 import { KeepCash } from './LeftOutCash';
-import { t, tReason } from './strings';
+import { t } from './strings';
+import { tReason } from './termStrings';
 import type { Import } from './useImport';
 
 interface Props {
@@ -30,22 +32,17 @@ interface Props {
 function Unreadable({ state, onShowLeftOut }: Pick<Props, 'state' | 'onShowLeftOut'>): ReactElement {
   const { answers, answer, unreadableCount } = state;
   return (
-    <>
-      <Notice
-        kind={answers.skipUnreadable ? 'warning' : 'error'}
-        title={t('badRows', { count: unreadableCount })}
-        message={t('badRowsAdvice')}
-        actions={[{ label: t('showThem'), onPress: onShowLeftOut }]}
-      />
-      <Card>
-        <Toggle
-          checkbox
-          label={t('skipUnreadable')}
-          value={answers.skipUnreadable}
-          onChange={(skipUnreadable) => answer({ skipUnreadable })}
-        />
-      </Card>
-    </>
+    <Holdup
+      kind={answers.skipUnreadable ? 'warning' : 'error'}
+      title={t('badRows', { count: unreadableCount })}
+      message={t('badRowsAdvice')}
+      actions={[{ label: t('showThem'), onPress: onShowLeftOut }]}
+      consent={{
+        label: t('skipUnreadable'),
+        value: answers.skipUnreadable,
+        onChange: (skipUnreadable) => answer({ skipUnreadable }),
+      }}
+    />
   );
 }
 

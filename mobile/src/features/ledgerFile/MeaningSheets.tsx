@@ -5,7 +5,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { type Meaning, MEANINGS, OWN_MEANINGS } from '@/lib/statement/vocabulary/actions';
 import { ChoiceSheet } from './ChoiceSheet';
-import { t, tMeaning } from './strings';
+import { t } from './strings';
+import { tMeaning } from './termStrings';
 import type { Import } from './useImport';
 import { shortened } from './wording';
 

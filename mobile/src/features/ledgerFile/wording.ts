@@ -1,7 +1,8 @@
 import type { FileProblem } from '@/lib/statement/layout/tables';
 import type { Fault } from '@/lib/statement/rows/rowCells';
 import { format } from '@/services/locale';
-import { t, tRole } from './strings';
+import { t } from './strings';
+import { tRole } from './termStrings';
 
 const MAX_QUOTED_LENGTH = 30;
 const MAX_LISTED = 8;

@@ -287,3 +287,8 @@ test('a column that says call or put marks options, whatever its heading', () =>
   const rows = ['2024-01-15,BUY,A,1,5,STOCK', '2024-01-15,BUY,A,1,2,CALL'];
   expect(told(['Date,Side,Symbol,Qty,Price,Type', ...rows])).toEqual(['-5 buy A 1 5 0', '-2 derivative']);
 });
+
+test('shares that vest are no deposit of their value, though the file names no symbol', () => {
+  const lines = ['Vest Date,Type,Price,Quantity,Net Cash Proceeds', '2024-01-15,Release,102.25,400,0.00'];
+  expect(told(lines)).toEqual(['0 sharesMoved']);
+});

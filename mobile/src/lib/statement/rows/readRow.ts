@@ -1,7 +1,7 @@
 import { normalizeSymbol, ratioSchema, symbolSchema } from '@stock-research/market/schemas';
 import { readTextCell } from '@stock-research/market/csv';
 import { readClock } from '@stock-research/market/table/dates';
-import { magnitude, type Units } from '../../ledger/units';
+import { magnitude, ONE, type Units } from '../../ledger/units';
 import { MAX_NOTE_LENGTH } from '../../records/fields';
 import { roundTo } from '../figures';
 import type { Meaning } from '../vocabulary/actions';
@@ -50,6 +50,13 @@ function cashBeside({ qty = 0n, amount = 0n, security, meaning, label }: Line, c
   return isValue && !/cash/i.test(label) ? 0n : cash;
 }
 
+/** Whether a transfer's quantity counts shares. Some files write cash as one times its amount, or the reverse. */
+function isAboutShares(line: Line, context: RowContext): boolean {
+  const { qty, price, amount, security } = line;
+  if (heldSymbol(line, context)) return !security.isStandIn || security.isin !== '' || !amount;
+  return !amount && !!price && price !== ONE && magnitude(qty ?? 0n) !== ONE;
+}
+
 function readReinvestment(row: Dated, context: RowContext): Outcome {
   const { line, common } = row;
   if (!line.qty) return readCash('dividend', row, context);
@@ -96,7 +103,7 @@ function outcomeOf(meaning: Meaning, row: Dated, context: RowContext): Outcome {
     case 'deposit':
     case 'withdraw':
     case 'transfer':
-      if (qty && heldSymbol(line, context) && (!line.security.isStandIn || line.security.isin || !amount))
+      if (qty && isAboutShares(line, context))
         return leftOut('sharesMoved', 0n, meaning === 'withdraw' ? -magnitude(qty) : qty);
       if (meaning === 'transfer' && amount && !habits.signsAmounts) return leftOut('unknownAction');
       return readCash(meaning, row, context);
