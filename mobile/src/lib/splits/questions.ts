@@ -138,7 +138,7 @@ function findQuestion(book: SymbolBook, facts: MarketFacts): SplitQuestion | nul
   return doubt ? { ...doubt, symbol: book.symbol, sales, trades: holding.filter(isOff) } : null;
 }
 
-const lastChecks = new WeakMap<History, { inputs: unknown[]; question: SplitQuestion | null }>();
+const lastChecks = new WeakMap<object, { inputs: unknown[]; question: SplitQuestion | null }>();
 
 /**
  * Why a symbol's shares, held or sold, cannot be trusted against the source's prices, or null if they can.
@@ -148,12 +148,13 @@ export function ledgerQuestion(book: SymbolBook, facts: MarketFacts): SplitQuest
   const { history, quote } = facts;
   const quoted = quote?.splits?.length ? JSON.stringify([quote.splits, quote.exchangeDate]) : '';
   const inputs = [quoted, ...book.dismissals, ...book.rows];
-  const last = history && lastChecks.get(history);
+  const source = history ?? quote;
+  const last = source && lastChecks.get(source);
   if (last?.inputs.length === inputs.length && last.inputs.every((input, index) => input === inputs[index])) {
     return last.question;
   }
   const question = findQuestion(book, facts);
-  if (history) lastChecks.set(history, { inputs, question });
+  if (source) lastChecks.set(source, { inputs, question });
   return question;
 }
 
