@@ -18,8 +18,11 @@ import { MoreScreen } from '@/features/more/MoreScreen';
 import { PrivacyScreen } from '@/features/more/PrivacyScreen';
 import { OrderScreen } from '@/features/order/OrderScreen';
 import { PerformanceScreen } from '@/features/performance/PerformanceScreen';
+import { AllocationRing } from '@/features/portfolio/AllocationRing';
+import type { PortfolioCharts } from '@/features/portfolio/charts';
 import { PositionScreen } from '@/features/portfolio/PositionScreen';
 import { PositionsScreen } from '@/features/portfolio/PositionsScreen';
+import { ValueChart } from '@/features/portfolio/ValueChart';
 import { RebalanceScreen } from '@/features/rebalance/RebalanceScreen';
 import { RepeatScreen } from '@/features/repeat/RepeatScreen';
 import { ReportScreen } from '@/features/reports/ReportScreen';
@@ -41,11 +44,13 @@ import { ANALYSES, REPORTABLES } from './analyses';
 
 export type ScreenTable = Record<Exclude<TabName, 'Portfolio'> | 'Watcher', () => ReactElement> & {
   [Name in PageName]: (props: ScreenProps<Name>) => ReactElement;
-};
+} & PortfolioCharts;
 
-/** Every screen but the first, and the watcher that runs behind them. Each is a function, so that its code runs when it is first opened. */
+/** Every screen but the first, that one's charts, and the watcher that runs behind them. Each is a function, so that its code runs when it is first opened. */
 export const laterScreens: ScreenTable = {
   Watcher: () => <LedgerWatcher />,
+  ValueChart: (props) => <ValueChart {...props} />,
+  AllocationRing: (props) => <AllocationRing {...props} />,
   Dividends: () => <DividendsScreen />,
   Analytics: () => <AnalyticsScreen analyses={ANALYSES} />,
   Rebalance: () => <RebalanceScreen />,

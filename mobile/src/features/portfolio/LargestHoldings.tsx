@@ -6,14 +6,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { size } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
 import { roundedWeights } from '@/lib/ledger/holdingOrder';
-import { AllocationRing } from './AllocationRing';
 import { HoldingCard } from './HoldingCard';
 import { t } from './strings';
 import type { ValuedPortfolio } from '@/kits/valuation/useValuation';
 
 const HOLDINGS_SHOWN = 5;
 
-export function LargestHoldings({ valuation, quotes }: ValuedPortfolio): ReactElement {
+export function LargestHoldings({
+  valuation,
+  quotes,
+  ring,
+}: ValuedPortfolio & { ring: ReactElement }): ReactElement {
   const go = useGo();
   const { holdings, currency } = valuation;
   const weights = roundedWeights(valuation).bySymbol;
@@ -36,9 +39,7 @@ export function LargestHoldings({ valuation, quotes }: ValuedPortfolio): ReactEl
           <Stack gap="sm" style={styles.column}>
             {cards}
           </Stack>
-          <Stack style={styles.column}>
-            <AllocationRing valuation={valuation} />
-          </Stack>
+          <Stack style={styles.column}>{ring}</Stack>
         </Inline>
       ) : (
         <ListRow

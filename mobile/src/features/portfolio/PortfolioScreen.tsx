@@ -11,14 +11,14 @@ import { useInExample } from '@/services/example';
 import { format } from '@/services/locale';
 import { AddMenu } from '@/kits/ledgerChange/AddMenu';
 import { AddressNote } from './AddressNote';
+import { ChartSkeleton, type PortfolioCharts } from './charts';
 import { PortfolioDetails } from './PortfolioDetails';
 import { RecordLinks } from './RecordLinks';
 import { t } from './strings';
 import { TotalHero } from './TotalHero';
-import { ChartSkeleton } from './ValueChart';
 import { useValuation, type ValuedPortfolio } from '@/kits/valuation/useValuation';
 
-export function PortfolioScreen(): ReactElement {
+export function PortfolioScreen({ charts }: { charts: PortfolioCharts }): ReactElement {
   const go = useGo();
   const portfolio = useValuation();
   const { ledger, quotes, pricings } = portfolio;
@@ -44,7 +44,7 @@ export function PortfolioScreen(): ReactElement {
       refresh={{ busy: false, onRefresh: quotes.retry }}
       headerAdd={{ label: t('add'), onPress: () => setAdding(true) }}
     >
-      {isEmpty ? <Start ledger={ledger} /> : <Overview portfolio={portfolio} />}
+      {isEmpty ? <Start ledger={ledger} /> : <Overview portfolio={portfolio} charts={charts} />}
       {ledger.rows.length > 0 ? <RecordLinks ledger={ledger} /> : <AddressNote />}
       {adding && <AddMenu onClose={() => setAdding(false)} />}
     </Screen>
@@ -77,7 +77,13 @@ function Start({ ledger }: { ledger: Ledger }): ReactElement {
   );
 }
 
-function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
+function Overview({
+  portfolio,
+  charts,
+}: {
+  portfolio: ValuedPortfolio;
+  charts: PortfolioCharts;
+}): ReactElement {
   // What is below the total reads the whole ledger. It waits for it, and rests while out of sight.
   const painted = useAfterFirstPaint(!portfolio.quotes.isLoading);
   const inSight = useIsFocused() && painted;
@@ -89,7 +95,7 @@ function Overview({ portfolio }: { portfolio: ValuedPortfolio }): ReactElement {
     <>
       <MarketNotice results={[portfolio.quotes]} />
       <TotalHero {...portfolio} awaitingPrices={awaitingPrices} />
-      {details ? <PortfolioDetails {...details} /> : <ChartSkeleton />}
+      {details ? <PortfolioDetails portfolio={details} charts={charts} /> : <ChartSkeleton />}
     </>
   );
 }

@@ -8,14 +8,12 @@ import { Segments } from '@/components/ui/Chips';
 import { Icon } from '@/components/ui/Icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/states';
 import { FitText, Footnote, Text } from '@/components/ui/Text';
 import { toneOf, usePalette } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/tokens';
 import { useGo } from '@/hooks/useGo';
-import { useIsWide } from '@/hooks/useIsWide';
-import { type CauseOf, describeGaps } from '@/kits/performance/GapNotice';
+import { describeGaps } from '@/kits/performance/GapNotice';
 import { paidInSoFar, portfolioCourse } from '@/lib/performance/course';
 import type { DailyValues } from '@/lib/performance/dailyValues';
 import { presetSpan, windowOf } from '@/lib/performance/periods';
@@ -24,31 +22,19 @@ import { moneyRounder, statementOf } from '@/lib/performance/statement';
 import { format } from '@/services/locale';
 import { definePreference } from '@/store/preferences';
 import { dateAxis, type Range, RANGE_OPTIONS, RANGES } from './chartRanges';
+import { ChartSkeleton, useChartHeight, type ValueChartProps } from './charts';
 import { t } from './strings';
 import { gainText, rateText } from './wording';
 
 const chartRange = definePreference<Range>('portfolioRange', z.enum(RANGES), 'All');
 
-interface Props {
-  daily: DailyValues;
-  causeOf: CauseOf;
+export function ValueChart({ daily, causeOf }: ValueChartProps): ReactElement {
+  if (!daily) return <ChartSkeleton />;
+  if (daily.days.length < 2) return <Notice icon="line-chart" message={t('chartTomorrow')} />;
+  return <RangeChart daily={daily} causeOf={causeOf} />;
 }
 
-function useChartHeight(): number {
-  return useIsWide() ? size.chart : size.glanceChart;
-}
-
-/** As tall as the chart's card, so that the holdings stay where they are when it arrives. */
-export function ChartSkeleton(): ReactElement {
-  return <Skeleton rows={1} height={useChartHeight() + size.aroundChart} />;
-}
-
-export function ValueChart(props: Props): ReactElement {
-  if (props.daily.days.length < 2) return <Notice icon="line-chart" message={t('chartTomorrow')} />;
-  return <RangeChart {...props} />;
-}
-
-function RangeChart({ daily, causeOf }: Props): ReactElement {
+function RangeChart({ daily, causeOf }: ValueChartProps & { daily: DailyValues }): ReactElement {
   const palette = usePalette();
   const height = useChartHeight();
   const range = chartRange.useValue();
