@@ -244,6 +244,17 @@ test('a strategy outside its band is marked, rebalanced in one tap, and logged',
   await expect(button(page, /^Drift.*After the rebalance/)).toBeVisible();
 });
 
+test('Escape asks before it drops a note that was typed after the form was switched', async ({ page }) => {
+  await seedRecords(page, { put: { targets: [strategy()] } });
+  await page.goto('/strategy/core');
+  await startEntry(page, 'Pause');
+  await page.getByRole('checkbox', { name: /already resumed/ }).click();
+  await page.getByLabel(/^Reason/).fill('Holiday');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel(/^Reason/)).toHaveValue('Holiday');
+});
+
 test('deleting a strategy says how many entries go with it, and can be undone', async ({ page }) => {
   const trackerEntries = [entry('fee', '2024-12-20'), entry('pause', '2024-12-21')];
   await seedRecords(page, { put: { targets: [strategy()], trackerEntries } });
@@ -343,5 +354,6 @@ test.describe('on real prices', () => {
     await page.goto('/reports');
     await button(page, /^Core, 15 Jun 2025/).click();
     await expectFigures(parts.at(-1).expected);
+    await expect(page.getByLabel(/^Drift on every day, /)).toBeVisible();
   });
 });
