@@ -26,6 +26,8 @@ test.describe('on real prices', () => {
     async function tap(target, text?: string) {
       taps += 1;
       await target.click();
+      // A field selects its text a turn after it takes the focus, sooner than anyone can type.
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
       if (text) await page.keyboard.type(text);
     }
     await page.goto('/portfolio');

@@ -40,7 +40,9 @@ test('a history that ended before the first day asked for still gives its last c
   assert.deepEqual([histories[0].dates, histories[0].close], [['2025-01-10'], [100]]);
 });
 
-test('a batch that would be too large leaves symbols for the next call', async () => {
+test('a batch that would be too large leaves symbols for the next call', async ({ mock }) => {
+  // A still clock, since a batch also ends when it is late.
+  mock.timers.enable({ apis: ['Date'] });
   const market = createStandIn();
   const history = { dates: days(20_000), close: Array(20_000).fill(1) };
   const symbols = Array.from({ length: 30 }, (_, index) => `S${index}`);

@@ -68,6 +68,7 @@ export const EVERY_KIND: Records = {
       qty: '0.1',
       price: '60',
       fee: '0',
+      marketPrice: '60',
       reinvests: '2024-05-02',
     },
     { id: 'tx-10', seq: 10, date: '2024-05-03', type: 'dividend', amount: '1' },
