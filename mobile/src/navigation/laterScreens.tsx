@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PageName, ScreenProps, TabName } from '@/constants/routes';
 import { AnalyticsScreen } from '@/features/analytics/AnalyticsScreen';
-import { BacktestScreen, ComparisonScreen } from '@/features/backtest/FormScreen';
+import { BacktestScreen, ComparisonScreen } from '@/features/backtest/PlanScreen';
 import { BacktestResultsScreen, ComparisonResultsScreen } from '@/features/backtest/ResultsScreen';
 import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarsScreen } from '@/features/calendars/CalendarsScreen';
 import { ChangesScreen } from '@/features/changes/ChangesScreen';
-import { DividendsScreen } from '@/features/dividends/DividendsScreen';
+import { ReportedDividendsScreen } from '@/features/dividends/ReportedDividendsScreen';
 import { ExampleScreen } from '@/features/example/ExampleScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { LedgerEntryScreen } from '@/features/history/LedgerEntryScreen';
@@ -51,7 +51,7 @@ export const laterScreens: ScreenTable = {
   Watcher: () => <LedgerWatcher />,
   ValueChart: (props) => <ValueChart {...props} />,
   AllocationRing: (props) => <AllocationRing {...props} />,
-  Dividends: () => <DividendsScreen />,
+  Dividends: () => <ReportedDividendsScreen />,
   Analytics: () => <AnalyticsScreen analyses={ANALYSES} />,
   Rebalance: () => <RebalanceScreen />,
   Scenario: () => <ScenarioScreen />,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { useConnection } from '@/hooks/queries/connection';
 import { getSourceInfo } from '@/hooks/queries/source';
-import { getStatements, type Statements, useStatements } from '@/hooks/queries/splitAnswers';
+import { getStatedSplits, type Statements, useStatedSplits } from '@/hooks/queries/splitAnswers';
 import { type Comparison, type ComparisonOutcome, runComparison } from '@/lib/backtest/comparison';
 import type { Histories, PreparedRun } from '@/lib/backtest/prepare';
 import { runBacktest } from '@/lib/backtest/run';
@@ -75,7 +75,7 @@ useInExample.subscribe(() => useRuns.setState({}, true));
 export function keepRun(tool: Tool, run: Pick<Run, 'result' | 'prepared' | 'error'>): void {
   const sample = getSourceInfo()?.sample ?? false;
   const { sourceEpoch } = useConnection.getState();
-  useRuns.setState({ [tool.page]: { ...run, sample, sourceEpoch, statements: getStatements() } });
+  useRuns.setState({ [tool.page]: { ...run, sample, sourceEpoch, statements: getStatedSplits() } });
   tool.lastInputs.set(run.result.params);
 }
 
@@ -87,6 +87,6 @@ export function useLastInputs({ lastInputs }: Tool): Inputs | null {
 export function useLastRun({ page }: Tool): Run | null {
   const run = useRuns((runs) => runs[page]);
   const sourceEpoch = useConnection((connection) => connection.sourceEpoch);
-  const statements = useStatements();
+  const statements = useStatedSplits();
   return run?.sourceEpoch === sourceEpoch && run.statements === statements ? run : null;
 }

@@ -14,7 +14,7 @@ import { MINUTE, oldestOf, queryClient, type MarketResult } from './client';
 import { useConnection } from './connection';
 import { fetchHistory, type KeptHistory } from './historyBatches';
 import { resourceOptions } from './resource';
-import { answeredHistory, useStatements } from './splitAnswers';
+import { answeredHistory, useStatedSplits } from './splitAnswers';
 
 /*
  * A symbol has one cached history. It starts where its most demanding use so far needs it to: the ledger's figures
@@ -99,7 +99,7 @@ export function useHistories(symbols: readonly string[], from?: Day): Histories 
     notifyOnChangeProps: 'all' as const,
   }));
   const { kept, failures, isLoading, isFetching, asOf } = useQueries({ queries, combine }, queryClient);
-  const statements = useStatements();
+  const statements = useStatedSplits();
   const start = ledgerStart(useLedger());
   // As text, so that the failure of a symbol with no saved copy leaves `data` the same object.
   const standIns = kept.map((history, index) => (history && failures[index] ? 1 : 0)).join('');

@@ -6,7 +6,7 @@ import { oldestOf, queryClient, type MarketResult } from './client';
 import { askMarket, useConnection, whileDownloading } from './connection';
 import { quoteBookKey, saveSourceAndQuotes, type QuoteBook } from './offlineCopy';
 import { getSourceInfo } from './source';
-import { answeredQuote, useStatements } from './splitAnswers';
+import { answeredQuote, useStatedSplits } from './splitAnswers';
 
 const POLL_MS = 30_000;
 const FRESH_FOR_MS = 10_000;
@@ -115,7 +115,7 @@ export function useQuotes(symbols: readonly string[]): MarketResult<Quotes> {
     queryClient,
   );
   const quotes = held?.quotes;
-  const statements = useStatements();
+  const statements = useStatedSplits();
   const data = useMemo(
     () => bySymbol((quotes ?? []).map((quote) => answeredQuote(quote, statements))),
     [quotes, statements],

@@ -18,14 +18,14 @@ function statementsOf(records: Records): Statements {
   return latest.statements;
 }
 
-export const getStatements = (): Statements => statementsOf(getRecords());
-export const useStatements = (): Statements => useRecords(statementsOf);
+export const getStatedSplits = (): Statements => statementsOf(getRecords());
+export const useStatedSplits = (): Statements => useRecords(statementsOf);
 
 function remembering<Reply extends { symbol: string }>(
   answer: (reply: Reply, statements?: readonly Statement[]) => Reply,
 ): (reply: Reply, statements?: Statements) => Reply {
   const results = new WeakMap<Reply, { text: string; answered: Reply }>();
-  return (reply, statements = getStatements()) => {
+  return (reply, statements = getStatedSplits()) => {
     const own = statements.get(reply.symbol);
     if (!own) return reply;
     const text = JSON.stringify(own);

@@ -20,7 +20,7 @@ import { t } from './strings';
 const CHOICES = (['cash', 'reinvest', 'ask'] as const).map((value) => ({ value, label: t(value) }));
 type Choice = (typeof CHOICES)[number]['value'];
 
-export function DividendsScreen(): ReactElement {
+export function ReportedDividendsScreen(): ReactElement {
   const go = useGo();
   const { records, ledger } = useStoreState();
   const setting = records.settings.dividends;

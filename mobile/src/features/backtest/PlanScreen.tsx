@@ -45,7 +45,7 @@ function SaveSetup({ form: { control }, tool }: { form: DraftForm; tool: Tool })
   );
 }
 
-function FormScreen({
+function PlanScreen({
   tool,
   mixFields,
 }: {
@@ -123,12 +123,12 @@ function FormScreen({
 }
 
 export function BacktestScreen(): ReactElement {
-  return <FormScreen tool={BACKTEST} mixFields={(form) => <AssetFields form={form} />} />;
+  return <PlanScreen tool={BACKTEST} mixFields={(form) => <AssetFields form={form} />} />;
 }
 
 export function ComparisonScreen(): ReactElement {
   return (
-    <FormScreen
+    <PlanScreen
       tool={COMPARISON}
       mixFields={(form) => (
         <>
