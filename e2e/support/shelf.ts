@@ -25,7 +25,9 @@ function visit(
   );
 }
 
-export const shelfKeys = async (page: Page, name: ShelfName) => Object.keys(await visit(page, name));
+/** A reply is shown before it is stored, so a test that needs it after a reload waits for it here. */
+export const savedReplies = async (page: Page, kind: 'bars' | 'history') =>
+  Object.keys(await visit(page, 'replies')).filter((key) => key.includes(kind));
 
 export const shelfItems = (page: Page, name: ShelfName) => visit(page, name, { read: true });
 

@@ -2,7 +2,7 @@ import { weekdays } from '../../mobile/src/lib/backtest/testing/market';
 import { runToResults, setUpBacktest } from '../support/backtest';
 import { choose, downloadedBy, heroValue } from '../support/controls';
 import { seedRecords } from '../support/seed';
-import { shelfKeys } from '../support/shelf';
+import { savedReplies } from '../support/shelf';
 import { button, expect, expectAccessible, field, test } from '../support/test';
 
 const DAYS = weekdays(523, '2020-01-01');
@@ -189,9 +189,7 @@ test('loading shows progress and can be cancelled', async ({ page }) => {
 test('offline it runs on saved history, and is disabled without it', async ({ page }) => {
   await setUpBacktest(page, swing);
   await runToResults(page);
-  await expect
-    .poll(async () => (await shelfKeys(page, 'replies')).filter((key) => key.includes('history')).length)
-    .toBe(3);
+  await expect.poll(() => savedReplies(page, 'history')).toHaveLength(3);
   await page.route('**/v1/**', (route) => route.abort());
   await page.reload();
   await expect(heroValue(page)).toHaveText('$1,125.00');

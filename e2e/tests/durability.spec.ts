@@ -8,7 +8,7 @@ import { saveAs } from '../support/analytics';
 import { heroValue } from '../support/controls';
 import { follow } from '../support/screens';
 import { seedRecords } from '../support/seed';
-import { shelfKeys } from '../support/shelf';
+import { savedReplies } from '../support/shelf';
 import { button, expect, field, test } from '../support/test';
 
 /** `KILLS=20` repeats the kill at other moments after the launch and after the save. */
@@ -70,8 +70,6 @@ test.afterEach(async () => {
 });
 
 const dollars = (amount: number) => amount.toLocaleString('en-US', { style: 'currency', currency: 'USD' });
-const savedHistories = async (page: Page) =>
-  (await shelfKeys(page, 'replies')).filter((key) => key.includes('history'));
 
 async function saveDeposit(page: Page) {
   await follow(page, '/entry/deposit');
@@ -87,7 +85,7 @@ test('what was called saved outlives a killed browser with a full cache, and an 
   const buys = SYMBOLS.map((symbol) => buy('2024-01-03', symbol, 1, 9));
   await seedRecords(page, { put: { transactions: [deposit('2024-01-02', 900), ...buys] } });
   await page.goto('/scenario');
-  await expect.poll(() => savedHistories(page), { timeout: 60_000 }).toHaveLength(100);
+  await expect.poll(() => savedReplies(page, 'history'), { timeout: 60_000 }).toHaveLength(100);
   await saveAs(page, 'Save report', 'Kept');
 
   for (let kill = 0; kill < KILLS; kill++) {
@@ -108,7 +106,7 @@ test('what was called saved outlives a killed browser with a full cache, and an 
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
   await page.goto('/portfolio');
   await expect(heroValue(page)).toHaveText(dollars(1000 + KILLS));
-  expect(await savedHistories(page)).toHaveLength(100);
+  expect(await savedReplies(page, 'history')).toHaveLength(100);
   await follow(page, '/reports');
   await button(page, /^Kept/).click();
   await expect(button(page, 'Share PDF')).toBeVisible();

@@ -1,3 +1,4 @@
+import { savedReplies } from '../support/shelf';
 import { button, expect, expectAccessible, test } from '../support/test';
 import { seedWatchlist } from '../support/watchlist';
 
@@ -30,6 +31,7 @@ test.beforeEach(async ({ page }) => {
   await seedWatchlist(page, 'Food', ['BRVO']);
   await page.goto('/research');
   await expect(fifty(page)).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('changePct');
 });
 
 test('a quote of 50 outlives a 429 and a restart offline three days later', async ({ page }) => {
@@ -91,6 +93,7 @@ test('a chart that was opened before is there offline', async ({ page }) => {
   const chart = page.getByRole('img', { name: 'BRVO over 6M, from $48.00 to $49.00' });
   await fifty(page).click();
   await expect(chart).toBeVisible();
+  await expect.poll(() => savedReplies(page, 'bars')).toHaveLength(1);
 
   await page.route(API, (route) => route.abort());
   await page.reload();
