@@ -11,10 +11,16 @@ function dropReversedDividends(lines: readonly Line[], readings: readonly Readin
     ({ entries }, at) => lines[at]!.meaning === 'dividend' && entries.length === 1,
   );
   const reversals = dividends.filter(({ entries }) => entries[0]!.type === 'fee');
+  if (reversals.length === 0) return;
+  const alike = new Map<string, Reading[]>();
+  for (const dividend of dividends) {
+    const key = `${dividend.symbol} ${dividend.cash}`;
+    if (!alike.get(key)?.push(dividend)) alike.set(key, [dividend]);
+  }
   for (const reversal of reversals) {
     const gap = ({ date }: Reading): number => Math.abs(daysBetween(date, reversal.date));
-    const [paid] = dividends
-      .filter(({ cash, symbol }) => cash === -reversal.cash && symbol === reversal.symbol)
+    const [paid] = (alike.get(`${reversal.symbol} ${-reversal.cash}`) ?? [])
+      .filter(({ reason }) => !reason)
       .sort((a, b) => gap(a) - gap(b));
     if (paid) for (const reading of [paid, reversal]) Object.assign(reading, leftOut('takenBack'));
   }

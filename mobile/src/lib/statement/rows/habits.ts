@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@stock-research/market/day';
+import { dayNumber } from '@stock-research/market/day';
 import { magnitude, ONE, toFloat, type Units } from '../../ledger/units';
 import { worth } from '../figures';
 import type { Meaning } from '../vocabulary/actions';
@@ -90,9 +90,12 @@ export function habitsOf(lines: readonly Line[]): Habits {
       line.date &&
       (line.meaning === 'dividend' ? !isPaidInShares(line) : line.meaning === 'reinvest' && !line.qty),
   );
-  const dividendDays = new Map<string, Set<Day>>();
+  const dividendDays = new Map<string, Set<number>>();
   for (const { security, date } of dividends)
-    dividendDays.set(security.symbol, (dividendDays.get(security.symbol) ?? new Set<Day>()).add(date!));
+    dividendDays.set(
+      security.symbol,
+      (dividendDays.get(security.symbol) ?? new Set<number>()).add(dayNumber(date!)),
+    );
 
   const buys = minusLead(lines, ['buy']);
   const costs = minusLead(lines, ['withdraw', 'fee', 'tax']);
@@ -112,8 +115,9 @@ export function habitsOf(lines: readonly Line[]): Habits {
     listsDividendFor({ security, date }) {
       const days = dividendDays.get(security.symbol);
       if (!days || !date) return false;
+      const day = dayNumber(date);
       for (let gap = -REINVESTED_WITHIN_DAYS; gap <= REINVESTED_WITHIN_DAYS; gap++)
-        if (days.has(addDays(date, gap))) return true;
+        if (days.has(day + gap)) return true;
       return false;
     },
   };
