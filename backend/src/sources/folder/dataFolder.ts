@@ -14,6 +14,7 @@ import { readSymbolsFile, type Listings } from './symbolsFile';
 
 const MEGABYTE = 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
+const EVERY_SYMBOL = upToFiles(100_000);
 
 /** What is read from a file takes about as much memory as its text. */
 const upToMegabytes = (megabytes: number): CacheLimit => ({
@@ -56,12 +57,16 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
       (text, _, splits) => readPriceFile(text, interval, today(), splits),
       pricesUpTo(megabytes, interval),
     );
-  const lastClose = (interval: Interval): PriceReader<LastClose> =>
-    cachedReader(
-      path,
-      (text, writtenAt, splits) => lastCloseOf(readPriceFile(text, interval, today(), splits), writtenAt),
-      upToFiles(100_000),
-    );
+  // A holding's history is asked for right after its quote, so one reading serves both.
+  const closes = cachedReader(
+    path,
+    (text, writtenAt, splits?: ReportedSplit[]) => {
+      const bars = readPriceFile(text, 'daily', today(), splits);
+      const { open, high, low, volume, ...rest } = bars;
+      return { ...rest, lastClose: lastCloseOf(bars, writtenAt) };
+    },
+    pricesUpTo(32, 'closes'),
+  );
   const json = <Value>(read: (text: string) => Value): FileReader<Value> =>
     cachedReader(path, read, upToMegabytes(17));
 
@@ -84,15 +89,15 @@ export function openDataFolder(folder: string, now: () => number = Date.now): Da
     symbols: cachedReader(path, readSymbolsFile, upToFiles(1)),
     splits: cachedReader(path, (text) => readSplitsFile(text, today()), upToFiles(1)),
     prices: { daily: prices('daily', 8), intraday: prices('intraday', 20) },
-    closes: cachedReader(
-      path,
-      (text, _, splits) => {
-        const { open, high, low, volume, ...closes } = readPriceFile(text, 'daily', today(), splits);
-        return closes;
-      },
-      pricesUpTo(32, 'closes'),
-    ),
-    lastClose: { daily: lastClose('daily'), intraday: lastClose('intraday') },
+    closes,
+    lastClose: {
+      daily: closes.part(({ lastClose }) => lastClose, EVERY_SYMBOL),
+      intraday: cachedReader(
+        path,
+        (text, writtenAt, splits) => lastCloseOf(readPriceFile(text, 'intraday', today(), splits), writtenAt),
+        EVERY_SYMBOL,
+      ),
+    },
     quotes: json(JSON_READERS.quotes),
     ipos: json(JSON_READERS.ipos),
     economic: json(JSON_READERS.economic),

@@ -63,11 +63,14 @@ export const upToFiles = (files: number): CacheLimit => ({ maxSize: files, sizeO
  */
 export type FileReader<Value, Given = never> = (names: readonly string[], given?: Given) => Value;
 
-export function cachedReader<Value, Given = never>(
+/** Throws a `FileError`. */
+type Load<Value, Given> = (name: string, given?: Given) => Value;
+
+function cachedByVersion<Value, Given>(
   folder: string,
-  parse: (text: string, writtenAt: number, given?: Given) => Value,
+  load: (name: string, stats: Stats, given?: Given) => Value,
   limit: CacheLimit<NoInfer<Value>>,
-): FileReader<Value, Given> {
+): Load<Value, Given> {
   const cache = new LRUCache<string, Entry<Value>>({
     maxSize: limit.maxSize,
     sizeCalculation: ({ size }) => size,
@@ -79,7 +82,7 @@ export function cachedReader<Value, Given = never>(
     let entry = cache.get(name);
     if (entry?.version === version) return entry;
     try {
-      const value = parse(readText(folder, name, stats), stats.mtimeMs, given);
+      const value = load(name, stats, given);
       entry = { version, size: limit.sizeOf(stats.size, value), value };
     } catch (error) {
       if (!(error instanceof FileError)) throw error;
@@ -89,14 +92,40 @@ export function cachedReader<Value, Given = never>(
     return entry;
   }
 
+  return (name, given) => {
+    const entry = entryOf(name, given);
+    if ('error' in entry) throw entry.error;
+    return entry.value;
+  };
+}
+
+function readerOf<Value, Given>(load: Load<Value, Given>): FileReader<Value, Given> {
   return ([name = '', rival], given) => {
     try {
       if (rival) throw new FileError(`${rival} is there for the same data; keep one of them`);
-      const entry = entryOf(name, given);
-      if ('error' in entry) throw entry.error;
-      return entry.value;
+      return load(name, given);
     } catch (error) {
       throw unreadable(name, asFileError(error));
     }
   };
+}
+
+interface CachedReader<Value, Given> extends FileReader<Value, Given> {
+  /** Reads a small part of the value, which stays cached after the whole has made room. */
+  part<Part>(pick: (value: Value) => Part, limit: CacheLimit): FileReader<Part, Given>;
+}
+
+export function cachedReader<Value, Given = never>(
+  folder: string,
+  parse: (text: string, writtenAt: number, given?: Given) => Value,
+  limit: CacheLimit<NoInfer<Value>>,
+): CachedReader<Value, Given> {
+  const whole = cachedByVersion(
+    folder,
+    (name, stats, given?: Given) => parse(readText(folder, name, stats), stats.mtimeMs, given),
+    limit,
+  );
+  const part: CachedReader<Value, Given>['part'] = (pick, partLimit) =>
+    readerOf(cachedByVersion(folder, (name, _, given?: Given) => pick(whole(name, given)), partLimit));
+  return Object.assign(readerOf(whole), { part });
 }
