@@ -101,6 +101,33 @@ describe('dividends', () => {
       ]),
     ).toEqual(['0 takenBack', '0 takenBack', '11 dividend NOK']);
   });
+
+  test('one is taken back only once', () => {
+    const reversal = '2024-01-16,Dividend,NOK,,,,,-10';
+    expect(told([SIGNED, '2024-01-15,Dividend,NOK,,,,,10', reversal, reversal])).toEqual([
+      '0 takenBack',
+      '0 takenBack',
+      '-10 fee NOK',
+    ]);
+  });
+
+  test('a reinvestment that spends cash and lacks its shares is refused, and is no fee', () => {
+    expect(told([SIGNED, '2024-01-15,Dividend,A,,,,,10', '2024-01-15,Reinvestment,A,,,,,-10'])).toEqual([
+      '10 dividend A',
+      '0 badCells',
+    ]);
+  });
+});
+
+test('a rare currency counts in the column that goes with an amount', () => {
+  expect(
+    told([
+      'Date,Action,Total,Currency (Total)',
+      '2024-01-15,Deposit,100,GEL',
+      '2024-01-16,Deposit,50,GEL',
+      '2024-01-17,Deposit,9000,KZT',
+    ]),
+  ).toEqual(['100 deposit', '50 deposit', '9000 otherCurrency']);
 });
 
 test('what cannot be held is listed with its reason and its cash', () => {

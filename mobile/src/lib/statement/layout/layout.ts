@@ -1,7 +1,7 @@
 import { plainHeading } from '@stock-research/market/table/table';
 import { meaningOf } from '../vocabulary/actions';
 import { candidatesFor, GUESSED, type Role, ROLES, SIZE_ROLES } from '../vocabulary/columns';
-import { currencyNamed, currencyWithin } from '../vocabulary/currencies';
+import { currencyNamed, currencyWithin, statedCurrency } from '../vocabulary/currencies';
 import { cellText, isBlank, isDate, isFigure, ISIN } from './cells';
 import type { SourceTable } from './tables';
 
@@ -162,11 +162,13 @@ function currencyOf(column: number, headings: string[], samples: string[][]): La
   const named = currencyWithin(headings[column]!);
   if (named) return named;
   const plain = headings.map(plainHeading);
-  const holdsCurrencies = (other: number): boolean =>
-    (samples[other]?.length ?? 0) > 0 && mostly(samples[other]!, currencyNamed);
+  const holdsCurrencies = (other: number, read = currencyNamed): boolean =>
+    (samples[other]?.length ?? 0) > 0 && mostly(samples[other]!, read);
   const paired = plain.findIndex(
     (heading, other) =>
-      other !== column && heading.replace(CURRENCY_WORD, '') === plain[column] && holdsCurrencies(other),
+      other !== column &&
+      heading.replace(CURRENCY_WORD, '') === plain[column] &&
+      holdsCurrencies(other, statedCurrency),
   );
   if (paired >= 0) return paired;
   // An unnamed or repeated currency column belongs to the figure beside it.

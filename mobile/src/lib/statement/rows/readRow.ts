@@ -59,8 +59,8 @@ function isAboutShares(line: Line, context: RowContext): boolean {
 
 function readReinvestment(row: Dated, context: RowContext): Outcome {
   const { line, common } = row;
-  if (!line.qty) return readCash('dividend', row, context);
   const isPaidFromCash = (line.amount ?? 0n) < 0n;
+  if (!line.qty && !isPaidFromCash) return readCash('dividend', row, context);
   const purchase = { ...line, amount: line.amount && -magnitude(line.amount) };
   const bought = readTrade('buy', { line: purchase, common }, context);
   if (bought.reason || isPaidFromCash || context.habits.listsDividendFor(line)) return bought;

@@ -8,7 +8,7 @@ import { Decimal, MAX_WHOLE_DIGITS, QUANTITY_DECIMALS } from '../../money';
 import { bareDate, cellText, isBlank, markOfFigure, readFigure } from '../layout/cells';
 import type { Layout } from '../layout/layout';
 import type { Role } from '../vocabulary/columns';
-import { currencyNamed, currencyWithin, statedCurrency } from '../vocabulary/currencies';
+import { currencyWithin, statedCurrency } from '../vocabulary/currencies';
 
 const NO_COLUMNS: number[] = [];
 const MONEY_ROLES: Role[] = ['price', 'amount', 'gross', 'moneyIn', 'moneyOut', 'fee'];
@@ -171,7 +171,7 @@ export class RowCells {
   currencyOf(role: Role, column = this.layout.columns[role]?.[0]): string | undefined {
     if (column === undefined) return undefined;
     const named = this.layout.currencies[column];
-    const beside = typeof named === 'number' ? currencyNamed(this.text(role, named)) : named;
+    const beside = typeof named === 'number' ? statedCurrency(this.text(role, named)) : named;
     return currencyWithin(this.text(role, column)) ?? beside;
   }
 }
