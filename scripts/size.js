@@ -8,7 +8,7 @@ import { filesUnder } from './stale.js';
 const FIRST_PAGE_BUDGET_KB = 480;
 const BYTECODE_GOAL_KB = 6200;
 /** The goal is not met, so this holds what has been reached. */
-const BYTECODE_BUDGET_KB = 7550;
+const BYTECODE_BUDGET_KB = 7300;
 
 // On Linux the Hermes compiler ships for x64 only.
 const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
