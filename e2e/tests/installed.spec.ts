@@ -10,6 +10,8 @@ test.use({ serviceWorkers: 'allow' });
 
 const keptOnDevice = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const runningScript = (page) => page.locator('script[src]').first().getAttribute('src');
+const savedPage = (page) => page.evaluate(async () => (await fetch('/index.html')).text());
+const comeBack = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 /** Does to the build in `folder` what a change to the source would: its script gets another name. */
 function release(folder, hash) {
@@ -42,13 +44,15 @@ test('the app picks up a new build, and opens on any screen once its server has 
     const second = release(folder, 'a');
     await page.reload();
     expect(await runningScript(page)).toBe(second);
-    await expect
-      .poll(() => page.evaluate(async (url) => Boolean(await caches.match(url)), second))
-      .toBe(true);
+    await expect(async () => {
+      await comeBack(page);
+      expect(await savedPage(page)).toContain(second);
+    }).toPass();
+    expect(await button(page, 'Reload').count(), 'the older saved build is no news').toBe(0);
 
     const third = release(folder, 'b');
     await expect(async () => {
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await comeBack(page);
       await expect(button(page, 'Reload')).toBeVisible({ timeout: 2000 });
     }).toPass();
     await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);

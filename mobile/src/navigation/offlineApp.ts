@@ -14,8 +14,10 @@ async function offerNewBuild(): Promise<void> {
 
 async function lookForNewBuild(): Promise<void> {
   if (document.hidden) return;
-  await (await navigator.serviceWorker.ready).update();
-  await offerNewBuild();
+  const registration = await navigator.serviceWorker.ready;
+  await registration.update();
+  // Until a build that is being saved takes over, the saved page may be older than the running one.
+  if (!registration.installing && !registration.waiting) await offerNewBuild();
 }
 
 let started = false;
